@@ -1,0 +1,105 @@
+import type { Encoding } from "@mud-client/protocol/types/Encoding";
+import type { Milliseconds, Seconds } from "@mud-client/protocol/utils/Time";
+import type { PluginFailure } from "@mud-client/scripting/types/PluginFailure";
+
+export interface Profile {
+	readonly id: string;
+	readonly name: string;
+	readonly host: string;
+	readonly port: number;
+	readonly encoding: Encoding;
+	readonly characterName: string | null;
+
+	/** The password's key in the secret store. */
+	readonly passwordRef: string | null;
+	readonly keepaliveSec: Seconds;
+	readonly autoReconnect: boolean;
+	readonly maxReconnectAttempts: number;
+	readonly lastConnectedAt: Milliseconds | null;
+}
+
+export interface Rule {
+	readonly id: string;
+
+	/** Null for a rule of every profile. */
+	readonly profileId: string | null;
+	readonly body: string;
+
+	/** A lower number runs first. */
+	readonly priority: number;
+	readonly enabled: boolean;
+}
+
+export const TRIGGER_ACTIONS = ["send", "script", "highlight", "gag", "chat"] as const;
+
+export interface Trigger extends Rule {
+	readonly name: string;
+	readonly pattern: string;
+	readonly isRegex: boolean;
+
+	/** The body is commands for `send`, Lua for `script`, and the channel for `chat`. */
+	readonly action: typeof TRIGGER_ACTIONS[number];
+
+	/** The CSS colour of a highlight. */
+	readonly colour: string | null;
+}
+
+export interface Alias extends Rule {
+	readonly pattern: string;
+	readonly isRegex: boolean;
+}
+
+export interface Timer extends Rule {
+	readonly name: string;
+	readonly intervalSec: Seconds;
+	readonly repeat: boolean;
+}
+
+export interface Plugin {
+	readonly id: string;
+	readonly name: string;
+	readonly version: string;
+	readonly source: string;
+	readonly enabled: boolean;
+	readonly priority: number;
+	readonly lastError: PluginFailure | null;
+}
+
+export interface GaugeBar {
+	readonly id: string;
+	readonly profileId: string;
+	readonly label: string;
+	readonly valueVar: string;
+	readonly maxVar: string;
+	readonly colours: { readonly normal: string; readonly warn: string; readonly critical: string };
+	readonly thresholds: { readonly warnPct: number; readonly criticalPct: number };
+	readonly priority: number;
+}
+
+export interface Room {
+	readonly id: string;
+	readonly profileId: string;
+	readonly area: string;
+	readonly name: string;
+	readonly x: number;
+	readonly y: number;
+	readonly z: number;
+	readonly exits: readonly { readonly direction: string; readonly toRoomId: string | null }[];
+	readonly note: string | null;
+	readonly weight: number;
+}
+
+export interface Settings {
+	readonly fontSize: number;
+	readonly scrollbackLines: number;
+	readonly localEcho: boolean;
+	readonly commandSeparator: string;
+	readonly defaultKeepaliveSec: Seconds;
+	readonly keepScreenAwake: boolean;
+
+	/** Shows HTML widgets as plain text, as a device's restricted security mode does. */
+	readonly plainHtmlWidgets: boolean;
+	readonly autoMap: boolean;
+	readonly mapGridSize: number;
+	readonly mapLabels: boolean;
+}

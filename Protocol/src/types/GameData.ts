@@ -1,0 +1,30 @@
+import type { Json } from "./Json";
+
+/** A GMCP message, or one MSDP variable under the name `MSDP.<NAME>`. */
+export interface GameMessage {
+	readonly name: string;
+
+	/** Undefined without a body. A body that is not JSON is its text. */
+	readonly data: Json | undefined;
+}
+
+export const VITAL_NAMES = ["hp", "maxhp", "mana", "maxmana", "moves", "maxmoves"] as const;
+
+export type Vitals = Partial<Record<typeof VITAL_NAMES[number], number>>;
+
+export interface RoomReport {
+	/** Null where the room can't be mapped. */
+	readonly id: string | null;
+	readonly name: string;
+	readonly area: string;
+
+	/** Directions are long (`north`). */
+	readonly exits: readonly { readonly direction: string; readonly toRoomId: string | null }[];
+}
+
+export interface ChatReport {
+	readonly channel: string;
+	readonly from: string | null;
+	readonly text: string;
+	readonly ansi: string;
+}

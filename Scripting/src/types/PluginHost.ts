@@ -1,0 +1,114 @@
+import type { StyledText } from "@mud-client/protocol/ansi/StyledText";
+import type { Cancel } from "@mud-client/protocol/types/Cancel";
+import type { ChatReport, GameMessage } from "@mud-client/protocol/types/GameData";
+import type { Json } from "@mud-client/protocol/types/Json";
+import type { Milliseconds, Seconds } from "@mud-client/protocol/utils/Time";
+import type { PluginFailure } from "./PluginFailure";
+import type { Widget } from "./Widget";
+
+export type VariableScope = "profile" | "session" | "plugin";
+
+export type LineSource = "server" | "input";
+
+/** Why a call did nothing, in words for the plugin's author, or null when it worked. */
+export type Refusal = string | null;
+
+/** A server line or a typed command. Every handler that sees it gets the same object, which is what makes it one event. */
+export interface LineEvent {
+	readonly source: LineSource;
+	readonly time: Milliseconds;
+	readonly prompt: boolean;
+
+	/** These three follow what earlier triggers and handlers did to the line. */
+	readonly content: StyledText;
+	readonly text: string;
+	readonly gagged: boolean;
+
+	gag(): void;
+	replace(ansi: string): void;
+}
+
+export interface LineWatcher {
+	readonly source: LineSource;
+
+	/** False for a handler that takes every line. */
+	readonly hasPattern: boolean;
+
+	/** A line that can match holds at least one of these. Empty when nothing is known. */
+	readonly literals: readonly string[];
+
+	/** Tries the pattern, and runs the handler on a match. Returns whether it matched. */
+	offer(event: LineEvent): boolean;
+}
+
+export interface TextMatch {
+	readonly start: number;
+	readonly end: number;
+	readonly captures: readonly string[];
+}
+
+/** A compiled pattern whose matching time is bounded on any text. */
+export interface TextPattern {
+	/** A text that can match holds at least one of these. Empty when nothing is known. */
+	readonly literals: readonly string[];
+
+	match(text: string): TextMatch | null;
+
+	/** The work that one `match` on a text of this length can take, in steps. */
+	steps(textLength: number): number;
+}
+
+export interface SessionFacts {
+	readonly name: string;
+	readonly host: string;
+	readonly port: number;
+	readonly character: string | null;
+	readonly connected: boolean;
+}
+
+/**
+ * All that a plugin can reach. The host never runs a handler from inside one of these calls, so Lua is not re-entered.
+ * What the client makes itself (`$vitals`, `$room`, `$chat`, `$connect`, `$disconnect`) arrives as messages, already in the manual's shapes.
+ */
+export interface PluginHost {
+	now(): Milliseconds;
+	session(): SessionFacts;
+
+	/** How many lines and messages the server has sent, for the sustained-work allowance. */
+	serverEventCount(): number;
+
+	/** Returns how many commands were sent, which is more than one when aliases expand, or why none was. At most `limit` are sent. */
+	sendCommand(text: string, options: { readonly expand: boolean; readonly limit: number }): number | string;
+	sendGmcp(name: string, body: string | null): Refusal;
+	sendMsdp(command: string, value: Json | undefined): Refusal;
+
+	echo(line: StyledText): void;
+	postChat(message: ChatReport): void;
+	print(text: string): void;
+
+	/** Values are shared with the host, and neither side changes one. */
+	getVariable(name: string, scope: VariableScope): Json | undefined;
+
+	/** Undefined deletes. Returns false, having changed nothing, when the variables would pass their size limit. */
+	setVariable(name: string, value: Json | undefined, scope: VariableScope): boolean;
+
+	/** Returns the reason when the regex is invalid or can't be run safely. */
+	compileRegex(source: string): TextPattern | string;
+	watchLines(watcher: LineWatcher): Cancel;
+
+	/** Watches a package and those below it, and asks the server for its module. Every handler of one message gets the same object. */
+	watchMessages(name: string, handler: (message: GameMessage) => void): Cancel;
+
+	/** The last message of each package that `name` covers, chat excepted, oldest first. */
+	lastMessages(name: string): readonly GameMessage[];
+
+	/** Time runs only while connected. */
+	startTimer(interval: Seconds, repeating: boolean, tick: () => void): Cancel;
+
+	/** A widget was made, or its content or options changed. */
+	widgetChanged(widget: Widget): void;
+	widgetRemoved(widget: Widget): void;
+
+	/** Called once, after everything that the plugin registered is gone. */
+	failed(failure: PluginFailure): void;
+}

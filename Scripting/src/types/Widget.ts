@@ -1,0 +1,76 @@
+import type { StyledText } from "@mud-client/protocol/ansi/StyledText";
+
+export const WIDGET_KINDS = ["canvas", "html", "text"] as const;
+export const DOCKS = ["top", "side", "bottom"] as const;
+
+export type WidgetKind = typeof WIDGET_KINDS[number];
+export type Dock = typeof DOCKS[number];
+
+/** Points, or a share of the widget. */
+export type Length = number | `${number}%`;
+
+export interface WidgetSize {
+	readonly width: number;
+	readonly height: number;
+}
+
+/** Colours are checked CSS colours, as the plugin wrote them. */
+interface ShapeStyle {
+	readonly fill?: string;
+	readonly stroke?: string;
+	readonly strokeWidth?: Length;
+	readonly opacity?: number;
+	readonly id?: string;
+}
+
+export type Shape = ShapeStyle & (
+	| { readonly shape: "rect"; readonly x: Length; readonly y: Length; readonly w: Length; readonly h: Length; readonly radius?: Length }
+	| { readonly shape: "circle"; readonly x: Length; readonly y: Length; readonly r: Length }
+	| { readonly shape: "line"; readonly x1: Length; readonly y1: Length; readonly x2: Length; readonly y2: Length }
+	| { readonly shape: "arc"; readonly x: Length; readonly y: Length; readonly r: Length; readonly from: number; readonly to: number }
+	| { readonly shape: "path"; readonly d: string }
+	| {
+		readonly shape: "text";
+		readonly x: Length;
+		readonly y: Length;
+		readonly text: string;
+		readonly size?: Length;
+		readonly align?: "left" | "center" | "right";
+		readonly bold?: boolean;
+	}
+);
+
+/** One line of a text widget. Its id is never reused within the widget. */
+export interface WidgetLine {
+	readonly id: number;
+	readonly content: StyledText;
+}
+
+export type WidgetContent
+	= | { readonly kind: "canvas"; readonly shapes: readonly Shape[]; readonly label: string | null }
+		| { readonly kind: "text"; readonly lines: readonly WidgetLine[] }
+		| { readonly kind: "html"; readonly html: string };
+
+export interface Tap {
+	/** The topmost shape with an id, or an HTML action's name. */
+	readonly id: string | null;
+	readonly x: number;
+	readonly y: number;
+}
+
+/** A plugin's widget, as the app sees it. */
+export interface Widget {
+	readonly id: string;
+	readonly kind: WidgetKind;
+	readonly title: string;
+	readonly dock: Dock;
+	readonly height: number;
+	readonly tappable: boolean;
+
+	/** What to show now. It is the same object until the content changes, and its HTML is sanitised. */
+	content(): WidgetContent;
+
+	/** These two run the plugin's handlers, each as an event of its own. */
+	tap(tap: Tap): void;
+	resize(size: WidgetSize): void;
+}

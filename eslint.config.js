@@ -1,0 +1,91 @@
+import js from "@eslint/js";
+import stylistic from "@stylistic/eslint-plugin";
+import jsdoc from "eslint-plugin-jsdoc";
+import reactHooks from "eslint-plugin-react-hooks";
+import typescript from "typescript-eslint";
+
+/** The packages that each package may not import, so that imports run one way. */
+const FORBIDDEN_PACKAGES = {
+	Locales: ["protocol", "scripting", "engine", "mobile", "desktop"],
+	Protocol: ["scripting", "engine", "mobile", "desktop"],
+	Scripting: ["engine", "mobile", "desktop"],
+	Engine: ["mobile", "desktop"],
+	Mobile: ["desktop"],
+	Desktop: ["mobile"]
+};
+const PORTABLE_PACKAGES = ["Locales", "Protocol", "Scripting", "Engine"];
+
+const importRules = Object.entries(FORBIDDEN_PACKAGES).map(([folder, forbidden]) => ({
+	files: [`${folder}/src/**`],
+	rules: {
+		"no-restricted-imports": ["error", {
+			patterns: [
+				{ regex: `^@mud-client/(${forbidden.join("|")})(/|$)`, message: "Imports run one way: Mobile and Desktop, Engine, Scripting, Protocol." },
+				{ regex: `\\.\\./(${Object.keys(FORBIDDEN_PACKAGES).join("|")})/`, message: "Import another package by its name." },
+				{ regex: "^(\\.\\./){3}", message: "An import climbs two folders at most." },
+				...PORTABLE_PACKAGES.includes(folder)
+					? [{ regex: "^(node:|react|expo)", message: "This package runs on every platform. Have the front end hand it what it needs." }]
+					: []
+			]
+		}]
+	}
+}));
+
+export default typescript.config(
+	{ ignores: ["**/dist", "**/coverage", "**/.expo", "Mobile/android", "Mobile/ios"] },
+	js.configs.recommended,
+	typescript.configs.recommended,
+	stylistic.configs.customize({ indent: "tab", quotes: "double", semi: true, commaDangle: "never", braceStyle: "stroustrup" }),
+	{
+		plugins: { jsdoc },
+		rules: {
+			"curly": ["error", "all"],
+			"eqeqeq": "error",
+			"max-depth": ["error", 4],
+			"max-params": ["error", 5],
+			"no-control-regex": "off",
+			"no-else-return": "error",
+			"no-lonely-if": "error",
+			"no-undef": "off",
+			"no-unneeded-ternary": "error",
+			"object-shorthand": "error",
+			"@stylistic/arrow-parens": ["error", "as-needed"],
+			"@stylistic/brace-style": ["error", "stroustrup"],
+			"@stylistic/jsx-one-expression-per-line": "off",
+			"@stylistic/max-len": ["error", { code: 160, ignoreStrings: true, ignoreTemplateLiterals: true, ignoreRegExpLiterals: true }],
+			"@stylistic/multiline-ternary": ["error", "always-multiline", { ignoreJSX: true }],
+			"@stylistic/quotes": ["error", "double", { avoidEscape: true, allowTemplateLiterals: "always" }],
+			"@stylistic/space-before-function-paren": ["error", { anonymous: "never", named: "never", asyncArrow: "always" }],
+			"@typescript-eslint/no-unused-vars": ["error", { argsIgnorePattern: "^_", ignoreRestSiblings: true }],
+			"jsdoc/check-alignment": "error",
+			"jsdoc/check-tag-names": ["error", { typed: true }],
+			"jsdoc/no-types": "error"
+		}
+	},
+	{
+		files: ["**/*.{ts,tsx}"],
+		ignores: ["**/tests/**"],
+		rules: {
+			"no-restricted-syntax": ["error", { selector: "TSAsExpression > TSAsExpression", message: "No double casts." }],
+			"@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }]
+		}
+	},
+	{
+		files: ["*/src/**"],
+		rules: { "no-console": "error" }
+	},
+	{
+		files: ["Mobile/src/**"],
+		plugins: { "react-hooks": reactHooks },
+		rules: {
+			"react-hooks/exhaustive-deps": "error",
+			"react-hooks/rules-of-hooks": "error"
+		}
+	},
+	{
+		// Metro, Babel and Jest load these as CommonJS.
+		files: ["Mobile/*.js", "Mobile/tests/**", "**/*.cjs"],
+		rules: { "@typescript-eslint/no-require-imports": "off" }
+	},
+	importRules
+);

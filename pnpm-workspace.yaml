@@ -1,0 +1,16 @@
+packages:
+  - Locales
+  - Protocol
+  - Scripting
+  - Engine
+  - Mobile
+  - Desktop
+
+saveExact: true
+
+allowBuilds:
+  "@shopify/react-native-skia": true
+  esbuild: false
+
+overrides:
+  "@react-native/metro-config": 0.86.3

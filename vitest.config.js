@@ -1,0 +1,30 @@
+import { fileURLToPath } from "node:url";
+import { defineConfig } from "vitest/config";
+
+export default defineConfig({
+	resolve: { alias: { "@": fileURLToPath(new URL("Mobile/src", import.meta.url)) } },
+	test: {
+		coverage: { provider: "v8", include: ["*/src/**"] },
+		projects: [
+			{
+				extends: true,
+				test: {
+					name: "unit",
+					include: ["*/tests/**/*.test.ts"],
+					exclude: ["Mobile/tests/{browser,native}/**"],
+					testTimeout: 60_000
+				}
+			},
+			{
+				extends: true,
+				test: {
+					name: "browser",
+					include: ["Mobile/tests/browser/**/*.test.ts"],
+					testTimeout: 120_000,
+					hookTimeout: 120_000,
+					expect: { poll: { timeout: 20_000 } }
+				}
+			}
+		]
+	}
+});
