@@ -5,6 +5,7 @@ packages:
   - Engine
   - Mobile
   - Desktop
+  - Benchmarks
 
 saveExact: true
 
