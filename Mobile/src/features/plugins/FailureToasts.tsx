@@ -1,0 +1,3 @@
+export function FailureToasts(): null {
+	return null;
+}

@@ -1,0 +1,3 @@
+export function PluginsScreen(): null {
+	return null;
+}
