@@ -1,0 +1,66 @@
+import { t } from "@mud-client/locales";
+import type { SecretStore } from "../types/Platform";
+import type { Profile } from "../types/Records";
+import { newId } from "./Ids";
+import type { Library } from "./Library";
+import { reasonOf } from "./StorageError";
+
+/** What the player fills in, the password aside. */
+export type ProfileFields = Omit<Profile, "id" | "passwordRef" | "lastConnectedAt">;
+
+interface Stores {
+	readonly library: Library;
+	readonly secrets: SecretStore;
+}
+
+/** Returns the password's key, or null where the system has no keychain. */
+async function storePassword(secrets: SecretStore, profileId: string, password: string): Promise<string | null> {
+	if (!secrets.available) {
+		return null;
+	}
+	const key = `password.${profileId}`;
+	await secrets.write(key, password).catch(error => {
+		throw new Error(t("storage:passwordNotSaved", { reason: reasonOf(error).split(password).join("********") }));
+	});
+	return key;
+}
+
+async function removePassword(secrets: SecretStore, profile: Profile | undefined): Promise<null> {
+	if (profile?.passwordRef) {
+		await secrets.remove(profile.passwordRef).catch(error => {
+			throw new Error(t("storage:passwordNotRemoved", { reason: reasonOf(error) }));
+		});
+	}
+	return null;
+}
+
+/**
+ * Adds a profile, or changes the one with this id. A password of "" removes the stored one, and none keeps it.
+ * When the keychain fails, nothing is saved and the error's message is for the player.
+ */
+export async function saveProfile({ library, secrets }: Stores, draft: ProfileFields & { id?: string; password?: string }): Promise<Profile> {
+	const { id = newId(), password, ...fields } = draft;
+	let passwordRef = library.profiles.get(id)?.passwordRef ?? null;
+	if (password !== undefined) {
+		passwordRef = await (password === "" ? removePassword(secrets, library.profiles.get(id)) : storePassword(secrets, id, password));
+	}
+	const profile = { ...fields, id, passwordRef, lastConnectedAt: library.profiles.get(id)?.lastConnectedAt ?? null };
+	library.profiles.save(profile);
+	return profile;
+}
+
+/** The copy gets its own password, rules and gauges. Variables and the map are not copied. */
+export async function duplicateProfile(stores: Stores, original: Profile): Promise<Profile> {
+	// A password that can't be read counts as none.
+	const password = original.passwordRef ? await stores.secrets.read(original.passwordRef).catch(() => null) : null;
+	const copy = await saveProfile(stores, { ...original, id: newId(), name: t("storage:copyName", { name: original.name }), password: password ?? undefined });
+	stores.library.copyRules(original.id, copy.id);
+	return copy;
+}
+
+/** The profile goes even when the keychain fails. The error then tells the player that its password is still there. */
+export async function deleteProfile({ library, secrets }: Stores, id: string): Promise<void> {
+	const profile = library.profiles.get(id);
+	library.profiles.remove(id);
+	await removePassword(secrets, profile);
+}

@@ -1,0 +1,11 @@
+import { t } from "@mud-client/locales";
+
+export const reasonOf = (error: unknown): string => error instanceof Error ? error.message : String(error);
+
+/** The database can't be used, and has been left as it was. The message is for the player. */
+export class StorageError extends Error {
+	constructor(readonly kind: "newer" | "damaged", cause?: unknown) {
+		super(kind === "newer" ? t("storage:newer") : t("storage:damaged", { reason: reasonOf(cause) }));
+		this.name = "StorageError";
+	}
+}

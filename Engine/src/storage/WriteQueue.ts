@@ -1,0 +1,156 @@
+import { t } from "@mud-client/locales";
+import type { Cancel } from "@mud-client/protocol/types/Cancel";
+import { milliseconds, type Milliseconds } from "@mud-client/protocol/utils/Time";
+import type { Clock, Database } from "../types/Platform";
+import { Emitter } from "../utils/Emitter";
+import { Live } from "../utils/Live";
+import { deleteGroup, deleteRows, upsertRows, type RowGroup, type Statement } from "./Rows";
+import type { SavedMap } from "./SavedMap";
+import { reasonOf } from "./StorageError";
+import { inTransaction } from "./Transaction";
+
+const BATCH_DELAY = milliseconds(500);
+const RETRY_DELAY = milliseconds(3000);
+
+export interface Destination extends RowGroup {
+	/** Busy rows wait for a batch. The others are written as soon as the code that changed them returns. */
+	readonly busy: boolean;
+
+	/** False once the rows' owner is deleted, so that nothing queued brings them back. */
+	readonly wanted?: () => boolean;
+}
+
+interface Source {
+	readonly map: Pick<SavedMap<unknown>, "get">;
+	readonly destination: Destination;
+}
+
+function statementsFor({ map, destination }: Source, changedKeys: ReadonlySet<string>): Statement[] {
+	if (destination.wanted?.() === false) {
+		return [];
+	}
+	const rows = [...changedKeys].map(key => [key, map.get(key)] as const);
+	return [
+		...deleteRows(destination, rows.filter(([, value]) => value === undefined).map(([key]) => key)),
+		...upsertRows(destination, rows.filter(([, value]) => value !== undefined))
+	];
+}
+
+/**
+ * The database's only writer: one transaction at a time, holding everything changed since the last.
+ * It queues keys and reads their values when it writes, so a value set a million times is written once.
+ */
+export class WriteQueue {
+	readonly error = new Live(() => this.failure);
+
+	readonly written = new Emitter();
+
+	private failure: string | null = null;
+
+	private changed = new Map<Source, Set<string>>();
+
+	private erased: RowGroup[] = [];
+
+	private cancelTimer: Cancel | null = null;
+
+	private latestBatch = Promise.resolve(true);
+
+	private batchWaiting = false;
+
+	/** Without a database, nothing is queued. */
+	constructor(private readonly database: Database | null, private readonly clock: Clock) {}
+
+	/** Stores each later change to the map. */
+	follow<Value>(map: SavedMap<Value>, destination: Destination): SavedMap<Value> {
+		const source = { map, destination };
+		if (this.database) {
+			map.changes.on(key => {
+				this.keysOf(source).add(key);
+				if (destination.busy) {
+					this.flushAfter(BATCH_DELAY);
+				}
+				else {
+					void this.flush();
+				}
+			});
+		}
+		return map;
+	}
+
+	/** Deletes all of a group's rows, whether or not they were ever loaded. */
+	erase(group: RowGroup): void {
+		if (this.database) {
+			this.erased.push(group);
+			void this.flush();
+		}
+	}
+
+	/** Resolves to whether everything changed so far is in the database. Never rejects. */
+	flush(): Promise<boolean> {
+		const { database } = this;
+		if (database && !this.batchWaiting) {
+			this.batchWaiting = true;
+			this.latestBatch = this.latestBatch.then(() => this.writeBatch(database));
+		}
+		return this.latestBatch;
+	}
+
+	private keysOf(source: Source): Set<string> {
+		let keys = this.changed.get(source);
+		if (!keys) {
+			keys = new Set();
+			this.changed.set(source, keys);
+		}
+		return keys;
+	}
+
+	private flushAfter(delay: Milliseconds): void {
+		this.cancelTimer ??= this.clock.after(delay, () => void this.flush());
+	}
+
+	private async writeBatch(database: Database): Promise<boolean> {
+		const { changed, erased } = this;
+		this.changed = new Map();
+		this.erased = [];
+		this.batchWaiting = false;
+		this.cancelTimer?.();
+		this.cancelTimer = null;
+		if (changed.size === 0 && erased.length === 0) {
+			return true;
+		}
+		try {
+			const statements = [...erased.map(deleteGroup), ...[...changed].flatMap(([source, keys]) => statementsFor(source, keys))];
+			await inTransaction(database, async () => {
+				for (const { sql, parameters } of statements) {
+					await database.run(sql, parameters);
+				}
+			});
+		}
+		catch (error) {
+			this.putBack(changed, erased);
+			this.report(t("storage:writeFailed", { reason: reasonOf(error) }));
+			this.flushAfter(RETRY_DELAY);
+			return false;
+		}
+		this.report(null);
+
+		// Outside the chain of batches, which a listener that throws would otherwise break for good.
+		void Promise.resolve().then(() => this.written.emit());
+		return true;
+	}
+
+	/** The failed batch goes ahead of what has changed since, so that rows keep their order. */
+	private putBack(changed: Map<Source, Set<string>>, erased: readonly RowGroup[]): void {
+		const newer = this.changed;
+		this.changed = changed;
+		newer.forEach((keys, source) => keys.forEach(key => this.keysOf(source).add(key)));
+		this.erased = [...erased, ...this.erased];
+	}
+
+	private report(failure: string | null): void {
+		if (failure !== this.failure) {
+			this.failure = failure;
+			this.error.invalidate();
+		}
+	}
+}

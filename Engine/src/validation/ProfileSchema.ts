@@ -1,0 +1,30 @@
+import { z } from "zod";
+import { t } from "@mud-client/locales";
+import { ENCODINGS } from "@mud-client/protocol/types/Encoding";
+import { isHost, splitAddress } from "./Address";
+import { keepaliveField, nameField, optionalNameField, switchField, textField, wholeNumberField } from "./Fields";
+
+const MAX_PORT = 65_535;
+const MAX_RECONNECT_ATTEMPTS = 10;
+
+const fields = z.object({
+	name: nameField,
+	host: textField.refine(isHost, t("validation:host")),
+	port: wholeNumberField(1, MAX_PORT),
+	encoding: z.enum(ENCODINGS),
+	characterName: optionalNameField.transform(name => name || null),
+	password: textField.regex(/^[^\r\n]*$/, t("validation:oneLine")).optional(),
+	keepaliveSec: keepaliveField,
+	autoReconnect: switchField,
+	maxReconnectAttempts: wholeNumberField(1, MAX_RECONNECT_ATTEMPTS)
+});
+
+export type ProfileForm = z.input<typeof fields>;
+
+/** A port pasted with the host takes the place of the port field. */
+export const profileSchema = z.custom<ProfileForm>()
+	.transform((form): ProfileForm => {
+		const { host, port } = splitAddress(form.host);
+		return { ...form, host, port: port ?? form.port };
+	})
+	.pipe(fields);

@@ -1,0 +1,3 @@
+export function AutomationScreen(): null {
+	return null;
+}

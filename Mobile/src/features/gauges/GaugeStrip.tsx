@@ -1,0 +1,3 @@
+export function GaugeStrip(_props: { session: unknown }): null {
+	return null;
+}

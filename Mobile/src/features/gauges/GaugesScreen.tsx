@@ -1,0 +1,3 @@
+export function GaugesScreen(): null {
+	return null;
+}
