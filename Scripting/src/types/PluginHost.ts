@@ -39,6 +39,9 @@ export interface LineWatcher {
 
 	/** Tries the pattern, and runs the handler on a match. Returns whether it matched. */
 	offer(event: LineEvent): boolean;
+
+	/** Tries the pattern alone, to learn whether a gag still holds for a line that has grown since the handler acted. */
+	matches?(event: LineEvent): boolean;
 }
 
 export interface TextMatch {
