@@ -1,0 +1,55 @@
+import type { ReactNode, Ref } from "react";
+import { Platform, TextInput, type TextInputProps } from "react-native";
+import { themedStyles, useTheme } from "@/theme/Theme";
+import { MONOSPACE, RADIUS, SPACE, TOUCH_TARGET, TYPE } from "@/theme/Tokens";
+
+export interface InputProps extends TextInputProps {
+	/** The whole accessible name. */
+	label: string;
+	invalid?: boolean;
+
+	/** Monospace, for commands, patterns and code. */
+	code?: boolean;
+	ref?: Ref<TextInput>;
+}
+
+/** A bare text box. Nearly everything typed here is read by a machine, so the keyboard corrects nothing unless told to. */
+export function Input({ label, invalid, code, style, ...rest }: InputProps): ReactNode {
+	const styles = useStyles();
+	const { dark, colours } = useTheme();
+	return (
+		<TextInput
+			aria-label={label}
+			aria-invalid={invalid}
+			autoCapitalize="none"
+			autoComplete="off"
+			autoCorrect={false}
+			spellCheck={false}
+			smartInsertDelete={false}
+			disableFullscreenUI
+			keyboardAppearance={dark ? "dark" : "light"}
+			placeholderTextColor={colours.muted}
+			{...rest}
+			style={[styles.input, code && styles.code, rest.multiline && styles.multiline, invalid && styles.invalid, style]}
+		/>
+	);
+}
+
+const useStyles = themedStyles(colours => ({
+	input: {
+		minHeight: TOUCH_TARGET,
+		minWidth: 0,
+		paddingHorizontal: SPACE.card,
+		paddingVertical: SPACE.item,
+		fontSize: TYPE.body.fontSize,
+		color: colours.text,
+		backgroundColor: colours.page,
+		borderWidth: 1,
+		borderColor: colours.outline,
+		borderRadius: RADIUS.row,
+		...Platform.select({ web: { outlineColor: colours.accent } })
+	},
+	code: MONOSPACE,
+	multiline: { minHeight: 2.5 * TOUCH_TARGET, textAlignVertical: "top" },
+	invalid: { borderColor: colours.danger }
+}));

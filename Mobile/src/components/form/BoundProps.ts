@@ -1,0 +1,9 @@
+import type { Control, FieldPath, FieldValues } from "react-hook-form";
+
+/** What ties a field to a react-hook-form form. */
+export interface BoundProps<Values extends FieldValues, Output> {
+	control: Control<Values, unknown, Output>;
+	name: FieldPath<Values>;
+	label: string;
+	hint?: string;
+}

@@ -1,0 +1,64 @@
+import { t } from "@mud-client/locales";
+import { useNavigation } from "@react-navigation/native";
+import { type ReactNode, useRef, useState } from "react";
+import { useBackButton } from "@/hooks/UseBackButton";
+import { confirm } from "@/stores/Prompts";
+import { describeError } from "@/utils/Errors";
+import { Banner } from "../Banner";
+import { Button } from "../Button";
+import { Screen, type ScreenProps } from "../Screen";
+
+export interface EditorScreenProps extends Omit<ScreenProps, "onBack" | "leading"> {
+	/** Whether leaving would lose something that was typed. */
+	dirty: boolean;
+
+	/** True closes the editor. False keeps it open, and so does an error, which is shown. */
+	onSave: () => boolean | Promise<boolean>;
+
+	/** Called when the player leaves without saving. */
+	onDiscard?: () => void;
+}
+
+/** A screen with Save and Cancel, which asks before it discards changes. */
+export function EditorScreen({ dirty, onSave, onDiscard, actions, banner, ...screen }: EditorScreenProps): ReactNode {
+	const navigation = useNavigation();
+	const [failure, setFailure] = useState<string | null>(null);
+	const saving = useRef(false);
+
+	async function save(): Promise<void> {
+		if (saving.current) {
+			return;
+		}
+		saving.current = true;
+		setFailure(null);
+		try {
+			if (await onSave()) {
+				navigation.goBack();
+				return;
+			}
+		}
+		catch (error) {
+			setFailure(describeError(error));
+		}
+		saving.current = false;
+	}
+
+	async function cancel(): Promise<void> {
+		const question = { title: t("app:discard.title"), message: t("app:discard.message"), confirmLabel: t("app:discard.confirm"), cancelLabel: t("app:discard.keep") };
+		if (!dirty || await confirm({ ...question, destructive: true })) {
+			onDiscard?.();
+			navigation.goBack();
+		}
+	}
+
+	useBackButton(() => void cancel());
+
+	return (
+		<Screen
+			{...screen}
+			leading={<Button kind="plain" label={t("app:cancel")} onPress={() => void cancel()} />}
+			actions={<>{actions}<Button label={t("app:save")} onPress={() => void save()} /></>}
+			banner={<>{failure !== null && <Banner tone="danger" title={t("app:saveFailed")} message={failure} />}{banner}</>}
+		/>
+	);
+}

@@ -1,0 +1,42 @@
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import type { ReactElement, ReactNode, Ref } from "react";
+import { StyleSheet, View } from "react-native";
+import { COLUMN, SPACE } from "@/theme/Tokens";
+
+export interface CardListProps<Item> extends Pick<FlashListProps<Item>, "scrollEnabled"> {
+	items: readonly Item[];
+	keyOf: (item: Item) => string;
+	renderItem: (item: Item, index: number) => ReactElement;
+	header?: ReactNode;
+	footer?: ReactNode;
+	ref?: Ref<FlashListRef<Item>>;
+}
+
+/** A new first item, or one moved there, must come into view rather than be scrolled past. */
+const KEEP_OFFSET = { disabled: true };
+
+export function CardListRow({ children }: { children: ReactNode }): ReactNode {
+	return <View style={styles.row}>{children}</View>;
+}
+
+/** A virtualised column of cards that fills its parent. */
+export function CardList<Item>({ items, keyOf, renderItem, header, footer, ...rest }: CardListProps<Item>): ReactNode {
+	return (
+		<FlashList
+			{...rest}
+			data={items}
+			keyExtractor={keyOf}
+			renderItem={({ item, index }) => <CardListRow>{renderItem(item, index)}</CardListRow>}
+			ListHeaderComponent={<View style={styles.top}>{header ? <CardListRow>{header}</CardListRow> : null}</View>}
+			ListFooterComponent={<View style={styles.bottom}>{footer ? <CardListRow>{footer}</CardListRow> : null}</View>}
+			maintainVisibleContentPosition={KEEP_OFFSET}
+			keyboardShouldPersistTaps="handled"
+		/>
+	);
+}
+
+const styles = StyleSheet.create({
+	row: { ...COLUMN, paddingHorizontal: SPACE.page, paddingVertical: SPACE.item / 2 },
+	top: { paddingTop: SPACE.page - SPACE.item / 2 },
+	bottom: { paddingBottom: SPACE.page - SPACE.item / 2 }
+});

@@ -1,0 +1,59 @@
+import { t } from "@mud-client/locales";
+import { type ReactNode, useRef } from "react";
+import { View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { showMenu } from "@/stores/Prompts";
+import type { Action } from "@/types/Action";
+import { IconButton } from "../IconButton";
+import type { RowDrag } from "./UseRowDrag";
+
+interface Props {
+	name: string;
+	index: number;
+	count: number;
+	drag: RowDrag;
+	onMove: (from: number, to: number) => void;
+}
+
+const DRAG_SLOP = 4;
+
+/** Dragged, it moves its row. Tapped, or through a screen reader's actions, it offers the same moves one step at a time. */
+export function DragHandle({ name, index, count, drag, onMove }: Props): ReactNode {
+	const dragged = useRef(false);
+	const moves: Action[] = [
+		...index > 0 ? [{ label: t("app:moveUp"), icon: "up", onPress: () => onMove(index, index - 1) } as const] : [],
+		...index < count - 1 ? [{ label: t("app:moveDown"), icon: "down", onPress: () => onMove(index, index + 1) } as const] : []
+	];
+	const pan = Gesture.Pan()
+		.runOnJS(true)
+		.minDistance(DRAG_SLOP)
+		.onStart(() => {
+			dragged.current = true;
+			drag.start(index);
+		})
+		.onUpdate(event => drag.move(event.translationY))
+		.onEnd((_event, completed) => drag.end(completed));
+	return (
+		<GestureDetector gesture={pan}>
+			<View collapsable={false}>
+				<IconButton
+					icon="drag"
+					colour="muted"
+					label={t("app:reorder", { name })}
+					disabled={count < 2}
+					accessibilityActions={moves.map(({ label }) => ({ name: label, label }))}
+					onAccessibilityAction={event => moves.find(({ label }) => label === event.nativeEvent.actionName)?.onPress()}
+					onPressIn={() => {
+						dragged.current = false;
+					}}
+					onPress={() => {
+						// A browser clicks at the end of a drag too.
+						if (!dragged.current) {
+							showMenu({ title: name, actions: moves });
+						}
+					}}
+				/>
+			</View>
+		</GestureDetector>
+	);
+}

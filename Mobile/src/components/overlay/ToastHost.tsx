@@ -1,0 +1,67 @@
+import { t } from "@mud-client/locales";
+import { type ReactNode, useEffect } from "react";
+import { AccessibilityInfo, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { dismissToast, type Toast, useToasts } from "@/stores/Toasts";
+import { themedStyles } from "@/theme/Theme";
+import { RADIUS, SHADOW, SPACE } from "@/theme/Tokens";
+import { AppText } from "../AppText";
+import { Button } from "../Button";
+import { Icon } from "../Icon";
+import { IconButton } from "../IconButton";
+
+const SHOWN_MS = { plain: 4000, withAction: 10_000 };
+
+/** Toasts sit below the header, clear of its buttons, the keyboard and the command field. */
+const HEADER_CLEARANCE = 68;
+
+function ToastView({ toast: { id, message, tone, action } }: { toast: Toast }): ReactNode {
+	const styles = useStyles();
+	useEffect(() => {
+		AccessibilityInfo.announceForAccessibility(message);
+		const timer = setTimeout(() => dismissToast(id), action ? SHOWN_MS.withAction : SHOWN_MS.plain);
+		return () => clearTimeout(timer);
+	}, [id, message, action]);
+	return (
+		<View role="alert" style={styles.toast}>
+			<Icon name={tone === "danger" ? "error" : "info"} colour={tone === "danger" ? "danger" : "accent"} />
+			<AppText variant="secondary" colour="text" numberOfLines={4} style={styles.message}>{message}</AppText>
+			{action && (
+				<Button
+					kind="plain"
+					label={action.label}
+					onPress={() => {
+						dismissToast(id);
+						action.onPress();
+					}}
+				/>
+			)}
+			<IconButton icon="close" colour="muted" label={t("app:dismiss")} onPress={() => dismissToast(id)} />
+		</View>
+	);
+}
+
+export function ToastHost(): ReactNode {
+	const styles = useStyles();
+	const toasts = useToasts(state => state.toasts);
+	const { top } = useSafeAreaInsets();
+	return <View style={[styles.host, { top: top + HEADER_CLEARANCE }]}>{toasts.map(toast => <ToastView key={toast.id} toast={toast} />)}</View>;
+}
+
+const useStyles = themedStyles(colours => ({
+	host: { position: "absolute", left: SPACE.card, right: SPACE.card, alignItems: "center", gap: SPACE.small, pointerEvents: "box-none" },
+	toast: {
+		flexDirection: "row",
+		alignItems: "center",
+		width: "100%",
+		maxWidth: 480,
+		paddingLeft: SPACE.card,
+		paddingVertical: SPACE.tight,
+		backgroundColor: colours.dialog,
+		borderWidth: 1,
+		borderColor: colours.line,
+		borderRadius: RADIUS.dialog,
+		boxShadow: SHADOW.raised
+	},
+	message: { flex: 1, paddingLeft: SPACE.item, paddingVertical: SPACE.tight }
+}));

@@ -1,0 +1,8 @@
+import type { Session } from "@mud-client/engine/session/Session";
+import { useClient } from "./UseClient";
+import { useLive } from "./UseLive";
+
+/** Undefined once the session has been closed. */
+export function useSession(sessionId: string): Session | undefined {
+	return useLive(useClient().sessions).find(session => session.id === sessionId);
+}

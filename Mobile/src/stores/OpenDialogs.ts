@@ -1,0 +1,4 @@
+import { create } from "zustand";
+
+/** How many dialogs cover the screen. */
+export const useOpenDialogs = create<number>(() => 0);

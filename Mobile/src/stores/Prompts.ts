@@ -1,0 +1,36 @@
+import { create } from "zustand";
+import type { Action } from "@/types/Action";
+
+interface Question {
+	readonly title: string;
+	readonly message?: string;
+	readonly confirmLabel: string;
+	readonly cancelLabel?: string;
+	readonly destructive?: boolean;
+}
+
+interface Menu {
+	readonly title: string;
+	readonly actions: readonly Action[];
+}
+
+type Prompt = Question & { readonly kind: "question"; readonly answer: (confirmed: boolean) => void } | Menu & { readonly kind: "menu" };
+
+export const usePrompt = create<Prompt | null>(() => null);
+
+/** Replaces the open prompt. A question that goes unanswered counts as refused. */
+export function setPrompt(prompt: Prompt | null): void {
+	const open = usePrompt.getState();
+	if (open?.kind === "question") {
+		open.answer(false);
+	}
+	usePrompt.setState(prompt, true);
+}
+
+export function confirm(question: Question): Promise<boolean> {
+	return new Promise(answer => setPrompt({ ...question, kind: "question", answer }));
+}
+
+export function showMenu(menu: Menu): void {
+	setPrompt({ ...menu, kind: "menu" });
+}

@@ -1,0 +1,25 @@
+import type { TextStyle, ViewStyle } from "react-native";
+
+export const SPACE = { tight: 4, small: 8, item: 10, card: 12, row: 16, page: 20, dialog: 24 } as const;
+export const RADIUS = { row: 8, card: 10, dialog: 12, pill: 999 } as const;
+export const TOUCH_TARGET = 44;
+export const SHADOW = { card: "0 1px 3px rgba(0, 0, 0, 0.14)", raised: "0 4px 16px rgba(0, 0, 0, 0.3)" } as const;
+
+export const FONTS = { mono: "JetBrainsMono", monoBold: "JetBrainsMono-Bold", monoItalic: "JetBrainsMono-Italic" } as const;
+
+/** Ligatures would redraw `->` and `==` in maps and in code. */
+export const MONOSPACE: TextStyle = { fontFamily: FONTS.mono, fontVariant: ["no-contextual", "no-common-ligatures"] };
+
+export const TYPE = {
+	title: { fontSize: 24, lineHeight: 30, fontWeight: "700" },
+	heading: { fontSize: 17, lineHeight: 22, fontWeight: "700" },
+	strong: { fontSize: 16, lineHeight: 22, fontWeight: "600" },
+	body: { fontSize: 16, lineHeight: 22 },
+	label: { fontSize: 14, lineHeight: 20, fontWeight: "600" },
+	secondary: { fontSize: 14, lineHeight: 20 },
+	caption: { fontSize: 12, lineHeight: 16 },
+	code: { ...MONOSPACE, fontSize: 14, lineHeight: 20 }
+} as const satisfies Record<string, TextStyle>;
+
+/** Keeps a list or a form readable on a wide screen. */
+export const COLUMN = { width: "100%", maxWidth: 720, alignSelf: "center" } as const satisfies ViewStyle;
