@@ -1,0 +1,74 @@
+import type { Client } from "@mud-client/engine/client/Client";
+import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { useFonts } from "expo-font";
+import { StatusBar } from "expo-status-bar";
+import { type ReactNode, useMemo, useState } from "react";
+import { Platform, StyleSheet, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import { PromptHost } from "@/components/overlay/PromptHost";
+import { ToastHost } from "@/components/overlay/ToastHost";
+import { FailureToasts } from "@/features/plugins/FailureToasts";
+import { ClientContext } from "@/hooks/UseClient";
+import { Navigator } from "@/navigation/Navigator";
+import { isAlwaysDark } from "@/navigation/Screens";
+import { useOpenDialogs } from "@/stores/OpenDialogs";
+import { FONT_FILES } from "@/theme/Fonts";
+import { ThemeProvider, useTheme } from "@/theme/Theme";
+
+/** What lies over every screen, in that screen's theme. */
+function Overlays(): ReactNode {
+	const { dark } = useTheme();
+	return (
+		<>
+			<StatusBar style={dark ? "light" : "dark"} />
+			<ToastHost />
+			<PromptHost />
+		</>
+	);
+}
+
+function Navigation(): ReactNode {
+	const { dark, colours } = useTheme();
+	const [onDarkScreen, setOnDarkScreen] = useState(false);
+
+	// A phone's modal hides what is behind it from screen readers by itself.
+	const covered = useOpenDialogs(count => count > 0) && Platform.OS === "web";
+	const theme = useMemo(() => ({
+		...dark ? DarkTheme : DefaultTheme,
+		colors: { primary: colours.accent, background: colours.page, card: colours.page, text: colours.text, border: colours.line, notification: colours.danger }
+	}), [dark, colours]);
+
+	return (
+		<NavigationContainer theme={theme} documentTitle={{ enabled: false }} onStateChange={state => setOnDarkScreen(isAlwaysDark(state?.routes[state.index]?.name ?? ""))}>
+			<View aria-hidden={covered} style={styles.fill}><Navigator /></View>
+			<FailureToasts />
+			<ThemeProvider dark={onDarkScreen}><Overlays /></ThemeProvider>
+		</NavigationContainer>
+	);
+}
+
+export function App({ client }: { client: Client }): ReactNode {
+	const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+
+	// A browser redraws text when its font arrives, so only a phone has to wait.
+	if (!fontsLoaded && !fontError && Platform.OS !== "web") {
+		return null;
+	}
+	return (
+		<ClientContext value={client}>
+			<GestureHandlerRootView style={styles.fill}>
+				<SafeAreaProvider>
+					<KeyboardProvider>
+						<ThemeProvider><Navigation /></ThemeProvider>
+					</KeyboardProvider>
+				</SafeAreaProvider>
+			</GestureHandlerRootView>
+		</ClientContext>
+	);
+}
+
+const styles = StyleSheet.create({
+	fill: { flex: 1 }
+});

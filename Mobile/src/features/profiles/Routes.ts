@@ -1,0 +1,7 @@
+import { ServersScreen } from "./ServersScreen";
+
+export type ProfileRoutes = {
+	Servers: undefined;
+};
+
+export const PROFILE_SCREENS = { Servers: ServersScreen };

@@ -1,0 +1,9 @@
+import { t } from "@mud-client/locales";
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { Screen } from "@/components/Screen";
+
+export function SettingsScreen(): ReactNode {
+	const navigation = useNavigation();
+	return <Screen title={t("app:tabs.Settings")} onBack={navigation.goBack}>{null}</Screen>;
+}

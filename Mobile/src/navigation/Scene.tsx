@@ -1,0 +1,32 @@
+import { useIsFocused } from "@react-navigation/native";
+import { type ReactNode, useMemo } from "react";
+import { StyleSheet, View } from "react-native";
+import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
+import { ThemeProvider } from "@/theme/Theme";
+import { isAlwaysDark } from "./Screens";
+import { showsTabBar } from "./Tabs";
+
+/** These keep their place while one of their editors is open. Every other screen is mounted afresh on each visit, and costs nothing meanwhile. */
+const KEPT_MOUNTED = ["Automation", "Plugins"];
+
+/** Wraps each route's screen. */
+export function Scene({ routeName, children }: { routeName: string; children: ReactNode }): ReactNode {
+	const focused = useIsFocused();
+	const windowInsets = useSafeAreaInsets();
+	const insets = useMemo(() => showsTabBar(routeName) ? { ...windowInsets, bottom: 0 } : windowInsets, [routeName, windowInsets]);
+	if (!focused && !KEPT_MOUNTED.includes(routeName)) {
+		return null;
+	}
+	return (
+		<ThemeProvider dark={isAlwaysDark(routeName)}>
+			<SafeAreaInsetsContext value={insets}>
+				<View aria-hidden={!focused} style={[styles.scene, !focused && styles.hidden]}>{children}</View>
+			</SafeAreaInsetsContext>
+		</ThemeProvider>
+	);
+}
+
+const styles = StyleSheet.create({
+	scene: { flex: 1 },
+	hidden: { display: "none" }
+});

@@ -1,0 +1,24 @@
+import { AUTOMATION_SCREENS } from "@/features/automation/Routes";
+import { CHAT_SCREENS } from "@/features/chat/Routes";
+import { GAUGES_SCREENS } from "@/features/gauges/Routes";
+import { MAP_SCREENS } from "@/features/map/Routes";
+import { PLUGIN_SCREENS } from "@/features/plugins/Routes";
+import { PROFILE_SCREENS } from "@/features/profiles/Routes";
+import { SessionScreen } from "@/features/session/SessionScreen";
+import { SettingsScreen } from "@/features/settings/SettingsScreen";
+import type { AppRoutes } from "./Routes";
+
+const DARK_SCREENS = { Session: SessionScreen, ...GAUGES_SCREENS, ...CHAT_SCREENS, ...MAP_SCREENS };
+
+/** The first is the start screen. */
+export const SCREENS = {
+	...PROFILE_SCREENS,
+	...AUTOMATION_SCREENS,
+	...PLUGIN_SCREENS,
+	...DARK_SCREENS,
+	Settings: SettingsScreen
+} satisfies Record<keyof AppRoutes, unknown>;
+
+export function isAlwaysDark(routeName: string): boolean {
+	return routeName in DARK_SCREENS;
+}

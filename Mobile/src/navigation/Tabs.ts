@@ -1,0 +1,14 @@
+import type { IconName } from "@/constants/Icons";
+
+export const TABS = [
+	{ name: "Servers", icon: "servers" },
+	{ name: "Session", icon: "session" },
+	{ name: "Automation", icon: "automation" },
+	{ name: "Plugins", icon: "plugins" },
+	{ name: "Settings", icon: "settings" }
+] as const satisfies readonly { name: string; icon: IconName }[];
+
+/** Session's toolbar owns the bottom edge, and an editor is left by Save or Cancel. */
+export function showsTabBar(routeName: string): boolean {
+	return routeName !== "Session" && TABS.some(tab => tab.name === routeName);
+}
