@@ -1,0 +1,94 @@
+import { MAX_LINE_LENGTH } from "../constants/Limits";
+import { ESC, withoutSgr } from "./Sgr";
+import { StyleTracker } from "./StyleTracker";
+
+/** Takes a line's clean text, and the SGR sequence for the style that it starts in. */
+type LineSink = (clean: string, opening: string) => void;
+
+const TAB_STOP = " ".repeat(8);
+
+/** The last place at or before `limit` that is inside neither a sequence nor a surrogate pair. */
+function safeCut(clean: string, limit: number): number {
+	const sequence = clean.lastIndexOf(ESC, limit);
+	if (sequence !== -1 && clean.indexOf("m", sequence) >= limit) {
+		return sequence;
+	}
+	const code = clean.charCodeAt(limit);
+	return limit > 0 && code >= 0xdc00 && code <= 0xdfff ? limit - 1 : limit;
+}
+
+/** Gathers clean text into lines of a bounded length. */
+export class LineBuffer {
+	private readonly styles = new StyleTracker();
+	private clean = "";
+	private column = 0;
+
+	/** The last line ended without a break, which may still come. */
+	private awaitsBreak = false;
+
+	constructor(private readonly sink: LineSink) {}
+
+	/** The unfinished line's clean text. */
+	get text(): string {
+		return this.clean;
+	}
+
+	/** The sequence for the style that the unfinished line starts in. */
+	get opening(): string {
+		return this.styles.sgr;
+	}
+
+	/** How many visible characters the unfinished line has. */
+	get width(): number {
+		return this.column;
+	}
+
+	append(clean: string): void {
+		let rest = clean;
+		while (this.clean.length + rest.length > MAX_LINE_LENGTH) {
+			const cut = safeCut(rest, MAX_LINE_LENGTH - this.clean.length);
+			this.add(rest.slice(0, cut));
+			rest = rest.slice(cut);
+			this.flush(this.column > 0);
+		}
+		this.add(rest);
+	}
+
+	appendTab(): void {
+		this.append(TAB_STOP.slice(this.column % TAB_STOP.length));
+	}
+
+	/** Adds a line's last text, and its break. */
+	endLine(clean: string): void {
+		if (this.clean === "" && !this.awaitsBreak && clean.length <= MAX_LINE_LENGTH) {
+			this.sink(clean, this.styles.advance(clean));
+			return;
+		}
+		this.append(clean);
+		this.flush(this.column > 0 || !this.awaitsBreak);
+	}
+
+	/** Drops the unfinished line, if it has visible text. A break straight after adds no blank line. */
+	cut(): void {
+		if (this.column > 0) {
+			this.flush(false);
+			this.awaitsBreak = true;
+		}
+	}
+
+	private add(clean: string): void {
+		this.clean += clean;
+		this.column += withoutSgr(clean).length;
+	}
+
+	private flush(deliver: boolean): void {
+		const { clean } = this;
+		const opening = this.styles.advance(clean);
+		this.clean = "";
+		this.column = 0;
+		this.awaitsBreak = false;
+		if (deliver) {
+			this.sink(clean, opening);
+		}
+	}
+}

@@ -1,0 +1,80 @@
+import type { Span } from "../types/Span";
+import { LineBuffer } from "./LineBuffer";
+import { coloursOf } from "./Palette";
+import { ESC, RESET, withoutSgr } from "./Sgr";
+import { applySgr, DEFAULT_STYLE, isSameStyle, type Style } from "./Style";
+import { TextScanner } from "./TextScanner";
+
+export interface StyledRun {
+	text: string;
+	readonly style: Style;
+}
+
+const CONTROL = /[\x00-\x1f\x7f-\x9f]/;
+
+/** One immutable line. It caches nothing, since tens of thousands stay in scrollback and few are ever read twice. */
+export class StyledText {
+	/**
+	 * For this package's parsers. Other text goes through `plain` or `parse`.
+	 * @param clean Only printable characters and whole SGR sequences.
+	 * @param opening The SGR sequence for the style that earlier lines left on.
+	 */
+	constructor(private readonly clean: string, private readonly opening: string) {}
+
+	/** One line in the default style. Escape sequences vanish, and line breaks become spaces. */
+	static plain(text: string): StyledText {
+		return new StyledText(CONTROL.test(text) ? StyledText.parse(text).map(line => line.text()).join(" ") : text, "");
+	}
+
+	/** Splits at line breaks, and colour carries over them. There is always a line, and a trailing break adds none. */
+	static parse(ansi: string): StyledText[] {
+		const parsed: StyledText[] = [];
+		const lines = new LineBuffer((clean, opening) => parsed.push(new StyledText(clean, opening)));
+		new TextScanner(lines).write(ansi);
+		if (lines.width > 0 || parsed.length === 0) {
+			lines.endLine("");
+		}
+		return parsed;
+	}
+
+	/** How many characters it keeps in memory, colour codes included. */
+	get size(): number {
+		return this.clean.length;
+	}
+
+	/** Without escapes or controls, and with tabs expanded. Built on each call. */
+	text(): string {
+		return withoutSgr(this.clean);
+	}
+
+	/** Self-contained and safe to print: it holds only SGR sequences, and leaves the default style on. */
+	ansi(): string {
+		const { clean, opening } = this;
+		return (opening !== "" || clean.includes(ESC)) && !clean.endsWith(RESET) ? opening + clean + RESET : opening + clean;
+	}
+
+	spans(): Span[] {
+		return this.runs().map(({ text, style }) => ({ text, ...style, ...coloursOf(style) }));
+	}
+
+	/** The text in runs of one style, none empty. */
+	runs(): StyledRun[] {
+		const runs: StyledRun[] = [];
+		let style = DEFAULT_STYLE;
+		(this.opening + this.clean).split(ESC).forEach((piece, index) => {
+			const textStart = index === 0 ? 0 : piece.indexOf("m") + 1;
+			if (index > 0) {
+				style = applySgr(style, piece.slice(1, textStart - 1));
+			}
+			const text = piece.slice(textStart);
+			const last = runs[runs.length - 1];
+			if (last && isSameStyle(last.style, style)) {
+				last.text += text;
+			}
+			else if (text !== "") {
+				runs.push({ text, style });
+			}
+		});
+		return runs;
+	}
+}

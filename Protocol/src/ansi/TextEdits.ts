@@ -1,0 +1,59 @@
+import { RESET } from "./Sgr";
+import { BACKGROUND, DEFAULT_STYLE, FOREGROUND, RGB, styleToSgr } from "./Style";
+import { StyledText, type StyledRun } from "./StyledText";
+
+const MASK = "********";
+const HEX_COLOUR = /^#([\da-f]{2})([\da-f]{2})([\da-f]{2})$/i;
+
+function trueColour(layer: number, colour: string | undefined): string | null {
+	const channels = HEX_COLOUR.exec(colour ?? "")?.slice(1);
+	return channels ? [layer, RGB, ...channels.map(channel => parseInt(channel, 16))].join(";") : null;
+}
+
+function fromRuns(runs: readonly StyledRun[]): StyledText {
+	const pieces = runs.filter(({ text }) => text !== "").map(({ text, style }) => {
+		const opening = styleToSgr(style);
+		return opening === "" ? text : opening + text + RESET;
+	});
+	return new StyledText(pieces.join(""), "");
+}
+
+/** The sequence that turns a style on. Colours are `#rrggbb`. */
+export function sgrFor(style: { fg?: string; bg?: string; bold?: boolean }): string {
+	return styleToSgr({ ...DEFAULT_STYLE, fg: trueColour(FOREGROUND, style.fg), bg: trueColour(BACKGROUND, style.bg), bold: style.bold ?? false });
+}
+
+/** Gives the text between two offsets of `text()` a `#rrggbb` foreground. */
+export function highlight(content: StyledText, start: number, end: number, colour: string): StyledText {
+	const fg = trueColour(FOREGROUND, colour);
+	let offset = 0;
+	return fromRuns(content.runs().flatMap(({ text, style }) => {
+		const from = Math.max(0, start - offset);
+		const to = Math.max(from, end - offset);
+		offset += text.length;
+		return [{ text: text.slice(0, from), style }, { text: text.slice(from, to), style: { ...style, fg } }, { text: text.slice(to), style }];
+	}));
+}
+
+/** Hides every occurrence of a secret, even one that has colour codes inside it. */
+export function mask(content: StyledText, secret: string): StyledText {
+	const text = content.text();
+	let found = secret === "" ? -1 : text.indexOf(secret);
+	if (found === -1) {
+		return content;
+	}
+	let position = 0;
+	let runEnd = 0;
+	return fromRuns(content.runs().map(run => {
+		runEnd += run.text.length;
+		let masked = "";
+		while (found !== -1 && found < runEnd) {
+			masked += text.slice(position, found) + MASK;
+			position = found + secret.length;
+			found = text.indexOf(secret, position);
+		}
+		masked += text.slice(position, runEnd);
+		position = Math.max(position, runEnd);
+		return { text: masked, style: run.style };
+	}));
+}

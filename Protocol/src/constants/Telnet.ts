@@ -1,0 +1,3 @@
+export const COMMAND = { EOR: 239, SE: 240, NOP: 241, GA: 249, SB: 250, WILL: 251, WONT: 252, DO: 253, DONT: 254, IAC: 255 } as const;
+
+export const OPTION = { ECHO: 1, TTYPE: 24, EOR: 25, NAWS: 31, CHARSET: 42, MSDP: 69, GMCP: 201 } as const;

@@ -1,0 +1,48 @@
+import type { ChatReport, GameMessage, RoomReport, Vitals } from "../types/GameData";
+import { isJsonObject, type Json } from "../types/Json";
+import { readChat } from "./Chat";
+import { fieldsOf } from "./Fields";
+import { MSDP_ROOM, readRoom } from "./Rooms";
+import { VitalsTracker } from "./VitalsTracker";
+
+/** What one message said, in the same shape on every game. */
+export interface GameFacts {
+	/** All that are known so far, as a new object. Present when the message carried any. */
+	vitals?: Vitals;
+	room?: RoomReport;
+	chat?: ChatReport;
+}
+
+const GMCP_TOPICS: ReadonlyMap<string, keyof GameFacts> = new Map([
+	["char.vitals", "vitals"],
+	["char.maxstats", "vitals"],
+	["room.info", "room"],
+	["comm.channel", "chat"],
+	["comm.channel.text", "chat"]
+]);
+
+/** Turns one connection's messages into vitals, rooms and chat. */
+export class Dialect {
+	private readonly vitals = new VitalsTracker();
+
+	readGmcp({ name, data }: GameMessage): GameFacts {
+		const topic = GMCP_TOPICS.get(name.toLowerCase());
+		if (!topic || !isJsonObject(data)) {
+			return {};
+		}
+		const fields = fieldsOf(data);
+		switch (topic) {
+			case "vitals":
+				return { vitals: this.vitals.readGmcp(fields) };
+			case "room":
+				return { room: readRoom(fields) };
+			case "chat":
+				return { chat: readChat(fields) };
+		}
+	}
+
+	readMsdp(variables: ReadonlyMap<string, Json>): GameFacts {
+		const room = variables.get(MSDP_ROOM);
+		return { vitals: this.vitals.readMsdp(variables), room: isJsonObject(room) ? readRoom(fieldsOf(room)) : undefined };
+	}
+}
