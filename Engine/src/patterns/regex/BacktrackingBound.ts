@@ -1,0 +1,157 @@
+import { ANY_CHARACTER, overlap, union, type CharacterSet } from "./CharacterSet";
+import { larger, ONCE, PER_CHARACTER, plus, times, UNBOUNDED, type Growth } from "./Growth";
+import { AT_END, either, openingOf, type Opening } from "./Opening";
+import { canBeEmpty, NOTHING, period, sum, type RegexNode, type Repeat } from "./RegexTree";
+
+/** A repeat of at most this many rounds is counted by its rounds, and a longer one by the text. */
+const MAX_COUNTED_ROUNDS = 128;
+
+/** A lookbehind reads the text that the loops around it have passed, so their places are not picked in order. */
+const LOOKBEHIND_WEIGHT = 4;
+
+/** Trying a node and what follows it takes at most `steps`, plus `exits` times the most that what follows can take. */
+interface Cost {
+	readonly steps: Growth;
+	readonly exits: Growth;
+}
+
+/** The search for a place to start is one more loop, before the regex. */
+const SEARCH: Repeat = { kind: "repeat", body: { kind: "set", set: ANY_CHARACTER }, min: 0, max: Infinity, greedy: false, captures: [0, 0] };
+
+/** The most steps that a backtracking engine can take to search any text. */
+export function backtrackingBound(root: RegexNode): Growth {
+	return isAnchored(root) ? plus(total(root), PER_CHARACTER) : total({ kind: "sequence", items: [SEARCH, root] });
+}
+
+function total(node: RegexNode): Growth {
+	const { steps, exits } = costOf(node, AT_END);
+	return plus(steps, exits);
+}
+
+function isAnchored(node: RegexNode): boolean {
+	switch (node.kind) {
+		case "assertion":
+			return node.symbol === "^";
+		case "sequence":
+			return node.items.length > 0 && isAnchored(node.items[0]!);
+		case "choice":
+			return node.options.every(isAnchored);
+		case "capture":
+			return isAnchored(node.body);
+		default:
+			return false;
+	}
+}
+
+function longestMatch(node: RegexNode): number {
+	switch (node.kind) {
+		case "text":
+			return node.text.length;
+		case "sequence":
+			return sum(node.items, longestMatch);
+		case "choice":
+			return Math.max(...node.options.map(longestMatch));
+		case "capture":
+			return longestMatch(node.body);
+		case "repeat":
+			return node.max * longestMatch(node.body) || 0;
+		default:
+			return 1;
+	}
+}
+
+function costOf(node: RegexNode, rest: Opening): Cost {
+	switch (node.kind) {
+		case "text":
+			return { steps: [node.text.length], exits: ONCE };
+		case "sequence":
+			return sequenceCost(node.items, rest);
+		case "choice":
+			return choiceCost(node.options, rest);
+		case "capture":
+			return costOf(node.body, rest);
+		case "repeat":
+			return node.max <= 1 ? choiceCost([node.body, NOTHING], rest) : repeatCost(node, rest);
+		case "lookahead":
+			return { steps: total(node.body), exits: ONCE };
+		case "lookbehind": {
+			const steps = total(node.body);
+			return { steps: steps.length > 1 ? times(steps, [LOOKBEHIND_WEIGHT]) : steps, exits: ONCE };
+		}
+		case "backreference": {
+			const length = node.group ? longestMatch(node.group) : Infinity;
+			return { steps: length <= MAX_COUNTED_ROUNDS ? [length + 1] : PER_CHARACTER, exits: ONCE };
+		}
+		default:
+			return { steps: ONCE, exits: ONCE };
+	}
+}
+
+function sequenceCost(items: readonly RegexNode[], rest: Opening): Cost {
+	let steps: Growth = [0];
+	let exits = ONCE;
+	let after = rest;
+	for (let index = items.length - 1; index >= 0; index--) {
+		const item = costOf(items[index]!, after);
+		steps = plus(item.steps, times(item.exits, steps));
+		exits = times(item.exits, exits);
+		after = openingOf(items[index]!, after);
+	}
+	return { steps, exits };
+}
+
+/** Options that can't begin with the same character never both get far. */
+function choiceCost(options: readonly RegexNode[], rest: Opening): Cost {
+	let steps: Growth = [0];
+	let exits: Growth = [0];
+	let quickSteps = 0;
+	let seen: CharacterSet = [];
+	for (const option of options) {
+		const cost = costOf(option, rest);
+		const opening = openingOf(option, rest);
+		const join = overlap(seen, opening.first) ? plus : larger;
+		steps = join(steps, cost.steps);
+		exits = join(exits, cost.exits);
+		quickSteps += opening.quickSteps;
+		seen = union(seen, opening.first);
+	}
+	return { steps: plus(steps, [quickSteps]), exits };
+}
+
+function repeatCost(repeat: Repeat, rest: Opening): Cost {
+	const round = openingOf(repeat.body, rest);
+	const body = costOf(repeat.body, either(round, rest));
+	const roundSteps = plus(body.steps, [rest.quickSteps + 1]);
+	if (body.exits.length > 1 || body.exits[0]! > 1) {
+		const paths = ambiguousPaths(repeat, body.exits);
+		return { steps: times(paths, roundSteps), exits: paths };
+	}
+	const isCounted = repeat.max <= MAX_COUNTED_ROUNDS;
+	const rounds = isCounted ? [repeat.max + 1] : [repeat.min + 1, 1];
+	if (!overlap(round.first, rest.first)) {
+		return { steps: times(rounds, roundSteps), exits: ONCE };
+	}
+	if (isCounted) {
+		return { steps: times(rounds, roundSteps), exits: [repeat.max - repeat.min + 1] };
+	}
+	if (!rest.text) {
+		return { steps: times(rounds, roundSteps), exits: rounds };
+	}
+
+	// Text that follows fits only so often, and each character lies in at most one failed try for each time that the text's first character recurs.
+	const folded = rest.text.toUpperCase();
+	const failedTries = folded.split(folded[0]!).length - 1;
+	return { steps: times(rounds, plus(roundSteps, [failedTries])), exits: [1, 1 / period(rest.text)] };
+}
+
+/** A round that can end in several ways multiplies the paths, round after round. */
+function ambiguousPaths(repeat: Repeat, exitsPerRound: Growth): Growth {
+	if (repeat.max > MAX_COUNTED_ROUNDS || canBeEmpty(repeat.body)) {
+		return UNBOUNDED;
+	}
+	let paths = ONCE;
+	for (let round = 0; round < repeat.max; round++) {
+		paths = plus(ONCE, times(paths, exitsPerRound));
+	}
+	return paths;
+}

@@ -1,0 +1,58 @@
+import { characterSet, union, type CharacterSet } from "./CharacterSet";
+import { canBeEmpty, sum, type RegexNode } from "./RegexTree";
+
+/** How the rest of a regex begins, which decides where trying it is cheap. */
+export interface Opening {
+	/** Before any other character it is done within `quickSteps`. Never empty. */
+	readonly first: CharacterSet;
+	readonly quickSteps: number;
+
+	/** The text that it must begin with, or none. */
+	readonly text: string;
+}
+
+/** The end of the text counts as one more character. */
+const END = 0x10000;
+const MAX_TEXT_LENGTH = 16;
+
+export const AT_END: Opening = { first: [[END, END]], quickSteps: 1, text: "" };
+const ANYWHERE: Opening = { first: [[0, END]], quickSteps: 1, text: "" };
+
+export function either(a: Opening, b: Opening): Opening {
+	return { first: union(a.first, b.first), quickSteps: a.quickSteps + b.quickSteps, text: "" };
+}
+
+/** How the node begins when `rest` comes after it. */
+export function openingOf(node: RegexNode, rest: Opening): Opening {
+	switch (node.kind) {
+		case "text":
+			return { first: characterSet(node.text.charCodeAt(0), node.ignoreCase), quickSteps: 1, text: node.text.slice(0, MAX_TEXT_LENGTH) };
+		case "set":
+			return node.set.length > 0 ? { first: node.set, quickSteps: 1, text: "" } : AT_END;
+		case "sequence": {
+			const firstToConsume = node.items.findIndex(item => !canBeEmpty(item));
+			return (firstToConsume < 0 ? node.items : node.items.slice(0, firstToConsume + 1)).reduceRight((after, item) => openingOf(item, after), rest);
+		}
+		case "choice": {
+			const options = node.options.map(option => openingOf(option, rest));
+			return { first: union([], options.flatMap(option => option.first)), quickSteps: sum(options, option => option.quickSteps), text: "" };
+		}
+		case "capture":
+			return openingOf(node.body, rest);
+		case "repeat": {
+			const body = openingOf(node.body, rest);
+			if (canBeEmpty(node.body)) {
+				return either({ ...body, quickSteps: body.quickSteps * (node.min + 1) }, rest);
+			}
+			return node.min === 0 ? either(body, rest) : { ...body, text: "" };
+		}
+		case "assertion":
+			return node.symbol === "$" ? AT_END : { ...rest, quickSteps: rest.quickSteps + 1 };
+		case "lookahead":
+			return either(openingOf(node.body, AT_END), rest);
+		case "backreference":
+			return node.group ? either(openingOf(node.group, AT_END), rest) : ANYWHERE;
+		case "lookbehind":
+			return ANYWHERE;
+	}
+}

@@ -1,0 +1,90 @@
+import { t } from "@mud-client/locales";
+import type { TextMatch, TextPattern } from "@mud-client/scripting/types/PluginHost";
+import { GUARANTEED_LINE_LENGTH, LINEAR_STEP_COST, MAX_LINEAR_WIDTH, NATIVE_STEP_BUDGET, NATIVE_STEP_CEILING, NATIVE_STEPS_PER_PLUGIN_STEP } from "../Limits";
+import { backtrackingBound } from "./BacktrackingBound";
+import { valueAt, type Growth } from "./Growth";
+import { linearProgram, type LinearNode } from "./LinearProgram";
+import { LinearRegex } from "./LinearRegex";
+import { readRegex } from "./RegexReader";
+import { RegexRefusal } from "./RegexRefusal";
+import type { RegexTree } from "./RegexTree";
+import { requiredLiterals } from "./RequiredLiterals";
+
+const IGNORE_CASE = "(?i)";
+
+/** A regex that runs on the platform's own engine while its worst case for the text is small, and otherwise on the linear one. */
+export class RegexPattern implements TextPattern {
+	readonly literals: readonly string[];
+
+	private readonly native: RegExp;
+
+	private readonly tree: RegexTree;
+
+	private readonly bound: Growth;
+
+	/** Null if the linear engine can't run it. Worked out when first needed. */
+	private program: LinearNode | null | undefined;
+
+	private linear: LinearRegex | undefined;
+
+	/** Throws a RegexRefusal. */
+	constructor(source: string) {
+		const ignoreCase = source.startsWith(IGNORE_CASE);
+		const body = ignoreCase ? source.slice(IGNORE_CASE.length) : source;
+		try {
+			this.tree = readRegex(body, ignoreCase);
+			this.native = new RegExp(body, ignoreCase ? "i" : "");
+		}
+		catch (error) {
+			throw error instanceof SyntaxError ? new RegexRefusal(t("patterns:invalid", { reason: error.message.split(": ").pop()!.toLowerCase() })) : error;
+		}
+		this.literals = requiredLiterals(this.tree.root);
+		this.bound = backtrackingBound(this.tree.root);
+		if (valueAt(this.bound, GUARANTEED_LINE_LENGTH) > NATIVE_STEP_CEILING && !this.linearProgram()) {
+			throw new RegexRefusal(t(this.tree.needsBacktracking ? "patterns:risky" : "patterns:tooLarge"));
+		}
+	}
+
+	match(text: string): TextMatch | null {
+		const nativeSteps = valueAt(this.bound, text.length);
+		if (nativeSteps <= NATIVE_STEP_BUDGET) {
+			return this.matchNatively(text);
+		}
+		if (this.linearSteps(text.length) < nativeSteps) {
+			this.linear ??= new LinearRegex(this.linearProgram()!, this.tree.captureCount);
+			return this.linear.match(text);
+		}
+		return this.linearProgram() || nativeSteps <= NATIVE_STEP_CEILING ? this.matchNatively(text) : null;
+	}
+
+	steps(textLength: number): number {
+		let steps = valueAt(this.bound, textLength);
+		if (steps > NATIVE_STEP_BUDGET) {
+			steps = Math.min(steps, this.linearProgram() ? this.linearSteps(textLength) : NATIVE_STEP_CEILING);
+		}
+		return Math.ceil(steps / NATIVE_STEPS_PER_PLUGIN_STEP);
+	}
+
+	private linearProgram(): LinearNode | null {
+		if (this.program === undefined) {
+			this.program = this.tree.needsBacktracking ? null : linearProgram(this.tree.root, MAX_LINEAR_WIDTH);
+		}
+		return this.program;
+	}
+
+	private linearSteps(textLength: number): number {
+		return (this.linearProgram()?.width ?? Infinity) * (textLength + 1) * LINEAR_STEP_COST;
+	}
+
+	private matchNatively(text: string): TextMatch | null {
+		const found = this.native.exec(text);
+		if (!found) {
+			return null;
+		}
+		const captures: string[] = [];
+		for (let index = 1; index < found.length; index++) {
+			captures.push(found[index] ?? "");
+		}
+		return { start: found.index, end: found.index + found[0].length, captures };
+	}
+}

@@ -1,0 +1,74 @@
+import { sum, type RegexNode } from "./RegexTree";
+
+/** Neighbouring choices are multiplied out only this far. */
+const MAX_SPELLINGS = 16;
+
+interface Knowledge {
+	/** Every text that the node can match, where they are few. */
+	readonly spellings: readonly string[] | null;
+
+	/** Each match holds one of these. The empty string says nothing. */
+	readonly required: readonly string[];
+}
+
+const EMPTY: readonly string[] = [""];
+const UNKNOWN: Knowledge = { spellings: null, required: EMPTY };
+
+const exactly = (spellings: readonly string[]): Knowledge => ({ spellings, required: spellings });
+
+/** Literals of which any matching text holds one, letter case aside. Empty when there are none. */
+export function requiredLiterals(root: RegexNode): readonly string[] {
+	const { required } = study(root);
+	return required.includes("") ? [] : required;
+}
+
+function study(node: RegexNode): Knowledge {
+	switch (node.kind) {
+		case "text":
+			return exactly([node.text]);
+		case "set":
+			return sum(node.set, range => range[1] - range[0] + 1) === 1 ? exactly([String.fromCharCode(node.set[0]![0])]) : UNKNOWN;
+		case "sequence":
+			return studySequence(node.items);
+		case "choice": {
+			const options = node.options.map(study);
+			const required = options.flatMap(option => option.required);
+			return { required, spellings: options.every(option => option.spellings) ? options.flatMap(option => option.spellings!) : null };
+		}
+		case "capture":
+			return study(node.body);
+		case "repeat": {
+			const { spellings, required } = study(node.body);
+			if (node.min > 0) {
+				return { spellings: null, required };
+			}
+			return node.max === 1 && spellings ? exactly([...spellings, ""]) : UNKNOWN;
+		}
+		case "backreference":
+			return UNKNOWN;
+		default:
+			return exactly(EMPTY);
+	}
+}
+
+function studySequence(items: readonly RegexNode[]): Knowledge {
+	let best = EMPTY;
+	let run = EMPTY;
+	let unbroken = true;
+	for (const { spellings, required } of items.map(study)) {
+		if (spellings && run.length * spellings.length <= MAX_SPELLINGS) {
+			run = run.flatMap(start => spellings.map(rest => start + rest));
+		}
+		else {
+			unbroken = false;
+			run = spellings ?? EMPTY;
+		}
+		best = rarer(rarer(best, required), run);
+	}
+	return { spellings: unbroken ? run : null, required: best };
+}
+
+function rarer(a: readonly string[], b: readonly string[]): readonly string[] {
+	const shortest = (literals: readonly string[]): number => literals.reduce((least, literal) => Math.min(least, literal.length), Infinity);
+	return (shortest(b) - shortest(a) || a.length - b.length) > 0 ? b : a;
+}
