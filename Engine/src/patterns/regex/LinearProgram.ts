@@ -1,5 +1,5 @@
 import { characterSet, type CharacterSet } from "./CharacterSet";
-import { canBeEmpty, NOTHING, period, sum, type RegexNode, type Repeat } from "./RegexTree";
+import { canBeEmpty, period, sum, type RegexNode, type Repeat } from "./RegexTree";
 
 /** A regex in the terms in which RE2 and JavaScript agree. */
 export type LinearNode
@@ -14,6 +14,9 @@ interface Way {
 	readonly node: LinearNode;
 	readonly empty: boolean;
 }
+
+const EMPTY: LinearNode = { kind: "sequence", parts: [], width: 1 };
+const SKIP: Way = { node: EMPTY, empty: true };
 
 class TooWide extends Error {}
 
@@ -95,11 +98,11 @@ class Rewriter {
 
 	private rounds(repeat: Repeat, body: LinearNode, min: number, max: number): LinearNode {
 		if (max === 0) {
-			return this.rewrite(NOTHING);
+			return EMPTY;
 		}
 		const [from, to] = repeat.captures;
 		const isOneCapture = repeat.body.kind === "capture" && to - from === 1;
-		const round = from === to || isOneCapture ? body : this.join("sequence", [this.group(this.rewrite(NOTHING), repeat.captures), body]);
+		const round = from === to || isOneCapture ? body : this.join("sequence", [this.group(EMPTY, repeat.captures), body]);
 		return { kind: "repeat", body: round, min, max, greedy: repeat.greedy, width: (round.width + 1) * (max === Infinity ? Math.max(min, 1) : max) };
 	}
 
@@ -127,7 +130,7 @@ class Rewriter {
 			case "capture":
 				return this.ways(node.body).map(way => ({ ...way, node: this.group(way.node, [node.index, node.index + 1]) }));
 			case "sequence":
-				return node.items.reduceRight<readonly Way[]>((rest, item) => this.chain(this.ways(item), rest), [{ node: this.rewrite(NOTHING), empty: true }]);
+				return node.items.reduceRight<readonly Way[]>((rest, item) => this.chain(this.ways(item), rest), [SKIP]);
 			case "repeat":
 				return this.repeatWays(node);
 			default:
@@ -136,9 +139,8 @@ class Rewriter {
 	}
 
 	private repeatWays(repeat: Repeat): readonly Way[] {
-		const none = { node: this.rewrite(NOTHING), empty: true };
 		const some = { node: this.optionalRounds(repeat, 1), empty: false };
-		let ways: readonly Way[] = repeat.max === repeat.min ? [none] : repeat.greedy ? [some, none] : [none, some];
+		let ways: readonly Way[] = repeat.max === repeat.min ? [SKIP] : repeat.greedy ? [some, SKIP] : [SKIP, some];
 		for (let round = 0; round < repeat.min; round++) {
 			ways = this.chain(this.ways(repeat.body).map(way => ({ ...way, node: this.rounds(repeat, way.node, 1, 1) })), ways);
 		}

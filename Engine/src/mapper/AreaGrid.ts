@@ -1,0 +1,68 @@
+import type { Step } from "@mud-client/protocol/dialect/Directions";
+
+export interface Cell {
+	readonly x: number;
+	readonly y: number;
+	readonly z: number;
+}
+
+/** Unconnected rooms stand this far apart, in columns of this many, east of the rest. */
+export const ISLAND_GAP = 3;
+const ISLANDS_PER_COLUMN = 32;
+
+const OFFSET_RADIUS = 3;
+const SPAN = Array.from({ length: OFFSET_RADIUS * 2 + 1 }, (_unused, index) => index - OFFSET_RADIUS);
+const NEAREST_FIRST = SPAN.flatMap(y => SPAN.map(x => ({ x, y }))).sort((a, b) => Math.hypot(a.x, a.y) - Math.hypot(b.x, b.y) || b.x - a.x);
+
+const keyOf = (cell: Cell): string => `${cell.x} ${cell.y} ${cell.z}`;
+
+/** Which room is in each cell of one area. Finding a free cell looks at a fixed number of cells, however many rooms there are. */
+export class AreaGrid {
+	private readonly roomIdsByCell = new Map<string, string>();
+
+	private eastEdge = -Infinity;
+
+	private lastIsland: Cell | null = null;
+
+	get size(): number {
+		return this.roomIdsByCell.size;
+	}
+
+	roomIds(): IterableIterator<string> {
+		return this.roomIdsByCell.values();
+	}
+
+	isFree(cell: Cell): boolean {
+		return !this.roomIdsByCell.has(keyOf(cell));
+	}
+
+	occupy(cell: Cell, roomId: string): void {
+		this.roomIdsByCell.set(keyOf(cell), roomId);
+		this.eastEdge = Math.max(this.eastEdge, cell.x);
+	}
+
+	vacate(cell: Cell): void {
+		this.roomIdsByCell.delete(keyOf(cell));
+	}
+
+	/** A free cell beside or beyond a taken one that `step` led to. Never straight on, where the link would seem to end at the room in between. */
+	offset(taken: Cell, step: Step): Cell {
+		const isLevel = step.x !== 0 || step.y !== 0;
+		for (const { x, y } of NEAREST_FIRST) {
+			const cell = { x: taken.x + x, y: taken.y + y, z: taken.z };
+			const suits = !isLevel || (x * step.y !== y * step.x && x * step.x + y * step.y >= 0);
+			if (suits && this.isFree(cell)) {
+				return cell;
+			}
+		}
+		return this.island(taken.z);
+	}
+
+	/** A free cell away from the area's rooms, of which there is at least one. */
+	island(z: number): Cell {
+		const below = this.lastIsland && { x: this.lastIsland.x, y: this.lastIsland.y + ISLAND_GAP, z };
+		const fits = below && below.x === this.eastEdge && below.y < ISLANDS_PER_COLUMN * ISLAND_GAP && this.isFree(below);
+		this.lastIsland = fits ? below : { x: this.eastEdge + ISLAND_GAP, y: 0, z };
+		return this.lastIsland;
+	}
+}
