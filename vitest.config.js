@@ -20,6 +20,7 @@ export default defineConfig({
 				test: {
 					name: "browser",
 					include: ["Mobile/tests/browser/**/*.test.ts"],
+					globalSetup: "Mobile/tests/browser/support/GlobalSetup.ts",
 					testTimeout: 120_000,
 					hookTimeout: 120_000,
 					expect: { poll: { timeout: 20_000 } }

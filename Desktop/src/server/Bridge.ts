@@ -1,0 +1,41 @@
+import type { WebSocket } from "ws";
+import { BRIDGE_WINDOW_BYTES, type BridgeNotice } from "@mud-client/engine/launcher/LauncherApi";
+import { NodeTransport } from "./NodeTransport";
+
+/** Joins a page's WebSocket to a game, until either of them ends. */
+export function bridge(page: WebSocket, host: string, port: number): void {
+	const game = new NodeTransport();
+	let bytesAhead = 0;
+
+	const notify = (notice: BridgeNotice): void => page.send(JSON.stringify(notice));
+	const end = (error: Error | null): void => {
+		notify({ type: "closed", error: error && error.message });
+
+		// The page hangs up once it has read everything: a close from here would time out on a page that is busy.
+		game.close();
+	};
+
+	game.onData(bytes => {
+		page.send(bytes);
+		bytesAhead += bytes.length;
+		if (bytesAhead >= BRIDGE_WINDOW_BYTES) {
+			game.pause();
+		}
+	});
+	game.onClose(end);
+
+	page.on("message", (message: Buffer, isBinary) => {
+		if (isBinary) {
+			game.write(message);
+			return;
+		}
+		bytesAhead -= Number(message.toString());
+		if (bytesAhead < BRIDGE_WINDOW_BYTES) {
+			game.resume();
+		}
+	});
+	page.on("error", () => page.terminate());
+	page.on("close", () => game.close());
+
+	game.connect(host, port).then(() => notify({ type: "open" }), end);
+}

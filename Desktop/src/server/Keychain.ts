@@ -1,0 +1,26 @@
+import type { SecretStore } from "@mud-client/engine/types/Platform";
+
+const SERVICE = "mud-client";
+const PROBE_KEY = "availability";
+const PROBE_TIMEOUT_MS = 3000;
+
+/** The system's keychain, or null where there is none. */
+export async function openKeychain(): Promise<SecretStore | null> {
+	try {
+		const { AsyncEntry } = await import("@napi-rs/keyring");
+
+		// Left to choose, Linux falls back to the kernel's keyring, which forgets at the next restart.
+		const entry = (key: string): InstanceType<typeof AsyncEntry> => new AsyncEntry(SERVICE, key, { linux: { store: "secret-service" } });
+
+		await entry(PROBE_KEY).getSecret(AbortSignal.timeout(PROBE_TIMEOUT_MS));
+		return {
+			available: true,
+			read: key => entry(key).getPassword(),
+			write: (key, secret) => entry(key).setPassword(secret),
+			remove: async key => void await entry(key).deleteCredential()
+		};
+	}
+	catch {
+		return null;
+	}
+}

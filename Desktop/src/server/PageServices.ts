@@ -1,0 +1,86 @@
+import { readFile } from "node:fs/promises";
+import type { IncomingMessage } from "node:http";
+import { buffer } from "node:stream/consumers";
+import { LAUNCHER_PATHS, type LauncherStatus } from "@mud-client/engine/launcher/LauncherApi";
+import type { SecretStore } from "@mud-client/engine/types/Platform";
+import type { CopyFolder } from "./CopyFolder";
+
+const MAX_PASSWORD_BYTES = 16 * 1024;
+const MAX_COPY_BYTES = 512 * 1024 * 1024;
+const SQLITE_HEADER = Buffer.from("SQLite format 3\0");
+
+/** Safe as a file's name and as a keychain's account. */
+const NAME = /^\w[\w.-]{0,199}$/;
+
+export class Refusal extends Error {
+	constructor(readonly status: number) {
+		super(`HTTP ${status}`);
+	}
+}
+
+function nameIn(url: URL, parameter: string): string {
+	const name = url.searchParams.get(parameter) ?? "";
+	if (!NAME.test(name)) {
+		throw new Refusal(400);
+	}
+	return name;
+}
+
+function bodyOf(request: IncomingMessage, maxBytes: number): Promise<Buffer> {
+	if (!(Number(request.headers["content-length"]) <= maxBytes)) {
+		throw new Refusal(413);
+	}
+	return buffer(request);
+}
+
+/** What the launcher does for its page, besides the bridge: passwords, and copies of the database. */
+export class PageServices {
+	constructor(private readonly keychain: Promise<SecretStore | null>, private readonly copies: CopyFolder) {}
+
+	/** Gives the answer's body, or throws a Refusal. */
+	async answer(request: IncomingMessage, url: URL): Promise<string | Buffer | void> {
+		switch (`${request.method} ${url.pathname}`) {
+			case `GET ${LAUNCHER_PATHS.status}`:
+				return JSON.stringify(await this.status());
+			case `GET ${LAUNCHER_PATHS.password}`:
+				return JSON.stringify(await (await this.passwords()).read(nameIn(url, "key")));
+			case `PUT ${LAUNCHER_PATHS.password}`:
+				return (await this.passwords()).write(nameIn(url, "key"), (await bodyOf(request, MAX_PASSWORD_BYTES)).toString());
+			case `DELETE ${LAUNCHER_PATHS.password}`:
+				return (await this.passwords()).remove(nameIn(url, "key"));
+			case `GET ${LAUNCHER_PATHS.copy}`:
+				return this.readCopy();
+			case `PUT ${LAUNCHER_PATHS.copy}`:
+				return this.saveCopy(nameIn(url, "visit"), await bodyOf(request, MAX_COPY_BYTES));
+			default:
+				throw new Refusal(404);
+		}
+	}
+
+	private async status(): Promise<LauncherStatus> {
+		return { keychain: await this.keychain !== null, newestCopyAt: (await this.copies.newest())?.savedAt ?? null };
+	}
+
+	private async passwords(): Promise<SecretStore> {
+		const keychain = await this.keychain;
+		if (!keychain) {
+			throw new Refusal(501);
+		}
+		return keychain;
+	}
+
+	private async readCopy(): Promise<Buffer> {
+		const copy = await this.copies.newest();
+		if (!copy) {
+			throw new Refusal(404);
+		}
+		return readFile(copy.path);
+	}
+
+	private saveCopy(visit: string, database: Buffer): Promise<void> {
+		if (!database.subarray(0, SQLITE_HEADER.length).equals(SQLITE_HEADER)) {
+			throw new Refusal(400);
+		}
+		return this.copies.save(visit, database);
+	}
+}

@@ -1,0 +1,17 @@
+import { AppState } from "react-native";
+import type { Client } from "@mud-client/engine/client/Client";
+
+/** Saves on leaving the foreground, where the system may end the app, and probes the sockets on coming back. */
+export function followForeground(client: Client): void {
+	let wasInBackground = false;
+	AppState.addEventListener("change", state => {
+		if (state !== "active") {
+			wasInBackground ||= state === "background";
+			void client.library.flush();
+		}
+		else if (wasInBackground) {
+			wasInBackground = false;
+			client.returnToForeground();
+		}
+	});
+}

@@ -1,0 +1,22 @@
+import { BridgeTransport } from "./desktop/BridgeTransport";
+import { createBrowserClock } from "./desktop/BrowserClock";
+import { keepCopies } from "./desktop/Copies";
+import { greetLauncher } from "./desktop/LauncherLink";
+import { launcherSecrets } from "./desktop/LauncherSecrets";
+import { becomeOnlyTab } from "./desktop/OnlyTab";
+import type { Device } from "./Types";
+
+/** netinfo listens to `navigator.connection` where there is one, which can miss going offline. */
+function watchNetwork(listener: (online: boolean) => void): void {
+	const report = (): void => listener(navigator.onLine);
+	window.addEventListener("online", report);
+	window.addEventListener("offline", report);
+	report();
+}
+
+/** Calls `onWaiting` if another tab has the app open, and goes on when that tab closes. */
+export async function openDevice(onWaiting: () => void): Promise<Device> {
+	const { keychain } = await greetLauncher();
+	await becomeOnlyTab(onWaiting);
+	return { clock: createBrowserClock(), secrets: launcherSecrets(keychain), openTransport: () => new BridgeTransport(), watchNetwork, keepCopies };
+}

@@ -1,0 +1,21 @@
+import { openDatabaseAsync, type SQLiteDatabase } from "expo-sqlite";
+import type { Database } from "@mud-client/engine/types/Platform";
+import { StartError } from "./StartError";
+
+const DATABASE_FILE = "mud-client.db";
+
+/** Every call gives the same connection. */
+export function openSqlite(): Promise<SQLiteDatabase> {
+	return openDatabaseAsync(DATABASE_FILE).catch((error: unknown) => {
+		throw new StartError("noStorage", error);
+	});
+}
+
+/** Uses the asynchronous calls only: in a browser the others corrupt long results. */
+export function asDatabase(sqlite: SQLiteDatabase): Database {
+	return {
+		exec: sql => sqlite.execAsync(sql),
+		run: async (sql, parameters) => void await sqlite.runAsync(sql, [...parameters]),
+		all: (sql, parameters) => sqlite.getAllAsync(sql, [...parameters])
+	};
+}

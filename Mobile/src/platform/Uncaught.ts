@@ -1,0 +1,12 @@
+interface Hermes {
+	enablePromiseRejectionTracker?(options: { allRejections: boolean; onUnhandled(id: number, error: unknown): void }): void;
+}
+
+/** Reports uncaught errors and unhandled rejections, in place of the system's ending the app. */
+export function watchUncaught(listener: (error: unknown) => void): void {
+	ErrorUtils.setGlobalHandler(listener);
+	(globalThis as { HermesInternal?: Hermes }).HermesInternal?.enablePromiseRejectionTracker?.({
+		allRejections: true,
+		onUnhandled: (_id, error) => listener(error)
+	});
+}

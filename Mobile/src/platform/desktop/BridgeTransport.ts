@@ -1,0 +1,101 @@
+import { BRIDGE_WINDOW_BYTES, LAUNCHER_PATHS, type BridgeNotice } from "@mud-client/engine/launcher/LauncherApi";
+import type { MudTransport } from "@mud-client/engine/types/Platform";
+import { t } from "@mud-client/locales";
+import { launcherUrl } from "./LauncherLink";
+
+/** Often enough that the launcher never waits for a page that keeps up. */
+const REPORT_EVERY_BYTES = BRIDGE_WINDOW_BYTES / 4;
+
+/** A game's socket, held by the launcher. */
+export class BridgeTransport implements MudTransport {
+	private socket: WebSocket | null = null;
+
+	private state: "opening" | "open" | "closed" = "opening";
+
+	private paused = false;
+
+	private unreportedBytes = 0;
+
+	private dataListener: ((bytes: Uint8Array) => void) | null = null;
+
+	private closeListener: ((error: Error | null) => void) | null = null;
+
+	connect(host: string, port: number): Promise<void> {
+		return new Promise((resolve, reject) => {
+			if (this.state === "closed") {
+				throw new Error("ECANCELED");
+			}
+			const url = launcherUrl(LAUNCHER_PATHS.bridge, { host, port: String(port) });
+			url.protocol = "ws:";
+			const socket = new WebSocket(url);
+			socket.binaryType = "arraybuffer";
+
+			const end = (error: Error | null): void => {
+				const wasOpen = this.state === "open";
+				this.close();
+				reject(error ?? new Error("ECANCELED"));
+				if (wasOpen) {
+					this.closeListener?.(error);
+				}
+			};
+			socket.onclose = () => end(new Error(t("platform:launcher.unreachable")));
+			socket.onmessage = ({ data }: MessageEvent<ArrayBuffer | string>) => {
+				if (typeof data !== "string") {
+					this.receive(new Uint8Array(data));
+					return;
+				}
+				const notice = JSON.parse(data) as BridgeNotice;
+				if (notice.type === "open") {
+					this.state = "open";
+					resolve();
+				}
+				else {
+					end(notice.error === null ? null : new Error(notice.error));
+				}
+			};
+			this.socket = socket;
+		});
+	}
+
+	write(bytes: Uint8Array): void {
+		if (this.state === "open") {
+			this.socket?.send(bytes);
+		}
+	}
+
+	onData(listener: (bytes: Uint8Array) => void): void {
+		this.dataListener = listener;
+	}
+
+	onClose(listener: (error: Error | null) => void): void {
+		this.closeListener = listener;
+	}
+
+	/** What is already on its way still arrives, and that is one window at most. */
+	pause(): void {
+		this.paused = true;
+	}
+
+	resume(): void {
+		this.paused = false;
+		this.report();
+	}
+
+	close(): void {
+		this.state = "closed";
+		this.socket?.close();
+	}
+
+	private receive(bytes: Uint8Array): void {
+		this.unreportedBytes += bytes.length;
+		this.dataListener?.(bytes);
+		this.report();
+	}
+
+	private report(): void {
+		if (this.state === "open" && !this.paused && this.unreportedBytes >= REPORT_EVERY_BYTES) {
+			this.socket?.send(String(this.unreportedBytes));
+			this.unreportedBytes = 0;
+		}
+	}
+}
