@@ -15,3 +15,6 @@ allowBuilds:
 
 overrides:
   "@react-native/metro-config": 0.86.3
+
+patchedDependencies:
+  react-native-tcp-socket@6.4.3: patches/react-native-tcp-socket@6.4.3.patch
