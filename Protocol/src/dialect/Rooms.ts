@@ -32,5 +32,8 @@ export function readRoom(fields: Fields): RoomReport {
 	const name = labelOf(fields.get("name"));
 	// Some servers report an empty room 0 until the character is in the world.
 	const isPlaceholder = id === "0" && name === "";
-	return { id: isPlaceholder ? null : mappable(id), name, area: firstLabel(fields, AREA_KEYS), exits: readExits(fields.get("exits")) };
+	const exits = fields.get("exits");
+	const room = { id: isPlaceholder ? null : mappable(id), name, area: firstLabel(fields, AREA_KEYS), exits: readExits(exits) };
+	// MSDP writes an empty table as empty text.
+	return isJsonObject(exits) || Array.isArray(exits) || exits === "" ? room : { ...room, omitsExits: true };
 }

@@ -20,6 +20,9 @@ export interface RoomReport {
 
 	/** Directions are long (`north`). */
 	readonly exits: readonly { readonly direction: string; readonly toRoomId: string | null }[];
+
+	/** The report said nothing of exits, which is not the same as having none. */
+	readonly omitsExits?: true;
 }
 
 export interface ChatReport {
