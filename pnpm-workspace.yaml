@@ -17,4 +17,5 @@ overrides:
   "@react-native/metro-config": 0.86.3
 
 patchedDependencies:
+  fengari@0.1.5: patches/fengari@0.1.5.patch
   react-native-tcp-socket@6.4.3: patches/react-native-tcp-socket@6.4.3.patch
