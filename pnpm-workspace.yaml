@@ -17,5 +17,6 @@ overrides:
   "@react-native/metro-config": 0.86.3
 
 patchedDependencies:
+  "@shopify/flash-list@2.0.2": patches/@shopify__flash-list@2.0.2.patch
   fengari@0.1.5: patches/fengari@0.1.5.patch
   react-native-tcp-socket@6.4.3: patches/react-native-tcp-socket@6.4.3.patch
