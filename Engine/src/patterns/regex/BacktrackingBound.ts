@@ -1,6 +1,7 @@
 import { ANY_CHARACTER, overlap, union, type CharacterSet } from "./CharacterSet";
 import { larger, ONCE, PER_CHARACTER, plus, times, UNBOUNDED, type Growth } from "./Growth";
 import { AT_END, either, openingOf, type Opening } from "./Opening";
+import { reachOf } from "./Reach";
 import { canBeEmpty, NOTHING, period, sum, type RegexNode, type Repeat } from "./RegexTree";
 
 /** A repeat of at most this many rounds is counted by its rounds, and a longer one by the text. */
@@ -20,43 +21,29 @@ const SEARCH: Repeat = { kind: "repeat", body: { kind: "set", set: ANY_CHARACTER
 
 /** The most steps that a backtracking engine can take to search any text. */
 export function backtrackingBound(root: RegexNode): Growth {
-	return isAnchored(root) ? plus(total(root), PER_CHARACTER) : total({ kind: "sequence", items: [SEARCH, root] });
+	const anchors = anchorCount(root);
+	return anchors < Infinity ? plus(attemptBound(root), [0, anchors]) : attemptBound({ kind: "sequence", items: [SEARCH, root] });
 }
 
-function total(node: RegexNode): Growth {
+/** The same for a try at one place. */
+export function attemptBound(node: RegexNode): Growth {
 	const { steps, exits } = costOf(node, AT_END);
 	return plus(steps, exits);
 }
 
-function isAnchored(node: RegexNode): boolean {
+/** How many `^` stop a try that is not at the start. Infinity if one can get past them. */
+function anchorCount(node: RegexNode): number {
 	switch (node.kind) {
 		case "assertion":
-			return node.symbol === "^";
+			return node.symbol === "^" ? 1 : Infinity;
 		case "sequence":
-			return node.items.length > 0 && isAnchored(node.items[0]!);
+			return node.items[0] ? anchorCount(node.items[0]) : Infinity;
 		case "choice":
-			return node.options.every(isAnchored);
+			return sum(node.options, anchorCount);
 		case "capture":
-			return isAnchored(node.body);
+			return anchorCount(node.body);
 		default:
-			return false;
-	}
-}
-
-function longestMatch(node: RegexNode): number {
-	switch (node.kind) {
-		case "text":
-			return node.text.length;
-		case "sequence":
-			return sum(node.items, longestMatch);
-		case "choice":
-			return Math.max(...node.options.map(longestMatch));
-		case "capture":
-			return longestMatch(node.body);
-		case "repeat":
-			return node.max * longestMatch(node.body) || 0;
-		default:
-			return 1;
+			return Infinity;
 	}
 }
 
@@ -73,13 +60,13 @@ function costOf(node: RegexNode, rest: Opening): Cost {
 		case "repeat":
 			return node.max <= 1 ? choiceCost([node.body, NOTHING], rest) : repeatCost(node, rest);
 		case "lookahead":
-			return { steps: total(node.body), exits: ONCE };
+			return { steps: attemptBound(node.body), exits: ONCE };
 		case "lookbehind": {
-			const steps = total(node.body);
+			const steps = attemptBound(node.body);
 			return { steps: steps.length > 1 ? times(steps, [LOOKBEHIND_WEIGHT]) : steps, exits: ONCE };
 		}
 		case "backreference": {
-			const length = node.group ? longestMatch(node.group) : Infinity;
+			const length = reachOf(node, repeat => repeat.max);
 			return { steps: length <= MAX_COUNTED_ROUNDS ? [length + 1] : PER_CHARACTER, exits: ONCE };
 		}
 		default:

@@ -1,10 +1,11 @@
 import { t } from "@mud-client/locales";
 import type { TextMatch, TextPattern } from "@mud-client/scripting/types/PluginHost";
 import { GUARANTEED_LINE_LENGTH, LINEAR_STEP_COST, MAX_LINEAR_WIDTH, NATIVE_STEP_BUDGET, NATIVE_STEP_CEILING, NATIVE_STEPS_PER_PLUGIN_STEP } from "../Limits";
-import { backtrackingBound } from "./BacktrackingBound";
+import { attemptBound, backtrackingBound } from "./BacktrackingBound";
 import { valueAt, type Growth } from "./Growth";
 import { linearProgram, type LinearNode } from "./LinearProgram";
 import { LinearRegex } from "./LinearRegex";
+import { reachIn } from "./Reach";
 import { readRegex } from "./RegexReader";
 import { RegexRefusal } from "./RegexRefusal";
 import type { RegexTree } from "./RegexTree";
@@ -12,7 +13,10 @@ import { requiredLiterals } from "./RequiredLiterals";
 
 const IGNORE_CASE = "(?i)";
 
-/** A regex that runs on the platform's own engine while its worst case for the text is small, and otherwise on the linear one. */
+/**
+ * A regex that runs on the platform's own engine while its worst case for the text is small, and otherwise on the linear one.
+ * Where neither is safe, which takes a line beyond the guaranteed length, the line does not match.
+ */
 export class RegexPattern implements TextPattern {
 	readonly literals: readonly string[];
 
@@ -54,7 +58,7 @@ export class RegexPattern implements TextPattern {
 			this.linear ??= new LinearRegex(this.linearProgram()!, this.tree.captureCount);
 			return this.linear.match(text);
 		}
-		return this.linearProgram() || nativeSteps <= NATIVE_STEP_CEILING ? this.matchNatively(text) : null;
+		return this.linearProgram() || nativeSteps <= NATIVE_STEP_CEILING || this.triesStayShort(text) ? this.matchNatively(text) : null;
 	}
 
 	steps(textLength: number): number {
@@ -74,6 +78,12 @@ export class RegexPattern implements TextPattern {
 
 	private linearSteps(textLength: number): number {
 		return (this.linearProgram()?.width ?? Infinity) * (textLength + 1) * LINEAR_STEP_COST;
+	}
+
+	/** A long line of ordinary words is still cheap for `(\w+) \1`, since no try gets far. */
+	private triesStayShort(text: string): boolean {
+		const { root } = this.tree;
+		return valueAt(attemptBound(root), reachIn(text, root)) * (text.length + 1) <= NATIVE_STEP_CEILING;
 	}
 
 	private matchNatively(text: string): TextMatch | null {

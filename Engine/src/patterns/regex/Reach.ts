@@ -1,0 +1,39 @@
+import type { CharacterSet } from "./CharacterSet";
+import { sum, type RegexNode, type Repeat } from "./RegexTree";
+
+/** Each measure reads the whole text. */
+const MAX_MEASURED_REPEATS = 12;
+
+/** The most characters that one try of the node can read, given how many rounds each repeat can make. */
+export function reachOf(node: RegexNode, roundsOf: (repeat: Repeat) => number): number {
+	switch (node.kind) {
+		case "text":
+			return node.text.length;
+		case "set":
+		case "assertion":
+			return 1;
+		case "sequence":
+			return sum(node.items, item => reachOf(item, roundsOf));
+		case "choice":
+			return Math.max(...node.options.map(option => reachOf(option, roundsOf)));
+		case "repeat":
+			return roundsOf(node) * reachOf(node.body, roundsOf) || 0;
+		case "backreference":
+			return node.group ? reachOf(node.group, roundsOf) : Infinity;
+		default:
+			return reachOf(node.body, roundsOf);
+	}
+}
+
+/** The same in this text, where a repeated set can't go round more often than the text's longest run of it. */
+export function reachIn(text: string, root: RegexNode): number {
+	let measured = 0;
+	const reach = reachOf(root, ({ body, max }) => body.kind === "set" && measured++ < MAX_MEASURED_REPEATS ? Math.min(max, longestRun(text, body.set)) : max);
+	return Math.min(reach, text.length);
+}
+
+function longestRun(text: string, set: CharacterSet): number {
+	const ranges = set.map(range => range.map(code => `\\u${code.toString(16).padStart(4, "0")}`).join("-"));
+	const runs: readonly string[] = text.match(new RegExp(`[${ranges.join("")}]+`, "g")) ?? [];
+	return runs.reduce((longest, run) => Math.max(longest, run.length), 0);
+}
