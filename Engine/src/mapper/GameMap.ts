@@ -81,7 +81,7 @@ export class GameMap {
 			id: report.id,
 			name: report.name || (known?.name ?? ""),
 			area: report.area || (known?.area ?? ""),
-			exits: report.exits
+			exits: report.omitsExits && known ? known.exits : report.exits
 		};
 		if (!isWellFormed(facts) || (known && saysTheSame(known, facts))) {
 			return;
