@@ -41,7 +41,11 @@ function Navigation(): ReactNode {
 	}), [dark, colours]);
 
 	return (
-		<NavigationContainer theme={theme} documentTitle={{ enabled: false }} onStateChange={state => setOnDarkScreen(isAlwaysDark(state?.routes[state.index]?.name ?? ""))}>
+		<NavigationContainer
+			theme={theme}
+			documentTitle={{ enabled: false }}
+			onStateChange={state => setOnDarkScreen(isAlwaysDark(state?.routes[state.index]?.name ?? ""))}
+		>
 			<View aria-hidden={covered} style={styles.fill}><Navigator /></View>
 			<FailureToasts />
 			<ThemeProvider dark={onDarkScreen}><Overlays /></ThemeProvider>

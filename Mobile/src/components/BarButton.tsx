@@ -11,17 +11,22 @@ import { Touchable, type TouchableProps } from "./Touchable";
 interface Props extends TouchableProps {
 	icon: IconName;
 	colour?: keyof Colours;
+
+	/** Leaves the label to screen readers. */
+	iconOnly?: boolean;
 }
 
 /** A labelled icon in the tab bar or a toolbar. The label is beside the icon where there is room. */
-export function BarButton({ icon, colour = "muted", ...rest }: Props): ReactNode {
+export function BarButton({ icon, colour = "muted", iconOnly, ...rest }: Props): ReactNode {
 	const { wide } = useWindowShape();
 	return (
 		<Touchable {...rest} style={[styles.button, wide && styles.wide]}>
 			<Icon name={icon} size={22} colour={colour} />
-			<AppText variant={wide ? "secondary" : "caption"} colour={colour} numberOfLines={1} maxFontSizeMultiplier={1.2} style={!wide && styles.small}>
-				{rest.label}
-			</AppText>
+			{!iconOnly && (
+				<AppText variant={wide ? "secondary" : "caption"} colour={colour} numberOfLines={1} maxFontSizeMultiplier={1.2} style={!wide && styles.small}>
+					{rest.label}
+				</AppText>
+			)}
 		</Touchable>
 	);
 }

@@ -16,6 +16,9 @@ interface Props {
 
 	/** Draws the icon in the danger colour. */
 	failed?: boolean;
+
+	/** Dims the part that is tapped. The card's other controls still work. */
+	disabled?: boolean;
 	onPress?: () => void;
 	onLongPress?: () => void;
 
@@ -27,7 +30,7 @@ interface Props {
 	children?: ReactNode;
 }
 
-export function Card({ title, caption = [], icon, failed, onPress, onLongPress, leading, trailing, children }: Props): ReactNode {
+export function Card({ title, caption = [], icon, failed, disabled, onPress, onLongPress, leading, trailing, children }: Props): ReactNode {
 	const styles = useStyles();
 	const captions = [caption].flat().filter(Boolean);
 	const mainStyle = [styles.main, Boolean(leading) && styles.afterLeading];
@@ -45,7 +48,11 @@ export function Card({ title, caption = [], icon, failed, onPress, onLongPress, 
 			<View style={styles.row}>
 				{leading}
 				{onPress
-					? <Touchable label={title} accessibilityHint={captions.join(". ")} onPress={onPress} onLongPress={onLongPress} style={mainStyle}>{main}</Touchable>
+					? (
+							<Touchable label={title} accessibilityHint={captions.join(". ")} disabled={disabled} onPress={onPress} onLongPress={onLongPress} style={mainStyle}>
+								{main}
+							</Touchable>
+						)
 					: <View style={mainStyle}>{main}</View>}
 				{trailing ? <View style={styles.trailing}>{trailing}</View> : null}
 			</View>

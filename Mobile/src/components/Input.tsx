@@ -10,11 +10,17 @@ export interface InputProps extends TextInputProps {
 
 	/** Monospace, for commands, patterns and code. */
 	code?: boolean;
+
+	/** Keeps the focus and the keyboard after Enter. */
+	staysFocused?: boolean;
 	ref?: Ref<TextInput>;
 }
 
+/** react-native-web knows only the older of these two. */
+const STAY_FOCUSED = { submitBehavior: "submit", blurOnSubmit: false } as const;
+
 /** A bare text box. Nearly everything typed here is read by a machine, so the keyboard corrects nothing unless told to. */
-export function Input({ label, invalid, code, style, ...rest }: InputProps): ReactNode {
+export function Input({ label, invalid, code, staysFocused, style, ...rest }: InputProps): ReactNode {
 	const styles = useStyles();
 	const { dark, colours } = useTheme();
 	return (
@@ -29,6 +35,7 @@ export function Input({ label, invalid, code, style, ...rest }: InputProps): Rea
 			disableFullscreenUI
 			keyboardAppearance={dark ? "dark" : "light"}
 			placeholderTextColor={colours.muted}
+			{...staysFocused && STAY_FOCUSED}
 			{...rest}
 			style={[styles.input, code && styles.code, rest.multiline && styles.multiline, invalid && styles.invalid, style]}
 		/>

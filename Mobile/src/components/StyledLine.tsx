@@ -4,6 +4,7 @@ import { memo, type ReactNode } from "react";
 import { StyleSheet, Text, type TextStyle } from "react-native";
 import { GAME_COLOURS } from "@/theme/Colours";
 import { FONTS, MONOSPACE } from "@/theme/Tokens";
+import { spansOfPiece } from "./list/LineRows";
 
 const LINE_SPACING = 1.3;
 
@@ -27,9 +28,26 @@ function styleOf(span: Span): TextStyle {
 	};
 }
 
+/** Past this many changes of style, the rest of a row keeps the style it has come to. */
+const MAX_SPANS = 400;
+
+function drawableSpans(content: StyledText, piece: number | undefined): Span[] {
+	const spans = piece === undefined ? content.spans() : spansOfPiece(content.spans(), piece);
+	const rest = spans.splice(MAX_SPANS);
+	return rest[0] ? [...spans, { ...rest[0], text: rest.map(span => span.text).join("") }] : spans;
+}
+
+interface Props {
+	content: StyledText;
+	fontSize: number;
+
+	/** Shows only this piece of a very long line. */
+	piece?: number;
+}
+
 /** One line of game text in its colours, for a dark ground. */
-export const StyledLine = memo(function StyledLine({ content, fontSize }: { content: StyledText; fontSize: number }): ReactNode {
-	const spans = content.spans();
+export const StyledLine = memo(function StyledLine({ content, fontSize, piece }: Props): ReactNode {
+	const spans = drawableSpans(content, piece);
 	return (
 		<Text selectable style={[styles.line, gameTextStyle(fontSize)]}>
 			{spans.length === 0 ? " " : spans.map((span, index) => <Text key={index} style={styleOf(span)}>{span.text}</Text>)}

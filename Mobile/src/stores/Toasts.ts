@@ -1,5 +1,6 @@
 import { create } from "zustand";
 import type { Action } from "@/types/Action";
+import { describeError } from "@/utils/Errors";
 
 export interface Toast {
 	readonly id: number;
@@ -14,6 +15,10 @@ export const useToasts = create<{ toasts: readonly Toast[]; lastId: number }>(()
 
 export function showToast(toast: Omit<Toast, "id">): void {
 	useToasts.setState(({ toasts, lastId }) => ({ toasts: [...toasts, { ...toast, id: lastId + 1 }].slice(-MAX_TOASTS), lastId: lastId + 1 }));
+}
+
+export function showFailure(error: unknown): void {
+	showToast({ message: describeError(error), tone: "danger" });
 }
 
 export function dismissToast(id: number): void {

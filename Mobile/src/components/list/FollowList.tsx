@@ -1,55 +1,99 @@
 import { t } from "@mud-client/locales";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { type ReactElement, type ReactNode, useLayoutEffect, useRef, useState } from "react";
+import { type ReactElement, type ReactNode, type Ref, type RefObject, useCallback, useImperativeHandle, useLayoutEffect, useMemo, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { SPACE } from "@/theme/Tokens";
+import { RADIUS, SHADOW, SPACE } from "@/theme/Tokens";
+import { webStyle } from "@/utils/WebStyle";
 import { Button } from "../Button";
+import { PAGE_SIZE } from "./HeldItems";
+import { type ListPlace, useFollowing } from "./UseFollowing";
+
+export interface FollowListHandle {
+	/** Goes back to the end. */
+	follow(): void;
+}
 
 export interface FollowListProps<Item> {
 	/** The list's accessible name. */
 	label: string;
 
-	/** Oldest first. */
+	/** Oldest first. An item is the same object for as long as it is unchanged. */
 	items: readonly Item[];
 	keyOf: (item: Item, index: number) => string;
 	renderItem: (item: Item) => ReactElement;
+
+	/** Breaks items that are too large for one row into several. */
+	toRows?: (items: readonly Item[]) => readonly Item[];
+
+	/** Keeps the scroll position from one mount to the next. */
+	place?: RefObject<ListPlace<Item> | null>;
+
+	/** The width that a row has, which a scroll bar may lessen. */
+	onRowWidth?: (width: number) => void;
+	ref?: Ref<FollowListHandle>;
 }
 
-const FROM_BOTTOM = { startRenderingFromBottom: true };
+/** FlashList's own autoscroll loses the end in a flood, and its offset correction would fight ours. */
+const FOLLOWING = { startRenderingFromBottom: true, disabled: true };
+const HOLDING = { startRenderingFromBottom: true };
+const DRAW_DISTANCE = 200;
 
 /** Follows its last item until the player scrolls up, then holds still and offers a button back. */
-export function FollowList<Item>({ label, items, keyOf, renderItem }: FollowListProps<Item>): ReactNode {
+export function FollowList<Item>({ label, items, keyOf, renderItem, toRows, place, onRowWidth, ref }: FollowListProps<Item>): ReactNode {
 	const list = useRef<FlashListRef<Item>>(null);
-	const last = useRef({ offset: 0, height: 0 });
-	const [held, setHeld] = useState<readonly Item[] | null>(null);
-	const follow = (): void => void (held ?? list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false }));
-	useLayoutEffect(follow);
+	const [start] = useState(place?.current);
+	const { held, pin, follow, showEarlier, onScroll, onGrab, onRelease } = useFollowing(list, items, start?.held ?? null);
+	useImperativeHandle(ref, () => ({ follow }));
+
+	const source = held?.shown ?? items;
+	const following = !held;
+	const rows = useMemo(() => {
+		const shown = following ? source.slice(-PAGE_SIZE) : source;
+		return toRows?.(shown) ?? shown;
+	}, [source, following, toRows]);
+	const renderRow = useCallback(({ item }: { item: Item }) => renderItem(item), [renderItem]);
+
+	useLayoutEffect(() => {
+		const view = list.current;
+		return () => {
+			if (place && view) {
+				const row = held ? Math.max(0, view.getFirstVisibleIndex()) : 0;
+				place.current = held && { held, row, offset: view.getAbsoluteLastScrollOffset() - (view.getLayout(row)?.y ?? 0) };
+			}
+		};
+	}, [place, held]);
+
 	return (
-		<View role="region" aria-label={label} style={styles.fill} onLayout={follow}>
+		<View role="region" aria-label={label} style={styles.fill} onLayout={pin}>
 			<FlashList
 				ref={list}
-				data={held ?? items}
+				data={rows}
 				keyExtractor={keyOf}
-				renderItem={({ item }) => renderItem(item)}
-				maintainVisibleContentPosition={FROM_BOTTOM}
-				onContentSizeChange={follow}
-				onScroll={({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
-					const atBottom = contentSize.height - layoutMeasurement.height - contentOffset.y < 8;
-					if (atBottom) {
-						setHeld(null);
-					}
-					else if (contentOffset.y < last.current.offset && contentSize.height >= last.current.height) {
-						setHeld(held ?? items);
-					}
-					last.current = { offset: contentOffset.y, height: contentSize.height };
+				renderItem={renderRow}
+				drawDistance={DRAW_DISTANCE}
+				initialScrollIndex={start?.row}
+				maintainVisibleContentPosition={held ? HOLDING : FOLLOWING}
+				contentContainerStyle={styles.content}
+				keyboardShouldPersistTaps="handled"
+				indicatorStyle="white"
+				onCommitLayoutEffect={pin}
+				onContentSizeChange={width => {
+					pin();
+					onRowWidth?.(width);
 				}}
+				onScroll={event => onScroll(event.nativeEvent)}
+				onScrollBeginDrag={onGrab}
+				onScrollEndDrag={onRelease}
+				onStartReached={showEarlier}
+				onStartReachedThreshold={2}
 			/>
-			{held && <Button icon="down" label={t("app:latest")} onPress={() => setHeld(null)} style={styles.latest} />}
+			{held && <Button icon="down" label={t("app:latest")} onPress={follow} style={styles.latest} />}
 		</View>
 	);
 }
 
 const styles = StyleSheet.create({
 	fill: { flex: 1 },
-	latest: { position: "absolute", right: SPACE.card, bottom: SPACE.card }
+	content: webStyle({ overflowAnchor: "none" }),
+	latest: { position: "absolute", right: SPACE.card, bottom: SPACE.card, borderRadius: RADIUS.pill, boxShadow: SHADOW.raised }
 });

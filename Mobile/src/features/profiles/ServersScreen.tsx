@@ -1,9 +1,64 @@
+import { PRACTICE_PROFILE } from "@mud-client/engine/practice/PracticeProfile";
 import { t } from "@mud-client/locales";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
+import { BackHandler, StyleSheet, View } from "react-native";
+import { Banner } from "@/components/Banner";
+import { Button } from "@/components/Button";
+import { Card } from "@/components/Card";
+import { EmptyState } from "@/components/EmptyState";
+import { CardList } from "@/components/list/CardList";
 import { Screen } from "@/components/Screen";
+import { Section } from "@/components/Section";
+import { useBackButton } from "@/hooks/UseBackButton";
+import { useClient } from "@/hooks/UseClient";
+import { useLive } from "@/hooks/UseLive";
+import { RestoreOffer } from "@/platform/RestoreOffer";
+import { SPACE } from "@/theme/Tokens";
+import { ProfileCard } from "./ProfileCard";
+import { usePlay } from "./UsePlay";
 
 export function ServersScreen(): ReactNode {
+	const client = useClient();
 	const navigation = useNavigation();
-	return <Screen title={t("app:tabs.Servers")} onBack={navigation.goBack}>{null}</Screen>;
+	const profiles = useLive(client.library.profiles.items);
+	const online = useLive(client.online);
+	const play = usePlay();
+
+	// Back leaves the app from its start screen, whichever tabs were visited before.
+	useBackButton(BackHandler.exitApp);
+
+	const empty = profiles.length === 0;
+	const add = <Button icon="add" label={t("app:add")} onPress={() => navigation.navigate("ProfileEditor", {})} />;
+	const practice = <Card icon="practice" title={PRACTICE_PROFILE.name} caption={t("profiles:practice")} onPress={() => play(PRACTICE_PROFILE)} />;
+
+	return (
+		<Screen
+			title={t("app:tabs.Servers")}
+			subtitle={empty ? undefined : t("profiles:subtitle")}
+			actions={!empty && add}
+			banner={!online && <Banner tone="warning" icon="offline" title={t("app:noNetwork")} message={t("profiles:offline")} />}
+		>
+			{empty && <RestoreOffer />}
+			{empty
+				? (
+						<EmptyState icon="servers" title={t("profiles:empty.title")} message={t("profiles:empty.message")}>
+							{add}
+							<View style={styles.practice}>{practice}</View>
+						</EmptyState>
+					)
+				: (
+						<CardList
+							items={profiles}
+							keyOf={profile => profile.id}
+							renderItem={profile => <ProfileCard profile={profile} onPlay={play} />}
+							footer={<View style={styles.practice}><Section title={t("profiles:builtIn")}>{practice}</Section></View>}
+						/>
+					)}
+		</Screen>
+	);
 }
+
+const styles = StyleSheet.create({
+	practice: { marginTop: SPACE.item }
+});

@@ -1,9 +1,57 @@
+import { FONT_SIZES } from "@mud-client/engine/validation/SettingsSchema";
 import { t } from "@mud-client/locales";
-import { useNavigation } from "@react-navigation/native";
+import { StyledText } from "@mud-client/protocol/ansi/StyledText";
 import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/AppText";
 import { Screen } from "@/components/Screen";
+import { Section } from "@/components/Section";
+import { SettingsRow } from "@/components/SettingsRow";
+import { Stepper } from "@/components/Stepper";
+import { StyledLine } from "@/components/StyledLine";
+import { SwitchRow } from "@/components/SwitchRow";
+import { useClient } from "@/hooks/UseClient";
+import { useLive } from "@/hooks/UseLive";
+import { GAME_COLOURS } from "@/theme/Colours";
+import { RADIUS, SPACE } from "@/theme/Tokens";
+import { TextSetting } from "./TextSetting";
+
+const SAMPLE = StyledText.parse(t("settings:sample"));
+
+function SwitchSetting({ name }: { name: "localEcho" | "keepScreenAwake" | "plainHtmlWidgets" }): ReactNode {
+	const { library } = useClient();
+	const value = useLive(library.settings)[name];
+	return <SwitchRow label={t(`settings:${name}.label`)} hint={t(`settings:${name}.hint`)} value={value} onChange={on => library.saveSettings({ [name]: on })} />;
+}
 
 export function SettingsScreen(): ReactNode {
-	const navigation = useNavigation();
-	return <Screen title={t("app:tabs.Settings")} onBack={navigation.goBack}>{null}</Screen>;
+	const { library } = useClient();
+	const { fontSize } = useLive(library.settings);
+	return (
+		<Screen scroll title={t("app:tabs.Settings")} subtitle={t("settings:subtitle")}>
+			<Section title={t("settings:sections.text")}>
+				<SettingsRow label={t("settings:fontSize")}>
+					<Stepper label={t("settings:fontSize")} value={fontSize} {...FONT_SIZES} onChange={size => library.saveSettings({ fontSize: size })} />
+				</SettingsRow>
+				<View aria-hidden style={styles.sample}>{SAMPLE.map((line, index) => <StyledLine key={index} content={line} fontSize={fontSize} />)}</View>
+				<TextSetting name="scrollbackLines" inputMode="numeric" />
+			</Section>
+			<Section title={t("settings:sections.commands")}>
+				<SwitchSetting name="localEcho" />
+				<TextSetting name="commandSeparator" code />
+			</Section>
+			<Section title={t("settings:sections.connection")}>
+				<TextSetting name="defaultKeepaliveSec" inputMode="numeric" />
+				<SwitchSetting name="keepScreenAwake" />
+			</Section>
+			<Section title={t("settings:sections.privacy")}>
+				<SwitchSetting name="plainHtmlWidgets" />
+				<AppText variant="caption">{t("settings:privacy")}</AppText>
+			</Section>
+		</Screen>
+	);
 }
+
+const styles = StyleSheet.create({
+	sample: { padding: SPACE.card, borderRadius: RADIUS.row, backgroundColor: GAME_COLOURS.background }
+});

@@ -1,0 +1,83 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { saveProfile } from "@mud-client/engine/storage/Profiles";
+import type { Profile, Settings } from "@mud-client/engine/types/Records";
+import { splitAddress } from "@mud-client/engine/validation/Address";
+import { type ProfileForm, profileSchema } from "@mud-client/engine/validation/ProfileSchema";
+import { t } from "@mud-client/locales";
+import { ENCODINGS } from "@mud-client/protocol/types/Encoding";
+import type { RouteProp } from "@react-navigation/native";
+import { type ReactNode, useState } from "react";
+import { useForm } from "react-hook-form";
+import { AppText } from "@/components/AppText";
+import { Button } from "@/components/Button";
+import { ChoiceField } from "@/components/form/ChoiceField";
+import { FormScreen } from "@/components/form/FormScreen";
+import { SwitchField } from "@/components/form/SwitchField";
+import { TextField } from "@/components/form/TextField";
+import { Section } from "@/components/Section";
+import { useClient } from "@/hooks/UseClient";
+import type { ProfileRoutes } from "./Routes";
+
+const NEW_PROFILE = { name: "", host: "", port: 23, encoding: "utf-8", characterName: null, autoReconnect: true, maxReconnectAttempts: 5 } as const;
+const ENCODING_OPTIONS = ENCODINGS.map(value => ({ value, label: t(`profiles:encodings.${value}`) }));
+
+function formOf(profile: Profile | undefined, settings: Settings): ProfileForm {
+	const fields = profile ?? { ...NEW_PROFILE, keepaliveSec: settings.defaultKeepaliveSec };
+	return {
+		name: fields.name,
+		host: fields.host,
+		port: String(fields.port),
+		encoding: fields.encoding,
+		characterName: fields.characterName ?? "",
+		password: "",
+		keepaliveSec: String(fields.keepaliveSec),
+		autoReconnect: fields.autoReconnect,
+		maxReconnectAttempts: String(fields.maxReconnectAttempts)
+	};
+}
+
+export function ProfileEditorScreen({ route }: { route: RouteProp<ProfileRoutes, "ProfileEditor"> }): ReactNode {
+	const client = useClient();
+	const { profileId } = route.params;
+	const profile = profileId === undefined ? undefined : client.library.profiles.get(profileId);
+	const form = useForm({ resolver: zodResolver(profileSchema), defaultValues: formOf(profile, client.library.settings.get()) });
+	const { control } = form;
+
+	// A stored password is never read back into the form, so an empty field means "keep it" until the player says otherwise.
+	const [keepsPassword, setKeepsPassword] = useState(Boolean(profile?.passwordRef));
+	const passwordHint = t(keepsPassword ? "profiles:editor.passwordKept" : "profiles:editor.passwordHint");
+
+	function movePastedPort(): void {
+		const { host, port } = splitAddress(form.getValues("host"));
+		if (port !== null) {
+			form.setValue("host", host, { shouldDirty: true });
+			form.setValue("port", port, { shouldDirty: true, shouldValidate: true });
+		}
+	}
+
+	return (
+		<FormScreen
+			title={t(profile ? "profiles:editor.edit" : "profiles:editor.new")}
+			form={form}
+			onSave={({ password, ...fields }) => saveProfile(client, { ...fields, id: profile?.id, password: keepsPassword && !password ? undefined : password })}
+		>
+			<Section>
+				<TextField control={control} name="name" label={t("profiles:editor.name")} autoCapitalize="words" />
+				<TextField control={control} name="host" label={t("profiles:editor.host")} placeholder={t("profiles:editor.hostExample")} inputMode="url" onBlur={movePastedPort} />
+				<TextField control={control} name="port" label={t("profiles:editor.port")} inputMode="numeric" selectTextOnFocus />
+				<ChoiceField control={control} name="encoding" label={t("profiles:editor.encoding")} options={ENCODING_OPTIONS} />
+			</Section>
+			<Section title={t("profiles:editor.login")}>
+				<TextField control={control} name="characterName" label={t("profiles:editor.character")} hint={t("profiles:editor.characterHint")} />
+				<TextField control={control} name="password" label={t("profiles:editor.password")} hint={client.secrets.available ? passwordHint : undefined} secureTextEntry />
+				{!client.secrets.available && <AppText variant="caption" colour="warning">{t("profiles:editor.noKeychain")}</AppText>}
+				{keepsPassword && <Button kind="secondary" label={t("profiles:editor.forget")} onPress={() => setKeepsPassword(false)} />}
+			</Section>
+			<Section title={t("profiles:editor.connection")}>
+				<TextField control={control} name="keepaliveSec" label={t("profiles:editor.keepalive")} hint={t("profiles:editor.keepaliveHint")} inputMode="numeric" />
+				<SwitchField control={control} name="autoReconnect" label={t("profiles:editor.autoReconnect")} hint={t("profiles:editor.autoReconnectHint")} />
+				<TextField control={control} name="maxReconnectAttempts" label={t("profiles:editor.maxAttempts")} hint={t("profiles:editor.maxAttemptsHint")} inputMode="numeric" />
+			</Section>
+		</FormScreen>
+	);
+}

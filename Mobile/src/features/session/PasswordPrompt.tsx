@@ -1,0 +1,52 @@
+import type { Session } from "@mud-client/engine/session/Session";
+import { t } from "@mud-client/locales";
+import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/AppText";
+import { Button } from "@/components/Button";
+import { Field } from "@/components/form/Field";
+import { Input } from "@/components/Input";
+import { DialogBox } from "@/components/overlay/DialogBox";
+import { useBackButton } from "@/hooks/UseBackButton";
+import { useEscapeKey } from "@/hooks/UseEscapeKey";
+
+/** Covers its own session and no more, so that the header still leads to the others. */
+export function PasswordPrompt({ session, text }: { session: Session; text: string }): ReactNode {
+	const [password, setPassword] = useState("");
+	const title = t("session:signIn", { name: session.status.get().name });
+	const cancel = (): void => session.cancelPassword();
+	useBackButton(cancel);
+	useEscapeKey(cancel);
+
+	// The server may ask again before the next frame, and then this prompt stays mounted.
+	function send(): void {
+		setPassword("");
+		session.sendPassword(password);
+	}
+
+	const buttons = (
+		<>
+			<Button kind="plain" label={t("app:cancel")} onPress={cancel} />
+			<Button label={t("session:send")} onPress={send} />
+		</>
+	);
+	return (
+		<View role="dialog" aria-label={title} style={StyleSheet.absoluteFill}>
+			<DialogBox title={title} actions={buttons}>
+				{text.trim() ? <AppText variant="code" colour="muted" numberOfLines={4}>{text.trim()}</AppText> : null}
+				<Field label={t("session:password")}>
+					<Input
+						label={t("session:password")}
+						value={password}
+						onChangeText={setPassword}
+						onSubmitEditing={send}
+						secureTextEntry
+						autoFocus
+						returnKeyType="send"
+						staysFocused
+					/>
+				</Field>
+			</DialogBox>
+		</View>
+	);
+}

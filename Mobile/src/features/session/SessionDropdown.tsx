@@ -1,0 +1,35 @@
+import type { Session } from "@mud-client/engine/session/Session";
+import type { ReactNode } from "react";
+import { Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { useBackButton } from "@/hooks/UseBackButton";
+import { useEscapeKey } from "@/hooks/UseEscapeKey";
+import { themedStyles } from "@/theme/Theme";
+import { RADIUS, SHADOW, SPACE } from "@/theme/Tokens";
+import { SessionTab } from "./SessionTab";
+
+interface Props {
+	sessions: readonly Session[];
+	onSelect: (session: Session) => void;
+	onClose: () => void;
+}
+
+/** The tabs that don't fit in the header. It is no modal, so that the header's own tabs stay in reach. */
+export function SessionDropdown({ sessions, onSelect, onClose }: Props): ReactNode {
+	const styles = useStyles();
+	useBackButton(onClose);
+	useEscapeKey(onClose);
+	return (
+		<View style={styles.cover}>
+			<Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+			<ScrollView role="tablist" keyboardShouldPersistTaps="handled" style={styles.menu} contentContainerStyle={styles.tabs}>
+				{sessions.map(session => <SessionTab key={session.id} session={session} onPress={() => onSelect(session)} />)}
+			</ScrollView>
+		</View>
+	);
+}
+
+const useStyles = themedStyles(colours => ({
+	cover: { position: "absolute", inset: 0, zIndex: 1, alignItems: "flex-end", padding: SPACE.small, backgroundColor: colours.scrim },
+	menu: { flexGrow: 0, width: 260, backgroundColor: colours.dialog, borderRadius: RADIUS.dialog, boxShadow: SHADOW.raised },
+	tabs: { padding: SPACE.small, gap: SPACE.tight }
+}));

@@ -1,0 +1,89 @@
+import type { Session } from "@mud-client/engine/session/Session";
+import { t } from "@mud-client/locales";
+import { useNavigation } from "@react-navigation/native";
+import { type ReactNode, useState } from "react";
+import { View } from "react-native";
+import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
+import { AppText } from "@/components/AppText";
+import { Icon } from "@/components/Icon";
+import { IconButton } from "@/components/IconButton";
+import { Touchable } from "@/components/Touchable";
+import { useClient } from "@/hooks/UseClient";
+import { confirm } from "@/stores/Prompts";
+import { selectSession } from "@/stores/SessionViews";
+import { themedStyles } from "@/theme/Theme";
+import { SPACE, TOUCH_TARGET } from "@/theme/Tokens";
+import { SessionDropdown } from "./SessionDropdown";
+import { SessionTab } from "./SessionTab";
+import { OVERFLOW_WIDTH, splitTabs, TAB_WIDTH } from "./TabLayout";
+
+interface Props {
+	sessions: readonly Session[];
+	selected: Session;
+
+	/** The rest of the screen, which the dropdown opens over. */
+	children: ReactNode;
+}
+
+export function SessionHeader({ sessions, selected, children }: Props): ReactNode {
+	const styles = useStyles();
+	const client = useClient();
+	const navigation = useNavigation();
+	const [dropdownOpen, setDropdownOpen] = useState(false);
+	const { left, right } = useSafeAreaInsets();
+	const { shown, hidden } = splitTabs(sessions, selected, useSafeAreaFrame().width - left - right - 2 * TOUCH_TARGET);
+
+	function select(session: Session): void {
+		setDropdownOpen(false);
+		selectSession(session);
+	}
+
+	async function close(): Promise<void> {
+		const { name, state } = selected.status.get();
+		const question = { title: t("session:close.title", { name }), message: t("session:close.message"), confirmLabel: t("app:close"), destructive: true };
+		if (state === "connected" && !await confirm(question)) {
+			return;
+		}
+		const index = sessions.indexOf(selected);
+		const neighbour = sessions[index + 1] ?? sessions[index - 1];
+		if (neighbour) {
+			select(neighbour);
+		}
+		else {
+			navigation.navigate("Servers");
+		}
+		client.closeSession(selected);
+	}
+
+	return (
+		<>
+			<View style={styles.header}>
+				<IconButton icon="back" label={t("app:back")} onPress={() => navigation.navigate("Servers")} />
+				<View role="tablist" style={styles.tabs}>
+					{shown.map(session => (
+						<SessionTab key={session.id} session={session} selected={session === selected} onPress={() => select(session)} style={styles.tab} />
+					))}
+				</View>
+				{hidden.length > 0 && (
+					<Touchable label={t("session:more", { count: hidden.length })} aria-expanded={dropdownOpen} onPress={() => setDropdownOpen(!dropdownOpen)} style={styles.more}>
+						<AppText variant="label" colour="accent" maxFontSizeMultiplier={1.3}>+{hidden.length}</AppText>
+						<Icon name={dropdownOpen ? "collapse" : "expand"} size={20} colour="accent" />
+					</Touchable>
+				)}
+				<IconButton icon="close" colour="muted" label={t("session:close.label")} onPress={() => void close()} />
+			</View>
+			<View style={styles.body}>
+				{dropdownOpen && hidden.length > 0 && <SessionDropdown sessions={hidden} onSelect={select} onClose={() => setDropdownOpen(false)} />}
+				{children}
+			</View>
+		</>
+	);
+}
+
+const useStyles = themedStyles(colours => ({
+	header: { flexDirection: "row", alignItems: "center", paddingVertical: SPACE.tight, borderBottomWidth: 1, borderBottomColor: colours.line },
+	tabs: { flex: 1, flexDirection: "row" },
+	tab: { flex: 1, maxWidth: TAB_WIDTH.max },
+	more: { width: OVERFLOW_WIDTH, flexDirection: "row", alignItems: "center", justifyContent: "flex-end" },
+	body: { flex: 1 }
+}));

@@ -1,0 +1,68 @@
+import { PRACTICE_PROFILE } from "@mud-client/engine/practice/PracticeProfile";
+import type { Session } from "@mud-client/engine/session/Session";
+import { type ReactNode, useEffect, useRef, useState } from "react";
+import { Platform, StyleSheet, type TextInput, View } from "react-native";
+import type { FollowListHandle } from "@/components/list/FollowList";
+import { WriteErrorBanner } from "@/components/WriteErrorBanner";
+import { useLive } from "@/hooks/UseLive";
+import { useWindowShape } from "@/hooks/UseWindowShape";
+import { viewOf } from "@/stores/SessionViews";
+import { GaugeStrip } from "../gauges/GaugeStrip";
+import { WidgetDocks } from "../widgets/WidgetDocks";
+import { CommandField } from "./CommandField";
+import { HistoryDialog } from "./HistoryDialog";
+import { Output } from "./Output";
+import { PasswordPrompt } from "./PasswordPrompt";
+import { PracticeHint } from "./PracticeHint";
+import { StatusBanner } from "./StatusBanner";
+import { Toolbar } from "./Toolbar";
+import { useSpokenOutput } from "./UseSpokenOutput";
+
+/** Everything under the header, for one session. */
+export function SessionView({ session }: { session: Session }): ReactNode {
+	const { wide, short } = useWindowShape();
+	const oneRow = wide && short;
+	const prompt = useLive(session.passwordPrompt);
+	const [historyOpen, setHistoryOpen] = useState(false);
+	const field = useRef<TextInput>(null);
+	const output = useRef<FollowListHandle>(null);
+	useSpokenOutput(session);
+
+	// The field takes the focus back from whatever covered it. A phone's keyboard doesn't open unasked on arrival.
+	const covered = prompt !== null || historyOpen;
+	const wantsFocus = useRef(Platform.OS === "web");
+	useEffect(() => {
+		if (!covered && wantsFocus.current) {
+			field.current?.focus();
+		}
+		wantsFocus.current = covered;
+	}, [covered]);
+
+	function fillField(command: string): void {
+		viewOf(session).draft.setState(command);
+		setHistoryOpen(false);
+	}
+
+	return (
+		<View style={styles.fill}>
+			<View aria-hidden={prompt !== null} style={styles.fill}>
+				<WriteErrorBanner />
+				<StatusBanner session={session} />
+				{session.profileId === PRACTICE_PROFILE.id && <PracticeHint />}
+				<WidgetDocks session={session}><Output ref={output} session={session} /></WidgetDocks>
+				<GaugeStrip session={session} />
+				<View style={oneRow && styles.row}>
+					<View style={oneRow && styles.fill}><CommandField session={session} field={field} onSent={() => output.current?.follow()} /></View>
+					<Toolbar session={session} compact={oneRow} onHistory={() => setHistoryOpen(true)} />
+				</View>
+			</View>
+			{prompt && <PasswordPrompt session={session} text={prompt.text} />}
+			{historyOpen && !prompt && <HistoryDialog session={session} onPick={fillField} onClose={() => setHistoryOpen(false)} />}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	fill: { flex: 1 },
+	row: { flexDirection: "row" }
+});

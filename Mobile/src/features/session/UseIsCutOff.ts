@@ -1,0 +1,9 @@
+import { PRACTICE_PROFILE } from "@mud-client/engine/practice/PracticeProfile";
+import type { Session } from "@mud-client/engine/session/Session";
+import { useClient } from "@/hooks/UseClient";
+import { useLive } from "@/hooks/UseLive";
+
+/** Whether the session needs a network, and there is none. */
+export function useIsCutOff(session: Session): boolean {
+	return !useLive(useClient().online) && session.profileId !== PRACTICE_PROFILE.id;
+}

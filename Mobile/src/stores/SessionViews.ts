@@ -1,0 +1,28 @@
+import type { Session } from "@mud-client/engine/session/Session";
+import type { RefObject } from "react";
+import { create, createStore, type StoreApi } from "zustand";
+import type { ListedLine } from "@/components/list/LineRows";
+import type { ListPlace } from "@/components/list/UseFollowing";
+
+/** What the screen remembers of a session while another is shown. */
+interface SessionView {
+	readonly draft: StoreApi<string>;
+	readonly place: RefObject<ListPlace<ListedLine> | null>;
+}
+
+const views = new WeakMap<Session, SessionView>();
+
+export function viewOf(session: Session): SessionView {
+	let view = views.get(session);
+	if (!view) {
+		view = { draft: createStore(() => ""), place: { current: null } };
+		views.set(session, view);
+	}
+	return view;
+}
+
+export const useSelectedSessionId = create<string | null>(() => null);
+
+export function selectSession(session: Session): void {
+	useSelectedSessionId.setState(session.id);
+}
