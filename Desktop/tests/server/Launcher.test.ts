@@ -1,0 +1,89 @@
+import { once } from "node:events";
+import { readdirSync, statSync } from "node:fs";
+import { get } from "node:http";
+import { join } from "node:path";
+import { text } from "node:stream/consumers";
+import { describe, expect, test } from "vitest";
+import { LAUNCHER_PATHS } from "@mud-client/engine/launcher/LauncherApi";
+import { launch } from "./Support";
+
+const database = (content: string) => `SQLite format 3\0${content}`;
+
+/** Unlike `fetch`, sends the path and the Host header as they are given. */
+async function rawGet(link: URL, path: string, headers = {}) {
+	const [response] = await once(get({ host: link.hostname, port: link.port, path, headers }), "response");
+	return { status: response.statusCode, body: await text(response) };
+}
+
+describe("the launcher's files", () => {
+	test("are served with a policy that keeps the page at home", async () => {
+		const { link } = await launch();
+		const response = await fetch(link);
+		expect(await response.text()).toBe("the app");
+		expect(response.headers.get("Content-Security-Policy")).toMatch(/connect-src 'self'.*frame-ancestors 'none'/);
+		expect(await rawGet(link, "/.pnpm/font.ttf")).toEqual({ status: 200, body: "a font" });
+	});
+
+	test.each(["/../outside.txt", "/%2e%2e/outside.txt", "/%", "//", "/missing"])("don't include %s", async path => {
+		const { link } = await launch();
+		expect((await rawGet(link, path)).body).not.toContain("not for the page");
+		expect((await fetch(link)).status).toBe(200);
+	});
+
+	test("are refused under any other host's name, with what to do", async () => {
+		const { link } = await launch();
+		expect(await rawGet(link, "/", { Host: `elsewhere.test:${link.port}` })).toEqual({ status: 403, body: expect.stringContaining("link") });
+	});
+});
+
+describe("the launcher's services", () => {
+	test.each([LAUNCHER_PATHS.status, LAUNCHER_PATHS.password, LAUNCHER_PATHS.copy])("refuse %s without the secret, and to another origin", async path => {
+		const { link, url } = await launch();
+		expect((await fetch(new URL(`${path}?key=a`, link))).status).toBe(403);
+		expect((await fetch(url(path, { key: "a", secret: "é".repeat(48) }))).status).toBe(403);
+		expect((await fetch(url(path, { key: "a" }), { headers: { Origin: "https://elsewhere.test" } })).status).toBe(403);
+	});
+
+	test("have a new secret on every run", async () => {
+		const { launcher, url } = await launch();
+		await launcher.stop();
+		await launcher.start();
+		expect((await fetch(url(LAUNCHER_PATHS.status))).status).toBe(403);
+	});
+
+	test("keep a password in the keychain and nowhere else", async () => {
+		const { launcher, url } = await launch();
+		const password = url(LAUNCHER_PATHS.password, { key: "profile-1" });
+		await fetch(password, { method: "PUT", body: "pä\"ss" });
+		expect([...launcher.passwords]).toEqual([["profile-1", "pä\"ss"]]);
+		expect(await (await fetch(password)).json()).toBe("pä\"ss");
+		expect(readdirSync(launcher.dataFolder)).toEqual([]);
+
+		await fetch(password, { method: "DELETE" });
+		expect(await (await fetch(password)).json()).toBeNull();
+		expect((await fetch(password, { method: "PUT", body: "x".repeat(20_000) })).status).toBe(413);
+	});
+
+	test("say when there is no keychain, and take no password", async () => {
+		const { url } = await launch({ keychain: false });
+		expect(await (await fetch(url(LAUNCHER_PATHS.status))).json()).toEqual({ keychain: false, newestCopyAt: null });
+		expect((await fetch(url(LAUNCHER_PATHS.password, { key: "a" }), { method: "PUT", body: "x" })).status).toBe(501);
+	});
+
+	test("keep one copy for each of the last five visits, readable only by the player", async () => {
+		const { launcher, url } = await launch();
+		for (const [visit, content] of ["1a", "2b", "3c", "4d", "5e", "6f", "6g", "6h"]) {
+			await fetch(url(LAUNCHER_PATHS.copy, { visit: visit! }), { method: "PUT", body: database(content!) });
+		}
+		const folder = join(launcher.dataFolder, "copies");
+		expect(readdirSync(folder).sort()).toEqual(["2.sqlite", "3.sqlite", "4.sqlite", "5.sqlite", "6.sqlite"]);
+		expect(statSync(join(folder, "6.sqlite")).mode & 0o077).toBe(0);
+		expect(await (await fetch(url(LAUNCHER_PATHS.copy))).text()).toBe(database("h"));
+	});
+
+	test.each([["1", "not a database"], ["../1", database("")], ["", database("")]])("refuse the copy %j of %j", async (visit, body) => {
+		const { launcher, url } = await launch();
+		expect((await fetch(url(LAUNCHER_PATHS.copy, { visit }), { method: "PUT", body })).status).toBe(400);
+		expect(readdirSync(launcher.dataFolder)).toEqual([]);
+	});
+});
