@@ -17,6 +17,12 @@ function install() {
 
 // What is left of the arguments is the task's own.
 const [task] = process.argv.splice(2, 1);
+
+// npm's `prepare` builds the package for `npm pack` and for an install from git. pnpm runs it after every install, ours included.
+if (task === "prepare" && process.env.npm_config_user_agent?.startsWith("pnpm")) {
+	process.exit();
+}
+
 try {
 	await install();
 	const { register } = await import("tsx/esm/api");

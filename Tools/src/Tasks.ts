@@ -2,6 +2,8 @@ import { join } from "node:path";
 import { pathToFileURL } from "node:url";
 import { foldersWith, ROOT, run, say } from "../Workspace.js";
 import { buildAll, COMMAND_FILE } from "./Build";
+import { drawIcons } from "./Icons";
+import { checkPhoneBuilds } from "./PhoneBuilds";
 import { ensureChromium, ensureLua } from "./Programs";
 
 type Task = (parameters: string[]) => void | Promise<void>;
@@ -41,6 +43,9 @@ async function test(parameters: string[]): Promise<void> {
 /** By the name of their npm script. */
 export const TASKS: Record<string, Task> = {
 	"build": buildAll,
+	"prepare": buildAll,
+	"icons": drawIcons,
+	"check:phones": checkPhoneBuilds,
 	lint,
 	typecheck,
 	test,
