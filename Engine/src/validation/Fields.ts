@@ -2,14 +2,15 @@ import { z } from "zod";
 import { t } from "@mud-client/locales";
 import { seconds, type Seconds } from "@mud-client/protocol/utils/Time";
 
-export const MAX_NAME_LENGTH = 100;
+const MAX_NAME_LENGTH = 100;
 const KEEPALIVE = { min: 10, max: 600 };
 
 // A phone's decimal keypad offers only a comma in many languages.
-const DECIMAL = /^-?(?:\d+(?:[.,]\d*)?|[.,]\d+)$/;
+const DECIMAL = /^-?(?:\d+(?:[.,]\d*)?|[.,]\d+)(?:e[+-]?\d+)?$/;
 const THOUSANDS = /^[1-9]\d{0,2}(?:,\d{3})+$/;
 
-function readNumber(input: string | number): number {
+/** NaN when it isn't a number. */
+export function readNumber(input: string | number): number {
 	if (typeof input === "number") {
 		return input;
 	}
@@ -43,3 +44,10 @@ export const keepaliveField: z.ZodType<Seconds, string | number> = numberField(
 	value => value === 0 || (Number.isInteger(value) && value >= KEEPALIVE.min && value <= KEEPALIVE.max),
 	t("validation:keepalive", KEEPALIVE)
 ).transform(seconds);
+
+/** Reports a fault that depends on several fields beside the one that the player should change. */
+export function refuse(context: z.RefinementCtx, field: string, message: string | null): void {
+	if (message !== null) {
+		context.addIssue({ code: "custom", path: [field], message });
+	}
+}

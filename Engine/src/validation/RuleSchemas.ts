@@ -1,0 +1,74 @@
+import { z } from "zod";
+import { t } from "@mud-client/locales";
+import { seconds } from "@mud-client/protocol/utils/Time";
+import { checkSyntax } from "@mud-client/scripting/plugin/PluginSource";
+import { toHex } from "@mud-client/scripting/utils/Colour";
+import { compileRule } from "../patterns/Patterns";
+import { DEFAULT_HIGHLIGHT } from "../storage/Defaults";
+import { TRIGGER_ACTIONS } from "../types/Records";
+import { numberField, optionalNameField, refuse, switchField, textField } from "./Fields";
+
+/** The longest is a week, well inside the 24 days after which a JavaScript timer overflows. */
+const INTERVAL_SECONDS = { min: 0.1, max: 604_800 };
+
+const ownership = {
+	profileId: textField.nullable().default(null),
+	enabled: switchField.default(true)
+};
+
+// Spaces are not trimmed, as they are part of what a pattern matches.
+const matching = {
+	pattern: textField.regex(/\S/, t("validation:pattern")),
+	isRegex: switchField.default(false)
+};
+
+const name = optionalNameField.default("");
+const commands = textField.regex(/\S/, t("validation:commands"));
+
+function patternFault(rule: { pattern: string; isRegex: boolean }, scope: "line" | "command"): string | null {
+	const compiled = rule.pattern.trim() === "" ? null : compileRule(rule, scope);
+	return typeof compiled === "string" ? compiled : null;
+}
+
+function scriptFault(source: string): string | null {
+	if (source.trim() === "") {
+		return t("validation:script");
+	}
+	const fault = checkSyntax(source);
+	return fault && (fault.line === null ? fault.message : t("validation:scriptLine", { line: fault.line, message: fault.message }));
+}
+
+/** A trigger without a name goes by its pattern. */
+export const triggerSchema = z.strictObject({
+	name,
+	...matching,
+	action: z.enum(TRIGGER_ACTIONS, { error: t("validation:oneOf", { allowed: TRIGGER_ACTIONS.join(", ") }) }),
+	body: textField.default(""),
+	colour: textField.trim().nullable().default(null),
+	...ownership
+}).superRefine((trigger, context) => {
+	refuse(context, "pattern", patternFault(trigger, "line"));
+	if (trigger.action === "script") {
+		refuse(context, "body", scriptFault(trigger.body));
+	}
+	if (trigger.action === "highlight" && trigger.colour && !toHex(trigger.colour)) {
+		refuse(context, "colour", t("validation:colour"));
+	}
+}).transform(trigger => ({
+	...trigger,
+	name: trigger.name || trigger.pattern,
+	colour: trigger.action === "highlight" ? trigger.colour || DEFAULT_HIGHLIGHT : null
+}));
+
+export const aliasSchema = z.strictObject({ ...matching, body: commands, ...ownership })
+	.superRefine((alias, context) => refuse(context, "pattern", patternFault(alias, "command")));
+
+/** A timer without a name goes by its commands. */
+export const timerSchema = z.strictObject({
+	name,
+	intervalSec: numberField(value => value >= INTERVAL_SECONDS.min && value <= INTERVAL_SECONDS.max, t("validation:interval", INTERVAL_SECONDS))
+		.transform(seconds),
+	repeat: switchField.default(false),
+	body: commands,
+	...ownership
+}).transform(timer => ({ ...timer, name: timer.name || timer.body }));

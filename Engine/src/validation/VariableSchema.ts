@@ -1,0 +1,72 @@
+import { z } from "zod";
+import { t } from "@mud-client/locales";
+import type { Json } from "@mud-client/protocol/types/Json";
+import { LIMITS } from "@mud-client/scripting/sandbox/Limits";
+import { nameField, readNumber, refuse, textField } from "./Fields";
+
+export const VARIABLE_TYPES = ["text", "number", "boolean", "table"] as const;
+
+export interface VariableForm {
+	name: string;
+	type: typeof VARIABLE_TYPES[number];
+	value: string;
+}
+
+type Reading = { value: Json } | { fault: string };
+
+/** Whether a plugin could have saved this table. */
+function withinLimits(table: Json): boolean {
+	let entries = 0;
+	const fits = (value: Json, depth: number): boolean => {
+		if (typeof value !== "object" || value === null) {
+			return typeof value !== "number" || Number.isFinite(value);
+		}
+		return depth <= LIMITS.valueDepth && Object.values(value).every(entry => ++entries <= LIMITS.valueEntries && fits(entry, depth + 1));
+	};
+	return fits(table, 1);
+}
+
+function readTable(text: string): Reading {
+	let value: Json = null;
+	try {
+		value = JSON.parse(text);
+	}
+	catch {
+		// Refused below, like any other text that isn't a table.
+	}
+	if (typeof value !== "object" || value === null) {
+		return { fault: t("validation:variable.table") };
+	}
+	return withinLimits(value) ? { value } : { fault: t("validation:variable.tableSize", { depth: LIMITS.valueDepth, entries: LIMITS.valueEntries }) };
+}
+
+const READERS: Record<VariableForm["type"], (text: string) => Reading> = {
+	text: value => ({ value }),
+	number: text => Number.isFinite(readNumber(text)) ? { value: readNumber(text) } : { fault: t("validation:variable.number") },
+	boolean: text => /^(true|false)$/i.test(text.trim()) ? { value: /true/i.test(text) } : { fault: t("validation:boolean") },
+	table: readTable
+};
+
+export function variableSchema(isTaken: (name: string) => boolean): z.ZodType<{ name: string; value: Json }, VariableForm> {
+	return z.object({
+		name: nameField.refine(name => !name.startsWith("$"), t("validation:variable.reserved")).refine(name => !isTaken(name), t("validation:variable.taken")),
+		type: z.enum(VARIABLE_TYPES),
+		value: textField.max(LIMITS.stringBytes, t("validation:variable.size", { mebibytes: LIMITS.stringBytes / 2 ** 20 }))
+	}).transform(({ name, type, value }, context) => {
+		const reading = READERS[type](value);
+		if ("fault" in reading) {
+			refuse(context, "value", reading.fault);
+			return z.NEVER;
+		}
+		return { name, value: reading.value };
+	});
+}
+
+/** The form that gives this variable back. */
+export function variableForm(name: string, value: Json): VariableForm {
+	if (typeof value === "string") {
+		return { name, type: "text", value };
+	}
+	const scalarType = typeof value === "number" ? "number" : "boolean";
+	return { name, type: typeof value === "object" ? "table" : scalarType, value: JSON.stringify(value) };
+}
