@@ -57,8 +57,7 @@ export function FollowList<Item>({ label, items, keyOf, renderItem, toRows, plac
 		const view = list.current;
 		return () => {
 			if (place && view) {
-				const row = held ? Math.max(0, view.getFirstVisibleIndex()) : 0;
-				place.current = held && { held, row, offset: view.getAbsoluteLastScrollOffset() - (view.getLayout(row)?.y ?? 0) };
+				place.current = held && { held, topRow: Math.max(0, view.getFirstVisibleIndex()) };
 			}
 		};
 	}, [place, held]);
@@ -71,7 +70,7 @@ export function FollowList<Item>({ label, items, keyOf, renderItem, toRows, plac
 				keyExtractor={keyOf}
 				renderItem={renderRow}
 				drawDistance={DRAW_DISTANCE}
-				initialScrollIndex={start?.row}
+				initialScrollIndex={start?.topRow}
 				maintainVisibleContentPosition={held ? HOLDING : FOLLOWING}
 				contentContainerStyle={styles.content}
 				keyboardShouldPersistTaps="handled"

@@ -6,10 +6,7 @@ import { type HeldItems, holdItems, showEarlier, showNewer } from "./HeldItems";
 /** Where a player who scrolled up was, kept while the list is off screen. */
 export interface ListPlace<Item> {
 	readonly held: HeldItems<Item>;
-	readonly row: number;
-
-	/** How much of that row was above the top edge. */
-	readonly offset: number;
+	readonly topRow: number;
 }
 
 interface Following<Item> {

@@ -33,7 +33,7 @@ export function PasswordPrompt({ session, text }: { session: Session; text: stri
 	return (
 		<View role="dialog" aria-label={title} style={StyleSheet.absoluteFill}>
 			<DialogBox title={title} actions={buttons}>
-				{text.trim() ? <AppText variant="code" colour="muted" numberOfLines={4}>{text.trim()}</AppText> : null}
+				{text ? <AppText variant="code" colour="muted" numberOfLines={4}>{text}</AppText> : null}
 				<Field label={t("session:password")}>
 					<Input
 						label={t("session:password")}

@@ -1,7 +1,5 @@
-import type { Session } from "@mud-client/engine/session/Session";
+import type { SessionState } from "@mud-client/engine/types/Session";
 import type { Colours } from "@/theme/Colours";
-
-type SessionState = ReturnType<Session["status"]["get"]>["state"];
 
 export const STATE_COLOURS = {
 	disconnected: "outline",

@@ -30,8 +30,9 @@ export function useSpokenOutput(session: Session): void {
 			if (event.type === "partial") {
 				cancelPrompt?.();
 				cancelPrompt = clock.after(PROMPT_PAUSE, () => {
-					speak(event.text);
-					spokenStart = event.text;
+					const text = event.content?.text() ?? "";
+					speak(text);
+					spokenStart = text;
 				});
 			}
 			else if (event.type === "line" && event.line.origin !== "input") {
