@@ -12,8 +12,10 @@ function requireWebGl(): void {
 }
 
 /** Loads CanvasKit from the app's own files. */
-export async function prepareSkia(): Promise<void> {
-	requireWebGl();
+export async function prepareSkia(needsWebGl: boolean): Promise<void> {
+	if (needsWebGl) {
+		requireWebGl();
+	}
 	const { LoadSkiaWeb } = await import("@shopify/react-native-skia/lib/module/web/LoadSkiaWeb");
 	await LoadSkiaWeb({ locateFile: () => canvasKitUrl });
 }
