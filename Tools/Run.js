@@ -11,7 +11,9 @@ function install() {
 		outputs: ["node_modules/.modules.yaml", "node_modules/tsx", "Mobile/node_modules/expo"]
 	}, () => {
 		say("Installing dependencies…");
-		run("npx", ["--yes", PNPM, "install", "--frozen-lockfile"], { isSetUp: true, env: { CI: "true" } });
+
+		// Under `npm install --global`, npx would inherit that mode. CI lets pnpm replace npm's own modules without asking.
+		run("npx", ["--yes", PNPM, "install", "--frozen-lockfile"], { isSetUp: true, env: { CI: "true", npm_config_global: "false", npm_config_location: "user" } });
 	});
 }
 
