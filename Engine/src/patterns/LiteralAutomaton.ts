@@ -7,7 +7,7 @@ const MAX_TABLE_SIZE = 1 << 21;
 const MAX_STATES = 40_000;
 
 /** From this depth, the rest of a branch's only literal is compared directly, which saves most states. */
-const TAIL_DEPTH = 6;
+const TAIL_DEPTH = 12;
 
 export interface Literal {
 	readonly text: string;

@@ -35,11 +35,12 @@ export class LinearRegex {
 
 	match(text: string): TextMatch | null {
 		const shifted = text.replace(SURROGATES, half => String.fromCodePoint(half.charCodeAt(0) + SURROGATE_SHIFT));
-		if (!this.engine.test(shifted)) {
+
+		// Not `test`: its DFA keeps megabytes for each regex, and answers wrongly on a Hermes whose typed arrays can't be made from a Set.
+		const matcher = this.engine.matcher(shifted);
+		if (!matcher.find()) {
 			return null;
 		}
-		const matcher = this.engine.matcher(shifted);
-		matcher.find();
 		const offset = (position: number): number => shifted === text ? position : shifted.slice(0, position).replace(SHIFTED_SURROGATES, " ").length;
 
 		// Of the groups that set one capture, the last to have matched lies furthest on.
