@@ -4,6 +4,7 @@ import { DIRECTION_STEPS } from "@mud-client/protocol/dialect/Directions";
 import { AreaGrid } from "../../src/mapper/AreaGrid";
 import { MAX_ROOMS } from "../../src/mapper/Limits";
 import { SavedMap } from "../../src/storage/SavedMap";
+import { aRoom } from "../support/SampleRecords";
 import { mapOf, report } from "./support/Rooms";
 
 const cellOf = ({ x, y, z }) => [x, y, z];
@@ -95,7 +96,8 @@ describe("a known room", () => {
 
 describe("a full map", () => {
 	it("takes no more rooms, says so, and still follows the exits of those that it has", () => {
-		const saved = new SavedMap(new Map(Array.from({ length: MAX_ROOMS }, (_unused, x) => [String(x), { ...report(String(x)), x, y: 0, z: 0, note: null, weight: 1 }])));
+		const room = aRoom({ exits: [] });
+		const saved = new SavedMap(new Map(Array.from({ length: MAX_ROOMS }, (_unused, x) => [String(x), { ...room, id: String(x), x }])));
 		const map = mapOf([report("new"), report("0", { east: "1" })], saved);
 		expect([saved.size, map.overview.get().isFull, map.route("0", "1").length]).toEqual([MAX_ROOMS, true, 1]);
 	});

@@ -5,7 +5,7 @@ import { PatternIndex } from "../../src/patterns/PatternIndex";
 
 const byNumber = (a, b) => a - b;
 const letters = fc.constantFrom("a", "a", "b", "A", "я", "Я", ".");
-const literals = fc.string({ unit: letters, minLength: 1, maxLength: 9 });
+const literals = fc.string({ unit: letters, minLength: 1, maxLength: 16, size: "max" });
 const texts = fc.string({ unit: letters, maxLength: 60, size: "max" });
 const holds = (text, literal) => text.toLowerCase().includes(literal.toLowerCase());
 
@@ -16,7 +16,8 @@ function scan(automaton, text) {
 }
 
 it("finds exactly the literals that a text holds", () => {
-	fc.assert(fc.property(fc.array(literals, { maxLength: 30, size: "max" }), fc.array(texts), (words, lines) => {
+	fc.assert(fc.property(fc.array(literals, { maxLength: 30, size: "max" }), fc.array(texts), (words, fillers) => {
+		const lines = fillers.map((filler, index) => filler + words.slice(index, index + 2).join("").slice(0, 20));
 		const items = words.map(text => ({ text }));
 		const automaton = new LiteralAutomaton(items);
 		for (const line of lines) {
@@ -40,7 +41,8 @@ it("gives the right candidates in order while items come and go", () => {
 				live.delete(steps[step.cancel]);
 			}
 			const expected = [...live].filter(item => item.literals.length === 0 || item.literals.some(literal => holds(step.text, literal)));
-			expect(index.candidates(step.text).map(item => steps.indexOf(item))).toEqual(expected.sort((a, b) => a.rank - b.rank).map(item => steps.indexOf(item)));
+			const position = item => steps.indexOf(item);
+			expect(index.candidates(step.text).map(position)).toEqual(expected.sort((a, b) => a.rank - b.rank).map(position));
 			expect(index.size).toBe(live.size);
 		}
 	}), { seed: 1, numRuns: 60 });

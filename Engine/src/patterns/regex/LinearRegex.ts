@@ -36,9 +36,9 @@ export class LinearRegex {
 	match(text: string): TextMatch | null {
 		const shifted = text.replace(SURROGATES, half => String.fromCodePoint(half.charCodeAt(0) + SURROGATE_SHIFT));
 
-		// Not `test`: its DFA keeps megabytes for each regex, and answers wrongly on a Hermes whose typed arrays can't be made from a Set.
-		const matcher = this.engine.matcher(shifted);
-		if (!matcher.find()) {
+		// One pass, where a Matcher makes two. Not `test` first: its DFA keeps megabytes for each regex, and answers wrongly on Hermes.
+		const bounds: readonly number[] | null = this.engine.re2().findSubmatchIndex(shifted);
+		if (!bounds) {
 			return null;
 		}
 		const offset = (position: number): number => shifted === text ? position : shifted.slice(0, position).replace(SHIFTED_SURROGATES, " ").length;
@@ -46,14 +46,14 @@ export class LinearRegex {
 		// Of the groups that set one capture, the last to have matched lies furthest on.
 		const spans = Array.from({ length: this.captureCount }, () => ({ start: 0, end: 0 }));
 		this.groups.forEach(([from, to], index) => {
-			const span = { start: matcher.start(index + 1), end: matcher.end(index + 1) };
+			const span = { start: bounds[index * 2 + 2]!, end: bounds[index * 2 + 3]! };
 			for (let capture = from; capture < to; capture++) {
 				if ((span.start - spans[capture]!.start || span.end - spans[capture]!.end) > 0) {
 					spans[capture] = span;
 				}
 			}
 		});
-		return { start: offset(matcher.start()), end: offset(matcher.end()), captures: spans.map(span => text.slice(offset(span.start), offset(span.end))) };
+		return { start: offset(bounds[0]!), end: offset(bounds[1]!), captures: spans.map(span => text.slice(offset(span.start), offset(span.end))) };
 	}
 
 	private print(node: LinearNode): string {

@@ -1,6 +1,6 @@
 import { t } from "@mud-client/locales";
 import type { TextMatch, TextPattern } from "@mud-client/scripting/types/PluginHost";
-import { GUARANTEED_LINE_LENGTH, LINEAR_STEP_COST, MAX_LINEAR_WIDTH, NATIVE_STEP_BUDGET, NATIVE_STEP_CEILING, NATIVE_STEPS_PER_PLUGIN_STEP } from "../Limits";
+import { ACCEPTED_MATCH_STEPS, GUARANTEED_LINE_LENGTH, LINEAR_STATE_STEPS, MAX_MATCH_STEPS, SMALL_MATCH_STEPS, STEPS_PER_PLUGIN_STEP } from "../Limits";
 import { attemptBound, backtrackingBound } from "./BacktrackingBound";
 import { valueAt, type Growth } from "./Growth";
 import { linearProgram, type LinearNode } from "./LinearProgram";
@@ -12,6 +12,7 @@ import type { RegexTree } from "./RegexTree";
 import { requiredLiterals } from "./RequiredLiterals";
 
 const IGNORE_CASE = "(?i)";
+const MAX_LINEAR_WIDTH = ACCEPTED_MATCH_STEPS / LINEAR_STATE_STEPS / GUARANTEED_LINE_LENGTH;
 
 /**
  * A regex that runs on the platform's own engine while its worst case for the text is small, and otherwise on the linear one.
@@ -44,29 +45,31 @@ export class RegexPattern implements TextPattern {
 		}
 		this.literals = requiredLiterals(this.tree.root);
 		this.bound = backtrackingBound(this.tree.root);
-		if (valueAt(this.bound, GUARANTEED_LINE_LENGTH) > NATIVE_STEP_CEILING && !this.linearProgram()) {
+		if (valueAt(this.bound, GUARANTEED_LINE_LENGTH) > ACCEPTED_MATCH_STEPS && !this.linearProgram()) {
 			throw new RegexRefusal(t(this.tree.needsBacktracking ? "patterns:risky" : "patterns:tooLarge"));
 		}
 	}
 
 	match(text: string): TextMatch | null {
-		const nativeSteps = valueAt(this.bound, text.length);
-		if (nativeSteps <= NATIVE_STEP_BUDGET) {
+		if (valueAt(this.bound, text.length) <= SMALL_MATCH_STEPS) {
 			return this.matchNatively(text);
 		}
-		if (this.linearSteps(text.length) < nativeSteps) {
-			this.linear ??= new LinearRegex(this.linearProgram()!, this.tree.captureCount);
-			return this.linear.match(text);
+		const nativeSteps = this.nativeStepsOn(text);
+		const linearSteps = this.linearSteps(text.length);
+		if (Math.min(nativeSteps, linearSteps) > MAX_MATCH_STEPS) {
+			return null;
 		}
-		return this.linearProgram() || nativeSteps <= NATIVE_STEP_CEILING || this.triesStayShort(text) ? this.matchNatively(text) : null;
+		if (nativeSteps <= linearSteps) {
+			return this.matchNatively(text);
+		}
+		this.linear ??= new LinearRegex(this.linearProgram()!, this.tree.captureCount);
+		return this.linear.match(text);
 	}
 
 	steps(textLength: number): number {
-		let steps = valueAt(this.bound, textLength);
-		if (steps > NATIVE_STEP_BUDGET) {
-			steps = Math.min(steps, this.linearProgram() ? this.linearSteps(textLength) : NATIVE_STEP_CEILING);
-		}
-		return Math.ceil(steps / NATIVE_STEPS_PER_PLUGIN_STEP);
+		const nativeSteps = valueAt(this.bound, textLength);
+		const steps = nativeSteps <= SMALL_MATCH_STEPS ? nativeSteps : Math.min(nativeSteps, this.linearSteps(textLength), MAX_MATCH_STEPS);
+		return Math.ceil(steps / STEPS_PER_PLUGIN_STEP);
 	}
 
 	private linearProgram(): LinearNode | null {
@@ -77,13 +80,14 @@ export class RegexPattern implements TextPattern {
 	}
 
 	private linearSteps(textLength: number): number {
-		return (this.linearProgram()?.width ?? Infinity) * (textLength + 1) * LINEAR_STEP_COST;
+		return (this.linearProgram()?.width ?? Infinity) * (textLength + 1) * LINEAR_STATE_STEPS;
 	}
 
 	/** A long line of ordinary words is still cheap for `(\w+) \1`, since no try gets far. */
-	private triesStayShort(text: string): boolean {
+	private nativeStepsOn(text: string): number {
 		const { root } = this.tree;
-		return valueAt(attemptBound(root), reachIn(text, root)) * (text.length + 1) <= NATIVE_STEP_CEILING;
+		const anyText = valueAt(this.bound, text.length);
+		return text.length <= GUARANTEED_LINE_LENGTH ? anyText : Math.min(anyText, valueAt(attemptBound(root), reachIn(text, root)) * (text.length + 1));
 	}
 
 	private matchNatively(text: string): TextMatch | null {
