@@ -1,7 +1,47 @@
+import { t } from "@mud-client/locales";
+import { decodeText, encodeText } from "@mud-client/protocol/utils/TextCodec";
+import { LIMITS } from "../sandbox/Limits";
+import { Sandbox } from "../sandbox/Sandbox";
+
+const BYTE_ORDER_MARK = /^\ufeff/;
+const LINE_END = /\r\n?/g;
 const HEADER_FIELDS = ["name", "version", "description"] as const;
 const HEADER_LINE = /^--+\s*(\w+)\s*:(.*)$/;
 
 export type PluginHeader = Record<typeof HEADER_FIELDS[number], string | null>;
+
+/** The largest file that can still fit, since a byte order mark and the first half of each Windows line end don't count. */
+export const MAX_PLUGIN_FILE_BYTES = 2 * LIMITS.sourceBytes + 3;
+
+function tooLarge(): Error {
+	return new Error(t("hints:fileTooLarge", { kibibytes: LIMITS.sourceBytes / 1024 }));
+}
+
+/** A file's bytes as source with plain line ends. Throws a message for the player when it is too large or not UTF-8 text. */
+export function readPluginFile(bytes: Uint8Array): string {
+	if (bytes.length > MAX_PLUGIN_FILE_BYTES) {
+		throw tooLarge();
+	}
+	const text = decodeText(bytes, "utf-8");
+	const encodedAgain = encodeText(text, "utf-8");
+	if (text.includes("\0") || encodedAgain.length !== bytes.length || !encodedAgain.every((byte, index) => byte === bytes[index])) {
+		throw new Error(t("hints:fileNotText"));
+	}
+	const source = text.replace(BYTE_ORDER_MARK, "").replace(LINE_END, "\n");
+	if (encodeText(source, "utf-8").length > LIMITS.sourceBytes) {
+		throw tooLarge();
+	}
+	return source;
+}
+
+/** Compiles without running anything. */
+export function checkSyntax(source: string): { message: string; line: number | null } | null {
+	const sandbox = new Sandbox();
+	sandbox.beginEvent(LIMITS.loadSteps);
+	const failure = sandbox.run(() => void sandbox.compile(source));
+	sandbox.close();
+	return failure && { message: failure.message, line: failure.line };
+}
 
 /** Reads the comments before the first line of code. */
 export function readHeader(source: string): PluginHeader {

@@ -1,0 +1,235 @@
+---@meta
+
+-- Mud Client's plugin API, for the Lua language server. The manual is docs/plugins.md.
+
+---@alias Value string|number|boolean|table
+---@alias Scope "profile"|"session"|"plugin"
+
+---Points, or a share of the widget such as "50%".
+---@alias Length number|string
+
+---@class CommandOptions
+---@field expand? boolean Passes the command through the separator and aliases.
+
+---@class ProtocolMessage
+---@field gmcp? string The GMCP package.
+---@field msdp? string The MSDP command.
+---@field data? Value
+---@field raw? string In place of data, a GMCP body that is not JSON.
+
+---Sends a command or a protocol message to the game.
+---@param text string
+---@param options? CommandOptions
+---@return true|nil sent
+---@return string? reason
+---@overload fun(message: ProtocolMessage): true|nil, string?
+function send(text, options) end
+
+---@class EchoOptions
+---@field fg? string A CSS colour.
+---@field bg? string A CSS colour.
+---@field bold? boolean
+---@field chat? string Posts to this channel of Chat instead.
+---@field from? string The speaker, with chat.
+
+---Shows text to the player, with its ANSI colours.
+---@param text string|number
+---@param options? EchoOptions
+function echo(text, options) end
+
+---@class Date
+---@field year integer
+---@field month integer
+---@field day integer
+---@field hour integer
+---@field min integer
+---@field sec integer
+---@field wday integer Sunday is 1.
+
+---@class Session
+---@field name string
+---@field host string
+---@field port integer
+---@field character? string
+---@field connected boolean
+
+---@class Vitals
+---@field hp? number
+---@field maxhp? number
+---@field mana? number
+---@field maxmana? number
+---@field moves? number
+---@field maxmoves? number
+
+---@class Room
+---@field id? string Nil where the room can't be mapped.
+---@field name string
+---@field area string
+---@field exits table<string, string|true> From a long direction to a room's id, or to true.
+
+---@class Chat
+---@field channel string
+---@field from? string
+---@field text string Without colours.
+---@field ansi string
+
+---Returns a copy of a variable, or nil.
+---@param name string
+---@param scope? Scope
+---@return any
+---@overload fun(name: "$now"): number
+---@overload fun(name: "$date"): Date
+---@overload fun(name: "$session"): Session
+---@overload fun(name: "$vitals"): Vitals?
+---@overload fun(name: "$room"): Room?
+function getVar(name, scope) end
+
+---Stores a copy of a value; nil deletes.
+---@param name string
+---@param value Value?
+---@param scope? Scope
+function setVar(name, value, scope) end
+
+---@class Handle
+local handle = {}
+
+---Ends a handler or a timer. It is safe at any time.
+function handle:cancel() end
+
+---@class Span
+---@field text string
+---@field fg? string #rrggbb, or nil for the default.
+---@field bg? string #rrggbb, or nil for the default.
+---@field bold boolean
+---@field underline boolean
+---@field italic boolean
+---@field inverse boolean
+---@field strikethrough boolean
+
+---@class Line
+---@field captures string[]
+---@field ansi string The text with its colours.
+---@field spans Span[]
+---@field time number Seconds since 1970.
+---@field prompt boolean
+---@field gagged boolean
+
+---@class LineResult
+---@field gag? boolean Hides the line, or swallows the command.
+---@field replace? string Changes it for later handlers and the screen.
+
+---@alias LineHandler fun(text: string, line: Line): LineResult?
+
+---@class LineOptions
+---@field pattern? string A Lua pattern.
+---@field regex? string A regular expression, in place of pattern.
+---@field once? boolean Cancels the handler at its first match.
+---@field source? "server"|"input"
+
+---Calls fn for each server line, or each that matches.
+---@param pattern string
+---@param fn LineHandler
+---@return Handle
+---@overload fun(fn: LineHandler): Handle
+---@overload fun(options: LineOptions, fn: LineHandler): Handle
+function onLine(pattern, fn) end
+
+---Calls fn for a package and those below it. "*" is every server package.
+---@param name string
+---@param fn fun(data: any, package: string, replayed: boolean)
+---@return Handle
+---@overload fun(name: "$vitals", fn: fun(data: Vitals, package: string, replayed: boolean)): Handle
+---@overload fun(name: "$room", fn: fun(data: Room, package: string, replayed: boolean)): Handle
+---@overload fun(name: "$chat", fn: fun(data: Chat, package: string, replayed: boolean)): Handle
+---@overload fun(name: "$connect", fn: fun(data: nil, package: string, replayed: boolean)): Handle
+---@overload fun(name: "$disconnect", fn: fun(data: nil, package: string, replayed: boolean)): Handle
+function onGMCP(name, fn) end
+
+---@class TimerOptions
+---@field repeating? boolean
+
+---Calls fn after a delay. Time runs only while connected.
+---@param seconds number
+---@param fn fun()
+---@param options? TimerOptions
+---@return Handle
+function timer(seconds, fn, options) end
+
+---Writes to the plugin's console.
+---@param ... any
+function print(...) end
+
+---@class Tap
+---@field id? string The topmost shape with an id, or an HTML action's name.
+---@field x number
+---@field y number
+
+---@class WidgetOptions
+---@field id string
+---@field kind "canvas"|"html"|"text"
+---@field title? string
+---@field dock? "top"|"side"|"bottom"
+---@field height? number
+---@field onTap? fun(tap: Tap)
+---@field onResize? fun(width: number, height: number)
+
+---@class Shape
+---@field shape "rect"|"circle"|"line"|"arc"|"path"|"text"
+---@field fill? string A CSS colour.
+---@field stroke? string A CSS colour.
+---@field strokeWidth? Length
+---@field opacity? number From 0 to 1.
+---@field id? string
+---@field x? Length
+---@field y? Length
+---@field w? Length
+---@field h? Length
+---@field radius? Length
+---@field r? Length
+---@field x1? Length
+---@field y1? Length
+---@field x2? Length
+---@field y2? Length
+---@field from? number Degrees, clockwise from the top.
+---@field to? number
+---@field d? string SVG path data.
+---@field text? string|number
+---@field size? Length
+---@field align? "left"|"center"|"right"
+---@field bold? boolean
+
+---@class DrawOptions
+---@field label? string What a screen reader says.
+
+---@class TextOptions
+---@field append? boolean Adds a line, and keeps the last 2,000.
+
+---@class Widget
+local w = {}
+
+---Makes a widget, or returns the one that has this id.
+---@param options WidgetOptions
+---@return Widget
+function widget(options) end
+
+---Replaces a canvas's picture.
+---@param shapes Shape[]
+---@param options? DrawOptions
+function w:draw(shapes, options) end
+
+---Replaces a text widget's ANSI text, or adds to it.
+---@param text string|number
+---@param options? TextOptions
+function w:setText(text, options) end
+
+---Replaces an HTML widget's page. Each {{key}} becomes that value, escaped.
+---@param html string
+---@param values? table
+function w:setHtml(html, values) end
+
+---@return number width
+---@return number height
+function w:size() end
+
+---Takes the widget off the screen, and frees its id.
+function w:remove() end

@@ -1,0 +1,30 @@
+import { toSeconds } from "@mud-client/protocol/utils/Time";
+import type { LuaInput } from "../sandbox/values/Values";
+import type { PluginHost } from "../types/PluginHost";
+
+export const CLIENT_PREFIX = "$";
+
+/** What `onGMCP` can take from the client itself. */
+export const CLIENT_MESSAGES = ["$vitals", "$room", "$chat", "$connect", "$disconnect"];
+
+function localDate(host: PluginHost): LuaInput {
+	const date = new Date(host.now());
+	return {
+		year: date.getFullYear(),
+		month: date.getMonth() + 1,
+		day: date.getDate(),
+		hour: date.getHours(),
+		min: date.getMinutes(),
+		sec: date.getSeconds(),
+		wday: date.getDay() + 1
+	};
+}
+
+/** What `getVar` can read from the client itself. */
+export const CLIENT_VARIABLES = new Map<string, (host: PluginHost) => LuaInput>([
+	["$now", host => toSeconds(host.now())],
+	["$date", localDate],
+	["$session", host => ({ ...host.session() })],
+	["$vitals", host => host.lastMessages("$vitals")[0]?.data],
+	["$room", host => host.lastMessages("$room")[0]?.data]
+]);

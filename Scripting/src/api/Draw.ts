@@ -1,0 +1,52 @@
+import type { Arguments } from "../arguments/Arguments";
+import { aTable, aText, Complaint } from "../arguments/Checks";
+import { readShape } from "../arguments/Shapes";
+import { MEMORY_COSTS, shorten, STEP_COSTS } from "../plugin/Costs";
+import { LimitError } from "../sandbox/Errors";
+import { LIMITS } from "../sandbox/Limits";
+import type { Sandbox } from "../sandbox/Sandbox";
+import type { LuaValue } from "../sandbox/values/Values";
+import type { Shape } from "../types/Widget";
+import type { Method } from "./Call";
+
+export const DRAW_OPTIONS = { label: aText };
+
+/** The list's items in order. Nil and false are gaps, so that `cond and shape` can stand in a picture. */
+function readList(args: Arguments): [number, LuaValue][] {
+	const entries = args.required(1, aTable).entries().filter(entry => entry[1] !== false);
+	if (entries.length > LIMITS.shapes) {
+		throw new LimitError(`shape limit passed: more than ${LIMITS.shapes} shapes in a picture`);
+	}
+	if (!entries.every(entry => typeof entry[0] === "number")) {
+		throw args.error(1, "a list of shapes expected, as in { { shape = ... } }");
+	}
+	return (entries as [number, LuaValue][]).sort((a, b) => a[0] - b[0]);
+}
+
+function readShapes(args: Arguments, sandbox: Sandbox): Shape[] {
+	const items = readList(args);
+	sandbox.spend(items.length * STEP_COSTS.shape);
+	const shapes: Shape[] = [];
+	for (let index = 0; index < items.length; index++) {
+		const shape = readShape(items[index]![1], sandbox);
+		if (shape instanceof Complaint) {
+			throw args.error(1, `shape ${items[index]![0]}: ${shape.reason}`);
+		}
+		if (shape) {
+			shapes.push(shape);
+		}
+	}
+	return shapes;
+}
+
+function bytesOf(shape: Shape): number {
+	const text = shape.shape === "path" ? shape.d : shape.shape === "text" ? shape.text : "";
+	return MEMORY_COSTS.shape + (text.length + (shape.id?.length ?? 0)) * MEMORY_COSTS.character;
+}
+
+export const draw: Method = (widget, args, { sandbox }) => {
+	const shapes = readShapes(args, sandbox);
+	const { label } = args.options(2, DRAW_OPTIONS);
+	const content = { kind: "canvas", shapes, label: label === undefined ? null : shorten(label) } as const;
+	widget.show(() => content, shapes.reduce((bytes, shape) => bytes + bytesOf(shape), 0));
+};

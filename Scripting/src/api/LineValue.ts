@@ -1,0 +1,55 @@
+import type { StyledText } from "@mud-client/protocol/ansi/StyledText";
+import { toSeconds, type Milliseconds } from "@mud-client/protocol/utils/Time";
+import { MEMORY_COSTS, shorten, stepsToParse } from "../plugin/Costs";
+import type { Sandbox } from "../sandbox/Sandbox";
+import { LazyTable } from "../sandbox/values/LazyTable";
+import { LuaTable } from "../sandbox/values/LuaTable";
+import type { LuaInput, LuaValue } from "../sandbox/values/Values";
+import type { FailureEvent } from "../types/PluginFailure";
+import type { LineEvent } from "../types/PluginHost";
+
+export type Captures = readonly (string | number)[];
+
+/** The line as one handler met it, whatever later ones do to it. */
+interface LineView {
+	readonly captures: Captures;
+	readonly content: StyledText;
+	readonly time: Milliseconds;
+	readonly prompt: boolean;
+	readonly gagged: boolean;
+}
+
+export const LINE_FIELDS: Record<string, (line: LineView) => LuaInput> = {
+	captures: line => line.captures,
+	ansi: line => line.content.ansi(),
+	spans: line => line.content.spans().map(span => ({ ...span })),
+	time: line => toSeconds(line.time),
+	prompt: line => line.prompt,
+	gagged: line => line.gagged
+};
+
+/** A handler's `line` argument. */
+export function lineValue({ content, time, prompt, gagged }: LineEvent, captures: Captures): LuaInput {
+	const retainedBytes = content.size * MEMORY_COSTS.character * (1 + captures.length);
+	return new LazyTable(LINE_FIELDS, { captures, content, time, prompt, gagged }, retainedBytes);
+}
+
+/** Carries out what a handler returned. */
+export function applyResult(result: LuaValue, event: LineEvent, sandbox: Sandbox): void {
+	if (!(result instanceof LuaTable)) {
+		return;
+	}
+	const replacement = result.get("replace");
+	if (typeof replacement === "string" || typeof replacement === "number") {
+		const ansi = shorten(sandbox.toText(replacement));
+		sandbox.spend(stepsToParse(ansi));
+		event.replace(ansi);
+	}
+	if (result.get("gag") === true) {
+		event.gag();
+	}
+}
+
+export function describeLine(event: LineEvent): FailureEvent {
+	return event.source === "input" ? { kind: "input", text: event.text } : { kind: "line", ansi: event.content.ansi(), prompt: event.prompt };
+}

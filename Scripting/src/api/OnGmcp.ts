@@ -1,0 +1,39 @@
+import type { GameMessage } from "@mud-client/protocol/types/GameData";
+import { aFunction, aName, unknownName, type Check } from "../arguments/Checks";
+import { STEP_COSTS } from "../plugin/Costs";
+import { HandlerRegistration } from "../plugin/HandlerRegistration";
+import type { Job } from "../plugin/Runtime";
+import type { FailureEvent } from "../types/PluginFailure";
+import type { Call } from "./Call";
+import { CLIENT_MESSAGES, CLIENT_PREFIX } from "./ClientValues";
+
+const aPackageName: Check<string> = (value, sandbox) => {
+	const name = aName(value, sandbox);
+	if (typeof name !== "string" || !name.startsWith(CLIENT_PREFIX)) {
+		return name;
+	}
+	return CLIENT_MESSAGES.find(known => known === name.toLowerCase()) ?? unknownName("name", name, CLIENT_MESSAGES, sandbox);
+};
+
+function describeMessage({ name, data }: GameMessage): FailureEvent {
+	return { kind: "message", name, body: data === undefined ? null : JSON.stringify(data) };
+}
+
+export const onGMCP: Call = (args, runtime) => {
+	const name = args.required(1, aPackageName);
+	const handler = args.required(2, aFunction);
+
+	const registration = new HandlerRegistration(runtime, "handlers", handler);
+	const { script } = registration;
+	const delivery = (message: GameMessage, replayed: boolean): Job => ({
+		script,
+		work: () => void registration.call([message.data, message.name, replayed], false),
+		describe: () => describeMessage(message)
+	});
+	registration.onCancel(script.host.watchMessages(name, message => runtime.handle(message, delivery(message, false))));
+
+	const replays = script.host.lastMessages(name);
+	runtime.sandbox.spend(replays.length * STEP_COSTS.replay);
+	replays.forEach(message => runtime.afterwards(delivery(message, true)));
+	return [registration.handle()];
+};

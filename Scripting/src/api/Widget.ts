@@ -1,0 +1,95 @@
+import { Arguments } from "../arguments/Arguments";
+import { aFunction, aLabel, aName, aTable, Complaint, expected, oneOf, quote, type Check } from "../arguments/Checks";
+import type { Runtime } from "../plugin/Runtime";
+import { ScriptError } from "../sandbox/Errors";
+import { LuaFunction } from "../sandbox/values/LuaFunction";
+import { LuaTable } from "../sandbox/values/LuaTable";
+import type { LuaInput, LuaValue } from "../sandbox/values/Values";
+import { DOCKS, WIDGET_KINDS, type WidgetKind } from "../types/Widget";
+import { WidgetModel } from "../widgets/WidgetModel";
+import type { Call, Method } from "./Call";
+import { draw } from "./Draw";
+import { setHtml } from "./SetHtml";
+import { setText } from "./SetText";
+
+const MAX_HEIGHT = 2000;
+
+const aHeight: Check<number> = value => {
+	if (typeof value !== "number") {
+		return expected("number", value);
+	}
+	return value > 0 ? Math.min(value, MAX_HEIGHT) : new Complaint("a number above 0 expected");
+};
+
+export const WIDGET_OPTIONS = {
+	id: aName,
+	kind: oneOf("kind", WIDGET_KINDS),
+	title: aLabel,
+	dock: oneOf("dock", DOCKS),
+	height: aHeight,
+	onTap: aFunction,
+	onResize: aFunction
+};
+
+const CONTENT_METHODS: Readonly<Record<WidgetKind, string>> = { canvas: "draw", text: "setText", html: "setHtml" };
+
+function contentMethod(kind: WidgetKind, update: Method): Method {
+	return (model, args, runtime) => {
+		if (model.kind !== kind) {
+			throw new ScriptError(`'${CONTENT_METHODS[kind]}' needs a widget of kind '${kind}', and this one is '${model.kind}': use '${CONTENT_METHODS[model.kind]}'`);
+		}
+		if (model.registration.active) {
+			update(model, args, runtime);
+		}
+	};
+}
+
+const METHODS: Readonly<Record<string, Method>> = {
+	draw: contentMethod("canvas", draw),
+	setText: contentMethod("text", setText),
+	setHtml: contentMethod("html", setHtml),
+	size: model => [model.size().width, model.size().height],
+	remove: model => model.registration.cancel()
+};
+
+function createHandle(model: WidgetModel, runtime: Runtime, { bridge }: LuaTable): LuaTable {
+	const methods: Record<string, LuaInput> = {};
+	for (const [name, method] of Object.entries(METHODS)) {
+		methods[name] = ([self, ...values]: readonly LuaValue[]) => {
+			if (!(self instanceof LuaTable && self.get(name) instanceof LuaFunction)) {
+				throw new ScriptError(`calling '${name}' on bad self (write w:${name}(...), with a colon)`);
+			}
+			return method(model, new Arguments(name, values, runtime.sandbox), runtime);
+		};
+	}
+	const handle = new LuaTable(bridge.toLua(methods), bridge);
+	bridge.held.add(handle.cell);
+	model.registration.onCancel(() => void bridge.held.delete(handle.cell));
+	return handle;
+}
+
+export const widget: Call = (args, runtime) => {
+	const table = args.required(1, aTable);
+	const { id, kind, ...options } = args.options(1, WIDGET_OPTIONS);
+	if (id === undefined) {
+		throw args.error(1, "option 'id': string expected, got nil");
+	}
+	const { widgets } = runtime.script;
+	const existing = widgets.get(id);
+	if (existing) {
+		if (kind !== undefined && kind !== existing.model.kind) {
+			throw args.error(1, `the widget ${quote(id)} is of kind '${existing.model.kind}': remove it first`);
+		}
+		existing.model.configure(options, false);
+		return [existing.handle];
+	}
+	if (kind === undefined) {
+		throw args.error(1, "option 'kind': string expected, got nil");
+	}
+	const model = new WidgetModel(runtime, id, kind);
+	const handle = createHandle(model, runtime, table);
+	widgets.set(id, { model, handle });
+	model.registration.onCancel(() => void widgets.delete(id));
+	model.configure(options, true);
+	return [handle];
+};

@@ -1,0 +1,88 @@
+import type { Json } from "@mud-client/protocol/types/Json";
+import { shorten, STEP_COSTS } from "../plugin/Costs";
+import { ScriptError } from "../sandbox/Errors";
+import type { Sandbox } from "../sandbox/Sandbox";
+import { LuaFunction } from "../sandbox/values/LuaFunction";
+import { LuaTable } from "../sandbox/values/LuaTable";
+import { toJson } from "../sandbox/values/ToJson";
+import { typeName, type LuaValue } from "../sandbox/values/Values";
+import type { VariableScope } from "../types/PluginHost";
+import { toHexWithAlpha } from "../utils/Colour";
+import { nearest } from "../utils/Nearest";
+
+export const MAX_NAME_LENGTH = 256;
+
+const MAX_QUOTED_LENGTH = 40;
+
+/** What is wrong with a value. Whoever asked for the value adds where it was. */
+export class Complaint {
+	constructor(readonly reason: string) {}
+}
+
+/** Turns a Lua value into what a call needs, or says why it can't. */
+export type Check<Value> = (value: LuaValue, sandbox: Sandbox) => Value | Complaint;
+
+export function quote(text: string): string {
+	return `'${shorten(text, MAX_QUOTED_LENGTH)}'`;
+}
+
+export function expected(type: string, value: LuaValue): Complaint {
+	return new Complaint(`${type} expected, got ${typeName(value)}`);
+}
+
+export function unknownName(noun: string, name: string, valid: readonly string[], sandbox: Sandbox): Complaint {
+	sandbox.spend(STEP_COSTS.suggestion);
+	return new Complaint(`unknown ${noun} ${quote(name)}, did you mean '${nearest(name, valid)}'?`);
+}
+
+export const aString: Check<string> = value => typeof value === "string" ? value : expected("string", value);
+export const aNumber: Check<number> = value => typeof value === "number" ? value : expected("number", value);
+export const aBoolean: Check<boolean> = value => typeof value === "boolean" ? value : expected("boolean", value);
+export const aTable: Check<LuaTable> = value => value instanceof LuaTable ? value : expected("table", value);
+export const aFunction: Check<LuaFunction> = value => value instanceof LuaFunction ? value : expected("function", value);
+
+/** As in Lua's own library, a number will do where text is shown or sent. */
+export const aText: Check<string> = (value, sandbox) => typeof value === "number" ? sandbox.toText(value) : aString(value, sandbox);
+
+/** Text that labels something. It may come from the game, so too much of it is cut rather than refused. */
+export const aLabel: Check<string> = (value, sandbox) => {
+	const text = aText(value, sandbox);
+	return typeof text === "string" ? shorten(text, MAX_NAME_LENGTH) : text;
+};
+
+export const aName: Check<string> = value => {
+	if (typeof value !== "string") {
+		return expected("string", value);
+	}
+	return value.length > 0 && value.length <= MAX_NAME_LENGTH ? value : new Complaint(`a name of 1 to ${MAX_NAME_LENGTH} characters expected`);
+};
+
+export const aColour: Check<string> = value => {
+	if (typeof value !== "string") {
+		return expected("string", value);
+	}
+	return toHexWithAlpha(value) === null ? new Complaint(`CSS colour expected, got ${quote(value)}`) : value;
+};
+
+export function oneOf<Name extends string>(noun: string, valid: readonly Name[]): Check<Name> {
+	return (value, sandbox) => {
+		if (typeof value !== "string") {
+			return expected("string", value);
+		}
+		return valid.includes(value as Name) ? value as Name : unknownName(noun, value, valid, sandbox);
+	};
+}
+
+export const aScope = oneOf<VariableScope>("scope", ["profile", "session", "plugin"]);
+
+export const aJsonValue: Check<Json | undefined> = value => {
+	try {
+		return toJson(value);
+	}
+	catch (error) {
+		if (error instanceof ScriptError) {
+			return new Complaint(error.message);
+		}
+		throw error;
+	}
+};

@@ -1,0 +1,44 @@
+import { MAX_LINE_LENGTH } from "@mud-client/protocol/constants/Limits";
+
+/** The work that the app does for a call, in steps, on top of what the sandbox charges for handing the values over. */
+export const STEP_COSTS = {
+	registration: 50,
+	replay: 20,
+	send: 50,
+	expandedSend: 200,
+	print: 20,
+	variable: 10,
+	widgetUpdate: 20,
+	shape: 10,
+	controlCharacter: 4,
+	htmlTag: 3,
+	placeholder: 4,
+	regexCharacter: 50,
+	suggestion: 200
+} as const;
+
+/** What the app keeps for a plugin, in bytes that count as its memory. */
+export const MEMORY_COSTS = {
+	registration: 512,
+	regexCharacter: 100,
+	shape: 160,
+	widgetLine: 96,
+	character: 2
+} as const;
+
+const CHARACTERS_PER_STEP = 8;
+const CONTROL_CHARACTER = /[\x00-\x1f\x7f-\x9f]/g;
+
+export function stepsToCopy(text: string): number {
+	return Math.ceil(text.length / CHARACTERS_PER_STEP);
+}
+
+/** Runs of plain text are quick to parse. Each colour, tab and line break is work of its own. */
+export function stepsToParse(ansi: string): number {
+	return stepsToCopy(ansi) + (ansi.length - ansi.replace(CONTROL_CHARACTER, "").length) * STEP_COSTS.controlCharacter;
+}
+
+/** For text that the app keeps beyond the plugin's own memory. A plain slice would keep the whole of a long string alive. */
+export function shorten(text: string, maxLength: number = MAX_LINE_LENGTH): string {
+	return text.length <= maxLength ? text : [text.slice(0, maxLength - 1), "…"].join("");
+}

@@ -1,0 +1,74 @@
+import type { Cancel } from "@mud-client/protocol/types/Cancel";
+import { LimitError } from "../sandbox/Errors";
+import { LIMITS } from "../sandbox/Limits";
+import type { LuaTable } from "../sandbox/values/LuaTable";
+import type { PluginHost } from "../types/PluginHost";
+import type { WidgetModel } from "../widgets/WidgetModel";
+import { SustainedWork } from "./SustainedWork";
+
+const QUOTA_NAMES = {
+	handlers: { limit: "handler", counted: "live handlers" },
+	timers: { limit: "timer", counted: "live timers" },
+	widgets: { limit: "widget", counted: "widgets" },
+	sendsPerEvent: { limit: "send", counted: "commands and messages sent in one event" },
+	echoesPerEvent: { limit: "echo", counted: "lines echoed in one event" }
+} as const;
+
+export type Quota = keyof typeof QUOTA_NAMES;
+
+/** A plugin, or one trigger's script: what it has registered, and how much of each limit it uses. */
+export class Script {
+	readonly sustainedWork: SustainedWork;
+
+	readonly widgets = new Map<string, { readonly model: WidgetModel; readonly handle: LuaTable }>();
+
+	ended = false;
+
+	private readonly used: Record<Quota, number> = { handlers: 0, timers: 0, widgets: 0, sendsPerEvent: 0, echoesPerEvent: 0 };
+
+	private readonly registrations = new Set<Cancel>();
+
+	constructor(readonly host: PluginHost) {
+		this.sustainedWork = new SustainedWork(host);
+	}
+
+	beginEvent(): void {
+		this.used.sendsPerEvent = 0;
+		this.used.echoesPerEvent = 0;
+	}
+
+	remaining(quota: Quota): number {
+		return LIMITS[quota] - this.used[quota];
+	}
+
+	require(quota: Quota, count: number): void {
+		if (count > this.remaining(quota)) {
+			const { limit, counted } = QUOTA_NAMES[quota];
+			throw new LimitError(`${limit} limit passed: more than ${LIMITS[quota]} ${counted}`);
+		}
+	}
+
+	use(quota: Quota, count: number): void {
+		this.require(quota, count);
+		this.used[quota] += count;
+	}
+
+	giveBack(quota: Quota): void {
+		this.used[quota]--;
+	}
+
+	/** Has `cancel` called when the script ends, unless it is disowned first. */
+	own(cancel: Cancel): void {
+		this.registrations.add(cancel);
+	}
+
+	disown(cancel: Cancel): void {
+		this.registrations.delete(cancel);
+	}
+
+	end(): void {
+		this.ended = true;
+		this.registrations.forEach(cancel => cancel());
+		this.registrations.clear();
+	}
+}

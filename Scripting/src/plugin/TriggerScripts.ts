@@ -1,0 +1,78 @@
+import { installApi } from "../api/Globals";
+import { applyResult, describeLine } from "../api/LineValue";
+import type { LuaFunction } from "../sandbox/values/LuaFunction";
+import type { LineEvent, PluginHost } from "../types/PluginHost";
+import { Runtime } from "./Runtime";
+import { Script } from "./Script";
+
+/** Locals, so that a timer that a body starts keeps its own line. It adds no line, so line numbers hold. */
+const PREAMBLE = "local text, captures = ...; ";
+
+/** Scripts are told apart by object identity. */
+export interface TriggerScript {
+	readonly source: string;
+	readonly host: PluginHost;
+}
+
+interface LoadedScript {
+	readonly script: Script;
+	body: LuaFunction | null;
+}
+
+/** All of a session's script triggers. They share one Lua state, because making a state for each is too slow for a thousand. */
+export class TriggerScripts {
+	private readonly loaded = new Map<TriggerScript, LoadedScript>();
+
+	private runtime: Runtime | null = null;
+
+	run(trigger: TriggerScript, event: LineEvent, captures: readonly string[]): void {
+		const runtime = this.runtime ?? this.createRuntime();
+		const entry = this.loadedFor(trigger);
+		runtime.handle(event, {
+			script: entry.script,
+			work() {
+				if (!entry.body) {
+					const body = runtime.sandbox.compile(PREAMBLE + trigger.source);
+					body.hold();
+					entry.script.own(() => body.release());
+					entry.body = body;
+				}
+				applyResult(entry.body.call([event.text, captures]), event, runtime.sandbox);
+			},
+			describe: () => describeLine(event)
+		});
+	}
+
+	/** Removes all that one script registered. */
+	forget(trigger: TriggerScript): void {
+		this.loaded.get(trigger)?.script.end();
+		this.loaded.delete(trigger);
+	}
+
+	/** Discards the state, with every script's globals and registrations. The next hit makes a new one. */
+	stop(): void {
+		this.runtime?.sandbox.close();
+		this.runtime = null;
+		this.loaded.forEach((_entry, trigger) => this.forget(trigger));
+	}
+
+	private createRuntime(): Runtime {
+		const runtime = new Runtime("trigger", () => {
+			if (runtime.sandbox.stopped) {
+				this.stop();
+			}
+		});
+		installApi(runtime);
+		this.runtime = runtime;
+		return runtime;
+	}
+
+	private loadedFor(trigger: TriggerScript): LoadedScript {
+		let entry = this.loaded.get(trigger);
+		if (!entry || entry.script.ended) {
+			entry = { script: new Script(trigger.host), body: null };
+			this.loaded.set(trigger, entry);
+		}
+		return entry;
+	}
+}

@@ -1,0 +1,44 @@
+import { distance } from "fastest-levenshtein";
+
+/** Longer than any valid name, so nothing is lost, and the comparison stays cheap. */
+const COMPARED_LENGTH = 32;
+
+/** What people write for a name that shares few letters with it. */
+const SYNONYMS: Readonly<Record<string, readonly string[]>> = {
+	color: ["fg", "fill"],
+	colour: ["fg", "fill"],
+	foreground: ["fg"],
+	background: ["bg"],
+	channel: ["chat"],
+	width: ["w", "strokeWidth"],
+	height: ["h"],
+	radius: ["r"],
+	type: ["kind", "shape"],
+	name: ["id"],
+	left: ["side"],
+	right: ["side"],
+	global: ["profile"],
+	square: ["rect"],
+	polygon: ["path"]
+};
+
+/** The edits between two names, in any letter case. A name's start (`repeat` for `repeating`) or a longer form (`rectangle` for `rect`) is one away. */
+function editsBetween(typed: string, valid: string): number {
+	const name = valid.toLowerCase();
+	const edits = distance(typed, name);
+	const isPrefix = Math.min(typed.length, name.length) > 2 && (typed.startsWith(name) || name.startsWith(typed));
+	return isPrefix ? Math.min(edits, 1) : edits;
+}
+
+export function nearest(typed: string, candidates: readonly string[]): string {
+	const name = typed.slice(0, COMPARED_LENGTH).toLowerCase();
+	const synonym = Object.hasOwn(SYNONYMS, name) ? SYNONYMS[name]!.find(candidate => candidates.includes(candidate)) : undefined;
+	const score = (candidate: string): number => editsBetween(name, candidate) / Math.max(name.length, candidate.length);
+	return synonym ?? candidates.reduce((best, candidate) => score(candidate) < score(best) ? candidate : best);
+}
+
+/** The name that `typed` is probably a slip for, if there is one. */
+export function likelyMeant(typed: string, candidates: readonly string[]): string | null {
+	const name = typed.slice(0, COMPARED_LENGTH).toLowerCase();
+	return candidates.find(candidate => candidate !== typed && distance(name, candidate.toLowerCase()) <= Math.min(2, name.length / 2 - 0.5)) ?? null;
+}

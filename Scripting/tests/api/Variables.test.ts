@@ -1,0 +1,55 @@
+import { describe, expect, it } from "vitest";
+import { errorOf, FakeHost, start, START_TIME } from "../support/FakeHost";
+
+describe("getVar and setVar", () => {
+	it("keep each scope apart, and nil deletes", () => {
+		const host = start(`
+			setVar("a", 1) setVar("a", "two", "session") setVar("a", false, "plugin")
+			print(getVar("a"), getVar("a", "session"), getVar("a", "plugin"))
+			setVar("a", nil) print(getVar("a"))`);
+		expect(host.printed).toEqual(["1\ttwo\tfalse", "nil"]);
+	});
+
+	it("copy tables in and out", () => {
+		const host = start(`
+			local t = {list = {1, 2}, __proto__ = "ordinary"}
+			setVar("t", t) t.list[1] = 9
+			getVar("t").list[2] = 9
+			print(table.concat(getVar("t").list, ","), getVar("t").__proto__)`);
+		expect(host.printed).toEqual(["1,2\tordinary"]);
+	});
+
+	it("refuse a table that contains itself at once", () => {
+		expect(errorOf(`t = {} t.t = t setVar("k", t)`)).toMatch(/^bad argument #2 to 'setVar' \(a table that contains itself/);
+	});
+
+	it.each([
+		["getVar(1)", /^bad argument #1 to 'getVar' \(string expected, got number\)/],
+		["getVar('a', 'plugins')", /^bad argument #2 to 'getVar' \(unknown scope 'plugins', did you mean 'plugin'\?\)/],
+		["setVar('$now', 1)", /^bad argument #1 to 'setVar' \('\$now' is read-only/],
+		["setVar('', 1)", /^bad argument #1 to 'setVar' \(a name of 1 to 256 characters expected\)/],
+		["setVar('a', print)", /^bad argument #2 to 'setVar' \(a function can't be passed/],
+		["local t = {} for _ = 1, 40 do t = {t} end pcall(setVar, 'a', t)", /^value limit/]
+	])("%s raises", (source, message) => {
+		expect(errorOf(source)).toMatch(message);
+	});
+
+	it("stop the plugin when the variables are full", () => {
+		const host = new FakeHost();
+		host.variablesAreFull = true;
+		host.run(`pcall(setVar, "a", 1)`);
+		expect(host.failure?.message).toBe("variable limit passed: more than 4 MiB of saved variables (line 1)");
+	});
+
+	it("read the client's names", () => {
+		const host = new FakeHost();
+		host.message("$vitals", { hp: 3 });
+		host.run(`for _, name in ipairs{"now", "date", "session", "vitals", "room", "other"} do setVar(name, getVar("$" .. name)) end`);
+		expect(Object.fromEntries(host.variables)).toEqual({
+			"profile:now": START_TIME / 1000,
+			"profile:date": { year: 2030, month: 5, day: 6, hour: 7, min: 8, sec: 9, wday: 2 },
+			"profile:session": { name: "Test", host: "localhost", port: 4000, connected: true },
+			"profile:vitals": { hp: 3 }
+		});
+	});
+});
