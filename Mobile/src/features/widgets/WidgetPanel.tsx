@@ -1,0 +1,70 @@
+import type { PlacedWidget } from "@mud-client/engine/plugins/PLACED";
+import { Live } from "@mud-client/engine/utils/Live";
+import { t } from "@mud-client/locales";
+import type { Widget, WidgetContent, WidgetSize } from "@mud-client/scripting/types/Widget";
+import { memo, type ReactNode, useEffect, useMemo, useState } from "react";
+import { ErrorBoundary } from "react-error-boundary";
+import { type LayoutChangeEvent, StyleSheet, View } from "react-native";
+import { AppText } from "@/components/AppText";
+import { useLive } from "@/hooks/UseLive";
+import { SPACE } from "@/theme/Tokens";
+import { CanvasWidget } from "./canvas/CanvasWidget";
+import { CAPTION_HEIGHT } from "./docks/DockLayout";
+import { HtmlWidget } from "./html/HtmlWidget";
+import { TextWidget } from "./TextWidget";
+import { WidgetNotice } from "./WidgetNotice";
+
+interface Props {
+	placed: PlacedWidget;
+	captioned: boolean;
+
+	/** Out of sight, it keeps what it last showed and paints nothing new. */
+	paused?: boolean;
+}
+
+function Content({ widget, content, size }: { widget: Widget; content: WidgetContent; size: WidgetSize }): ReactNode {
+	switch (content.kind) {
+		case "canvas":
+			return <CanvasWidget widget={widget} shapes={content.shapes} label={content.label} size={size} />;
+		case "text":
+			return <TextWidget widget={widget} lines={content.lines} />;
+		case "html":
+			return <HtmlWidget widget={widget} html={content.html} />;
+	}
+}
+
+/** One widget of any kind. It fills its parent, and tells the plugin the size that it got. */
+export const WidgetPanel = memo(function WidgetPanel({ placed: { widget, content: live }, captioned, paused }: Props): ReactNode {
+	const content = useLive(useMemo(() => paused ? new Live(() => live.get()) : live, [live, paused]));
+	const [size, setSize] = useState<WidgetSize | null>(null);
+
+	useEffect(() => {
+		if (size) {
+			widget.resize(size);
+		}
+	}, [widget, size]);
+
+	function measure({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+		const width = Math.round(layout.width);
+		const height = Math.round(layout.height);
+		if (width > 0 && height > 0 && (width !== size?.width || height !== size.height)) {
+			setSize({ width, height });
+		}
+	}
+
+	return (
+		<View style={styles.fill}>
+			{captioned && <AppText variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.caption}>{widget.title}</AppText>}
+			<View testID={`widget-${widget.id}`} style={styles.fill} onLayout={measure}>
+				<ErrorBoundary resetKeys={[content]} fallback={<WidgetNotice message={t("widgets:failed", { title: widget.title })} />}>
+					{size && <Content widget={widget} content={content} size={size} />}
+				</ErrorBoundary>
+			</View>
+		</View>
+	);
+});
+
+const styles = StyleSheet.create({
+	fill: { flex: 1, overflow: "hidden" },
+	caption: { height: CAPTION_HEIGHT, paddingTop: SPACE.tight, paddingHorizontal: SPACE.small, fontWeight: "600" }
+});

@@ -1,0 +1,12 @@
+import { t } from "@mud-client/locales";
+import type { ReactNode } from "react";
+import { lazySkia } from "@/platform/Skia";
+import { WidgetNotice } from "../WidgetNotice";
+import type { CanvasProps } from "./CanvasProps";
+
+/** Without a picture, its spoken label still tells the player what it would show. */
+function Undrawn({ widget, label }: CanvasProps): ReactNode {
+	return <WidgetNotice message={label ?? t("widgets:failed", { title: widget.title })} />;
+}
+
+export const CanvasWidget = lazySkia(() => import("./SkiaCanvas"), Undrawn, { needsWebGl: false });

@@ -1,0 +1,100 @@
+import { FULL_TURN, type ResolvedShape } from "@mud-client/scripting/widgets/Geometry";
+import type { Point } from "@mud-client/scripting/widgets/HitTest";
+import { PaintStyle, type SkCanvas, Skia, type SkPaint, type SkPath, type SkTypeface, StrokeJoin } from "@shopify/react-native-skia";
+
+export interface Typefaces {
+	readonly regular: SkTypeface;
+	readonly bold: SkTypeface;
+}
+
+/** Skia's angles start at three o'clock, and a widget's at the top. */
+const TOP_ANGLE = -90;
+const TEXT_ANCHORS = { left: 0, center: 0.5, right: 1 };
+
+/** Half a capital's height, as a share of the text size: how far the baseline lies below the middle. */
+const BASELINE_DROP = 0.365;
+
+/** Skia's objects live outside the JavaScript heap, so each is freed as soon as it has served. Bad path data gives nothing. */
+function withPath<Result>(d: string, work: (path: SkPath) => Result): Result | undefined {
+	let path: SkPath | null = null;
+	try {
+		path = Skia.Path.MakeFromSVGString(d);
+	}
+	catch {
+		// A phone throws where a browser gives null.
+	}
+	const result = path ? work(path) : undefined;
+	path?.dispose();
+	return result;
+}
+
+export function pathContains(d: string, { x, y }: Point): boolean {
+	return withPath(d, path => path.contains(x, y)) ?? false;
+}
+
+function drawText(canvas: SkCanvas, shape: Extract<ResolvedShape, { shape: "text" }>, paint: SkPaint, typefaces: Typefaces): void {
+	const font = Skia.Font(shape.bold ? typefaces.bold : typefaces.regular, shape.size);
+	font.setLinearMetrics(true);
+	const shift = shape.align === "left" ? 0 : font.getTextWidth(shape.text) * TEXT_ANCHORS[shape.align];
+	canvas.drawText(shape.text, shape.x - shift, shape.y + shape.size * BASELINE_DROP, paint, font);
+	font.dispose();
+}
+
+function drawShape(canvas: SkCanvas, shape: ResolvedShape, paint: SkPaint, style: PaintStyle, typefaces: Typefaces): void {
+	switch (shape.shape) {
+		case "rect":
+			canvas.drawRRect({ rect: { x: shape.x, y: shape.y, width: shape.w, height: shape.h }, rx: shape.radius, ry: shape.radius }, paint);
+			break;
+		case "circle":
+			canvas.drawCircle(shape.x, shape.y, shape.r, paint);
+			break;
+		case "line":
+			canvas.drawLine(shape.x1, shape.y1, shape.x2, shape.y2, paint);
+			break;
+		case "arc": {
+			const oval = { x: shape.x - shape.r, y: shape.y - shape.r, width: 2 * shape.r, height: 2 * shape.r };
+			canvas.drawArc(oval, TOP_ANGLE + shape.from, shape.sweep, style === PaintStyle.Fill && shape.sweep < FULL_TURN, paint);
+			break;
+		}
+		case "path":
+			withPath(shape.d, path => canvas.drawPath(path, paint));
+			break;
+		case "text":
+			if (shape.text !== "") {
+				drawText(canvas, shape, paint, typefaces);
+			}
+			break;
+	}
+}
+
+/** Draws shapes in order, each filled and then stroked. */
+export function paintShapes(canvas: SkCanvas, shapes: readonly ResolvedShape[], typefaces: Typefaces): void {
+	const fill = Skia.Paint();
+	const stroke = Skia.Paint();
+	stroke.setStyle(PaintStyle.Stroke);
+	stroke.setStrokeJoin(StrokeJoin.Round);
+
+	function coloured(paint: SkPaint, hex: string, opacity: number): SkPaint {
+		const colour = Skia.Color(hex);
+		colour[3]! *= opacity;
+		paint.setColor(colour);
+		return paint;
+	}
+
+	try {
+		for (const shape of shapes) {
+			if (shape.fill !== null) {
+				drawShape(canvas, shape, coloured(fill, shape.fill, shape.opacity), PaintStyle.Fill, typefaces);
+			}
+			// To Skia, a width of 0 is a hairline.
+			if (shape.stroke !== null && shape.strokeWidth > 0) {
+				stroke.setStrokeWidth(shape.strokeWidth);
+				drawShape(canvas, shape, coloured(stroke, shape.stroke, shape.opacity), PaintStyle.Stroke, typefaces);
+			}
+		}
+	}
+	finally {
+		fill.dispose();
+		stroke.dispose();
+	}
+}

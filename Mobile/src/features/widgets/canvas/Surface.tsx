@@ -1,0 +1,9 @@
+import { createPicture, SkiaPictureView } from "@shopify/react-native-skia";
+import { type ReactNode, useMemo } from "react";
+import type { SurfaceProps } from "./SurfaceProps";
+
+/** One recorded picture, so that thousands of shapes cost no React elements. */
+export function Surface({ size, paint }: SurfaceProps): ReactNode {
+	const picture = useMemo(() => createPicture(paint, size), [paint, size]);
+	return <SkiaPictureView picture={picture} pointerEvents="none" style={size} />;
+}

@@ -1,0 +1,41 @@
+import { type ReactNode, useState } from "react";
+import { ScrollView, View } from "react-native";
+import { themedStyles } from "@/theme/Theme";
+import { WidgetPanel } from "../WidgetPanel";
+import { DIVIDER, placeWidgets } from "./DockLayout";
+import type { DockState } from "./UseDock";
+
+const SCROLL_REPORT_MS = 50;
+
+/** A dock's widgets, which scroll when they don't fit. They are placed side by side in one parent, so that a new layout reloads none. */
+export function DockContent({ state: { dock, columns, captioned, preference }, height }: { state: DockState; height: number }): ReactNode {
+	const styles = useStyles();
+	const [scrolled, setScrolled] = useState(0);
+	const slots = placeWidgets(columns, height, captioned, dock === "side" ? 0 : preference.extra);
+	const contentHeight = Math.max(...slots.map(slot => slot.top + slot.height));
+	const viewTop = Math.min(scrolled, Math.max(0, contentHeight - height));
+	const share = 100 / columns.length;
+	return (
+		<ScrollView
+			bounces={false}
+			persistentScrollbar
+			keyboardShouldPersistTaps="always"
+			scrollEventThrottle={SCROLL_REPORT_MS}
+			onScroll={event => setScrolled(event.nativeEvent.contentOffset.y)}
+			contentContainerStyle={{ height: contentHeight }}
+		>
+			{columns.slice(1).map((_, index) => <View key={index} style={[styles.rule, { left: `${(index + 1) * share}%`, height: Math.max(height, contentHeight) }]} />)}
+			{slots.map(({ item, column, top, height: own }) => (
+				<View key={item.key} style={[styles.slot, top > 0 && styles.divided, { top, height: own, left: `${column * share}%`, width: `${share}%` }]}>
+					<WidgetPanel placed={item} captioned={captioned} paused={top >= viewTop + height || top + own <= viewTop} />
+				</View>
+			))}
+		</ScrollView>
+	);
+}
+
+const useStyles = themedStyles(colours => ({
+	slot: { position: "absolute", borderTopWidth: DIVIDER, borderColor: colours.page },
+	divided: { borderColor: colours.row },
+	rule: { position: "absolute", zIndex: 1, width: DIVIDER, backgroundColor: colours.row }
+}));

@@ -1,0 +1,113 @@
+import type { Dock, Widget, WidgetSize } from "@mud-client/scripting/types/Widget";
+
+export const BAR_THICKNESS = { top: 24, side: 18, bottom: 24 } as const satisfies Record<Dock, number>;
+export const CAPTION_HEIGHT = 22;
+export const DIVIDER = 1;
+
+/** A dock smaller than this shows nothing useful. */
+export const MIN_DOCK_SIZE = 24;
+
+const MIN_OUTPUT = { height: 96, heightShare: 0.4, widthShare: 0.5 };
+const SIDE = { usualShare: 0.34, usualMax: 320 };
+const MIN_COLUMN_WIDTH = 320;
+const MIN_TEXT_HEIGHT = 48;
+
+/** What layout needs to know of a placed widget. */
+export interface Docked {
+	readonly pluginId: string;
+	readonly widget: Pick<Widget, "kind" | "height">;
+}
+
+/** How the player left a dock. */
+export interface DockPreference {
+	readonly collapsed: boolean;
+
+	/** How much larger than its usual size, so that a widget added later still gets its room. */
+	readonly extra: number;
+}
+
+export interface Slot<Item> {
+	readonly item: Item;
+	readonly column: number;
+	readonly top: number;
+
+	/** With its caption and its divider. */
+	readonly height: number;
+}
+
+const sum = (values: readonly number[]): number => values.reduce((total, value) => total + value, 0);
+
+const frameHeight = (captioned: boolean): number => DIVIDER + (captioned ? CAPTION_HEIGHT : 0);
+
+export function columnHeight(column: readonly Docked[], captioned: boolean): number {
+	return sum(column.map(({ widget }) => widget.height + frameHeight(captioned)));
+}
+
+/** Deals widgets into as many columns as fit. A plugin's own stay together and in order, as tabs do over their page. */
+export function dealColumns<Item extends Docked>(items: readonly Item[], width: number, captioned: boolean): Item[][] {
+	const pluginIds = [...new Set(items.map(item => item.pluginId))];
+	const count = Math.min(pluginIds.length, Math.max(1, Math.floor(width / MIN_COLUMN_WIDTH)));
+	const columns = Array.from({ length: count }, (): Item[] => []);
+	for (const pluginId of pluginIds) {
+		const heights = columns.map(column => columnHeight(column, captioned));
+		columns[heights.indexOf(Math.min(...heights))]!.push(...items.filter(item => item.pluginId === pluginId));
+	}
+	return columns;
+}
+
+/**
+ * The widgets' heights in a column that has `spare` points more, or fewer, than they ask for.
+ * Text and pages take spare room, and canvases only `canvasGrowth` of it where there are none. Text gives room up, as does a page on its own,
+ * since both scroll. The dock scrolls over whatever is still missing.
+ */
+function fitHeights(column: readonly Docked[], spare: number, canvasGrowth: number): number[] {
+	const widgets = column.map(({ widget }) => widget);
+	const scrolling = widgets.filter(({ kind }) => kind === "text" || (kind === "html" && (spare > 0 || widgets.length === 1)));
+	const flexible = scrolling.length > 0 ? scrolling : widgets;
+	const change = scrolling.length > 0 ? spare : Math.max(0, Math.min(spare, canvasGrowth));
+	const factor = 1 + change / sum(flexible.map(({ height }) => height));
+	const least = (height: number): number => Math.min(height, widgets.length === 1 ? 0 : MIN_TEXT_HEIGHT);
+	return widgets.map(widget => flexible.includes(widget) ? Math.max(least(widget.height), Math.floor(widget.height * factor)) : widget.height);
+}
+
+export function placeWidgets<Item extends Docked>(columns: readonly Item[][], height: number, captioned: boolean, canvasGrowth: number): Slot<Item>[] {
+	return columns.flatMap((items, column) => {
+		let bottom = 0;
+		return fitHeights(items, height - columnHeight(items, captioned), canvasGrowth).map((inner, index) => {
+			const top = bottom;
+			bottom += inner + frameHeight(captioned);
+			return { item: items[index]!, column, top, height: bottom - top };
+		});
+	});
+}
+
+export function usualSideWidth(area: WidgetSize): number {
+	return Math.round(Math.min(SIDE.usualMax, area.width * SIDE.usualShare));
+}
+
+/** The size that a dock would like. */
+export function wantedSize(usual: number, { collapsed, extra }: DockPreference): number {
+	return collapsed ? 0 : Math.max(usual + extra, Math.min(usual, 2 * MIN_DOCK_SIZE));
+}
+
+/**
+ * Shares the area between the docks, after the output has had its minimum. `wanted` is null for a dock without widgets.
+ * Each result leaves out the dock's bar, and is null where even that is not shown.
+ */
+export function shareArea(area: WidgetSize, wanted: Record<Dock, number | null>): Record<Dock, number | null> {
+	const bars = (wanted.top === null ? 0 : BAR_THICKNESS.top) + (wanted.bottom === null ? 0 : BAR_THICKNESS.bottom);
+	const room = Math.floor(area.height - Math.max(MIN_OUTPUT.height, area.height * MIN_OUTPUT.heightShare) - bars);
+	const share = (own: number | null, other: number | null): number | null => {
+		if (own === null || room < 0) {
+			return null;
+		}
+		const size = Math.min(own, Math.max(Math.floor(room / 2), room - (other ?? 0)));
+		return size < Math.min(own, MIN_DOCK_SIZE) ? 0 : size;
+	};
+	const sideRoom = Math.max(0, Math.floor(area.width * (1 - MIN_OUTPUT.widthShare)) - BAR_THICKNESS.side);
+	return {
+		top: share(wanted.top, wanted.bottom),
+		side: wanted.side === null ? null : Math.min(wanted.side, sideRoom),
+		bottom: share(wanted.bottom, wanted.top)
+	};
+}

@@ -1,0 +1,33 @@
+import type { PlacedWidget } from "@mud-client/engine/plugins/PLACED";
+import type { Dock, WidgetSize } from "@mud-client/scripting/types/Widget";
+import { useWindowShape } from "@/hooks/UseWindowShape";
+import { columnHeight, dealColumns, type DockPreference, usualSideWidth, wantedSize } from "./DockLayout";
+import { useDockPreference } from "./UseDockPreference";
+
+export interface DockState {
+	readonly dock: Dock;
+	readonly widgets: readonly PlacedWidget[];
+	readonly columns: readonly PlacedWidget[][];
+
+	/** Each widget has its title over it. Where height is scarce, the bar lists the titles. */
+	readonly captioned: boolean;
+
+	/** Its height, or the side dock's width, until the player changes it. */
+	readonly usual: number;
+
+	/** Null without widgets. */
+	readonly wanted: number | null;
+	readonly preference: DockPreference;
+	readonly setPreference: (preference: DockPreference) => void;
+}
+
+export function useDock(dock: Dock, all: readonly PlacedWidget[], area: WidgetSize): DockState {
+	const [preference, setPreference] = useDockPreference(dock);
+	const { wide, short } = useWindowShape();
+	const widgets = all.filter(({ widget }) => widget.dock === dock);
+	const captioned = dock === "side" || (wide && !short && widgets.length > 1);
+	const columns = dealColumns(widgets, dock === "side" ? 0 : area.width, captioned);
+	const usual = dock === "side" ? usualSideWidth(area) : Math.max(0, ...columns.map(column => columnHeight(column, captioned)));
+	const wanted = widgets.length > 0 && area.width > 0 ? wantedSize(usual, preference) : null;
+	return { dock, widgets, columns, captioned, usual, wanted, preference, setPreference };
+}

@@ -1,0 +1,65 @@
+import { actionOf } from "@mud-client/scripting/html/Actions";
+import morphdom from "morphdom";
+import { type ReactNode, type SyntheticEvent, useEffect, useEffectEvent, useLayoutEffect, useState } from "react";
+import type { FrameProps } from "./FrameProps";
+import { pageFor } from "./Page";
+import { reportFault } from "./WebEngine";
+
+const EMPTY_PAGE = pageFor("");
+const FRAME_STYLE = { display: "block", width: "100%", height: "100%", border: 0, colorScheme: "dark" };
+
+/** Changes only what differs, so that scroll positions, a click in progress and a section that the player opened all survive. */
+function update(page: Document, html: string): void {
+	const body = page.createElement("body");
+	body.innerHTML = html;
+	morphdom(page.body, body, {
+		childrenOnly: true,
+		onBeforeElUpdated(shown, next) {
+			if (shown.localName === "details") {
+				next.toggleAttribute("open", shown.hasAttribute("open"));
+			}
+			return !shown.isEqualNode(next);
+		}
+	});
+}
+
+/** The frame loads once and runs no script. It shares the app's origin only so that the app can fill it and hear its clicks. */
+export function HtmlFrame({ title, html, onTap, onLoad }: FrameProps): ReactNode {
+	const [page, setPage] = useState<Document | null>(null);
+
+	useLayoutEffect(() => {
+		if (page) {
+			update(page, html);
+		}
+	}, [page, html]);
+
+	const followLink = useEffectEvent((event: MouseEvent) => {
+		const link = (event.target as Element).closest("a");
+		if (link) {
+			event.preventDefault();
+			const id = actionOf(link.getAttribute("href") ?? "");
+			if (id !== null) {
+				onTap({ id, x: event.clientX, y: event.clientY });
+			}
+		}
+	});
+
+	useEffect(() => {
+		const listener = (event: MouseEvent): void => followLink(event);
+		page?.addEventListener("click", listener);
+		return () => page?.removeEventListener("click", listener);
+	}, [page]);
+
+	function open({ currentTarget: { contentDocument } }: SyntheticEvent<HTMLIFrameElement>): void {
+		// A frame that the browser blocked still loads, with an error page that is not ours.
+		if (contentDocument) {
+			setPage(contentDocument);
+			onLoad();
+		}
+		else {
+			reportFault("failed");
+		}
+	}
+
+	return <iframe title={title} sandbox="allow-same-origin" srcDoc={EMPTY_PAGE} onLoad={open} style={FRAME_STYLE} />;
+}

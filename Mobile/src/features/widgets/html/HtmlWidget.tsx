@@ -1,0 +1,49 @@
+import type { Tap, Widget } from "@mud-client/scripting/types/Widget";
+import { type ReactNode, useEffect, useState } from "react";
+import { ErrorBoundary } from "react-error-boundary";
+import { StyleSheet, View } from "react-native";
+import type { FrameProps } from "./FrameProps";
+import { HtmlFrame } from "./HtmlFrame";
+import { PlainHtmlView } from "./PlainHtmlView";
+import { reportFault, reportLoaded, useRestriction } from "./WebEngine";
+
+const LOAD_PATIENCE_MS = 3000;
+
+function WatchedFrame(props: Omit<FrameProps, "onLoad">): ReactNode {
+	const [loaded, setLoaded] = useState(false);
+
+	useEffect(() => {
+		if (loaded) {
+			reportLoaded();
+			return undefined;
+		}
+		const timer = setTimeout(() => reportFault("slow"), LOAD_PATIENCE_MS);
+		return () => clearTimeout(timer);
+	}, [loaded]);
+
+	return (
+		<ErrorBoundary fallback={null} onError={() => reportFault("failed")}>
+			<HtmlFrame {...props} onLoad={() => setLoaded(true)} />
+		</ErrorBoundary>
+	);
+}
+
+/** A page in the web engine, or its plain text where that is restricted. A slow engine keeps loading, unseen. */
+export function HtmlWidget({ widget, html }: { widget: Widget; html: string }): ReactNode {
+	const restriction = useRestriction();
+	const onTap = (tap: Tap): void => widget.tap(tap);
+	return (
+		<>
+			{(restriction === null || restriction === "slow") && (
+				<View collapsable={false} aria-hidden={restriction !== null} style={[StyleSheet.absoluteFill, restriction !== null && styles.unseen]}>
+					<WatchedFrame title={widget.title} html={html} onTap={onTap} />
+				</View>
+			)}
+			{restriction !== null && <PlainHtmlView html={html} onTap={onTap} />}
+		</>
+	);
+}
+
+const styles = StyleSheet.create({
+	unseen: { opacity: 0, pointerEvents: "none" }
+});

@@ -1,0 +1,77 @@
+import { actionOf } from "@mud-client/scripting/html/Actions";
+import { type ReactNode, useMemo, useState } from "react";
+import { StyleSheet } from "react-native";
+import { WebView } from "react-native-webview";
+import type { ShouldStartLoadRequest, WebViewErrorEvent } from "react-native-webview/lib/WebViewTypes";
+import { DARK_COLOURS } from "@/theme/Colours";
+import type { FrameProps } from "./FrameProps";
+import { pageFor } from "./Page";
+import { reportFault } from "./WebEngine";
+
+/** An address outside this list is handed to the system's browser, so the list lets all through to be refused here. */
+const EVERY_ORIGIN = ["*"];
+const OWN_ADDRESS = "about:blank";
+
+/** The engine percent-encodes an address. */
+function decodeId(id: string): string {
+	try {
+		return decodeURIComponent(id);
+	}
+	catch {
+		return id;
+	}
+}
+
+/** One web view, with scripts off and nowhere to go. */
+export function PhonePage({ title, html, onTap, onLoad }: FrameProps): ReactNode {
+	const [restarts, setRestarts] = useState(0);
+	const source = useMemo(() => ({ html: pageFor(html) }), [html]);
+
+	function mayLoad({ url }: ShouldStartLoadRequest): boolean {
+		const id = actionOf(url);
+		if (id !== null) {
+			onTap({ id: decodeId(id), x: 0, y: 0 });
+		}
+		return url === OWN_ADDRESS;
+	}
+
+	function fail({ nativeEvent }: WebViewErrorEvent): void {
+		// Android follows a link when the refusal is late, and shows an error page for an action. The engine is sound.
+		if (actionOf(nativeEvent.url ?? "") === null) {
+			reportFault("failed");
+		}
+		else {
+			setRestarts(restarts + 1);
+		}
+	}
+
+	return (
+		<WebView
+			key={restarts}
+			aria-label={title}
+			source={source}
+			originWhitelist={EVERY_ORIGIN}
+			onShouldStartLoadWithRequest={mayLoad}
+			javaScriptEnabled={false}
+			domStorageEnabled={false}
+			allowFileAccess={false}
+			allowsLinkPreview={false}
+			setSupportMultipleWindows={false}
+			setBuiltInZoomControls={false}
+			fraudulentWebsiteWarningEnabled={false}
+			dataDetectorTypes={["none"]}
+			automaticallyAdjustContentInsets={false}
+			bounces={false}
+			nestedScrollEnabled
+			onLoad={onLoad}
+			onError={fail}
+			onRenderProcessGone={() => reportFault("killed")}
+			onContentProcessDidTerminate={() => reportFault("killed")}
+			style={styles.page}
+		/>
+	);
+}
+
+const styles = StyleSheet.create({
+	page: { backgroundColor: DARK_COLOURS.page }
+});
