@@ -19,12 +19,12 @@ export function WidgetDocks({ session, children }: { session: Session; children:
 		<View style={styles.fill}>
 			{widgets.some(({ widget }) => widget.kind === "html") && <RestrictedBanner />}
 			<View testID="docks" style={styles.fill} onLayout={event => setArea(event.nativeEvent.layout)}>
-				{sizes.top !== null && <DockView key={`${session.id} top`} state={top} size={sizes.top} />}
+				{sizes.top !== null && <DockView state={top} size={sizes.top} />}
 				<View style={styles.middle}>
-					<View style={styles.fill}>{children}</View>
-					{sizes.side !== null && <DockView key={session.id} state={side} size={sizes.side} />}
+					<View testID="dock-centre" style={styles.fill}>{children}</View>
+					{sizes.side !== null && <DockView state={side} size={sizes.side} />}
 				</View>
-				{sizes.bottom !== null && <DockView key={`${session.id} bottom`} state={bottom} size={sizes.bottom} />}
+				{sizes.bottom !== null && <DockView state={bottom} size={sizes.bottom} />}
 			</View>
 		</View>
 	);

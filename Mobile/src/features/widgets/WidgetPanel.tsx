@@ -1,4 +1,4 @@
-import type { PlacedWidget } from "@mud-client/engine/plugins/PLACED";
+import type { PlacedWidget } from "@mud-client/engine/types/Session";
 import { Live } from "@mud-client/engine/utils/Live";
 import { t } from "@mud-client/locales";
 import type { Widget, WidgetContent, WidgetSize } from "@mud-client/scripting/types/Widget";

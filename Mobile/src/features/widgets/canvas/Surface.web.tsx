@@ -17,7 +17,7 @@ export function Surface({ size, paint }: SurfaceProps): ReactNode {
 		const made = Skia.Surface.Make(width, height)!;
 		made.getCanvas().scale(scale, scale);
 		surface.current = made;
-		return () => made.ref.dispose();
+		return () => made.dispose();
 	}, [width, height, scale]);
 
 	useLayoutEffect(() => {

@@ -3,6 +3,7 @@ import type { Dock } from "@mud-client/scripting/types/Widget";
 import { type KeyboardEvent, type ReactNode, useRef } from "react";
 import { Platform, type StyleProp, View, type ViewStyle } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { webStyle } from "@/utils/WebStyle";
 
 interface Props {
 	dock: Dock;
@@ -56,8 +57,8 @@ export function DockGrip({ dock, size, onResize, style, children }: Props): Reac
 				aria-valuenow={size}
 				accessibilityActions={ADJUSTMENTS}
 				onAccessibilityAction={event => step(event.nativeEvent.actionName === "increment")}
-				style={[style, Platform.OS === "web" && { cursor: (dock === "side" ? "col-resize" : "row-resize") as ViewStyle["cursor"] }]}
-				{...Platform.OS === "web" && { onKeyDown: onKeyDown as never }}
+				style={[style, webStyle({ cursor: dock === "side" ? "col-resize" : "row-resize" })]}
+				{...Platform.OS === "web" && { onKeyDown: onKeyDown }}
 			>
 				{children}
 			</View>

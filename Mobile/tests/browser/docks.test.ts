@@ -1,0 +1,71 @@
+import { expect, it } from "vitest";
+import { playWithPlugins, widgetOf } from "./support/Widgets";
+
+const LOG = `
+local w = widget{ id = "log", kind = "text", title = "Log", dock = "DOCK", height = 100, onResize = function(width, height) send(width .. "x" .. height) end }
+onLine("^log (%d+)", function(_, line)
+  for n = 1, tonumber(line.captures[1]) do w:setText("\\27[31mentry " .. n, { append = true }) end
+end)`;
+
+const sizeOf = async (app, id) => await widgetOf(app, id).boundingBox();
+
+async function drag(app, dock, dx, dy) {
+	const { x, y, width, height } = await app.page.getByRole("slider", { name: `Resize ${dock} dock` }).boundingBox();
+	await app.page.mouse.move(x + width / 2, y + height / 2);
+	await app.page.mouse.down();
+	await app.page.mouse.move(x + width / 2 + dx, y + height / 2 + dy, { steps: 8 });
+	await app.page.mouse.up();
+}
+
+it.each([["top", 0, 80, "height"], ["bottom", 0, -80, "height"], ["side", -30, 0, "width"]])("resizes the %s dock by dragging, and remembers it", async (dock, dx, dy, side) => {
+	const { app, game } = await playWithPlugins([LOG.replace("DOCK", dock)]);
+	const dragged = (await sizeOf(app, "log"))[side] + Math.abs(dx + dy);
+	await drag(app, dock, dx, dy);
+	await expect.poll(async () => (await sizeOf(app, "log"))[side]).toBe(dragged);
+	const { width, height } = await sizeOf(app, "log");
+	await expect.poll(() => game.commands().at(-1)).toBe(`${width}x${height}`);
+
+	await app.button(`Collapse ${dock} dock`).click();
+	await widgetOf(app, "log").waitFor({ state: "detached" });
+	// Preferences are written within a second.
+	await app.page.waitForTimeout(1500);
+	await app.reload();
+	await app.connect("Cellar");
+	await app.button(`Expand ${dock} dock`).click();
+	await expect.poll(async () => (await sizeOf(app, "log"))[side]).toBe(dragged);
+});
+
+it("resizes by keyboard, and collapses when dragged shut", async () => {
+	const { app } = await playWithPlugins([LOG.replace("DOCK", "top")]);
+	await app.page.getByRole("slider", { name: "Resize top dock" }).press("ArrowDown");
+	await expect.poll(async () => (await sizeOf(app, "log")).height).toBe(132);
+	await drag(app, "top", 0, -140);
+	await app.button("Expand top dock").click();
+	await expect.poll(async () => (await sizeOf(app, "log")).height).toBe(132);
+});
+
+it("follows the bottom of a text widget, in colour", async () => {
+	const { app, game } = await playWithPlugins([LOG.replace("DOCK", "top")]);
+	game.send("log 300\r\n");
+	const last = widgetOf(app, "log").getByText("entry 300");
+	const overhang = async () => {
+		const [line, widget] = [await last.boundingBox(), await sizeOf(app, "log")];
+		return Math.abs(line.y + line.height - widget.y - widget.height);
+	};
+	await expect.poll(overhang).toBeLessThan(12);
+	expect(await last.evaluate(element => getComputedStyle(element).color)).toBe("rgb(238, 90, 82)");
+});
+
+it("keeps the output readable and the input in reach under 24 widgets at 320 points", async () => {
+	const crowd = dock => `for n = 1, 8 do widget{ id = "${dock}" .. n, kind = "text", dock = "${dock}", height = 200 } end`;
+	const { app } = await playWithPlugins(["top", "side", "bottom"].map(crowd), { width: 320, height: 568 });
+	await widgetOf(app, "side1").waitFor();
+
+	// The smaller height is what a keyboard leaves.
+	for (const height of [568, 310]) {
+		await app.page.setViewportSize({ width: 320, height });
+		await expect.poll(async () => (await app.field("Command").boundingBox()).y).toBeLessThan(height - 44);
+		await expect.poll(async () => (await app.page.getByTestId("dock-centre").boundingBox()).height).toBeGreaterThanOrEqual(96);
+		expect((await app.page.getByTestId("dock-centre").boundingBox()).width).toBeGreaterThanOrEqual(160);
+	}
+});

@@ -1,0 +1,58 @@
+import fc from "fast-check";
+import { describe, expect, it } from "vitest";
+import { BAR_THICKNESS, columnHeight, dealColumns, placeWidgets, shareArea, wantedSize } from "@/features/widgets/docks/DockLayout";
+
+const docked = (kind, height, pluginId = "a") => ({ pluginId, widget: { kind, height } });
+
+function heightsIn(column, spare, canvasGrowth = 0) {
+	return placeWidgets([column], columnHeight(column, false) + spare, false, canvasGrowth).map(slot => slot.height - 1);
+}
+
+describe("sharing the area", () => {
+	it("gives docks what they want when there is room", () => {
+		expect(shareArea({ width: 390, height: 650 }, { top: 100, side: 120, bottom: null })).toEqual({ top: 100, side: 120, bottom: null });
+	});
+
+	it("lets a small dock keep its size beside a greedy one", () => {
+		expect(shareArea({ width: 390, height: 600 }, { top: 2000, side: null, bottom: 40 })).toEqual({ top: 272, side: null, bottom: 40 });
+	});
+
+	it("shrinks docks to their bars, then to nothing, as the keyboard takes the room", () => {
+		const wanted = { top: 100, side: null, bottom: 100 };
+		expect(shareArea({ width: 320, height: 160 }, wanted)).toMatchObject({ top: 0, bottom: 0 });
+		expect(shareArea({ width: 320, height: 110 }, wanted)).toMatchObject({ top: null, bottom: null });
+	});
+
+	it("always leaves the output two fifths of the height and half of the width", () => {
+		const wanted = fc.option(fc.nat(5000));
+		const areas = fc.record({ width: fc.integer({ min: 200, max: 3000 }), height: fc.nat(2000) });
+		fc.assert(fc.property(areas, fc.record({ top: wanted, side: wanted, bottom: wanted }), (area, wants) => {
+			const sizes = shareArea(area, wants);
+			const taken = dock => sizes[dock] === null ? 0 : sizes[dock] + BAR_THICKNESS[dock];
+			expect(area.height - taken("top") - taken("bottom")).toBeGreaterThanOrEqual(Math.max(Math.min(96, area.height), Math.floor(area.height * 0.4)));
+			expect(taken("side")).toBeLessThanOrEqual(area.width / 2);
+		}), { seed: 1, numRuns: 500 });
+	});
+
+	it("never loses an open dock to a size remembered from larger widgets", () => {
+		expect(wantedSize(37, { collapsed: false, extra: -200 })).toBe(37);
+	});
+});
+
+describe("placing widgets", () => {
+	it("keeps each plugin's widgets together, in the shortest column", () => {
+		const [tabs, bars, page, tick] = [docked("canvas", 44, "chat"), docked("canvas", 36, "vitals"), docked("text", 96, "chat"), docked("canvas", 24, "tick")];
+		expect(dealColumns([tabs, bars, page, tick], 700, false)).toEqual([[tabs, page], [bars, tick]]);
+		expect(dealColumns([tabs, bars, page, tick], 390, false)).toEqual([[tabs, page, bars, tick]]);
+	});
+
+	it("lets text take and give room, while canvases keep their height", () => {
+		const column = [docked("canvas", 40), docked("text", 100)];
+		expect([0, 50, -30, -90].map(spare => heightsIn(column, spare))).toEqual([[40, 100], [40, 150], [40, 70], [40, 48]]);
+	});
+
+	it("stretches a canvas only as far as the player dragged", () => {
+		const column = [docked("canvas", 40)];
+		expect([heightsIn(column, 100), heightsIn(column, 100, 20), heightsIn(column, -20, -20)]).toEqual([[40], [60], [40]]);
+	});
+});
