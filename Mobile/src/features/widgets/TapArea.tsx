@@ -12,7 +12,7 @@ export function TapArea({ onTap, ...rest }: Props): ReactNode {
 	function report({ currentTarget, nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
 		// A key press has no position.
 		if (pageX !== undefined) {
-			currentTarget.measure((_x, _y, _width, _height, left, top) => onTap({ x: pageX - left, y: pageY - top }));
+			currentTarget.measure((...[, , , , left, top]) => onTap({ x: pageX - left, y: pageY - top }));
 		}
 	}
 

@@ -58,7 +58,7 @@ export function DockGrip({ dock, size, onResize, style, children }: Props): Reac
 				accessibilityActions={ADJUSTMENTS}
 				onAccessibilityAction={event => step(event.nativeEvent.actionName === "increment")}
 				style={[style, webStyle({ cursor: dock === "side" ? "col-resize" : "row-resize" })]}
-				{...Platform.OS === "web" && { onKeyDown: onKeyDown }}
+				{...Platform.OS === "web" && { onKeyDown }}
 			>
 				{children}
 			</View>
