@@ -1,0 +1,167 @@
+/** Which limit a script's failure must name. */
+type Limit = "step" | "memory" | "stack overflow";
+
+const MEBIBYTE = `local big = ("x"):rep(1 << 20) `;
+const HALF = `local half = ("x"):rep(1 << 19) `;
+const MANY = `local many = {} for i = 1, 20000 do many[i] = i end `;
+
+const ENDLESS: Record<string, string> = {
+	"an empty loop": "while true do end",
+	"repeat": "repeat until false",
+	"goto": "::again:: goto again",
+	"a loop with a step of zero": "for i = 1, 0, 0 do end",
+	"an iterator that never ends": "for _ in function() return 1 end do end",
+	"arithmetic": "local n = 0 while true do n = (n * 3 + 1) % 1000 // 2 ~ 5 end",
+	"globals": "n = 0 while true do n = n + 1 end",
+	"calls": "local function f(a) return a end while true do f(1) end",
+	"tail calls": "local function f() return f() end f()",
+	"closures": "while true do local a local f = function() return a end end",
+	"tables that are thrown away": "while true do local t = {} end",
+	"insertions and removals": "local t = {} while true do t.a = 1 t.a = nil end",
+	"table.insert and table.remove": "local t = {} while true do table.insert(t, 1) table.remove(t) end",
+	"short concatenations": "local n = 0 while true do local s = 'a' .. n .. 'b' end",
+	"floats turned to text": "while true do local s = 1 / 3 .. '' end",
+	"tostring of tables": "local t = {} while true do tostring(t) end",
+	"math calls": "while true do math.max(math.floor(1.5), math.random(10)) end",
+	"pairs": "local t = { 1, 2, 3 } while true do for _ in pairs(t) do end end",
+	"setmetatable": "local t = { __metatable = nil } while true do getmetatable(setmetatable(t, t)) end",
+
+	"a stop caught by pcall": "while true do pcall(function() while true do end end) end",
+	"a message handler that loops": "local function f() while true do end end xpcall(f, f)",
+	"a message handler after an error": "xpcall(error, function() while true do end end)",
+	"a message handler that fails": "local function f() error('x') end while true do xpcall(f, f) end",
+	"caught errors": "while true do pcall(error, 'x') end",
+	"caught type errors": "local function f() return nil + 1 end while true do pcall(f) end",
+	"caught argument errors": "while true do pcall(string.rep) end",
+	"caught stack overflows": "local function f() return 1 + f() end while true do pcall(f) end",
+	"errors at the bottom of deep recursion": "local function f(n) if n > 0 then return 1 + f(n - 1) end while true do pcall(error, 'x', 9000) end end f(9000)",
+	"errors at the end of a long function": "local f = load(('x = 1 '):rep(8000) .. 'x.y.z = 1') while true do pcall(f) end",
+	"an error object whose __tostring loops": "error(setmetatable({}, { __tostring = function() while true do end end }))",
+	"nested pcalls": "local function f() pcall(f) pcall(f) end f()",
+
+	"a loop in a coroutine": "coroutine.resume(coroutine.create(function() while true do end end)) while true do end",
+	"a tree of coroutines": "local function f(n) if n > 0 then coroutine.wrap(f)(n - 1) coroutine.wrap(f)(n - 1) end end f(60)",
+	"yields": "local f = coroutine.wrap(function() while true do coroutine.yield() end end) while true do f() end",
+	"coroutines nested without end": "local function f() coroutine.wrap(f)() end while true do pcall(f) end",
+
+	"a looping __index": "local _ = setmetatable({}, { __index = function() while true do end end }).x",
+	"a long __index chain": "local t = {} for i = 1, 1900 do t = setmetatable({}, { __index = t }) end while true do local _ = t.x end",
+	"a long __newindex chain": "local t = {} for i = 1, 1900 do t = setmetatable({}, { __newindex = t }) end while true do t.x = 1 end",
+	"metamethod calls": "local t = setmetatable({}, { __add = function() return 1 end }) while true do local _ = t + t end",
+	"a lying __len in table.insert": "table.insert(setmetatable({}, { __len = function() return 2e9 end }), 1, 0)",
+	"a lying __len in table.remove": "table.remove(setmetatable({}, { __len = function() return 2e9 end }), 1)",
+	"a lying __len in table.sort": "table.sort(setmetatable({}, { __len = function() return 2e9 end, __index = rawlen, __newindex = type }))",
+	"a lying __len in table.concat": "table.concat(setmetatable({}, { __len = function() return 2e15 end, __index = function() return '' end }))",
+	"table.move over nothing": "table.move({}, 1, 2e9, 2)",
+	"a comparator that loops": "table.sort({ 3, 2, 1 }, function() while true do end end)",
+	"sorting again and again": `${MANY}while true do table.sort(many) end`,
+	"inserting at the front": `${MANY}while true do table.insert(many, 1, 0) table.remove(many) end`,
+	"the length of a table with holes": "local t = {} for i = 0, 50 do t[2 ^ i * 52] = 1 end while true do local _ = #t end",
+	"next from a removed key": `${MANY}for i = 1, #many do many[i] = nil end while true do next(many, 1) end`,
+	"unpacking": `${MANY}while true do table.unpack(many) end`,
+	"passing many arguments on": `${MANY}local function f(...) return f(...) end f(table.unpack(many))`,
+	"many arguments to select": `${MANY}local function f(...) while true do select('#', ...) end end f(table.unpack(many))`,
+	"many arguments to pcall": `${MANY}local function f(...) while true do pcall(pcall, pcall, pcall, type, ...) end end f(table.unpack(many))`,
+	"a function with a large frame": "local f = load('if ... then print(' .. ('1,'):rep(240) .. '1) end') while true do f() end",
+
+	"a backtracking pattern": "('a'):rep(90):find('.-.-.-.-.-%d')",
+	"a greedy pattern": "('a'):rep(300):match('^a*a*a*a*a*a*$b?%d')",
+	"optional items": "('a'):rep(40):match('^' .. ('a?'):rep(40) .. ('%a'):rep(40) .. '%d')",
+	"a quadratic pattern": `${HALF}half:find('x*%d')`,
+	"a shortest repeat before a literal": `${HALF};('y' .. half):find('x-y', 2) ;(half .. ' y'):find('x-y')`,
+	"an unbalanced %b": "('('):rep(100000):find('%b()')",
+	"a frontier": `${HALF}while true do half:find('%f[%d]') end`,
+	"back references": `${HALF}half:find('(x*)%1%1%d')`,
+	"a plain search that nearly matches": `${HALF}half:find(('x'):rep(1 << 18) .. 'y', 1, true)`,
+	"a short plain search that nearly matches": `${HALF}while true do half:find('xxxxxxxxxxxxxxxy', 1, true) end`,
+	"a long plain needle": `${HALF}while true do ('x'):find(half) end`,
+	"patterns that are all different": "local n = 0 while true do n = n + 1 string.find('x', '[^%a' .. n .. ']+[%W%d]') end",
+	"small matches": "while true do ('hp 10'):match('(%a+) (%d+)') end",
+	"gmatch": `${HALF}while true do for _ in half:gmatch('.') do end end`,
+	"gsub with empty matches": `${HALF}while true do half:gsub('', '') end`,
+	"gsub with a looping function": "('x'):gsub('.', function() while true do end end)",
+	"gsub nested in itself": "local function f() return (('xx'):gsub('.', function() pcall(f) end)) end f()",
+
+	"upper on a long string": `${HALF}while true do half:upper() end`,
+	"lower on mixed text": "local s = ('Aé'):rep(100000) while true do s:lower() end",
+	"reverse": `${HALF}while true do half:reverse() end`,
+	"sub": `${MEBIBYTE}while true do big:sub(2) end`,
+	"rep of nothing": "while true do (''):rep(2e15) end",
+	"byte": "local s = ('x'):rep(40000) while true do s:byte(1, -1) end",
+	"comparing long strings": `${HALF}local other = half:sub(2) .. 'x' while true do local _ = half == other, half < other end`,
+	"long keys": `${HALF}local t = {} while true do t[half] = 1 end`,
+	"long keys of one length": "local stem, t = ('x'):rep(17000), {} for i = 100, 200 do t[stem .. i] = 1 end stem = stem .. 999 while true do local _ = t[stem] end",
+	"a long numeral": "local s = ('1'):rep(100000) while true do local _ = s + 0 end",
+	"short numerals": "while true do local _ = '1.5' + 0 end",
+	"tonumber in a base": "local s = ('1'):rep(100000) while true do tonumber(s, 36) end",
+	"format": "while true do ('%d %s %5.2f'):format(1, 'a', 1.5) end",
+	"format with the widest numbers": "while true do ('%99.99f%.99e'):format(1e308, 1e-308) end",
+	"format with %q": "local s = ('\\0'):rep(100000) while true do ('%q'):format(s) end",
+	"utf8.len": `${HALF}while true do utf8.len(half) end`,
+	"utf8.offset": `${HALF}while true do utf8.offset(half, 500000) end`,
+	"utf8.codes over continuation bytes": "local s = 'a' .. ('\\x80'):rep(100000) local f = utf8.codes(s) while true do f(s, 1) end",
+	"utf8.char": "while true do utf8.char(233, 8364, 128512) end",
+	"packsize": "local s = (' '):rep(100000) while true do s:packsize() end",
+	"pack and unpack": "while true do string.unpack('i4dz', string.pack('i4dz', 1, 1.5, 'a')) end",
+	"pack with padding": "while true do string.pack('c1000000', '') end",
+	"collectgarbage": `${MANY}while true do collectgarbage() collectgarbage('count') end`,
+
+	"loading again and again": "while true do load('return 1') end",
+	"loading long source": "load(('x = x + 1 '):rep(100000))",
+	"loading long comments": "local s = '--' .. ('x'):rep(100000) while true do load(s) end",
+	"loading many functions": "load(('f = function() end '):rep(50000))",
+	"loading from a reader that never ends": "load(function() return ' ' end)",
+	"loading a long chain of or": "load('return ' .. ('a or '):rep(20000) .. 'a')",
+	"loading many labels": "local t = {} for i = 1, 8000 do t[i] = '::l' .. i .. ':: x()' end load(table.concat(t))",
+	"loading many gotos": "load('do ' .. ('goto done '):rep(20000) .. 'end ::done::')",
+	"loading deep nesting": "local s = 'return ' .. ('('):rep(100000) while true do load(s) end",
+	"loading syntax errors": "while true do load('x = = 1') end"
+};
+
+const GREEDY: Record<string, string> = {
+	"a doubling string": "local s = 'x' while true do s = s .. s end",
+	"a doubling string under pcall": "local s = 'x' while true do pcall(function() s = s .. s end) end",
+	"a huge rep": "('x'):rep(2e9)",
+	"a huge separator": "(''):rep(2e15, 'x')",
+	"a huge gsub": "local s = ('x'):rep(2000) s:gsub('.', s)",
+	"a huge table.concat": `${HALF}table.concat({ half, half, half })`,
+	"a huge format": `${HALF}string.format('%s%s%s', half, half, half)`,
+	"a huge pack": `${HALF}string.pack('zzz', half, half, half)`,
+	"a huge concatenation": `${MEBIBYTE}local _ = big .. big .. big .. big`
+};
+
+const DEEP: Record<string, string> = {
+	"recursion": "local function f() return 1 + f() end f()",
+	"recursion through __index": "local t = setmetatable({}, { __index = function(t, k) return t[k] end }) local _ = t.x",
+	"recursion through __tostring": "tostring(setmetatable({}, { __tostring = function(t) return tostring(t) end }))",
+	"recursion through sort": "local function f() table.sort({ 1, 2 }, f) end f()",
+	"recursion through gsub": "local function f() ('x'):gsub('.', f) end f()",
+	"recursion through coroutines": "local function f() coroutine.wrap(f)() end f()"
+};
+
+function ending(limit: Limit, scripts: Record<string, string>): { name: string; source: string; limit: Limit }[] {
+	return Object.entries(scripts).map(([name, source]) => ({ name, source, limit }));
+}
+
+/** One-line scripts that must each be stopped within one event. */
+export const RUNAWAYS = [...ending("step", ENDLESS), ...ending("memory", GREEDY), ...ending("stack overflow", DEEP)];
+
+/** Lines that keep a little more on each run, and so must pass the memory limit over many events. */
+export const LEAKS: Record<string, string> = {
+	"strings": "kept[#kept + 1] = ('x'):rep(100000) .. #kept",
+	"strings as keys": "kept[('x'):rep(100000) .. math.random()] = true",
+	"strings as removed keys": "local t = { [('x'):rep(100000)] = 1 } t[next(t)] = nil kept[#kept + 1] = t",
+	"numbers": "for i = 1, 20000 do kept[#kept + 1] = i end",
+	"nested tables": "for i = 1, 10000 do kept = { kept } end",
+	"emptied tables": "local t = {} for i = 1, 20000 do t[i] = i end for i = 1, 20000 do t[i] = nil end kept[#kept + 1] = t",
+	"upvalues": "local before, s = kept, ('x'):rep(100000) kept = function() return before, s end",
+	"metatables": "kept = setmetatable({}, { kept, ('x'):rep(100000) })",
+	"the strings' metatable": "table.insert(getmetatable(''), ('x'):rep(100000))",
+	"coroutines": "for i = 1, 1000 do kept[#kept + 1] = coroutine.create(type) end",
+	"coroutines' locals": "local f = coroutine.wrap(function(s) coroutine.yield() end) f(('x'):rep(100000)) kept[#kept + 1] = f",
+	"coroutines' deep stacks": "local function f(n) if n == 0 then coroutine.yield() return 0 end return 1 + f(n - 1) end local c = coroutine.wrap(f) c(5000) kept[#kept + 1] = c",
+	"gmatch iterators": "kept[#kept + 1] = ('x'):rep(100000):gmatch('.')",
+	"loaded constants": "kept[#kept + 1] = load('return \"' .. ('x'):rep(100000) .. '\"', '=')",
+	"loaded code": "kept[#kept + 1] = load(('x = x + x '):rep(5000), '=')",
+	"chunk names": "kept[#kept + 1] = load('', ('x'):rep(100000))"
+};
