@@ -1,0 +1,73 @@
+import { t } from "@mud-client/locales";
+import type { TextMatch, TextPattern } from "@mud-client/scripting/types/PluginHost";
+import { PatternIndex } from "../patterns/PatternIndex";
+import { compileRule } from "../patterns/Patterns";
+import type { Collection } from "../storage/Collection";
+import type { Alias, Rule, Trigger } from "../types/Records";
+
+export interface CompiledRule<Kind> {
+	readonly rule: Kind;
+	readonly pattern: TextPattern;
+	readonly position: number;
+}
+
+interface RuleIndexOptions {
+	readonly profileId: string;
+	readonly scope: "line" | "command";
+	notice(text: string): void;
+}
+
+export function runsFor(rule: Rule, profileId: string): boolean {
+	return rule.enabled && (rule.profileId === null || rule.profileId === profileId);
+}
+
+/** The values of `%0`, `%1` and so on. */
+export function capturesOf(text: string, match: TextMatch): string[] {
+	return [text.slice(match.start, match.end), ...match.captures];
+}
+
+/** A profile's enabled triggers or aliases, compiled, and kept in step with the saved ones. */
+export class RuleIndex<Kind extends Trigger | Alias> {
+	private rules: readonly Kind[] | null = null;
+
+	private index!: PatternIndex<CompiledRule<Kind>>;
+
+	private readonly patterns = new WeakMap<Kind, TextPattern | string>();
+
+	constructor(private readonly saved: Collection<Kind>, private readonly options: RuleIndexOptions) {
+		this.current();
+	}
+
+	get isEmpty(): boolean {
+		return this.current().size === 0;
+	}
+
+	/** The rules that might match, by priority. */
+	candidates(text: string): readonly CompiledRule<Kind>[] {
+		return this.current().candidates(text);
+	}
+
+	private current(): PatternIndex<CompiledRule<Kind>> {
+		const rules = this.saved.items.get();
+		if (rules !== this.rules) {
+			this.rules = rules;
+			this.index = new PatternIndex((a, b) => a.position - b.position);
+			rules.filter(rule => runsFor(rule, this.options.profileId)).forEach((rule, position) => {
+				const pattern = this.patterns.get(rule) ?? this.compile(rule);
+				if (typeof pattern !== "string") {
+					this.index.add({ rule, pattern, position }, pattern.literals);
+				}
+			});
+		}
+		return this.index;
+	}
+
+	private compile(rule: Kind): TextPattern | string {
+		const pattern = compileRule(rule, this.options.scope);
+		this.patterns.set(rule, pattern);
+		if (typeof pattern === "string") {
+			this.options.notice(t("status:ruleRefused", { pattern: rule.pattern, reason: pattern }));
+		}
+		return pattern;
+	}
+}

@@ -1,0 +1,27 @@
+import type { ChatReport } from "@mud-client/protocol/types/GameData";
+import type { Clock } from "../types/Platform";
+import type { ChatMessage } from "../types/Session";
+import { Live } from "../utils/Live";
+import { RingBuffer } from "../utils/RingBuffer";
+
+const MAX_MESSAGES = 2000;
+const MAX_CHARACTERS = 8 * 1024 * 1024;
+
+function weigh({ channel, from, text, ansi }: ChatMessage): number {
+	return channel.length + (from?.length ?? 0) + text.length + ansi.length;
+}
+
+export class ChatLog {
+	readonly messages = new Live<readonly ChatMessage[]>(() => this.buffer.toArray());
+
+	private readonly buffer = new RingBuffer(MAX_MESSAGES, MAX_CHARACTERS, weigh);
+
+	private nextId = 0;
+
+	constructor(private readonly sessionId: string, private readonly clock: Clock) {}
+
+	post(report: ChatReport): void {
+		this.buffer.push({ ...report, id: this.nextId++, sessionId: this.sessionId, ts: this.clock.now() });
+		this.messages.invalidate();
+	}
+}

@@ -1,0 +1,124 @@
+import type { Json } from "@mud-client/protocol/types/Json";
+import { Scheduler } from "../clock/Scheduler";
+import { PRACTICE_PROFILE } from "../practice/PracticeProfile";
+import { PracticeTransport } from "../practice/PracticeTransport";
+import { Session } from "../session/Session";
+import { SessionParts } from "../session/SessionParts";
+import type { Library } from "../storage/Library";
+import type { ProfileData } from "../storage/ProfileData";
+import type { Clock, MudTransport, SecretStore } from "../types/Platform";
+import type { Profile } from "../types/Records";
+import type { ScriptFailure } from "../types/Session";
+import type { Emitter } from "../utils/Emitter";
+import { Live } from "../utils/Live";
+import { OpenProfile } from "./OpenProfile";
+import { PluginManager } from "./PluginManager";
+
+export interface ClientPlatform {
+	readonly clock: Clock;
+	readonly library: Library;
+	readonly secrets: SecretStore;
+	openTransport(): MudTransport;
+}
+
+/** The whole engine: the saved data, and the sessions that are open. */
+export class Client {
+	readonly clock: Clock;
+
+	readonly library: Library;
+
+	readonly secrets: SecretStore;
+
+	readonly sessions = new Live<readonly Session[]>(() => this.open);
+
+	readonly online = new Live(() => this.hasNetwork);
+
+	readonly plugins: PluginManager;
+
+	/** Fires once for each plugin or trigger that fails, however many sessions run it. */
+	readonly failures: Emitter<ScriptFailure>;
+
+	private open: readonly Session[] = [];
+
+	private hasNetwork = true;
+
+	private readonly scheduler: Scheduler;
+
+	private readonly openProfiles = new WeakMap<ProfileData, OpenProfile>();
+
+	constructor(private readonly platform: ClientPlatform) {
+		this.clock = platform.clock;
+		this.library = platform.library;
+		this.secrets = platform.secrets;
+		this.scheduler = new Scheduler(this.clock);
+		this.plugins = new PluginManager(this.library, this.clock, this.sessions);
+		this.failures = this.plugins.failures;
+		this.library.profiles.removals.on(id => this.sessionsOf(id).forEach(session => this.closeSession(session)));
+	}
+
+	/** Starts the session's plugins, and then connects. `prepare` runs first, for a front end that must hear of everything. */
+	async openSession(profile: Profile, prepare?: (session: Session) => void): Promise<Session> {
+		const { clock, scheduler, library, secrets, plugins } = this;
+		const isPractice = profile.id === PRACTICE_PROFILE.id;
+		const shared = await this.openProfile(profile.id);
+		const session: Session = new Session(new SessionParts({
+			clock,
+			scheduler,
+			library,
+			secrets,
+			scripts: plugins,
+			openTransport: () => isPractice ? new PracticeTransport(clock) : this.platform.openTransport(),
+			online: () => isPractice || this.hasNetwork,
+			logsIn: () => this.sessionsOf(profile.id)[0] === session
+		}, profile, shared));
+		this.setSessions([...this.open, session]);
+		prepare?.(session);
+		session.plugins.followChanges();
+		session.connect();
+		return session;
+	}
+
+	closeSession(session: Session): void {
+		this.setSessions(this.open.filter(other => other !== session));
+		session.close();
+	}
+
+	/** Undefined deletes. As with any save, the name's live values go, so that the saved one is what reads find. */
+	async saveVariable(profileId: string, name: string, value: Json | undefined): Promise<void> {
+		const { values } = (await this.openProfile(profileId)).variables;
+		if (value === undefined) {
+			values.delete(name);
+			return;
+		}
+		values.set(name, value);
+		this.sessionsOf(profileId).forEach(session => session.variables.setLive(name, undefined));
+	}
+
+	setOnline(online: boolean): void {
+		if (online !== this.hasNetwork) {
+			this.hasNetwork = online;
+			this.online.invalidate();
+			this.open.forEach(session => session.networkChanged());
+		}
+	}
+
+	returnToForeground(): void {
+		this.open.forEach(session => session.probe());
+	}
+
+	private sessionsOf(profileId: string): Session[] {
+		return this.open.filter(session => session.profileId === profileId);
+	}
+
+	private setSessions(sessions: readonly Session[]): void {
+		this.open = sessions;
+		this.sessions.invalidate();
+	}
+
+	private async openProfile(profileId: string): Promise<OpenProfile> {
+		const data = await this.library.profileData(profileId);
+		const shared = this.openProfiles.get(data) ?? new OpenProfile(profileId, data);
+		this.openProfiles.set(data, shared);
+		return shared;
+	}
+}

@@ -1,0 +1,95 @@
+import { RunningPlugin } from "@mud-client/scripting/plugin/RunningPlugin";
+import { PluginConsole } from "../plugins/PluginConsole";
+import { silentHost } from "../plugins/SilentHost";
+import type { Session } from "../session/Session";
+import type { Library } from "../storage/Library";
+import type { Clock } from "../types/Platform";
+import type { Plugin } from "../types/Records";
+import type { ScriptFailure, ScriptOwner } from "../types/Session";
+import { Emitter } from "../utils/Emitter";
+import type { Live } from "../utils/Live";
+
+export type PluginUsage = ReturnType<RunningPlugin["usage"]>;
+
+/** What holds for a script across all sessions: saving it, its console, and switching it off when it fails. */
+export class PluginManager {
+	readonly failures = new Emitter<ScriptFailure>();
+
+	private readonly consoles = new Map<string, PluginConsole>();
+
+	/** Kept for the error view, which opens after the plugin has stopped. */
+	private readonly lastUsage = new Map<string, PluginUsage>();
+
+	constructor(private readonly library: Library, private readonly clock: Clock, private readonly sessions: Live<readonly Session[]>) {
+		library.plugins.removals.on(id => {
+			this.consoles.delete(id);
+			this.lastUsage.delete(id);
+		});
+	}
+
+	/** Stores the plugin and, if it is enabled, restarts it in every session. */
+	save(plugin: Plugin): void {
+		const sessions = this.sessions.get();
+		sessions.forEach(session => session.plugins.stop(plugin.id));
+		this.library.plugins.save(plugin.enabled ? { ...plugin, lastError: null } : plugin);
+		if (plugin.enabled && sessions.length === 0) {
+			this.rehearse(plugin);
+		}
+	}
+
+	console(pluginId: string): Live<readonly string[]> {
+		return this.consoleOf(pluginId).lines;
+	}
+
+	/** The most that it uses in any session, or else what it used when it last ran. */
+	usage(pluginId: string): PluginUsage | null {
+		const usages = this.sessions.get().flatMap(session => session.plugins.get(pluginId)?.usage() ?? []);
+		if (usages.length === 0) {
+			return this.lastUsage.get(pluginId) ?? null;
+		}
+		return {
+			peakEventSteps: Math.max(...usages.map(usage => usage.peakEventSteps)),
+			memoryBytes: Math.max(...usages.map(usage => usage.memoryBytes))
+		};
+	}
+
+	print(owner: ScriptOwner, text: string): void {
+		if (owner.kind === "plugin") {
+			this.consoleOf(owner.id).print(text);
+		}
+	}
+
+	/** Switching the script off stops it in the other sessions, so it fails only once. */
+	fail(report: ScriptFailure): void {
+		const { plugins, triggers } = this.library;
+		const plugin = report.kind === "plugin" ? plugins.get(report.id) : undefined;
+		const trigger = report.kind === "trigger" ? triggers.get(report.id) : undefined;
+		if (plugin?.enabled) {
+			const usage = this.usage(plugin.id);
+			if (usage) {
+				this.lastUsage.set(plugin.id, usage);
+			}
+			plugins.save({ ...plugin, enabled: false, lastError: report.failure });
+			this.failures.emit(report);
+		}
+		else if (trigger?.enabled) {
+			triggers.save({ ...trigger, enabled: false });
+			this.failures.emit(report);
+		}
+	}
+
+	private consoleOf(pluginId: string): PluginConsole {
+		const existing = this.consoles.get(pluginId) ?? new PluginConsole();
+		this.consoles.set(pluginId, existing);
+		return existing;
+	}
+
+	private rehearse({ id, name, source }: Plugin): void {
+		const owner = { kind: "plugin", id, name } as const;
+		const host = silentHost(this.clock, failure => this.fail({ ...owner, failure }));
+		const running = new RunningPlugin(source, { ...host, print: text => this.print(owner, text) });
+		running.start();
+		this.lastUsage.set(id, running.usage());
+		running.stop();
+	}
+}

@@ -1,0 +1,146 @@
+import { t } from "@mud-client/locales";
+import { StyledText } from "@mud-client/protocol/ansi/StyledText";
+import { Dialect } from "@mud-client/protocol/dialect/Dialect";
+import { GameStream } from "@mud-client/protocol/GameStream";
+import type { GameMessage } from "@mud-client/protocol/types/GameData";
+import type { Json } from "@mud-client/protocol/types/Json";
+import type { StreamListener } from "@mud-client/protocol/types/StreamListener";
+import { type LineRules, ServerLines } from "../lines/ServerLines";
+import { Login, type LoginHost } from "../login/Login";
+import type { GameMessages } from "../session/GameMessages";
+import type { Output } from "../session/Output";
+import type { Socket } from "./Socket";
+
+const FAREWELL = /^\s*(quit|qq|logout)\b/i;
+const FAREWELL_WINDOW = 5000;
+
+export interface WindowSize {
+	readonly columns: number;
+	readonly rows: number;
+}
+
+interface ConversationHost extends Omit<LoginHost, "sendCommand" | "sendPassword"> {
+	readonly output: Output;
+	readonly rules: LineRules;
+	readonly messages: GameMessages;
+	readonly size: WindowSize;
+	localEcho(): boolean;
+
+	/** Called for each line and message from the server. */
+	heard(): void;
+}
+
+/** All that lasts for one connection: its parsers, its unfinished line and its login. */
+export class Conversation {
+	readonly stream: GameStream;
+
+	readonly login: Login;
+
+	private readonly lines: ServerLines;
+
+	private readonly dialect = new Dialect();
+
+	private farewellAt = -Infinity;
+
+	constructor(private readonly socket: Socket, private readonly host: ConversationHost) {
+		const { clock, output, rules } = host;
+		this.stream = new GameStream({ encoding: host.profile.encoding, ...host.size, now: () => clock.now() }, this.streamListener());
+		this.login = new Login({ ...host, sendCommand: text => this.writeCommand(text), sendPassword: password => this.write(password) });
+		this.lines = new ServerLines({ stream: this.stream, login: this.login, clock, output, rules });
+		socket.inbox.open({
+			parse: bytes => this.stream.receive(bytes),
+			line: (content, time) => {
+				host.heard();
+				this.lines.finish(content, false, time);
+			},
+			caughtUp: () => this.lines.showOpenLine()
+		});
+	}
+
+	/** The player is answering whatever is on screen. Returns whether the answer is a password. */
+	takeTurn(): boolean {
+		const wanted = this.login.wantsPassword();
+		this.lines.answerOpenLine();
+		return wanted || this.login.wantsPassword();
+	}
+
+	sendCommand(text: string, sender: "player" | "automation"): void {
+		this.login.commandSent(text, sender);
+		this.writeCommand(text);
+	}
+
+	/** Asks the server for the messages that a plugin or a gauge is waiting for. */
+	request(name: string): void {
+		if (/^msdp\./i.test(name)) {
+			this.stream.requestMsdp(name.slice("MSDP.".length).toUpperCase());
+		}
+		else if (!/^(\$|\*$|msdp$)/i.test(name)) {
+			this.stream.requestGmcp(name);
+		}
+	}
+
+	/** Whether the server has been given a reason to close: the player quit, or just gave a password. */
+	expectsClose(): boolean {
+		return this.host.clock.now() - Math.max(this.farewellAt, this.login.passwordSentAt) <= FAREWELL_WINDOW;
+	}
+
+	end(): void {
+		this.login.end();
+		this.lines.end();
+	}
+
+	private writeCommand(text: string): void {
+		if (FAREWELL.test(text)) {
+			this.farewellAt = this.host.clock.now();
+		}
+		this.write(text);
+		this.host.events.emit({ type: "sent", text });
+		if (this.host.localEcho()) {
+			this.host.output.show(StyledText.plain(text), "input");
+		}
+	}
+
+	private write(text: string): void {
+		this.lines.closeOfferedPrompt();
+		this.stream.sendLine(text);
+	}
+
+	private streamListener(): StreamListener {
+		const { inbox } = this.socket;
+		return {
+			write: bytes => this.socket.write(bytes),
+			line: (content, prompt) => inbox.queue(prompt ? () => this.readPrompt(content) : content),
+			echo: held => inbox.queue(() => this.login.echoChanged(held)),
+			gmcp: message => inbox.queue(() => this.readGmcp(message)),
+			msdp: variables => this.queueMsdp(new Map(variables)),
+			oversized: () => inbox.queue(() => this.host.output.notice(t("status:oversized")))
+		};
+	}
+
+	private readPrompt(content: StyledText): void {
+		this.host.heard();
+		this.lines.finish(content, true, this.host.clock.now());
+	}
+
+	private readGmcp({ name, data }: GameMessage): void {
+		const message = { name, data: data === undefined ? data : this.login.mask.hideInValue(data) };
+		this.host.heard();
+		this.host.messages.readGmcp(message, this.dialect.readGmcp(message));
+	}
+
+	/** A frame's values are all set before any handler runs, and each is then an event of its own. */
+	private queueMsdp(variables: Map<string, Json>): void {
+		const { inbox } = this.socket;
+		const { messages } = this.host;
+		inbox.queue(() => {
+			variables.forEach((value, name) => variables.set(name, this.login.mask.hideInValue(value)));
+			messages.readMsdp(variables, this.dialect.readMsdp(variables));
+		});
+		for (const name of variables.keys()) {
+			inbox.queue(() => {
+				this.host.heard();
+				messages.publish({ name: `MSDP.${name}`, data: variables.get(name) });
+			});
+		}
+	}
+}

@@ -1,0 +1,24 @@
+import { t } from "@mud-client/locales";
+import type { Profile } from "../types/Records";
+
+/** How Node, Android and iOS each word the common failures. */
+const KNOWN_FAILURES = [
+	["refused", /ECONNREFUSED|refused/i],
+	["unknownHost", /ENOTFOUND|EAI_|UnknownHost|unable to resolve|nodename nor servname/i],
+	["timedOut", /ETIMEDOUT|timed? ?out/i],
+	["unreachable", /E(HOST|NET)UNREACH|unreachable|no route/i],
+	["reset", /ECONNRESET|ECONNABORTED|EPIPE|reset|broken pipe|abort/i]
+] as const;
+
+/** Says in plain words why a connection failed or ended. */
+export function failureReason(error: Error | null, { host, port }: Profile): string {
+	if (!error) {
+		return t("status:closedByServer");
+	}
+
+	// The host's own name, such as reset.example, must not be taken for the cause.
+	const detail = error.message;
+	const cause = detail.split(" ").filter(word => !word.startsWith(host)).join(" ");
+	const kind = KNOWN_FAILURES.find(([, wording]) => wording.test(cause))?.[0] ?? "other";
+	return t(`status:failure.${kind}`, { host, port, detail });
+}

@@ -1,0 +1,119 @@
+import type { StyledText } from "@mud-client/protocol/ansi/StyledText";
+import type { Milliseconds } from "@mud-client/protocol/utils/Time";
+import type { Scheduler, Worker } from "../clock/Scheduler";
+import type { Clock, MudTransport } from "../types/Platform";
+
+/** Small enough to parse well within a slice on a phone. */
+const BYTES_PER_PARSE = 8 * 1024;
+const PAUSE_ABOVE_BYTES = 512 * 1024;
+const RESUME_BELOW_BYTES = 128 * 1024;
+
+export interface InboxReader {
+	/** Parses bytes, and queues the events that they hold. */
+	parse(bytes: Uint8Array): void;
+	line(content: StyledText, time: Milliseconds): void;
+
+	/** Every event parsed so far has been handled. */
+	caughtUp(): void;
+}
+
+/** What a server has sent and the session has yet to handle. Events are handled one at a time, so that the work can stop between any two. */
+export class Inbox implements Worker {
+	private chunks: Uint8Array[] = [];
+
+	private waitingBytes = 0;
+
+	/** Plain lines, by far the commonest event, are queued without a closure. */
+	private events: (StyledText | (() => void))[] = [];
+
+	private nextEvent = 0;
+
+	private reader: InboxReader | null = null;
+
+	private ending: (() => void) | null = null;
+
+	private paused = false;
+
+	constructor(private readonly transport: MudTransport, private readonly scheduler: Scheduler, private readonly clock: Clock) {}
+
+	receive(bytes: Uint8Array): void {
+		this.chunks.push(bytes);
+		this.waitingBytes += bytes.length;
+		if (!this.paused && this.waitingBytes > PAUSE_ABOVE_BYTES) {
+			this.paused = true;
+			this.transport.pause();
+		}
+		this.scheduler.wake(this);
+	}
+
+	queue(event: StyledText | (() => void)): void {
+		this.events.push(event);
+	}
+
+	/** Runs the task once everything received has been handled. */
+	endWith(task: () => void): void {
+		this.ending = task;
+		this.scheduler.wake(this);
+	}
+
+	open(reader: InboxReader): void {
+		this.reader = reader;
+		this.scheduler.wake(this);
+	}
+
+	/** Drops whatever is waiting. */
+	close(): void {
+		this.reader = null;
+	}
+
+	work(deadline: number): boolean {
+		let now = this.clock.now();
+		do {
+			if (!this.reader) {
+				return false;
+			}
+			const event = this.events[this.nextEvent];
+			if (typeof event === "object") {
+				this.nextEvent++;
+				this.reader.line(event, now);
+			}
+			else if (event) {
+				this.nextEvent++;
+				event();
+			}
+			else if (!this.parseMore(this.reader)) {
+				this.finish(this.reader);
+				return false;
+			}
+			now = this.clock.now();
+		} while (now < deadline);
+		return true;
+	}
+
+	private parseMore(reader: InboxReader): boolean {
+		this.events = [];
+		this.nextEvent = 0;
+		const chunk = this.chunks.shift();
+		if (!chunk) {
+			return false;
+		}
+		if (chunk.length > BYTES_PER_PARSE) {
+			this.chunks.unshift(chunk.subarray(BYTES_PER_PARSE));
+		}
+		const bytes = chunk.subarray(0, BYTES_PER_PARSE);
+		this.waitingBytes -= bytes.length;
+		reader.parse(bytes);
+		if (this.paused && this.waitingBytes < RESUME_BELOW_BYTES) {
+			this.paused = false;
+			this.transport.resume();
+		}
+		return true;
+	}
+
+	private finish(reader: InboxReader): void {
+		reader.caughtUp();
+		if (this.reader) {
+			this.ending?.();
+		}
+	}
+}

@@ -1,0 +1,39 @@
+import type { Json } from "@mud-client/protocol/types/Json";
+import type { GaugeBar } from "../types/Records";
+
+export interface GaugeReading {
+	readonly bar: GaugeBar;
+	readonly value: number | null;
+	readonly max: number | null;
+
+	/** From 0 to 100, or null until both values exist and the maximum is above 0. */
+	readonly percent: number | null;
+	readonly level: "normal" | "warn" | "critical";
+}
+
+function toNumber(value: Json | undefined): number | null {
+	const number = typeof value === "string" && value.trim() ? Number(value) : value;
+	return typeof number === "number" && Number.isFinite(number) ? number : null;
+}
+
+function levelOf(percent: number | null, { warnPct, criticalPct }: GaugeBar["thresholds"]): GaugeReading["level"] {
+	if (percent === null || percent > Math.max(warnPct, criticalPct)) {
+		return "normal";
+	}
+	return percent <= criticalPct ? "critical" : "warn";
+}
+
+export function readGauge(bar: GaugeBar, variable: (name: string) => Json | undefined): GaugeReading {
+	const value = toNumber(variable(bar.valueVar));
+	const max = toNumber(variable(bar.maxVar));
+	const percent = value === null || max === null || max <= 0 ? null : Math.min(100, Math.max(0, 100 * value / max));
+	return { bar, value, max, percent, level: levelOf(percent, bar.thresholds) };
+}
+
+/** The message that would carry a gauge's variable, when it is named as MSDP's or GMCP's are. */
+export function messageCarrying(variable: string): string | null {
+	if (/^[A-Z][A-Z\d_]+$/.test(variable)) {
+		return `MSDP.${variable}`;
+	}
+	return variable.includes(".") ? variable.slice(0, variable.lastIndexOf(".")) : null;
+}

@@ -1,0 +1,37 @@
+import { t } from "@mud-client/locales";
+import type { Json } from "@mud-client/protocol/types/Json";
+import type { PluginFailure } from "@mud-client/scripting/types/PluginFailure";
+import type { PluginHost, VariableScope } from "@mud-client/scripting/types/PluginHost";
+import { compileRegex } from "../patterns/Patterns";
+import { SavedMap } from "../storage/SavedMap";
+import type { Clock } from "../types/Platform";
+import { VariableStore } from "../variables/VariableStore";
+
+/** Stands in for a session that never connects and keeps nothing, so that a plugin's load errors show with no session open. */
+export function silentHost(clock: Clock, failed: (failure: PluginFailure) => void): PluginHost {
+	const ignore = (): void => undefined;
+	const refuse = (): string => t("status:refusal.notConnected");
+	const variables = new VariableStore(new SavedMap<Json>());
+	const keyOf = (name: string, scope: VariableScope): string => `${scope === "plugin" ? "private" : "shared"}:${name}`;
+	return {
+		failed,
+		compileRegex,
+		now: () => clock.now(),
+		session: () => ({ name: t("status:trial.name"), host: "", port: 0, character: null, connected: false }),
+		serverEventCount: () => 0,
+		sendCommand: refuse,
+		sendGmcp: refuse,
+		sendMsdp: refuse,
+		echo: ignore,
+		postChat: ignore,
+		print: ignore,
+		getVariable: (name, scope) => variables.values.get(keyOf(name, scope)),
+		setVariable: (name, value, scope) => variables.set(keyOf(name, scope), value),
+		watchLines: () => ignore,
+		watchMessages: () => ignore,
+		lastMessages: () => [],
+		startTimer: () => ignore,
+		widgetChanged: ignore,
+		widgetRemoved: ignore
+	};
+}

@@ -1,0 +1,4 @@
+/** Undoes a phone keyboard's smart punctuation. */
+export function straighten(text: string): string {
+	return text.replace(/[‘’‚]/g, "'").replace(/[“”„]/g, "\"").replace(/—/g, "--").replace(/–/g, "-").replace(/…/g, "...");
+}

@@ -1,0 +1,178 @@
+import type { Cancel } from "@mud-client/protocol/types/Cancel";
+import type { Json } from "@mud-client/protocol/types/Json";
+import { type GaugeReading, messageCarrying, readGauge } from "../gauges/GaugeReading";
+import type { Mapper } from "../mapper/Mapper";
+import type { SessionPlugins } from "../plugins/SessionPlugins";
+import type { GaugeBar } from "../types/Records";
+import type { ChatMessage, Line, PlacedWidget, SessionEvent, SessionStatus } from "../types/Session";
+import type { Emitter } from "../utils/Emitter";
+import { Live } from "../utils/Live";
+import type { SessionVariables } from "../variables/SessionVariables";
+import type { SessionParts } from "./SessionParts";
+
+/** One character's play, across any number of connections. This is all that a front end sees of it. */
+export class Session {
+	readonly id: string;
+
+	readonly profileId: string;
+
+	readonly events: Emitter<SessionEvent>;
+
+	readonly status: Live<SessionStatus>;
+
+	/** The scrollback, and then the unfinished line if there is one. */
+	readonly output: Live<readonly Line[]>;
+
+	readonly passwordPrompt: Live<{ readonly text: string } | null>;
+
+	/** Oldest first. */
+	readonly history: Live<readonly string[]>;
+
+	readonly widgets: Live<readonly PlacedWidget[]>;
+
+	readonly chat: Live<readonly ChatMessage[]>;
+
+	readonly gauges = new Live<readonly GaugeReading[]>(() => this.gaugeBars().map(bar => readGauge(bar, name => this.variables.get(name))));
+
+	readonly liveVariables: Live<readonly [string, Json][]>;
+
+	readonly variables: SessionVariables;
+
+	readonly mapper: Mapper;
+
+	readonly plugins: SessionPlugins;
+
+	private readonly subscriptions: Cancel[];
+
+	private connected = false;
+
+	private closed = false;
+
+	constructor(private readonly parts: SessionParts) {
+		const { library } = parts.services;
+		this.id = parts.id;
+		this.profileId = parts.profile().id;
+		this.events = parts.events;
+		this.status = parts.connection.status;
+		this.output = parts.output.lines;
+		this.passwordPrompt = parts.passwordPrompt.view;
+		this.history = parts.commands.history.commands;
+		this.widgets = parts.widgets.placed;
+		this.chat = parts.chat.messages;
+		this.liveVariables = parts.variables.live;
+		this.variables = parts.variables;
+		this.mapper = parts.mapper;
+		this.plugins = parts.plugins;
+		this.subscriptions = [
+			parts.events.on(event => event.type === "state" && this.setConnected(event.state === "connected")),
+			parts.variables.changes.on(() => this.gauges.invalidate()),
+			parts.shared.variables.values.changes.on(() => this.gauges.invalidate()),
+			library.gauges.changes.on(() => this.gaugesChanged()),
+			library.profiles.changes.on(() => parts.connection.profileChanged()),
+			library.triggers.changes.on(() => parts.scriptTriggers.forgetChanged()),
+			library.timers.changes.on(() => parts.timerRules.followChanges()),
+			library.plugins.changes.on(() => this.pluginsChanged())
+		];
+	}
+
+	connect(): void {
+		if (!this.closed) {
+			this.parts.connection.connect();
+		}
+	}
+
+	disconnect(): void {
+		this.parts.connection.disconnect();
+	}
+
+	/** Takes what the player typed. At a password prompt, that is the password. */
+	submit(typed: string): void {
+		this.parts.commands.submit(typed);
+	}
+
+	/** Whether the next thing typed is a password. */
+	wantsPassword(): boolean {
+		return this.parts.connection.conversation?.login.wantsPassword() ?? false;
+	}
+
+	sendPassword(password: string): void {
+		const { conversation } = this.parts.connection;
+		conversation?.takeTurn();
+		conversation?.login.sendTyped(password);
+	}
+
+	cancelPassword(): void {
+		this.parts.connection.conversation?.login.cancel();
+	}
+
+	resize(columns: number, rows: number): void {
+		this.parts.size = { columns, rows };
+		this.parts.connection.conversation?.stream.resize(columns, rows);
+	}
+
+	/** Shows a line from the client itself. */
+	notice(text: string): void {
+		this.parts.output.notice(text);
+	}
+
+	networkChanged(): void {
+		this.parts.connection.networkChanged();
+	}
+
+	probe(): void {
+		this.parts.connection.probe();
+	}
+
+	close(): void {
+		this.closed = true;
+		this.disconnect();
+		this.subscriptions.forEach(cancel => cancel());
+		this.parts.plugins.stopAll();
+		this.parts.scriptTriggers.stop();
+	}
+
+	private setConnected(connected: boolean): void {
+		if (connected === this.connected) {
+			return;
+		}
+		const { services, variables, timers, timerRules, messageWatchers, mapper } = this.parts;
+		this.connected = connected;
+		if (!connected) {
+			timers.pause();
+			mapper.disconnected();
+			messageWatchers.disconnected();
+			return;
+		}
+		variables.forgetProtocolValues();
+		this.requestMessages();
+		timerRules.restart();
+		timers.resume();
+		const profile = services.library.profiles.get(this.profileId);
+		if (profile) {
+			services.library.profiles.save({ ...profile, lastConnectedAt: services.clock.now() });
+		}
+		messageWatchers.connected();
+	}
+
+	private gaugeBars(): GaugeBar[] {
+		return this.parts.services.library.gauges.items.get().filter(bar => bar.profileId === this.profileId);
+	}
+
+	private gaugesChanged(): void {
+		this.gauges.invalidate();
+		this.requestMessages();
+	}
+
+	private requestMessages(): void {
+		const forGauges = this.gaugeBars().flatMap(bar => [bar.valueVar, bar.maxVar]).flatMap(name => messageCarrying(name) ?? []);
+		[...forGauges, ...this.parts.messageWatchers.watchedNames()].forEach(name => this.parts.connection.conversation?.request(name));
+	}
+
+	private pluginsChanged(): void {
+		const { plugins, lineWatchers, widgets } = this.parts;
+		lineWatchers.server.pluginsReordered();
+		lineWatchers.input.pluginsReordered();
+		widgets.placed.invalidate();
+		plugins.followChanges();
+	}
+}

@@ -1,0 +1,138 @@
+import { RuleIndex } from "../automation/RuleIndex";
+import { ScriptTriggers } from "../automation/ScriptTriggers";
+import { TimerRules } from "../automation/TimerRules";
+import { Triggers } from "../automation/Triggers";
+import { ChatLog } from "../chat/ChatLog";
+import type { OpenProfile } from "../client/OpenProfile";
+import { ConnectedTimers } from "../clock/ConnectedTimers";
+import { Connection } from "../connection/Connection";
+import { Conversation, type WindowSize } from "../connection/Conversation";
+import type { Socket } from "../connection/Socket";
+import { PasswordPrompt } from "../login/PasswordPrompt";
+import { Mapper } from "../mapper/Mapper";
+import { LineWatchers } from "../plugins/LineWatchers";
+import { MessageWatchers } from "../plugins/MessageWatchers";
+import { runOrder } from "../plugins/PluginOrder";
+import { SessionHost } from "../plugins/SessionHost";
+import { SessionPlugins } from "../plugins/SessionPlugins";
+import { SessionWidgets } from "../plugins/SessionWidgets";
+import { newId } from "../storage/Ids";
+import type { Profile } from "../types/Records";
+import type { SessionServices } from "../types/Services";
+import type { ScriptOwner, SessionEvent } from "../types/Session";
+import { Emitter } from "../utils/Emitter";
+import { SessionVariables } from "../variables/SessionVariables";
+import { Commands } from "./Commands";
+import { GameMessages } from "./GameMessages";
+import { Output } from "./Output";
+
+/** Makes the parts of one session and joins them up. */
+export class SessionParts {
+	readonly id = newId();
+
+	readonly events = new Emitter<SessionEvent>();
+
+	readonly passwordPrompt = new PasswordPrompt(this.events);
+
+	readonly output: Output;
+
+	readonly variables: SessionVariables;
+
+	readonly chat: ChatLog;
+
+	readonly timers: ConnectedTimers;
+
+	readonly lineWatchers: { readonly server: LineWatchers; readonly input: LineWatchers };
+
+	readonly messageWatchers: MessageWatchers;
+
+	readonly widgets: SessionWidgets;
+
+	readonly commands: Commands;
+
+	readonly mapper: Mapper;
+
+	readonly plugins: SessionPlugins;
+
+	readonly scriptTriggers: ScriptTriggers;
+
+	readonly timerRules: TimerRules;
+
+	readonly connection: Connection;
+
+	size: WindowSize = { columns: 80, rows: 24 };
+
+	serverEventCount = 0;
+
+	private readonly triggers: Triggers;
+
+	constructor(readonly services: SessionServices, private readonly openedWith: Profile, readonly shared: OpenProfile) {
+		const { clock, library } = services;
+		const profileId = openedWith.id;
+		const order = runOrder(library.plugins);
+		const hostFor = (owner: ScriptOwner): SessionHost => new SessionHost(owner, this);
+		const notice = (text: string): void => this.output.notice(text);
+
+		const output = this.output = new Output(clock, library.settings, this.events);
+		const variables = this.variables = new SessionVariables(shared.variables);
+		const chat = this.chat = new ChatLog(this.id, clock);
+		const timers = this.timers = new ConnectedTimers(clock);
+		this.lineWatchers = { server: new LineWatchers(order), input: new LineWatchers(order) };
+		this.messageWatchers = new MessageWatchers(order);
+		this.widgets = new SessionWidgets(order, this.events);
+		const commands = this.commands = new Commands({
+			clock,
+			output,
+			variables,
+			watchers: this.lineWatchers.input,
+			aliases: new RuleIndex(library.aliases, { profileId, scope: "command", notice }),
+			separator: () => library.settings.get().commandSeparator,
+			conversation: () => this.connection.conversation
+		});
+		this.mapper = new Mapper(shared.map, {
+			clock,
+			autoMap: () => library.settings.get().autoMap,
+			send: command => commands.sendForScript(command, { expand: false, limit: 1 }) === 1
+		});
+		this.plugins = new SessionPlugins(library.plugins, hostFor);
+		const scripts = this.scriptTriggers = new ScriptTriggers(library.triggers, hostFor);
+		this.triggers = new Triggers({ index: new RuleIndex(library.triggers, { profileId, scope: "line", notice }), commands, scripts, chat, variables });
+		this.timerRules = new TimerRules({ profileId, saved: library.timers, timers, commands });
+		this.connection = new Connection({
+			...services,
+			notice,
+			profile: () => this.profile(),
+			converse: socket => this.converse(socket),
+			stateChanged: (state, reason) => this.events.emit({ type: "state", state, reason })
+		});
+	}
+
+	/** The profile as it is now. The practice world's and the command's are not saved ones. */
+	profile(): Profile {
+		return this.services.library.profiles.get(this.openedWith.id) ?? this.openedWith;
+	}
+
+	private converse(socket: Socket): Conversation {
+		const { clock, secrets, library } = this.services;
+		const { events, output, variables, mapper, chat, size } = this;
+		return new Conversation(socket, {
+			clock,
+			secrets,
+			events,
+			output,
+			size,
+			profile: this.profile(),
+			logsIn: this.services.logsIn(),
+			prompt: this.passwordPrompt,
+			messages: new GameMessages({ variables, mapper, chat, watchers: this.messageWatchers }),
+			rules: {
+				apply: line => {
+					this.triggers.apply(line);
+					this.lineWatchers.server.apply(line);
+				}
+			},
+			localEcho: () => library.settings.get().localEcho,
+			heard: () => void this.serverEventCount++
+		});
+	}
+}

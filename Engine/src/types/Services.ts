@@ -1,0 +1,21 @@
+import type { Scheduler } from "../clock/Scheduler";
+import type { Library } from "../storage/Library";
+import type { Clock, MudTransport, SecretStore } from "./Platform";
+import type { ScriptFailure, ScriptOwner } from "./Session";
+
+/** What a session is handed by the client that it belongs to. */
+export interface SessionServices {
+	readonly clock: Clock;
+	readonly scheduler: Scheduler;
+	readonly library: Library;
+	readonly secrets: SecretStore;
+	readonly scripts: {
+		print(owner: ScriptOwner, text: string): void;
+		fail(failure: ScriptFailure): void;
+	};
+	openTransport(): MudTransport;
+	online(): boolean;
+
+	/** Whether this is the first of its profile's open sessions. */
+	logsIn(): boolean;
+}

@@ -1,0 +1,39 @@
+/** Keeps the newest items, within a count and a total weight. */
+export class RingBuffer<Item> {
+	private slots: (Item | undefined)[] = [];
+
+	private oldest = 0;
+
+	private count = 0;
+
+	private weight = 0;
+
+	constructor(private capacity: number, private readonly maxWeight: number, private readonly weigh: (item: Item) => number) {}
+
+	push(item: Item): void {
+		this.weight += this.weigh(item);
+		while (this.count === this.capacity || (this.weight > this.maxWeight && this.count > 0)) {
+			this.weight -= this.weigh(this.slots[this.oldest]!);
+			this.slots[this.oldest] = undefined;
+			this.oldest = (this.oldest + 1) % this.capacity;
+			this.count--;
+		}
+		this.slots[(this.oldest + this.count++) % this.capacity] = item;
+	}
+
+	setCapacity(capacity: number): void {
+		if (capacity !== this.capacity) {
+			const items = this.toArray();
+			this.capacity = capacity;
+			this.slots = [];
+			this.oldest = this.count = this.weight = 0;
+			items.forEach(item => this.push(item));
+		}
+	}
+
+	/** Oldest first. */
+	toArray(): Item[] {
+		const end = this.oldest + this.count;
+		return this.slots.slice(this.oldest, end).concat(this.slots.slice(0, Math.max(0, end - this.capacity))) as Item[];
+	}
+}

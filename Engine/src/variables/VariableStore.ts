@@ -1,0 +1,44 @@
+import type { Json } from "@mud-client/protocol/types/Json";
+import { LIMITS } from "@mud-client/scripting/sandbox/Limits";
+import type { SavedMap } from "../storage/SavedMap";
+import { jsonSize } from "../utils/JsonSize";
+
+/** Variables held to their size limit. */
+export class VariableStore {
+	private readonly sizes = new Map<string, number>();
+
+	private totalSize = 0;
+
+	constructor(readonly values: SavedMap<Json>) {
+		for (const [name] of values.entries()) {
+			this.measure(name);
+		}
+		values.changes.on(name => this.measure(name));
+	}
+
+	/** Undefined deletes. Returns false, having changed nothing, when there is no room. */
+	set(name: string, value: Json | undefined): boolean {
+		if (value === undefined) {
+			this.values.delete(name);
+			return true;
+		}
+		const growth = name.length + jsonSize(value) - (this.sizes.get(name) ?? 0);
+		if (growth > 0 && this.totalSize + growth > LIMITS.savedVariableBytes) {
+			return false;
+		}
+		this.values.set(name, value);
+		return true;
+	}
+
+	private measure(name: string): void {
+		const value = this.values.get(name);
+		this.totalSize -= this.sizes.get(name) ?? 0;
+		if (value === undefined) {
+			this.sizes.delete(name);
+			return;
+		}
+		const size = name.length + jsonSize(value);
+		this.sizes.set(name, size);
+		this.totalSize += size;
+	}
+}
