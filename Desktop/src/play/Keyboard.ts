@@ -1,0 +1,89 @@
+import { createInterface, type Interface, type Key } from "node:readline";
+import { Writable } from "node:stream";
+import type { Session } from "@mud-client/engine/session/Session";
+
+const HISTORY_SIZE = 500;
+const CLEAR_DOWN = "\r\x1b[J";
+
+const cursorUp = (rows: number): string => rows > 0 ? `\x1b[${rows}A` : "";
+
+/** A terminal's last row: the prompt and a line editor, which hides passwords and keeps them out of its history. */
+export class Keyboard {
+	private editor: Interface | null = null;
+
+	private prompt = "";
+
+	private muted = false;
+
+	/** While a password is being typed, what was being typed before it. */
+	private setAside: string | null = null;
+
+	constructor(private readonly screen: NodeJS.WriteStream) {}
+
+	listen(session: Session, quit: () => void): void {
+		const editor = createInterface({ input: process.stdin, output: this.editorOutput(), terminal: true, prompt: "", historySize: HISTORY_SIZE });
+		const followPassword = (): void => this.setHiding(editor, session.wantsPassword());
+		this.editor = editor;
+		editor.on("close", quit);
+		editor.on("history", history => this.setAside !== null && history.shift());
+		editor.on("line", line => {
+			// The session echoes the command itself, so the editor's copy is erased.
+			editor.setPrompt(this.setAside === null ? this.prompt + line : this.prompt);
+			this.printAbove("", this.prompt);
+			session.submit(line);
+			followPassword();
+		});
+		process.stdin.prependListener("keypress", (_character, key: Key) => {
+			if (key.name === "escape") {
+				session.cancelPassword();
+			}
+			followPassword();
+		});
+	}
+
+	printAbove(text: string, prompt: string): void {
+		const editor = this.setAside === null ? this.editor : null;
+		this.prompt = prompt;
+		this.screen.write(cursorUp(editor?.getCursorPos().rows ?? 0) + CLEAR_DOWN + text + (editor ? "" : prompt));
+		if (editor) {
+			// A redraw starts by moving up over the rows of the one before, so one is made unseen and its rows are put there.
+			editor.setPrompt(prompt);
+			this.muted = true;
+			editor.prompt(true);
+			this.muted = false;
+			this.screen.write("\n".repeat(editor.getCursorPos().rows));
+			editor.prompt(true);
+		}
+	}
+
+	close(): void {
+		this.editor?.removeAllListeners("close");
+		this.editor?.close();
+		this.editor = null;
+	}
+
+	private setHiding(editor: Interface, hiding: boolean): void {
+		if (hiding === (this.setAside !== null)) {
+			return;
+		}
+		const { line } = editor;
+		editor.write(null, { ctrl: true, name: "e" });
+		editor.write(null, { ctrl: true, name: "u" });
+		editor.write(this.setAside ?? "");
+		this.setAside = hiding ? line : null;
+		this.printAbove("", this.prompt);
+	}
+
+	private editorOutput(): Writable {
+		const output = new Writable({
+			decodeStrings: false,
+			write: (text: string, _encoding, done) => {
+				if (!this.muted && this.setAside === null && text !== "\r\n") {
+					this.screen.write(text);
+				}
+				done();
+			}
+		});
+		return Object.defineProperty(output, "columns", { get: () => this.screen.columns });
+	}
+}

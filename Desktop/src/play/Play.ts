@@ -1,0 +1,98 @@
+import { createInterface } from "node:readline";
+import type { Client } from "@mud-client/engine/client/Client";
+import { unsavedClient, unsavedProfile } from "@mud-client/engine/client/Unsaved";
+import type { Session } from "@mud-client/engine/session/Session";
+import type { Encoding } from "@mud-client/protocol/types/Encoding";
+import { NodeTransport } from "../server/NodeTransport";
+import { readText } from "../terminal/InputFiles";
+import { JsonReporter } from "../terminal/JsonReporter";
+import { NODE_CLOCK } from "../terminal/NodeClock";
+import type { Reporter } from "../terminal/Reporter";
+import { Keyboard } from "./Keyboard";
+import { PipeReporter } from "./PipeReporter";
+import { loadPlugin, restartOnChange } from "./PluginFiles";
+import { TerminalReporter } from "./TerminalReporter";
+
+export interface PlayOptions {
+	readonly plugin?: readonly string[];
+	readonly rules?: string;
+	readonly encoding: Encoding;
+	readonly json?: boolean;
+}
+
+async function loadFiles({ library }: Client, options: PlayOptions): Promise<void> {
+	if (options.rules !== undefined) {
+		const { parseRulesFile } = await import("@mud-client/engine/validation/RulesFile");
+		const { triggers, aliases, timers } = await readText(options.rules, parseRulesFile);
+		library.triggers.saveAll(triggers);
+		library.aliases.saveAll(aliases);
+		library.timers.saveAll(timers);
+	}
+	library.plugins.saveAll(await Promise.all((options.plugin ?? []).map(loadPlugin)));
+}
+
+function followWindowSize(session: Session): void {
+	const resize = (): void => session.resize(process.stdout.columns, process.stdout.rows);
+	if (process.stdout.columns > 0) {
+		resize();
+		process.stdout.on("resize", resize);
+	}
+}
+
+function readInput(session: Session, keyboard: Keyboard): void {
+	if (process.stdin.isTTY) {
+		keyboard.listen(session, () => session.disconnect());
+	}
+	else {
+		// The end of piped input ends nothing: the server's answers are still to come.
+		createInterface({ input: process.stdin, crlfDelay: Infinity }).on("line", line => session.submit(line));
+	}
+}
+
+/** Resolves when the session is over, with the reason if it never connected. */
+function follow(session: Session, keyboard: Keyboard): Promise<string | null> {
+	let connected = false;
+	return new Promise(resolve => session.events.on(event => {
+		if (event.type === "state" && event.state === "connected") {
+			connected = true;
+			readInput(session, keyboard);
+		}
+		else if (event.type === "state" && event.state !== "connecting") {
+			resolve(connected ? null : event.reason);
+		}
+	}));
+}
+
+export async function play(address: { readonly host: string; readonly port: number }, options: PlayOptions): Promise<void> {
+	const client = unsavedClient(NODE_CLOCK, () => new NodeTransport());
+	await loadFiles(client, options);
+	const onTerminal = process.stdout.isTTY && !options.json;
+	const keyboard = new Keyboard(onTerminal ? process.stdout : process.stderr);
+	const reporter: Reporter = options.json ? new JsonReporter() : onTerminal ? new TerminalReporter(keyboard) : new PipeReporter();
+
+	let ending: Promise<string | null> | undefined;
+	const session = await client.openSession(unsavedProfile({ ...address, name: address.host, encoding: options.encoding }), opening => {
+		opening.events.on(event => reporter.report(event));
+		followWindowSize(opening);
+		ending = follow(opening, keyboard);
+	});
+	const stopWatching = restartOnChange(options.plugin ?? [], client, text => session.notice(text));
+	for (const signal of ["SIGINT", "SIGTERM"]) {
+		process.once(signal, () => session.disconnect());
+	}
+
+	const failure = await ending;
+	stopWatching();
+	reporter.end(session);
+	keyboard.close();
+	process.stdin.destroy();
+	client.closeSession(session);
+	if (failure) {
+		process.exitCode = 1;
+
+		// The other reporters have shown it already, as a line from the client.
+		if (options.json) {
+			process.stderr.write(`${failure}\n`);
+		}
+	}
+}

@@ -1,0 +1,54 @@
+import type { Session } from "@mud-client/engine/session/Session";
+import type { PlacedWidget, SessionEvent } from "@mud-client/engine/types/Session";
+import { BatchedWriter } from "./BatchedWriter";
+import type { Reporter } from "./Reporter";
+
+function widgetFields({ pluginName, widget, content }: PlacedWidget): object {
+	const shown = content.get();
+	const body = shown.kind === "text" ? { text: shown.lines.map(line => line.content.text()).join("\n") } : shown;
+	return { plugin: pluginName, id: widget.id, kind: widget.kind, title: widget.title, dock: widget.dock, height: widget.height, ...body };
+}
+
+/** The `--json` format: one object a line. */
+export class JsonReporter implements Reporter {
+	private readonly out = new BatchedWriter(text => process.stdout.write(text));
+
+	private partial = "";
+
+	report(event: SessionEvent): void {
+		const fields = this.fieldsOf(event);
+		if (fields) {
+			this.out.write(`${JSON.stringify({ type: event.type, ...fields })}\n`);
+		}
+	}
+
+	end(session: Session): void {
+		const variables = Object.fromEntries(session.variables.all());
+		const chat = session.chat.get().map(({ sessionId, channel, from, text, ts }) => ({ sessionId, channel, from, text, ts: new Date(ts) }));
+		this.out.write(`${JSON.stringify({ type: "end", variables, rooms: session.mapper.map.rooms(), chat })}\n`);
+		this.out.flush();
+	}
+
+	private fieldsOf(event: SessionEvent): object | null {
+		switch (event.type) {
+			case "line": {
+				const { content, prompt, origin } = event.line;
+				this.partial = origin === "server" ? "" : this.partial;
+				return { text: content.text(), spans: content.spans(), prompt, origin };
+			}
+			case "partial": {
+				const before = this.partial;
+				this.partial = event.content?.text() ?? "";
+				return this.partial === before ? null : { text: this.partial };
+			}
+			case "widget":
+				return widgetFields(event.placed);
+			case "error":
+				return { plugin: event.plugin, ...event.failure };
+			case "state":
+				return null;
+			default:
+				return event;
+		}
+	}
+}

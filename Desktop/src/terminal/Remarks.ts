@@ -1,0 +1,42 @@
+import { t } from "@mud-client/locales";
+import type { PlacedWidget, SessionEvent } from "@mud-client/engine/types/Session";
+import { StyledText } from "@mud-client/protocol/ansi/StyledText";
+import type { PluginFailure } from "@mud-client/scripting/types/PluginFailure";
+
+function describeFailure(plugin: string, { message, line, hint, traceback }: PluginFailure): string {
+	const summary = line === null ? t("command:report.failed", { plugin, message }) : t("command:report.failedAt", { plugin, message, line });
+	return [summary, hint && t("command:report.hint", { hint }), traceback].filter(Boolean).join("\n");
+}
+
+function describeWidget({ widget, content }: PlacedWidget): string {
+	const shown = content.get();
+	switch (shown.kind) {
+		case "canvas":
+			return `[${widget.id}] ${[t("command:report.shapes", { count: shown.shapes.length }), shown.label].filter(Boolean).join(": ")}`;
+		case "text":
+			return `[${widget.id}] ${shown.lines.at(-1)?.content.text() ?? ""}`;
+		case "html":
+			return `[${widget.id}] ${shown.html}`;
+	}
+}
+
+function describe(event: SessionEvent): string | null {
+	switch (event.type) {
+		case "print":
+			return `[${event.plugin}] ${event.text}`;
+		case "error":
+			return describeFailure(event.plugin, event.failure);
+		case "widget":
+			return describeWidget(event.placed);
+		case "sent":
+			return `> ${"text" in event ? event.text : `${"gmcp" in event ? event.gmcp : event.msdp} ${event.body}`}`;
+		default:
+			return null;
+	}
+}
+
+/** An event other than a line, in words. A plugin's text is stripped of anything that a terminal would obey. */
+export function remarkOn(event: SessionEvent): string {
+	const text = describe(event);
+	return text === null ? "" : StyledText.parse(text).map(line => `${line.text()}\n`).join("");
+}

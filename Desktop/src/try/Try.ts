@@ -1,0 +1,34 @@
+import { FeedError } from "@mud-client/engine/trial/Feed";
+import { runTrial } from "@mud-client/engine/trial/Trial";
+import { BatchedWriter } from "../terminal/BatchedWriter";
+import { fileError, readPlugin, readText } from "../terminal/InputFiles";
+import { JsonReporter } from "../terminal/JsonReporter";
+import { NODE_CLOCK } from "../terminal/NodeClock";
+import { remarkOn } from "../terminal/Remarks";
+import type { Reporter } from "../terminal/Reporter";
+
+function transcript(): Reporter {
+	const out = new BatchedWriter(text => process.stdout.write(text));
+	return {
+		report(event) {
+			if (event.type !== "line") {
+				out.write(remarkOn(event));
+			}
+			else if (event.line.origin !== "input") {
+				out.write(`${event.line.content.ansi()}\n`);
+			}
+		},
+		end: () => out.flush()
+	};
+}
+
+export async function tryPlugin(pluginPath: string, feedPath: string | undefined, options: { readonly json?: boolean }): Promise<void> {
+	const plugin = await readPlugin(pluginPath);
+	const feed = feedPath === undefined ? "" : await readText(feedPath, text => text);
+	const reporter = options.json ? new JsonReporter() : transcript();
+	const trial = await runTrial({ ...plugin, feed, pace: NODE_CLOCK, onEvent: event => reporter.report(event) }).catch((error: unknown) => {
+		throw error instanceof FeedError ? fileError(feedPath!, error) : error;
+	});
+	reporter.end(trial.session);
+	process.exitCode = trial.failure ? 1 : 0;
+}

@@ -1,0 +1,116 @@
+import { t } from "@mud-client/locales";
+import { seconds, type Seconds } from "@mud-client/protocol/utils/Time";
+import type { FailureEvent } from "@mud-client/scripting/types/PluginFailure";
+
+const MAX_WAIT = seconds(24 * 60 * 60);
+
+export type FeedStep
+	= | { readonly kind: "line" | "prompt" | "input"; readonly text: string }
+		| { readonly kind: "gmcp"; readonly name: string; readonly body: string | null }
+		| { readonly kind: "wait"; readonly duration: Seconds }
+		| { readonly kind: "tap"; readonly widgetId: string; readonly targetId: string | null }
+		| { readonly kind: "disconnect" | "connect" };
+
+export class FeedError extends Error {
+	constructor(line: number, reason: string) {
+		super(t("status:trial.badLine", { line, reason }));
+	}
+}
+
+function unescape(text: string): string {
+	return text.replace(/\\(\\?)e/g, (_escape, doubled: string) => doubled ? "\\e" : "\x1b");
+}
+
+function escape(ansi: string): string {
+	return ansi.replace(/\\e/g, "\\\\e").replace(/\x1b/g, "\\e");
+}
+
+/** Splits off the first word, and the one space after it. */
+function firstWord(text: string): [word: string, rest: string] {
+	const end = text.search(/\s/);
+	return end < 0 ? [text, ""] : [text.slice(0, end), text.slice(end + 1)];
+}
+
+/** Returns the reason when the line is not a step. */
+function readStep(line: string): FeedStep | string {
+	if (!/^@[a-z]/i.test(line)) {
+		return { kind: "line", text: unescape(line.replace(/^@@/, "@")) };
+	}
+	const [word, rest] = firstWord(line.slice(1));
+	const [subject, detail] = firstWord(rest.trim());
+	switch (word) {
+		case "prompt":
+			return { kind: word, text: unescape(rest) };
+		case "input":
+			return { kind: word, text: rest };
+		case "gmcp":
+			return subject ? { kind: word, name: subject, body: detail.trim() || null } : t("status:trial.gmcpUsage");
+		case "wait":
+			return subject && !detail && Number(subject) >= 0 ? { kind: word, duration: seconds(Number(subject)) } : t("status:trial.waitUsage");
+		case "tap":
+			return subject ? { kind: word, widgetId: subject, targetId: detail.trim() || null } : t("status:trial.tapUsage");
+		case "disconnect":
+		case "connect":
+			return { kind: word };
+		default:
+			return t("status:trial.unknownStep", { word });
+	}
+}
+
+/** Throws a `FeedError` that names the first line at fault. */
+export function parseFeed(feed: string): FeedStep[] {
+	const lines = feed.split(/\r\n|[\r\n]/);
+	if (lines.at(-1) === "") {
+		lines.pop();
+	}
+	let waited = 0;
+	return lines.map((line, index) => {
+		const step = readStep(line);
+		if (typeof step === "string") {
+			throw new FeedError(index + 1, step);
+		}
+		waited += step.kind === "wait" ? step.duration : 0;
+		if (waited > MAX_WAIT) {
+			throw new FeedError(index + 1, t("status:trial.waitTooLong", { limit: MAX_WAIT }));
+		}
+		return step;
+	});
+}
+
+/** A server can't send the client's own messages, so each is replayed as the GMCP that gives rise to it. */
+function messageFeed(name: string, body: string | null): string {
+	switch (name) {
+		case "$connect":
+			return "";
+		case "$disconnect":
+			return "@disconnect";
+		case "$vitals":
+			return `@gmcp Char.Vitals ${body}`;
+		case "$room":
+			return `@gmcp Room.Info ${body}`;
+		case "$chat": {
+			const { channel, from, ansi } = JSON.parse(body ?? "{}") as Record<string, string | undefined>;
+			return `@gmcp Comm.Channel.Text ${JSON.stringify({ channel, talker: from, text: ansi })}`;
+		}
+		default:
+			return `@gmcp ${name} ${body?.replace(/[\r\n]/g, " ") ?? ""}`.trimEnd();
+	}
+}
+
+/** The feed that repeats what a plugin was handling when it failed. */
+export function feedFor(event: FailureEvent): string {
+	switch (event.kind) {
+		case "line":
+			return event.prompt ? `@prompt ${escape(event.ansi)}` : `${escape(event.ansi).replace(/^@/, "@@")}\n`;
+		case "input":
+			return `@input ${event.text}`;
+		case "message":
+			return messageFeed(event.name, event.body);
+		case "timer":
+			return `@wait ${event.seconds}`;
+		case "tap":
+			return `@tap ${event.widgetId} ${event.targetId ?? ""}`.trimEnd();
+		default:
+			return "";
+	}
+}

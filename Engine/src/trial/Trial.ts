@@ -1,0 +1,78 @@
+import { t } from "@mud-client/locales";
+import { milliseconds, toMilliseconds } from "@mud-client/protocol/utils/Time";
+import type { PluginFailure } from "@mud-client/scripting/types/PluginFailure";
+import { enabledPlugin, unsavedClient, unsavedProfile } from "../client/Unsaved";
+import { SLICE } from "../clock/Scheduler";
+import { SimulatedClock } from "../clock/SimulatedClock";
+import type { Session } from "../session/Session";
+import type { Clock } from "../types/Platform";
+import type { SessionEvent } from "../types/Session";
+import { RingBuffer } from "../utils/RingBuffer";
+import { parseFeed } from "./Feed";
+import { Stage } from "./Stage";
+
+const MAX_KEPT_EVENTS = 5000;
+
+export interface TrialOptions {
+	readonly name: string;
+	readonly source: string;
+	readonly feed: string;
+
+	/** The real clock. The run starts at its time, and yields to it now and then, so that a long one freezes nothing. */
+	readonly pace: Clock;
+	cancelled?(): boolean;
+	onEvent?(event: SessionEvent): void;
+}
+
+export interface Trial {
+	/** It stays open, with its clock stopped, so that its widgets can be tapped. */
+	readonly session: Session;
+
+	/** The newest of them. */
+	readonly events: SessionEvent[];
+	readonly failure: PluginFailure | null;
+	close(): void;
+}
+
+/** Runs a plugin against a feed on a simulated clock, saving nothing. Throws a `FeedError`, having run nothing, when the feed is invalid. */
+export async function runTrial({ name, source, feed, pace, cancelled, onEvent }: TrialOptions): Promise<Trial> {
+	const steps = parseFeed(feed);
+	const clock = new SimulatedClock(pace.now());
+	const stage = new Stage();
+	const client = unsavedClient(clock, () => stage.openTransport());
+	const events = new RingBuffer<SessionEvent>(MAX_KEPT_EVENTS, Infinity, () => 0);
+	client.library.plugins.save(enabledPlugin({ id: "trial", name, source, priority: 0 }));
+
+	let stopListening = (): void => undefined;
+	const profile = unsavedProfile({ name: t("status:trial.name"), host: "localhost", port: 4000, encoding: "utf-8" });
+	const session = await client.openSession(profile, opening => {
+		stopListening = opening.events.on(event => {
+			events.push(event);
+			onEvent?.(event);
+		});
+	});
+
+	let sliceEnd = pace.now() + SLICE;
+	const settle = async (duration: number): Promise<void> => {
+		const end = milliseconds(clock.now() + duration);
+		do {
+			stage.layOutWidgets(session);
+			if (pace.now() > sliceEnd) {
+				await new Promise<void>(resolve => pace.after(milliseconds(0), resolve));
+				sliceEnd = pace.now() + SLICE;
+			}
+		} while (!cancelled?.() && clock.stepToward(end));
+	};
+
+	await stage.greet(session);
+	await settle(0);
+	for (const step of steps) {
+		if (cancelled?.()) {
+			break;
+		}
+		await stage.perform(step, session);
+		await settle(step.kind === "wait" ? Math.round(toMilliseconds(step.duration)) : 0);
+	}
+	stopListening();
+	return { session, events: events.toArray(), failure: client.library.plugins.get("trial")?.lastError ?? null, close: () => client.closeSession(session) };
+}
