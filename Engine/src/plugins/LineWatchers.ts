@@ -75,7 +75,7 @@ export class LineWatchers {
 		}
 		else if (deed && watcher.hasPattern) {
 			// It has had its turn, and the line has grown since. A replacement would now hide the new text.
-			line.gagged ||= deed.gagged && watcher.matches!(line);
+			line.gagged ||= deed.gagged && watcher.matches(line);
 		}
 		else if (watcher.offer(line)) {
 			line.deeds.set(watcher, { text, gagged: line.gagCount > gagCount, replacement: line.content === content ? null : line.content });

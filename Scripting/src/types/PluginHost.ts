@@ -41,7 +41,7 @@ export interface LineWatcher {
 	offer(event: LineEvent): boolean;
 
 	/** Tries the pattern alone, to learn whether a gag still holds for a line that has grown since the handler acted. */
-	matches?(event: LineEvent): boolean;
+	matches(event: LineEvent): boolean;
 }
 
 export interface TextMatch {
