@@ -1,3 +1,4 @@
+import { t } from "@mud-client/locales";
 import { create } from "zustand";
 import type { Action } from "@/types/Action";
 
@@ -29,6 +30,16 @@ export function setPrompt(prompt: Prompt | null): void {
 
 export function confirm(question: Question): Promise<boolean> {
 	return new Promise(answer => setPrompt({ ...question, kind: "question", answer }));
+}
+
+export function confirmDiscard(): Promise<boolean> {
+	return confirm({
+		title: t("app:discard.title"),
+		message: t("app:discard.message"),
+		confirmLabel: t("app:discard.confirm"),
+		cancelLabel: t("app:discard.keep"),
+		destructive: true
+	});
 }
 
 export function showMenu(menu: Menu): void {

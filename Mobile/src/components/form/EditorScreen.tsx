@@ -2,7 +2,7 @@ import { t } from "@mud-client/locales";
 import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useRef, useState } from "react";
 import { useBackButton } from "@/hooks/UseBackButton";
-import { confirm } from "@/stores/Prompts";
+import { confirmDiscard } from "@/stores/Prompts";
 import { describeError } from "@/utils/Errors";
 import { Banner } from "../Banner";
 import { Button } from "../Button";
@@ -44,8 +44,7 @@ export function EditorScreen({ dirty, onSave, onDiscard, actions, banner, ...scr
 	}
 
 	async function cancel(): Promise<void> {
-		const question = { title: t("app:discard.title"), message: t("app:discard.message"), confirmLabel: t("app:discard.confirm"), cancelLabel: t("app:discard.keep") };
-		if (!dirty || await confirm({ ...question, destructive: true })) {
+		if (!dirty || await confirmDiscard()) {
 			onDiscard?.();
 			navigation.goBack();
 		}

@@ -5,6 +5,7 @@ import { StyleSheet, type TextInput, type TextInputKeyPressEvent, View } from "r
 import { useStore } from "zustand";
 import { IconButton } from "@/components/IconButton";
 import { Input } from "@/components/Input";
+import { useLive } from "@/hooks/UseLive";
 import { viewOf } from "@/stores/SessionViews";
 import { SPACE } from "@/theme/Tokens";
 
@@ -19,6 +20,7 @@ const HISTORY_STEPS: Record<string, number> = { ArrowUp: 1, ArrowDown: -1 };
 export function CommandField({ session, field, onSent }: Props): ReactNode {
 	const { draft } = viewOf(session);
 	const text = useStore(draft);
+	const prompted = useLive(session.passwordPrompt) !== null;
 
 	// How many commands back the arrow keys have gone, and what was being typed before they did.
 	const walk = useRef({ back: 0, typed: "" });
@@ -57,6 +59,7 @@ export function CommandField({ session, field, onSent }: Props): ReactNode {
 				label={t("session:command")}
 				placeholder={t("session:commandPlaceholder")}
 				value={text}
+				secureTextEntry={!prompted && session.wantsPassword()}
 				onChangeText={type}
 				onKeyPress={walkHistory}
 				onSubmitEditing={send}
