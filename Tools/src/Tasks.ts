@@ -2,6 +2,7 @@ import { join } from "node:path";
 import { pathToFileURL } from "node:url";
 import { foldersWith, ROOT, run, say } from "../Workspace.js";
 import { buildAll, COMMAND_FILE } from "./Build";
+import { mendGlobalGitInstall } from "./GitInstall";
 import { drawIcons } from "./Icons";
 import { checkPhoneBuilds } from "./PhoneBuilds";
 import { ensureChromium, ensureLua } from "./Programs";
@@ -43,7 +44,6 @@ async function test(parameters: string[]): Promise<void> {
 /** By the name of their npm script. */
 export const TASKS: Record<string, Task> = {
 	"build": buildAll,
-	"prepare": buildAll,
 	"icons": drawIcons,
 	"check:phones": checkPhoneBuilds,
 	lint,
@@ -55,6 +55,11 @@ export const TASKS: Record<string, Task> = {
 	"start": async () => {
 		await buildAll();
 		await import(pathToFileURL(join(ROOT, COMMAND_FILE)).href);
+	},
+
+	"prepare": async () => {
+		await buildAll();
+		mendGlobalGitInstall();
 	},
 
 	"bench": async parameters => {
