@@ -1,3 +1,76 @@
-export function AutomationScreen(): null {
-	return null;
+import { t } from "@mud-client/locales";
+import { createMaterialTopTabNavigator } from "@react-navigation/material-top-tabs";
+import { useNavigation } from "@react-navigation/native";
+import { type ReactNode, useState } from "react";
+import { Button } from "@/components/Button";
+import { Screen } from "@/components/Screen";
+import { useClient } from "@/hooks/UseClient";
+import { useLive } from "@/hooks/UseLive";
+import { themedStyles, useTheme } from "@/theme/Theme";
+import { COLUMN, TYPE } from "@/theme/Tokens";
+import type { RuleKindName } from "./RuleKinds";
+import { RuleList } from "./RuleList";
+import { useServerOptions } from "./UseServerOptions";
+import { VariablesTab } from "./VariablesTab";
+
+type TabName = RuleKindName | "variable";
+
+const Tab = createMaterialTopTabNavigator<Record<TabName, undefined>>();
+const RULE_TABS = ["trigger", "alias", "timer"] as const;
+
+/** The server whose variables are shown: the player's choice, or else the one last opened. */
+function useShownServer(): [string, (profileId: string) => void] {
+	const [chosen, choose] = useState<string>();
+	const servers = useServerOptions();
+	const sessions = useLive(useClient().sessions);
+	const shown = servers.find(({ value }) => value === chosen)?.value ?? sessions[sessions.length - 1]?.profileId ?? servers[0]!.value;
+	return [shown, choose];
 }
+
+export function AutomationScreen(): ReactNode {
+	const styles = useStyles();
+	const { colours } = useTheme();
+	const navigation = useNavigation();
+	const [tab, setTab] = useState<TabName>("trigger");
+	const [profileId, chooseServer] = useShownServer();
+
+	function add(): void {
+		if (tab === "variable") {
+			navigation.navigate("VariableEditor", { profileId });
+		}
+		else {
+			navigation.navigate("RuleEditor", { kind: tab });
+		}
+	}
+
+	return (
+		<Screen title={t("automation:title")} subtitle={t(`automation:${tab}.subtitle`)} actions={<Button icon="add" label={t("app:add")} onPress={add} />}>
+			<Tab.Navigator
+				backBehavior="none"
+				screenListeners={({ route }) => ({ focus: () => setTab(route.name) })}
+				screenOptions={({ route }) => ({
+					title: t(`automation:${route.name}.tab`),
+					lazy: true,
+					tabBarActiveTintColor: colours.accent,
+					tabBarInactiveTintColor: colours.muted,
+					tabBarStyle: styles.bar,
+					tabBarItemStyle: styles.item,
+					tabBarLabelStyle: styles.label,
+					tabBarIndicatorStyle: styles.indicator,
+					sceneStyle: styles.scene
+				})}
+			>
+				{RULE_TABS.map(kind => <Tab.Screen key={kind} name={kind}>{() => <RuleList kind={kind} />}</Tab.Screen>)}
+				<Tab.Screen name="variable">{() => <VariablesTab profileId={profileId} onChooseServer={chooseServer} onAdd={add} />}</Tab.Screen>
+			</Tab.Navigator>
+		</Screen>
+	);
+}
+
+const useStyles = themedStyles(colours => ({
+	bar: { ...COLUMN, backgroundColor: colours.page, borderBottomWidth: 1, borderBottomColor: colours.line, elevation: 0, shadowOpacity: 0, boxShadow: "none" },
+	item: { paddingHorizontal: 0 },
+	label: { ...TYPE.label, marginHorizontal: 0 },
+	indicator: { backgroundColor: colours.accent },
+	scene: { backgroundColor: colours.page }
+}));

@@ -1,0 +1,55 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { straighten } from "@mud-client/engine/session/PhonePunctuation";
+import { newId } from "@mud-client/engine/storage/Ids";
+import { t } from "@mud-client/locales";
+import type { RouteProp } from "@react-navigation/native";
+import { type ReactNode, useState } from "react";
+import { useForm } from "react-hook-form";
+import { Platform } from "react-native";
+import { DeleteButton } from "@/components/form/DeleteButton";
+import { FormScreen } from "@/components/form/FormScreen";
+import { useClient } from "@/hooks/UseClient";
+import type { AutomationRoutes } from "./Routes";
+import { RuleFormFields } from "./RuleFormFields";
+import { RULE_KINDS, type RuleByKind, type RuleFields, type RuleForm, type RuleKindName } from "./RuleKinds";
+
+/** A trigger's pattern may be meant for a game's own curly quotes, so it is straightened only where the keyboard curls them. */
+function asTyped(kind: RuleKindName, { pattern, body = "", ...rest }: RuleForm): RuleForm {
+	const straightenPattern = kind === "alias" || Platform.OS === "ios";
+	return { ...rest, body: straighten(body), ...pattern !== undefined && { pattern: straightenPattern ? straighten(pattern) : pattern } };
+}
+
+function RuleEditor<Kind extends RuleKindName>({ kind, id }: { kind: Kind; id?: string }): ReactNode {
+	const { schema, blank, toForm, nameOf, collection: collectionOf } = RULE_KINDS[kind];
+	const collection = collectionOf(useClient().library);
+	const [rule] = useState(() => id === undefined ? undefined : collection.get(id));
+	const words: RuleKindName = kind;
+
+	function initialValues(): RuleForm {
+		if (!rule) {
+			return blank;
+		}
+		const { id: _id, priority: _priority, ...fields } = rule;
+		return toForm(fields);
+	}
+
+	const form = useForm<RuleForm, unknown, RuleFields<RuleByKind[Kind]>>({
+		defaultValues: initialValues(),
+		resolver: (values, context, options) => zodResolver(schema)(asTyped(kind, values), context, options)
+	});
+
+	function save(fields: RuleFields<RuleByKind[Kind]>): void {
+		collection.save({ ...fields, id: rule?.id ?? newId(), priority: rule?.priority ?? collection.nextPriority() } as RuleByKind[Kind]);
+	}
+
+	return (
+		<FormScreen title={t(rule ? `automation:${words}.edit` : `automation:${words}.new`)} form={form} onSave={save}>
+			<RuleFormFields kind={kind} control={form.control} />
+			{rule && <DeleteButton name={nameOf(rule)} onDelete={() => collection.remove(rule.id)} />}
+		</FormScreen>
+	);
+}
+
+export function RuleEditorScreen({ route: { params } }: { route: RouteProp<AutomationRoutes, "RuleEditor"> }): ReactNode {
+	return <RuleEditor key={`${params.kind} ${params.id}`} {...params} />;
+}

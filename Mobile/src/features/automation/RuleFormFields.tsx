@@ -1,0 +1,68 @@
+import { TRIGGER_ACTIONS } from "@mud-client/engine/types/Records";
+import { t } from "@mud-client/locales";
+import type { ReactNode } from "react";
+import { type Control, useWatch } from "react-hook-form";
+import { ChoiceField } from "@/components/form/ChoiceField";
+import { ColourField } from "@/components/form/ColourField";
+import { SwitchField } from "@/components/form/SwitchField";
+import { TextField } from "@/components/form/TextField";
+import { useClient } from "@/hooks/UseClient";
+import { useLive } from "@/hooks/UseLive";
+import type { RuleForm, RuleKindName } from "./RuleKinds";
+import { useServerOptions } from "./UseServerOptions";
+
+interface Props<Output> {
+	kind: RuleKindName;
+	control: Control<RuleForm, unknown, Output>;
+}
+
+const ACTION_OPTIONS = TRIGGER_ACTIONS.map(value => ({ value, label: t(`automation:actions.${value}`) }));
+
+/** What a rule does. Aliases and timers have no action, and always send. */
+function EffectField<Output>({ kind, control }: Props<Output>): ReactNode {
+	const action = useWatch({ control, name: "action" }) ?? "send";
+	const separator = useLive(useClient().library.settings).commandSeparator;
+	if (action === "gag") {
+		return null;
+	}
+	if (action === "highlight") {
+		return <ColourField control={control} name="colour" label={t("automation:fields.colour")} hint={t("automation:fields.colourHint")} />;
+	}
+	const hint = action === "send"
+		? t(kind === "timer" ? "automation:bodyHints.commands" : "automation:bodyHints.commandsWithCaptures", { separator })
+		: t(`automation:bodyHints.${action}`);
+	return <TextField control={control} name="body" label={t("automation:fields.body")} hint={hint} code multiline={action !== "chat"} />;
+}
+
+export function RuleFormFields<Output>({ kind, control }: Props<Output>): ReactNode {
+	const servers = [{ value: null, label: t("automation:everyServer") }, ...useServerOptions()];
+	const isRegex = useWatch({ control, name: "isRegex" });
+	return (
+		<>
+			{kind !== "alias" && <TextField control={control} name="name" label={t("automation:fields.name")} placeholder={t("automation:fields.optional")} />}
+			{kind === "timer"
+				? (
+						<>
+							<TextField control={control} name="intervalSec" label={t("automation:fields.interval")} hint={t("automation:fields.intervalHint")} inputMode="decimal" />
+							<SwitchField control={control} name="repeat" label={t("automation:fields.repeat")} />
+						</>
+					)
+				: (
+						<>
+							<TextField
+								control={control}
+								name="pattern"
+								label={t("automation:fields.pattern")}
+								hint={t(isRegex ? "automation:fields.regexHint" : `automation:${kind}.patternHint`)}
+								code
+							/>
+							<SwitchField control={control} name="isRegex" label={t("automation:fields.isRegex")} />
+						</>
+					)}
+			{kind === "trigger" && <ChoiceField control={control} name="action" label={t("automation:fields.action")} options={ACTION_OPTIONS} />}
+			<EffectField kind={kind} control={control} />
+			<ChoiceField control={control} name="profileId" label={t("automation:fields.appliesTo")} options={servers} />
+			<SwitchField control={control} name="enabled" label={t("automation:fields.enabled")} />
+		</>
+	);
+}

@@ -1,0 +1,69 @@
+import type { Collection } from "@mud-client/engine/storage/Collection";
+import { DEFAULT_HIGHLIGHT } from "@mud-client/engine/storage/Defaults";
+import type { Library } from "@mud-client/engine/storage/Library";
+import type { Alias, Timer, Trigger } from "@mud-client/engine/types/Records";
+import { aliasSchema, timerSchema, triggerSchema } from "@mud-client/engine/validation/RuleSchemas";
+import { t } from "@mud-client/locales";
+import type { z } from "zod";
+
+export interface RuleByKind {
+	trigger: Trigger;
+	alias: Alias;
+	timer: Timer;
+}
+
+export type RuleKindName = keyof RuleByKind;
+
+/** The values of the one form that edits every kind of rule. */
+export type RuleForm = Partial<z.input<typeof triggerSchema> & z.input<typeof timerSchema>>;
+
+export type RuleFields<Item> = Omit<Item, "id" | "priority">;
+
+interface RuleKind<Item extends RuleByKind[RuleKindName]> {
+	readonly schema: z.ZodType<RuleFields<Item>, RuleForm>;
+	readonly blank: RuleForm;
+	collection(library: Library): Collection<Item>;
+	toForm(fields: RuleFields<Item>): RuleForm;
+	nameOf(rule: Item): string;
+	summarise(rule: Item): string[];
+}
+
+const BLANK = { body: "", profileId: null, enabled: true };
+
+/** Keeps a caption short whatever the size of the body. */
+const preview = (body: string): string => body.slice(0, 200).replace(/\s+/g, " ").trim();
+
+function describeAction({ action, body }: Trigger): string {
+	const label = t(`automation:actions.${action}`);
+	return action === "gag" || action === "highlight" || preview(body) === "" ? label : t("automation:actionSummary", { action: label, body: preview(body) });
+}
+
+export const RULE_KINDS: { readonly [Kind in RuleKindName]: RuleKind<RuleByKind[Kind]> } = {
+	trigger: {
+		schema: triggerSchema,
+		blank: { ...BLANK, name: "", pattern: "", isRegex: false, action: "send", colour: DEFAULT_HIGHLIGHT },
+		collection: library => library.triggers,
+		toForm: trigger => ({ ...trigger, name: trigger.name === trigger.pattern ? "" : trigger.name, colour: trigger.colour ?? DEFAULT_HIGHLIGHT }),
+		nameOf: trigger => trigger.name,
+		summarise: trigger => [trigger.name === trigger.pattern ? "" : trigger.pattern, describeAction(trigger)]
+	},
+	alias: {
+		schema: aliasSchema,
+		blank: { ...BLANK, pattern: "", isRegex: false },
+		collection: library => library.aliases,
+		toForm: alias => alias,
+		nameOf: alias => alias.pattern,
+		summarise: alias => [preview(alias.body)]
+	},
+	timer: {
+		schema: timerSchema,
+		blank: { ...BLANK, name: "", intervalSec: "60", repeat: true },
+		collection: library => library.timers,
+		toForm: timer => ({ ...timer, name: timer.name === timer.body ? "" : timer.name, intervalSec: String(timer.intervalSec) }),
+		nameOf: timer => preview(timer.name),
+		summarise: timer => [
+			timer.name === timer.body ? "" : preview(timer.body),
+			t(timer.repeat ? "automation:timer.every" : "automation:timer.once", { seconds: timer.intervalSec })
+		]
+	}
+};

@@ -1,0 +1,29 @@
+import type { ChatMessage } from "@mud-client/engine/chat/ChatLog";
+import { StyledText } from "@mud-client/protocol/ansi/StyledText";
+import { memo, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/AppText";
+import { StyledLine } from "@/components/StyledLine";
+import { COLUMN, SPACE } from "@/theme/Tokens";
+
+const TIME = new Intl.DateTimeFormat(undefined, { hour: "numeric", minute: "2-digit" });
+
+export const ChatRow = memo(function ChatRow({ message, fontSize }: { message: ChatMessage; fontSize: number }): ReactNode {
+	return (
+		<View style={styles.row}>
+			<View style={styles.header}>
+				<AppText variant="caption" colour="accent" numberOfLines={1} style={styles.channel}>{message.channel}</AppText>
+				<AppText variant="caption" colour="text" numberOfLines={1} style={styles.speaker}>{message.from}</AppText>
+				<AppText variant="caption">{TIME.format(message.ts)}</AppText>
+			</View>
+			{StyledText.parse(message.ansi).map((line, index) => <StyledLine key={index} content={line} fontSize={fontSize} />)}
+		</View>
+	);
+});
+
+const styles = StyleSheet.create({
+	row: { ...COLUMN, gap: 2, paddingHorizontal: SPACE.page, paddingVertical: SPACE.small },
+	header: { flexDirection: "row", gap: SPACE.small },
+	channel: { maxWidth: "40%", fontWeight: "600" },
+	speaker: { flex: 1 }
+});
