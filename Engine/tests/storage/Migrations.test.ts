@@ -1,33 +1,15 @@
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from "node:fs";
-import { tmpdir } from "node:os";
-import { join } from "node:path";
-import { describe, expect, it, onTestFinished } from "vitest";
+import { readFileSync, rmSync, writeFileSync } from "node:fs";
+import { describe, expect, it } from "vitest";
 import { SimulatedClock } from "../../src/clock/SimulatedClock";
 import { Library } from "../../src/storage/Library";
 import { migrate } from "../../src/storage/Migrations";
 import { aPlugin } from "../support/SampleRecords";
-import { SqliteDatabase } from "../support/SqliteDatabase";
-
-function scratchFile() {
-	const folder = mkdtempSync(join(tmpdir(), "mud-client-"));
-	onTestFinished(() => rmSync(folder, { recursive: true }));
-	return join(folder, "library.db");
-}
-
-async function using(file, work) {
-	const database = new SqliteDatabase(file);
-	try {
-		return await work(database);
-	}
-	finally {
-		database.close();
-	}
-}
+import { scratchFile, usingDatabase } from "./DatabaseFiles";
 
 const openLibrary = database => Library.open(database, new SimulatedClock());
 
 describe("migrations", () => {
-	it("run once each, in order", () => using(undefined, async database => {
+	it("run once each, in order", () => usingDatabase(undefined, async database => {
 		await migrate(database, ["CREATE TABLE log (step)"]);
 		const all = ["CREATE TABLE log (step)", "INSERT INTO log VALUES (2)", "INSERT INTO log VALUES (3)"];
 		await migrate(database, all);
@@ -35,7 +17,7 @@ describe("migrations", () => {
 		expect(await database.all("SELECT step FROM log", [])).toEqual([{ step: 2 }, { step: 3 }]);
 	}));
 
-	it("leave nothing of one that fails", () => using(undefined, async database => {
+	it("leave nothing of one that fails", () => usingDatabase(undefined, async database => {
 		await expect(migrate(database, ["CREATE TABLE log (step)", "INSERT INTO log VALUES (2); INSERT INTO nowhere VALUES (2)"])).rejects.toThrow("nowhere");
 		expect(await database.all("SELECT step FROM log", [])).toEqual([]);
 		expect(await database.all("PRAGMA user_version", [])).toEqual([{ user_version: 1 }]);
@@ -43,7 +25,7 @@ describe("migrations", () => {
 });
 
 describe("a database that can't be used", () => {
-	const change = sql => file => using(file, database => database.exec(sql));
+	const change = sql => file => usingDatabase(file, database => database.exec(sql));
 	const rewrite = edit => file => writeFileSync(file, edit(readFileSync(file)));
 
 	it.each([
@@ -59,18 +41,18 @@ describe("a database that can't be used", () => {
 		}]
 	])("%s is refused, and left as it was", async (_name, kind, spoil) => {
 		const file = scratchFile();
-		await using(file, async database => {
+		await usingDatabase(file, async database => {
 			const library = await openLibrary(database);
 			library.plugins.save(aPlugin({ source: "x".repeat(100_000) }));
 			await library.flush();
 		});
 		await spoil(file);
 		const before = readFileSync(file);
-		await expect(using(file, openLibrary)).rejects.toMatchObject({ kind, message: expect.stringContaining("Nothing has been changed") });
+		await expect(usingDatabase(file, openLibrary)).rejects.toMatchObject({ kind, message: expect.stringContaining("Nothing has been changed") });
 		expect(readFileSync(file).equals(before)).toBe(true);
 	});
 
-	it("refuses a profile whose rows are garbled, and still opens the others", () => using(undefined, async database => {
+	it("refuses a profile whose rows are garbled, and still opens the others", () => usingDatabase(undefined, async database => {
 		const library = await openLibrary(database);
 		await database.exec(`INSERT INTO rooms VALUES ('cellar', '"1"', '{')`);
 		await expect(library.profileData("cellar")).rejects.toMatchObject({ kind: "damaged" });

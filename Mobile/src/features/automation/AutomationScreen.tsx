@@ -6,6 +6,7 @@ import { Button } from "@/components/Button";
 import { Screen } from "@/components/Screen";
 import { useClient } from "@/hooks/UseClient";
 import { useLive } from "@/hooks/UseLive";
+import { useSelectedSessionId } from "@/stores/SessionViews";
 import { themedStyles, useTheme } from "@/theme/Theme";
 import { COLUMN, TYPE } from "@/theme/Tokens";
 import type { RuleKindName } from "./RuleKinds";
@@ -18,13 +19,13 @@ type TabName = RuleKindName | "variable";
 const Tab = createMaterialTopTabNavigator<Record<TabName, undefined>>();
 const RULE_TABS = ["trigger", "alias", "timer"] as const;
 
-/** The server whose variables are shown: the player's choice, or else the one last opened. */
+/** The server whose variables are shown: the player's choice, or else the one being played. */
 function useShownServer(): [string, (profileId: string) => void] {
 	const [chosen, choose] = useState<string>();
 	const servers = useServerOptions();
-	const sessions = useLive(useClient().sessions);
-	const shown = servers.find(({ value }) => value === chosen)?.value ?? sessions[sessions.length - 1]?.profileId ?? servers[0]!.value;
-	return [shown, choose];
+	const selectedId = useSelectedSessionId();
+	const played = useLive(useClient().sessions).find(session => session.id === selectedId);
+	return [servers.find(({ value }) => value === chosen)?.value ?? played?.profileId ?? servers[0]!.value, choose];
 }
 
 export function AutomationScreen(): ReactNode {

@@ -33,10 +33,16 @@ function VariableEditor({ profileId, name, saved }: AutomationRoutes["VariableEd
 	const { control } = form;
 	const type = useWatch({ control, name: "type" });
 
+	/** Variables usually wait for a batch, but the player's own change is written at once. */
+	async function store(key: string, value: Json | undefined): Promise<void> {
+		await client.saveVariable(profileId, key, value);
+		void client.library.flush();
+	}
+
 	async function save(variable: { name: string; value: Json }): Promise<void> {
-		await client.saveVariable(profileId, variable.name, variable.value);
+		await store(variable.name, variable.value);
 		if (name !== undefined && name !== variable.name) {
-			await client.saveVariable(profileId, name, undefined);
+			await store(name, undefined);
 		}
 	}
 
@@ -45,7 +51,7 @@ function VariableEditor({ profileId, name, saved }: AutomationRoutes["VariableEd
 			<TextField control={control} name="name" label={t("automation:fields.name")} hint={t("automation:variable.nameHint")} code />
 			<ChoiceField control={control} name="type" label={t("automation:variable.type")} options={TYPE_OPTIONS} />
 			<TextField control={control} name="value" label={t("automation:variable.value")} code multiline={type === "text" || type === "table"} />
-			{name !== undefined && <DeleteButton name={name} onDelete={() => client.saveVariable(profileId, name, undefined)} />}
+			{name !== undefined && <DeleteButton name={name} onDelete={() => store(name, undefined)} />}
 		</FormScreen>
 	);
 }

@@ -1,4 +1,4 @@
-import type { ChatMessage } from "@mud-client/engine/chat/ChatLog";
+import type { ChatMessage } from "@mud-client/engine/types/Session";
 import { StyledText } from "@mud-client/protocol/ansi/StyledText";
 import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";

@@ -1,4 +1,4 @@
-import type { ChatMessage } from "@mud-client/engine/chat/ChatLog";
+import type { ChatMessage } from "@mud-client/engine/types/Session";
 import type { Session } from "@mud-client/engine/session/Session";
 import { t } from "@mud-client/locales";
 import type { RouteProp } from "@react-navigation/native";

@@ -1,9 +1,9 @@
+import type { GaugeReading } from "@mud-client/engine/gauges/GaugeReading";
 import type { Session } from "@mud-client/engine/session/Session";
 import { t } from "@mud-client/locales";
 import { memo, type ReactNode, useMemo, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import type { GaugeReading } from "@mud-client/engine/gauges/GaugeReadings";
 import { useLive } from "@/hooks/UseLive";
 import { useWindowShape } from "@/hooks/UseWindowShape";
 import { SPACE, TOUCH_TARGET } from "@/theme/Tokens";

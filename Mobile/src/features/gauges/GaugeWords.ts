@@ -1,4 +1,4 @@
-import type { GaugeReading } from "@mud-client/engine/gauges/GaugeReadings";
+import type { GaugeReading } from "@mud-client/engine/gauges/GaugeReading";
 import { t } from "@mud-client/locales";
 
 const rounded = (amount: number): number => Number(amount.toFixed(2));

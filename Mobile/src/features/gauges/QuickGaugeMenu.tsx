@@ -1,4 +1,4 @@
-import type { GaugeReading } from "@mud-client/engine/gauges/GaugeReadings";
+import type { GaugeReading } from "@mud-client/engine/gauges/GaugeReading";
 import type { GaugeBar } from "@mud-client/engine/types/Records";
 import { t } from "@mud-client/locales";
 import { useNavigation } from "@react-navigation/native";

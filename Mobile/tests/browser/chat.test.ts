@@ -1,0 +1,24 @@
+import { expect, it } from "vitest";
+import { openApp, startGame } from "./support/Harness";
+
+it("Chat lists the newest of many messages as text, and filters them by channel", async () => {
+	const game = await startGame("Welcome.\r\n");
+	const app = await openApp();
+	await app.play(game);
+	await app.button("Chat").click();
+	await app.text("No messages yet").waitFor();
+
+	game.gmcp("Comm.Channel", { chan: "trimmed", player: "Old", msg: "long ago" });
+	for (let count = 1; count < 2000; count++) {
+		game.gmcp("Comm.Channel", { chan: "gossip", player: "Ann", msg: `rumour ${count}` });
+	}
+	game.gmcp("Comm.Channel.Text", { channel: "tell", talker: "Bob", text: "\x1b[32m<b>psst</b>\x1b[0m" });
+	await app.text("<b>psst</b>").waitFor();
+	await app.text("rumour 1999").waitFor();
+	expect(await app.text(/^rumour/).count()).toBeLessThan(100);
+	expect(await app.page.getByRole("radio").evaluateAll(options => options.map(option => option.ariaLabel))).toEqual(["All", "gossip", "tell"]);
+
+	await app.page.getByRole("radio", { name: "tell" }).click();
+	await app.text("Bob").waitFor();
+	await expect.poll(() => app.text(/^rumour/).count()).toBe(0);
+});
