@@ -12,7 +12,7 @@ export const DEFAULT_SETTINGS: Settings = {
 	keepScreenAwake: true,
 	plainHtmlWidgets: false,
 	autoMap: true,
-	mapGridSize: 56,
+	mapGridSize: 88,
 	mapLabels: true
 };
 

@@ -21,7 +21,10 @@ const LEVELS = ["normal", "warn", "critical"] as const;
 export function GaugeEditorScreen({ route: { params: { profileId, id } } }: { route: RouteProp<GaugesRoutes, "GaugeEditor"> }): ReactNode {
 	const { gauges } = useClient().library;
 	const bar = id === undefined ? undefined : gauges.get(id);
-	const form = useForm<z.input<typeof gaugeSchema>, unknown, z.output<typeof gaugeSchema>>({ defaultValues: bar ?? BLANK, resolver: zodResolver(gaugeSchema) });
+	const form = useForm<z.input<typeof gaugeSchema>, unknown, z.output<typeof gaugeSchema>>({
+		defaultValues: bar ?? BLANK,
+		resolver: zodResolver(gaugeSchema)
+	});
 	const { control } = form;
 	return (
 		<FormScreen
