@@ -19,6 +19,8 @@ export const LIGHT_COLOURS = {
 	warning: "#8a5a00",
 	warningSoft: "#fff4dc",
 	success: "#1b7a37",
+	codeKeyword: "#9227b0",
+	codeConstant: "#a84a00",
 	thumb: "#ffffff",
 	scrim: "rgba(0, 0, 0, 0.4)"
 };
@@ -42,6 +44,8 @@ export const DARK_COLOURS: Colours = {
 	dangerSoft: "#3d1c1e",
 	warning: "#ffb938",
 	warningSoft: "#3a2d10",
+	codeKeyword: "#d9a0ff",
+	codeConstant: "#ffb573",
 	success: "#45d06f"
 };
 

@@ -1,0 +1,76 @@
+import { t } from "@mud-client/locales";
+import { type ReactNode, useMemo } from "react";
+import { View } from "react-native";
+import { useStore } from "zustand";
+import { AppText } from "@/components/AppText";
+import { Icon } from "@/components/Icon";
+import { IconButton } from "@/components/IconButton";
+import { Touchable } from "@/components/Touchable";
+import { useWindowShape } from "@/hooks/UseWindowShape";
+import { themedStyles } from "@/theme/Theme";
+import { SPACE } from "@/theme/Tokens";
+import { type Completion, completionsAt } from "../code/Completion";
+import { change, goToLine, redo, undo } from "../code/EditorState";
+import { briefly } from "../parts/FailureText";
+import { Key, KeyStrip } from "../parts/Keys";
+import type { EditorStore } from "./EditorStore";
+import { SymbolKeys } from "./SymbolKeys";
+import type { SyntaxProblem } from "./UseSyntaxCheck";
+
+interface Props {
+	store: EditorStore;
+	problem: SyntaxProblem | null | undefined;
+}
+
+function SyntaxStatus({ store, problem }: Props): ReactNode {
+	const styles = useStyles();
+	if (!problem) {
+		return (
+			<View style={styles.status}>
+				{problem === null && <Icon name="check" size={18} colour="success" />}
+				<AppText variant="secondary" numberOfLines={1} style={styles.fill}>{t(problem === null ? "editor:syntax.fine" : "editor:syntax.checking")}</AppText>
+			</View>
+		);
+	}
+	const { line, message } = problem;
+	const text = line === null ? briefly(message) : t("editor:syntax.problem", { line, message: briefly(message) });
+	return (
+		<Touchable label={text} aria-live="polite" onPress={() => store.setState(state => goToLine(state, line ?? 1))} style={styles.status}>
+			<Icon name="error" size={18} colour="danger" />
+			<AppText variant="caption" colour="danger" numberOfLines={2} style={styles.fill}>{text}</AppText>
+		</Touchable>
+	);
+}
+
+/** Sits on the keyboard: completions or else the syntax check, undo and redo, and the symbols. */
+export function AssistBar({ store, problem }: Props): ReactNode {
+	const styles = useStyles();
+	const { short } = useWindowShape();
+	const { document, selection, undoSteps, redoSteps, typing } = useStore(store);
+	const completions = useMemo(() => typing ? completionsAt(document, selection) : [], [typing, document, selection]);
+	const complete = (completion: Completion): void => store.setState(state => change(state, completion));
+	return (
+		<View style={[styles.bar, short && styles.oneRow]}>
+			<View style={[styles.row, short && styles.fill]}>
+				{completions.length > 0
+					? (
+							<KeyStrip label={t("editor:completions")}>
+								{completions.map(completion => <Key key={completion.label} tinted text={completion.label} onPress={() => complete(completion)} />)}
+							</KeyStrip>
+						)
+					: <SyntaxStatus store={store} problem={problem} />}
+				<IconButton icon="undo" colour="text" label={t("editor:undo")} disabled={undoSteps.length === 0} onPress={() => store.setState(undo)} />
+				{redoSteps.length > 0 && <IconButton icon="redo" colour="text" label={t("editor:redo")} onPress={() => store.setState(redo)} />}
+			</View>
+			<View style={[styles.row, short && styles.fill]}><SymbolKeys store={store} /></View>
+		</View>
+	);
+}
+
+const useStyles = themedStyles(colours => ({
+	fill: { flex: 1 },
+	bar: { backgroundColor: colours.row, borderTopWidth: 1, borderTopColor: colours.line },
+	oneRow: { flexDirection: "row" },
+	row: { flexDirection: "row" },
+	status: { flex: 1, flexDirection: "row", alignItems: "center", gap: SPACE.small, paddingLeft: SPACE.card }
+}));

@@ -1,0 +1,26 @@
+import type { PluginFailure } from "@mud-client/scripting/types/PluginFailure";
+import type { ReactNode } from "react";
+import { useStore } from "zustand";
+import { AssistBar } from "./AssistBar";
+import { CodeField } from "./CodeField";
+import type { EditorStore } from "./EditorStore";
+import { useSyntaxCheck } from "./UseSyntaxCheck";
+
+interface Props {
+	store: EditorStore;
+
+	/** Its failing line is marked for as long as the source is the one that ran. */
+	lastRun: { source: string; failure: PluginFailure | null };
+	onFocusChange: (focused: boolean) => void;
+}
+
+export function CodePane({ store, lastRun, onFocusChange }: Props): ReactNode {
+	const problem = useSyntaxCheck(store);
+	const failedLine = useStore(store, state => lastRun.source === state.document.text ? lastRun.failure?.line : null);
+	return (
+		<>
+			<CodeField store={store} markedLine={problem?.line ?? failedLine ?? null} onFocusChange={onFocusChange} />
+			<AssistBar store={store} problem={problem} />
+		</>
+	);
+}

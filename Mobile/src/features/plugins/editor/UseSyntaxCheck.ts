@@ -1,0 +1,32 @@
+import { checkSyntax } from "@mud-client/scripting/plugin/PluginSource";
+import { useEffect, useState } from "react";
+import type { EditorStore } from "./EditorStore";
+
+export type SyntaxProblem = NonNullable<ReturnType<typeof checkSyntax>>;
+
+/** Compiling holds a phone up for longer the longer the file, so a long one waits for a longer pause in typing. */
+const PAUSE_MS = { least: 400, perCharacter: 0.015, most: 3000 };
+
+/** The source's first syntax error as of the last pause in typing, null if it has none, and undefined before the first check. */
+export function useSyntaxCheck(store: EditorStore): SyntaxProblem | null | undefined {
+	const [problem, setProblem] = useState<SyntaxProblem | null>();
+	useEffect(() => {
+		let timer: ReturnType<typeof setTimeout> | undefined;
+		function checkSoon(): void {
+			const { text } = store.getState().document;
+			clearTimeout(timer);
+			timer = setTimeout(() => setProblem(checkSyntax(text)), Math.min(PAUSE_MS.most, PAUSE_MS.least + text.length * PAUSE_MS.perCharacter));
+		}
+		checkSoon();
+		const unsubscribe = store.subscribe((state, previous) => {
+			if (state.document !== previous.document) {
+				checkSoon();
+			}
+		});
+		return () => {
+			clearTimeout(timer);
+			unsubscribe();
+		};
+	}, [store]);
+	return problem;
+}

@@ -1,0 +1,42 @@
+import { nameField } from "@mud-client/engine/validation/Fields";
+import { t } from "@mud-client/locales";
+import { readHeader, readPluginFile } from "@mud-client/scripting/plugin/PluginSource";
+import type { Draft } from "./Drafts";
+import { tidyName } from "./PluginRecords";
+
+const UNSAFE_IN_FILE_NAME = /[\s\0-\x1f\x7f-\x9f/\\:*?"<>|#%.\u200b-\u200f\u202a-\u202e\u2066-\u2069]+/g;
+const WINDOWS_DEVICE = /^(?:con|prn|aux|nul|com\d|lpt\d)$/i;
+
+/** At four bytes each, these stay under the 255 bytes that file systems allow a name. */
+const MAX_FILE_NAME_CHARACTERS = 60;
+
+function fileNameFor(name: string): string {
+	const stem = [...name.replace(UNSAFE_IN_FILE_NAME, " ").trim()].slice(0, MAX_FILE_NAME_CHARACTERS).join("").trim();
+	return `${stem === "" || WINDOWS_DEVICE.test(stem) ? `plugin ${stem}`.trim() : stem}.lua`;
+}
+
+/** The name travels in the header, since browsers and chat apps rename files. */
+function withName(source: string, name: string): string {
+	const headerName = readHeader(source).name;
+	if (headerName === name) {
+		return source;
+	}
+	const header = `-- name: ${name}`;
+	if (headerName === null) {
+		return `${header}\n${source}`;
+	}
+	const lines = source.split("\n");
+	lines[lines.findIndex(line => readHeader(line).name !== null)] = header;
+	return lines.join("\n");
+}
+
+export function toFile({ name, source }: Draft): { name: string; text: string } {
+	return { name: fileNameFor(name), text: withName(source, name) };
+}
+
+/** Throws an error for the player when the file is too large or is not text. */
+export function fromFile(file: { name: string; bytes: Uint8Array }): Draft {
+	const source = readPluginFile(file.bytes);
+	const name = readHeader(source).name ?? file.name.replace(/(?:\.lua|\.txt)+$/i, "");
+	return { name: tidyName(name).slice(0, nameField.maxLength!).trim() || t("plugins:untitled"), source };
+}

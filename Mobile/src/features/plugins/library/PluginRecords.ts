@@ -1,0 +1,36 @@
+import { newId } from "@mud-client/engine/storage/Ids";
+import type { Library } from "@mud-client/engine/storage/Library";
+import type { Plugin } from "@mud-client/engine/types/Records";
+import { nameField } from "@mud-client/engine/validation/Fields";
+import { t } from "@mud-client/locales";
+import { readHeader } from "@mud-client/scripting/plugin/PluginSource";
+import { z } from "zod";
+import type { Draft } from "./Drafts";
+
+/** A name has to fit on one line of an exported file's header. */
+export function tidyName(name: string): string {
+	return name.replace(/\s+/g, " ").trim();
+}
+
+export function findByName(plugins: readonly Plugin[], name: string): Plugin | undefined {
+	return plugins.find(plugin => plugin.name.toLowerCase() === name.toLowerCase());
+}
+
+/** Names are unique, because an import finds the plugin that it replaces by name. */
+export function pluginNameField(library: Library, ownId: string | null): z.ZodType<string, string> {
+	const others = library.plugins.items.get().filter(plugin => plugin.id !== ownId);
+	return z.string().transform(tidyName).pipe(nameField).refine(name => !findByName(others, name), t("editor:nameTaken"));
+}
+
+/** The record to save for some text. A new plugin goes last and starts off, and an error is kept only with the source that it describes. */
+export function pluginFrom(library: Library, { name, source }: Draft, existing?: Plugin): Plugin {
+	return {
+		id: existing?.id ?? newId(),
+		name,
+		version: readHeader(source).version ?? "",
+		source,
+		enabled: existing?.enabled ?? false,
+		priority: existing?.priority ?? library.plugins.nextPriority(),
+		lastError: existing?.source === source ? existing.lastError : null
+	};
+}

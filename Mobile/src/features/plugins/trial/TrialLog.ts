@@ -1,0 +1,50 @@
+import type { SessionEvent } from "@mud-client/engine/types/Session";
+import { Live } from "@mud-client/engine/utils/Live";
+import { RingBuffer } from "@mud-client/engine/utils/RingBuffer";
+import { t } from "@mud-client/locales";
+import { StyledText } from "@mud-client/protocol/ansi/StyledText";
+import type { PluginFailure } from "@mud-client/scripting/types/PluginFailure";
+import type { TranscriptLine } from "../parts/Transcript";
+
+const MAX_LINES = 2000;
+const MAX_CHARACTERS = 1024 * 1024;
+const SGR = { sent: "\x1b[96m", print: "\x1b[93m", reset: "\x1b[0m" };
+
+function tagged(tag: "sent" | "print", text: string): StyledText[] {
+	return StyledText.parse(`${SGR[tag]}${t(`editor:trial.tags.${tag}`)}${SGR.reset} ${text}`);
+}
+
+function linesOf(event: SessionEvent): StyledText[] {
+	switch (event.type) {
+		case "line":
+			// A command is listed once, as sent, and not also as its local echo.
+			return event.line.origin === "input" ? [] : [event.line.content];
+		case "sent":
+			return tagged("sent", "text" in event ? event.text : `${"gmcp" in event ? event.gmcp : event.msdp} ${event.body}`);
+		case "print":
+			return tagged("print", event.text);
+		default:
+			return [];
+	}
+}
+
+/** What a trial showed, sent and printed, in order. It goes on after the feed, since widgets can still be tapped. */
+export class TrialLog {
+	readonly lines = new Live<readonly TranscriptLine[]>(() => this.buffer.toArray());
+
+	private readonly buffer = new RingBuffer<TranscriptLine>(MAX_LINES, MAX_CHARACTERS, line => line.content.size);
+
+	private nextId = 0;
+
+	constructor(private readonly onFailure: (failure: PluginFailure) => void) {}
+
+	add(event: SessionEvent): void {
+		if (event.type === "error") {
+			this.onFailure(event.failure);
+		}
+		for (const content of linesOf(event)) {
+			this.buffer.push({ id: this.nextId++, content });
+			this.lines.invalidate();
+		}
+	}
+}
