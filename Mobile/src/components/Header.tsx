@@ -26,9 +26,9 @@ export function Header({ title, subtitle, onBack, leading, actions, fullWidth }:
 	const topLevel = !onBack && !leading;
 	return (
 		<View style={styles.header}>
-			<View style={[styles.row, !fullWidth && COLUMN]}>
+			<View style={[styles.row, !fullWidth && COLUMN, topLevel && styles.topLevel]}>
 				{onBack ? <IconButton icon="back" label={t("app:back")} onPress={onBack} /> : leading}
-				<View style={[styles.titles, topLevel && styles.indented, Boolean(leading) && styles.centred]}>
+				<View style={[styles.titles, Boolean(leading) && styles.centred]}>
 					<AppText role="heading" variant={topLevel ? "title" : "heading"} numberOfLines={1} style={styles.line}>{title}</AppText>
 					{subtitle ? <AppText variant="caption" numberOfLines={1} style={styles.line}>{subtitle}</AppText> : null}
 				</View>
@@ -42,7 +42,7 @@ const useStyles = themedStyles(colours => ({
 	header: { borderBottomWidth: 1, borderBottomColor: colours.line },
 	row: { flexDirection: "row", alignItems: "center", gap: SPACE.tight, minHeight: 60, paddingHorizontal: SPACE.small },
 	titles: { flex: 1, paddingVertical: SPACE.tight },
-	indented: { paddingLeft: SPACE.card },
+	topLevel: { minHeight: 68, paddingHorizontal: SPACE.page },
 	centred: { alignItems: "center" },
 	line: { maxWidth: "100%" }
 }));

@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from "react";
-import { Platform, TextInput, type TextInputProps } from "react-native";
+import { TextInput, type TextInputProps } from "react-native";
 import { themedStyles, useTheme } from "@/theme/Theme";
 import { MONOSPACE, RADIUS, SPACE, TOUCH_TARGET, TYPE } from "@/theme/Tokens";
 
@@ -54,9 +54,9 @@ const useStyles = themedStyles(colours => ({
 		borderWidth: 1,
 		borderColor: colours.outline,
 		borderRadius: RADIUS.row,
-		...Platform.select({ web: { outlineColor: colours.accent } })
+		outlineColor: colours.accent
 	},
 	code: MONOSPACE,
 	multiline: { minHeight: 2.5 * TOUCH_TARGET, textAlignVertical: "top" },
-	invalid: { borderColor: colours.danger }
+	invalid: { borderColor: colours.danger, outlineColor: colours.danger }
 }));

@@ -1,15 +1,16 @@
+import type { LineOrigin } from "@mud-client/engine/types/Session";
 import type { StyledText } from "@mud-client/protocol/ansi/StyledText";
 import type { Span } from "@mud-client/protocol/types/Span";
 import { memo, type ReactNode } from "react";
 import { StyleSheet, Text, type TextStyle } from "react-native";
-import { GAME_COLOURS } from "@/theme/Colours";
+import { GAME_COLOURS, ORIGIN_COLOURS } from "@/theme/Colours";
 import { FONTS, MONOSPACE } from "@/theme/Tokens";
 import { spansOfPiece } from "./list/LineRows";
 
 const LINE_SPACING = 1.3;
 
 export function gameTextStyle(fontSize: number): TextStyle {
-	return { ...MONOSPACE, color: GAME_COLOURS.text, fontSize, lineHeight: Math.round(fontSize * LINE_SPACING) };
+	return { ...MONOSPACE, fontSize, lineHeight: Math.round(fontSize * LINE_SPACING) };
 }
 
 function decorationOf({ underline, strikethrough }: Span): TextStyle["textDecorationLine"] {
@@ -40,16 +41,17 @@ function drawableSpans(content: StyledText, piece: number | undefined): Span[] {
 interface Props {
 	content: StyledText;
 	fontSize: number;
+	origin?: LineOrigin;
 
 	/** Shows only this piece of a very long line. */
 	piece?: number;
 }
 
 /** One line of game text in its colours, for a dark ground. */
-export const StyledLine = memo(function StyledLine({ content, fontSize, piece }: Props): ReactNode {
+export const StyledLine = memo(function StyledLine({ content, fontSize, origin = "server", piece }: Props): ReactNode {
 	const spans = drawableSpans(content, piece);
 	return (
-		<Text selectable style={[styles.line, gameTextStyle(fontSize)]}>
+		<Text selectable style={[styles.line, gameTextStyle(fontSize), { color: ORIGIN_COLOURS[origin] }]}>
 			{spans.length === 0 ? " " : spans.map((span, index) => <Text key={index} style={styleOf(span)}>{span.text}</Text>)}
 		</Text>
 	);

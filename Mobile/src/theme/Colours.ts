@@ -51,3 +51,6 @@ export const DARK_COLOURS: Colours = {
 
 /** Servers choose their colours for a black screen, so game text has one in both themes. */
 export const GAME_COLOURS = { background: "#000000", text: "#d0d0d0" } as const;
+
+/** Sets the player's commands and the app's notices apart from what the game says. */
+export const ORIGIN_COLOURS = { server: GAME_COLOURS.text, plugin: GAME_COLOURS.text, input: "#e3c770", client: "#86a3c3" } as const;

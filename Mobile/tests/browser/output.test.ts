@@ -38,6 +38,17 @@ describe("the output", () => {
 		await expect.poll(() => lastVisible(app)).toBe("one more");
 	});
 
+	test("moves by just as much as it is scrolled, also the second time", async () => {
+		const { app, game } = await fullScrollback();
+		for (const last of [LINES + 10, LINES + 20]) {
+			game.send(numberedLines(last - 9, last));
+			await expect.poll(() => lastVisible(app)).toBe(`line ${last}`);
+			const [top] = await restingRows(app);
+			expect(await scrollUp(app, 100)).toContainEqual({ text: top!.text, top: top!.top + 100 });
+			await app.button("Latest").click();
+		}
+	});
+
 	test("can be scrolled up in the middle of a flood", async () => {
 		const { app, game } = await fullScrollback();
 		let sent = LINES;

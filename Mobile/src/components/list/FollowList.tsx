@@ -42,7 +42,7 @@ const DRAW_DISTANCE = 200;
 export function FollowList<Item>({ label, items, keyOf, renderItem, toRows, place, onRowWidth, ref }: FollowListProps<Item>): ReactNode {
 	const list = useRef<FlashListRef<Item>>(null);
 	const [start] = useState(place?.current);
-	const { held, pin, follow, showEarlier, onScroll, onGrab, onRelease } = useFollowing(list, items, start?.held ?? null);
+	const { held, returns, pin, follow, onScroll, onGrab, onRelease } = useFollowing(list, items, start?.held ?? null);
 	useImperativeHandle(ref, () => ({ follow }));
 
 	const source = held?.shown ?? items;
@@ -52,6 +52,9 @@ export function FollowList<Item>({ label, items, keyOf, renderItem, toRows, plac
 		return toRows?.(shown) ?? shown;
 	}, [source, following, toRows]);
 	const renderRow = useCallback(({ item }: { item: Item }) => renderItem(item), [renderItem]);
+
+	// FlashList remembers the row that it last held still, and would jump to where that was. New keys make it forget.
+	const keyOfRow = useCallback((item: Item, index: number) => `${returns}/${keyOf(item, index)}`, [keyOf, returns]);
 
 	useLayoutEffect(() => {
 		const view = list.current;
@@ -67,7 +70,7 @@ export function FollowList<Item>({ label, items, keyOf, renderItem, toRows, plac
 			<FlashList
 				ref={list}
 				data={rows}
-				keyExtractor={keyOf}
+				keyExtractor={keyOfRow}
 				renderItem={renderRow}
 				drawDistance={DRAW_DISTANCE}
 				initialScrollIndex={start?.topRow}
@@ -83,8 +86,6 @@ export function FollowList<Item>({ label, items, keyOf, renderItem, toRows, plac
 				onScroll={event => onScroll(event.nativeEvent)}
 				onScrollBeginDrag={onGrab}
 				onScrollEndDrag={onRelease}
-				onStartReached={showEarlier}
-				onStartReachedThreshold={2}
 			/>
 			{held && <Button icon="down" label={t("app:latest")} onPress={follow} style={styles.latest} />}
 		</View>

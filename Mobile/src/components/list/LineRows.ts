@@ -1,3 +1,4 @@
+import type { LineOrigin } from "@mud-client/engine/types/Session";
 import type { StyledText } from "@mud-client/protocol/ansi/StyledText";
 import type { Span } from "@mud-client/protocol/types/Span";
 
@@ -5,6 +6,7 @@ export interface ListedLine {
 	/** Unique in the list, and the same for as long as the line is in it. */
 	readonly id: number;
 	readonly content: StyledText;
+	readonly origin?: LineOrigin;
 
 	/** For a row that shows a piece of a very long line: which piece. */
 	readonly piece?: number;
@@ -21,7 +23,7 @@ function piecesOf(line: ListedLine): readonly ListedLine[] {
 	let pieces = piecesByLine.get(line);
 	if (!pieces) {
 		const length = Math.max(1, Math.ceil(line.content.text().length / PIECE_LENGTH));
-		pieces = Array.from({ length }, (_, piece) => ({ id: line.id, content: line.content, piece }));
+		pieces = Array.from({ length }, (_, piece) => ({ ...line, piece }));
 		piecesByLine.set(line, pieces);
 	}
 	return pieces;

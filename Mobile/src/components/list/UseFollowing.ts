@@ -12,9 +12,11 @@ export interface ListPlace<Item> {
 interface Following<Item> {
 	/** Null while the list follows its end. */
 	readonly held: HeldItems<Item> | null;
+
+	/** How many times it has gone back to following. */
+	readonly returns: number;
 	pin(): void;
 	follow(): void;
-	showEarlier(): void;
 	onScroll(event: NativeScrollEvent): void;
 	onGrab(): void;
 	onRelease(): void;
@@ -22,10 +24,12 @@ interface Following<Item> {
 
 /** Rounding leaves a list at its end up to this far from it. */
 const END_SLACK = 2;
+const EARLIER_WITHIN_SCREENS = 3;
 
 /** Tells the player's scrolling from the list's own, and from a change of size. */
 export function useFollowing<Item>(list: RefObject<FlashListRef<Item> | null>, items: readonly Item[], initial: HeldItems<Item> | null): Following<Item> {
 	const [held, setHeld] = useState(initial);
+	const [returns, setReturns] = useState(0);
 	if (held && held.room > 0 && held.source !== items) {
 		setHeld(showNewer(held, items));
 	}
@@ -44,8 +48,11 @@ export function useFollowing<Item>(list: RefObject<FlashListRef<Item> | null>, i
 	}
 
 	function follow(): void {
-		view.following = true;
-		setHeld(null);
+		if (!view.following) {
+			view.following = true;
+			setHeld(null);
+			setReturns(count => count + 1);
+		}
 	}
 
 	function onScroll({ contentOffset: { y: offset }, contentSize, layoutMeasurement: { height } }: NativeScrollEvent): void {
@@ -57,16 +64,19 @@ export function useFollowing<Item>(list: RefObject<FlashListRef<Item> | null>, i
 		else if (!view.following && atEnd && offset > view.offset && height === view.height) {
 			follow();
 		}
+		if (offset < EARLIER_WITHIN_SCREENS * height) {
+			setHeld(current => current && showEarlier(current));
+		}
 		view.offset = offset;
 		view.height = height;
 	}
 
 	return {
 		held,
+		returns,
 		pin,
 		follow,
 		onScroll,
-		showEarlier: () => setHeld(current => current && showEarlier(current)),
 		onGrab() {
 			view.grabbed = true;
 		},

@@ -33,7 +33,7 @@ export function DialogBox({ title, actions, scroll = true, onScrimPress, childre
 }
 
 const useStyles = themedStyles(colours => ({
-	scrim: { flex: 1, alignItems: "center", justifyContent: "center", padding: SPACE.card, backgroundColor: colours.scrim },
+	scrim: { flex: 1, alignItems: "center", justifyContent: "center", padding: SPACE.row, backgroundColor: colours.scrim },
 	box: {
 		width: "100%",
 		maxWidth: 420,

@@ -13,7 +13,7 @@ import { IconButton } from "../IconButton";
 const SHOWN_MS = { plain: 4000, withAction: 10_000 };
 
 /** Toasts sit below the header, clear of its buttons, the keyboard and the command field. */
-const HEADER_CLEARANCE = 68;
+const HEADER_CLEARANCE = 76;
 
 function ToastView({ toast: { id, message, tone, action } }: { toast: Toast }): ReactNode {
 	const styles = useStyles();

@@ -4,7 +4,6 @@ import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
-import { Field } from "@/components/form/Field";
 import { Input } from "@/components/Input";
 import { DialogBox } from "@/components/overlay/DialogBox";
 import { useBackButton } from "@/hooks/UseBackButton";
@@ -33,19 +32,17 @@ export function PasswordPrompt({ session, text }: { session: Session; text: stri
 	return (
 		<View role="dialog" aria-label={title} style={StyleSheet.absoluteFill}>
 			<DialogBox title={title} actions={buttons}>
-				{text ? <AppText variant="code" colour="muted" numberOfLines={4}>{text}</AppText> : null}
-				<Field label={t("session:password")}>
-					<Input
-						label={t("session:password")}
-						value={password}
-						onChangeText={setPassword}
-						onSubmitEditing={send}
-						secureTextEntry
-						autoFocus
-						returnKeyType="send"
-						staysFocused
-					/>
-				</Field>
+				<AppText variant="code" numberOfLines={4}>{text || t("session:password")}</AppText>
+				<Input
+					label={t("session:password")}
+					value={password}
+					onChangeText={setPassword}
+					onSubmitEditing={send}
+					returnKeyType="send"
+					secureTextEntry
+					autoFocus
+					staysFocused
+				/>
 			</DialogBox>
 		</View>
 	);

@@ -39,7 +39,7 @@ export function SessionTab({ session, selected = false, onPress, style }: Props)
 			<View role="img" aria-label={t("session:dot", { name, state })} style={[styles.dot, { backgroundColor: colours[STATE_COLOURS[state]] }]} />
 			<View style={styles.texts}>
 				<View style={styles.title}>
-					<AppText variant="label" colour={selected ? "text" : "muted"} numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.name}>{name}</AppText>
+					<AppText variant="label" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.name}>{name}</AppText>
 					{number > 1 && <AppText variant="label" colour="accent" maxFontSizeMultiplier={1.3}>{number}</AppText>}
 				</View>
 				<AppText variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.3}>{caption}</AppText>
@@ -50,7 +50,7 @@ export function SessionTab({ session, selected = false, onPress, style }: Props)
 
 const useStyles = themedStyles(colours => ({
 	tab: { flexDirection: "row", alignItems: "center", gap: SPACE.small, paddingHorizontal: SPACE.small, borderRadius: RADIUS.row },
-	selected: { backgroundColor: colours.row },
+	selected: { backgroundColor: colours.accentSoft },
 	dot: { width: 10, height: 10, borderRadius: RADIUS.pill },
 	texts: { flex: 1 },
 	title: { flexDirection: "row", gap: SPACE.tight },
