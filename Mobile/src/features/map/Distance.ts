@@ -1,0 +1,9 @@
+import type { Room } from "@mud-client/engine/types/Records";
+import type { Point } from "@mud-client/scripting/widgets/HitTest";
+
+export const distanceBetween = (a: Point, b: Point): number => Math.hypot(a.x - b.x, a.y - b.y);
+
+/** Of at least one room. */
+export function nearestRoom(rooms: readonly Room[], point: Point): Room {
+	return rooms.reduce((nearest, room) => distanceBetween(room, point) < distanceBetween(nearest, point) ? room : nearest);
+}

@@ -1,0 +1,12 @@
+import type { GameMap } from "@mud-client/engine/mapper/GameMap";
+import type { Floor, FloorChoice } from "./UseFloor";
+
+export interface FloorProps {
+	map: GameMap;
+	floor: Floor;
+
+	/** The player's room, if it is known. */
+	hereId: string | null;
+	onChoose: (choice: FloorChoice | null) => void;
+	onOpenRoom: (roomId: string) => void;
+}

@@ -1,0 +1,19 @@
+import type { Room } from "@mud-client/engine/types/Records";
+import type { Point } from "@mud-client/scripting/widgets/HitTest";
+import type { Link } from "./Links";
+
+/** The map is painted in squares of this many points, which are then only moved, so panning paints next to nothing. */
+export const TILE_SIZE = 256;
+
+export interface Drawing {
+	readonly rooms: readonly Room[];
+	readonly links: readonly Link[];
+}
+
+/** What shows in one tile, when a cell is `cellSize` points wide. */
+export function drawingIn({ rooms, links }: Drawing, column: number, row: number, cellSize: number): Drawing {
+	const cells = TILE_SIZE / cellSize;
+	const [left, right, top, bottom] = [column * cells - 0.5, (column + 1) * cells + 0.5, row * cells - 0.5, (row + 1) * cells + 0.5];
+	const touches = (a: Point, b: Point): boolean => (a.x >= left || b.x >= left) && (a.x <= right || b.x <= right) && (a.y >= top || b.y >= top) && (a.y <= bottom || b.y <= bottom);
+	return { rooms: rooms.filter(room => touches(room, room)), links: links.filter(link => touches(link.from, link.to)) };
+}
