@@ -54,9 +54,11 @@ function SessionMap({ mapper, onBack }: { mapper: Mapper; onBack: () => void }):
 				</>
 			)}
 		>
-			{floor ? <FloorView map={mapper.map} floor={floor} hereId={hereId} asList={asList} onChoose={chooseFloor} onOpenRoom={setOpenRoomId} /> : <NoRooms />}
+			{floor
+				? <FloorView map={mapper.map} floor={floor} hereId={hereId} asList={asList} onChoose={chooseFloor} onOpenRoom={setOpenRoomId} />
+				: <NoRooms />}
 			<WalkBanner mapper={mapper} />
-			{settingsOpen && <MapSettings areas={areas} area={floor?.area} onChooseArea={area => chooseFloor({ area })} onClose={() => setSettingsOpen(false)} />}
+			{settingsOpen && <MapSettings areas={areas} area={floor?.area} onChoose={chooseFloor} onClose={() => setSettingsOpen(false)} />}
 			{openRoom && <RoomDialog mapper={mapper} room={openRoom} isHere={openRoom.id === hereId} onClose={() => setOpenRoomId(null)} />}
 		</Screen>
 	);

@@ -12,6 +12,7 @@ import { SwitchRow } from "@/components/SwitchRow";
 import { useClient } from "@/hooks/UseClient";
 import { useLive } from "@/hooks/UseLive";
 import { areaName } from "./Names";
+import type { FloorChoice } from "./UseFloor";
 
 const GRID_SIZES = { min: 24, max: 128, step: 8 };
 const MAX_AREAS_SHOWN = 30;
@@ -19,7 +20,7 @@ const MAX_AREAS_SHOWN = 30;
 interface AreaProps {
 	areas: readonly string[];
 	area: string | undefined;
-	onChooseArea: (area: string) => void;
+	onChoose: (choice: FloorChoice) => void;
 }
 
 export function MapSettings({ onClose, ...areaProps }: AreaProps & { onClose: () => void }): ReactNode {
@@ -37,14 +38,14 @@ export function MapSettings({ onClose, ...areaProps }: AreaProps & { onClose: ()
 	);
 }
 
-function AreaChoice({ areas, area, onChooseArea }: AreaProps): ReactNode {
+function AreaChoice({ areas, area, onChoose }: AreaProps): ReactNode {
 	const [search, setSearch] = useState("");
 	const found = areas.filter(other => other.toLowerCase().includes(search.trim().toLowerCase())).sort();
 	const options = found.slice(0, MAX_AREAS_SHOWN).map(value => ({ value, label: areaName(value) }));
 	return (
 		<Section title={t("map:settings.area")}>
 			{areas.length > MAX_AREAS_SHOWN && <Input label={t("map:settings.findArea")} placeholder={t("map:settings.findArea")} value={search} onChangeText={setSearch} />}
-			<Choice label={t("map:settings.area")} options={options} value={area ?? ""} onChange={onChooseArea} />
+			<Choice label={t("map:settings.area")} options={options} value={area ?? ""} onChange={chosen => onChoose({ area: chosen })} />
 			{found.length > options.length && <AppText variant="caption">{t("map:settings.moreAreas", { count: found.length - options.length })}</AppText>}
 		</Section>
 	);

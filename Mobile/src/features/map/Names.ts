@@ -13,5 +13,5 @@ export function describeExits(room: Room, map: GameMap): string {
 		const target = toRoomId === null ? undefined : map.room(toRoomId);
 		return target ? t("map:room.exitTo", { direction, room: roomName(target) }) : direction;
 	});
-	return exits.length > 0 ? t("map:room.exits", { exits: exits.join(", ") }) : t("map:room.noExits");
+	return exits.length > 0 ? t("map:room.exits", { exits: exits.join(" · ") }) : t("map:room.noExits");
 }

@@ -5,10 +5,12 @@ import type { Room } from "@mud-client/engine/types/Records";
 import { t } from "@mud-client/locales";
 import { type ReactNode, useState } from "react";
 import { useForm } from "react-hook-form";
+import { StyleSheet } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
 import { TextField } from "@/components/form/TextField";
 import { Dialog } from "@/components/overlay/Dialog";
+import { useClient } from "@/hooks/UseClient";
 import { confirmDiscard } from "@/stores/Prompts";
 import { describeExits, placeName, roomName } from "./Names";
 
@@ -24,11 +26,17 @@ export function RoomDialog({ mapper, room, isHere, onClose }: Props): ReactNode 
 		resolver: zodResolver(roomSchema),
 		defaultValues: { note: room.note ?? "", weight: String(room.weight) }
 	});
+	const { library } = useClient();
 	const [refusal, setRefusal] = useState<string | null>(null);
 
-	const saveThen = (next: () => void) => () => void handleSubmit(values => {
-		mapper.map.annotate(room.id, values);
-		reset(getValues());
+	const saveThen = (next: () => void) => () => void handleSubmit(async values => {
+		if (isDirty) {
+			mapper.map.annotate(room.id, values);
+			reset(getValues());
+
+			// Rooms are stored in batches, and what the player typed should not wait for one.
+			await library.flush();
+		}
 		next();
 	})();
 
@@ -54,10 +62,10 @@ export function RoomDialog({ mapper, room, isHere, onClose }: Props): ReactNode 
 			onClose={() => void cancel()}
 			actions={(
 				<>
-					{refusal && <AppText role="alert" variant="label" colour="danger" style={FULL_ROW}>{refusal}</AppText>}
+					{refusal && <AppText role="alert" variant="label" colour="danger" style={styles.refusal}>{refusal}</AppText>}
 					<Button kind="plain" label={t("app:cancel")} onPress={() => void cancel()} />
 					<Button kind="secondary" label={t("app:save")} onPress={saveThen(onClose)} />
-					<Button label={t("map:room.go")} onPress={saveThen(go)} />
+					<Button label={t("map:room.go")} onPress={saveThen(go)} style={styles.go} />
 				</>
 			)}
 		>
@@ -70,5 +78,8 @@ export function RoomDialog({ mapper, room, isHere, onClose }: Props): ReactNode 
 	);
 }
 
-/** The refusal stays with the buttons, where scrolling can't hide it. */
-const FULL_ROW = { width: "100%" } as const;
+const styles = StyleSheet.create({
+	// It stays with the buttons, where scrolling can't hide it.
+	refusal: { width: "100%" },
+	go: { flexGrow: 1 }
+});

@@ -24,7 +24,9 @@ export function linksOf(rooms: readonly Room[]): Link[] {
 			const step = DIRECTION_STEPS.get(direction);
 			if (to && to !== from && distanceBetween(from, to) <= MAX_LINK_LENGTH) {
 				const isTwoWay = to.exits.some(exit => exit.toRoomId === from.id);
-				links.push(...isTwoWay && from.id > to.id ? [] : [{ kind: isTwoWay ? "twoWay" : "oneWay", from, to } as const]);
+				if (!isTwoWay || from.id < to.id) {
+					links.push({ kind: isTwoWay ? "twoWay" : "oneWay", from, to });
+				}
 			}
 			else if (step?.z === 0) {
 				links.push({ kind: "stub", from, to: { x: from.x + step.x * STUB_LENGTH, y: from.y + step.y * STUB_LENGTH } });

@@ -29,9 +29,9 @@ export default function MapCanvas({ floor: { rooms, focus }, hereId, onChoose, o
 	const [camera, tiles] = useCamera(focus, mapGridSize, size);
 	const wheel = useWheelZoom(camera);
 	const drawing = useMemo(() => ({ rooms, links: linksOf(rooms) }), [rooms]);
-	const paintedSize = tiles?.cellSize ?? mapGridSize;
-	const look = useMemo(() => ({ cellSize: paintedSize, labels, hereId, colours, typeface }), [paintedSize, labels, hereId, colours, typeface]);
-	const { x, y, cellSize, zoom, settle } = camera;
+	const tileCellSize = tiles?.cellSize ?? mapGridSize;
+	const look = useMemo(() => ({ cellSize: tileCellSize, labels, hereId, colours, typeface }), [tileCellSize, labels, hereId, colours, typeface]);
+	const { x, y, cellSize, paintedSize, zoom, settle } = camera;
 
 	useEffect(() => {
 		x.set(focus.x);
@@ -40,8 +40,8 @@ export default function MapCanvas({ floor: { rooms, focus }, hereId, onChoose, o
 
 	useEffect(() => {
 		cellSize.set(mapGridSize);
-		camera.paintedSize.set(mapGridSize);
-	}, [cellSize, camera.paintedSize, mapGridSize]);
+		paintedSize.set(mapGridSize);
+	}, [cellSize, paintedSize, mapGridSize]);
 
 	const gesture = useMemo(() => mapGestures(camera, (point: Point) => {
 		const cell = camera.toCell(point);

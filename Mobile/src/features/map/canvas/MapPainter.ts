@@ -42,6 +42,7 @@ export class MapPainter {
 	constructor(private readonly canvas: SkCanvas, private readonly look: MapLook) {
 		const { cellSize, labels, typeface } = look;
 		this.font = labels && cellSize >= LABELS_FROM ? Skia.Font(typeface, Math.min(14, Math.max(8, Math.round(cellSize / 8.8)))) : null;
+		this.font?.setLinearMetrics(true);
 		const half = this.font ? LABELLED_ROOM : PLAIN_ROOM;
 		this.half = { x: Math.round(half.x * cellSize), y: Math.round(half.y * cellSize) };
 		this.markSize = Math.min(6, cellSize / 14 + 1);
@@ -85,8 +86,9 @@ export class MapPainter {
 	}
 
 	private drawChevron(tip: Point, heading: Point, pen: SkPaint): void {
+		const { canvas, markSize } = this;
 		for (const side of [-1, 1]) {
-			this.canvas.drawLine(tip.x, tip.y, tip.x - (heading.x + heading.y * side) * this.markSize, tip.y - (heading.y - heading.x * side) * this.markSize, pen);
+			canvas.drawLine(tip.x, tip.y, tip.x - (heading.x + heading.y * side) * markSize, tip.y - (heading.y - heading.x * side) * markSize, pen);
 		}
 	}
 

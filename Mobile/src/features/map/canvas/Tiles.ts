@@ -14,6 +14,7 @@ export interface Drawing {
 export function drawingIn({ rooms, links }: Drawing, column: number, row: number, cellSize: number): Drawing {
 	const cells = TILE_SIZE / cellSize;
 	const [left, right, top, bottom] = [column * cells - 0.5, (column + 1) * cells + 0.5, row * cells - 0.5, (row + 1) * cells + 0.5];
-	const touches = (a: Point, b: Point): boolean => (a.x >= left || b.x >= left) && (a.x <= right || b.x <= right) && (a.y >= top || b.y >= top) && (a.y <= bottom || b.y <= bottom);
+	const touches = (a: Point, b: Point): boolean => (a.x >= left || b.x >= left) && (a.x <= right || b.x <= right)
+		&& (a.y >= top || b.y >= top) && (a.y <= bottom || b.y <= bottom);
 	return { rooms: rooms.filter(room => touches(room, room)), links: links.filter(link => touches(link.from, link.to)) };
 }

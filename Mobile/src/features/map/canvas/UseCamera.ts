@@ -54,7 +54,13 @@ export function useCamera(start: Point, gridSize: number, { width, height }: Wid
 			const tileAt = (middle: number, offset: number): number => Math.floor((middle + offset / cellSize.get()) * paintedSize.get() / TILE_SIZE);
 			const across = width / 2 + LOOK_AHEAD;
 			const down = height / 2 + LOOK_AHEAD;
-			return { cellSize: paintedSize.get(), left: tileAt(x.get(), -across), right: tileAt(x.get(), across), top: tileAt(y.get(), -down), bottom: tileAt(y.get(), down) };
+			return {
+				cellSize: paintedSize.get(),
+				left: tileAt(x.get(), -across),
+				right: tileAt(x.get(), across),
+				top: tileAt(y.get(), -down),
+				bottom: tileAt(y.get(), down)
+			};
 		},
 		(next, previous) => {
 			if (JSON.stringify(next) !== JSON.stringify(previous)) {

@@ -1,0 +1,119 @@
+import { PNG } from "pngjs";
+import { expect, it } from "vitest";
+import { DEFAULT_SETTINGS } from "@mud-client/engine/storage/Defaults";
+import { DARK_COLOURS } from "@/theme/Colours";
+import { openApp, startGame } from "./support/Harness";
+
+const CELL = DEFAULT_SETTINGS.mapGridSize;
+const GATE = { num: 1, name: "Gate", area: "Town", exits: { n: 2 } };
+const ROAD = { num: 2, name: "Road", area: "Town", exits: { s: 1 } };
+
+async function openMap(rooms, options = {}) {
+	const game = await startGame("Welcome\r\n");
+	const app = await openApp(options);
+	await app.play(game);
+	rooms.forEach(room => game.gmcp("Room.Info", room));
+	await app.button("Map").click();
+	const picture = app.page.getByRole("img", { name: /^Map of/ });
+
+	/** A point of the page, in cells from the middle of the map. */
+	async function at(x, y) {
+		const box = await picture.boundingBox();
+		return [Math.round(box.x + box.width / 2 + x * CELL), Math.round(box.y + box.height / 2 + y * CELL)];
+	}
+
+	/** The theme's name for the colour at each point. */
+	async function coloursAt(...cells) {
+		const { data, width } = PNG.sync.read(await app.page.screenshot());
+		const names = ["page", "muted", "accent", "dialog"];
+		return Promise.all(cells.map(async cell => {
+			const [x, y] = await at(...cell);
+			const hex = `#${data.toString("hex", (y * width + x) * 4, (y * width + x) * 4 + 3)}`;
+			return names.find(name => DARK_COLOURS[name] === hex) ?? hex;
+		}));
+	}
+
+	return { app, game, at, coloursAt };
+}
+
+it("maps a walk north as two rooms and a vertical line, and walks back south", async () => {
+	const { app, game, at, coloursAt } = await openMap([], { hasTouch: true });
+	await app.text("Walk somewhere to start mapping").waitFor();
+	game.gmcp("Room.Info", GATE);
+	game.gmcp("Room.Info", ROAD);
+	await expect.poll(() => coloursAt([0, 0.18], [0, 0.4], [0, 0.5], [0, 0.6], [0, 0.82], [0.1, 0.5], [-0.1, 0.5], [0, -0.5]))
+		.toEqual(["accent", "muted", "muted", "muted", "dialog", "page", "page", "page"]);
+
+	await app.page.touchscreen.tap(...await at(0, 1));
+	await app.text("Exits: north to Road").waitFor();
+	await app.button("Go here").click();
+	await expect.poll(() => game.commands()).toEqual(["south"]);
+	await app.text("Walking to Gate: 1 step left").waitFor();
+	game.gmcp("Room.Info", GATE);
+	await app.text("You have arrived.").waitFor();
+	await expect.poll(() => coloursAt([0, 0.18], [0, -0.82])).toEqual(["accent", "dialog"]);
+});
+
+it("pans, zooms and comes back to the player, without WebGL", async () => {
+	const { app, at, coloursAt } = await openMap([GATE, ROAD], { chromiumArguments: ["--disable-3d-apis"] });
+	const { mouse } = app.page;
+	await expect.poll(() => coloursAt([0, 0.18])).toEqual(["accent"]);
+	await mouse.move(...await at(0, 0));
+	await mouse.down();
+	await mouse.move(...await at(1.2, 0), { steps: 20 });
+	await mouse.up();
+	await expect.poll(() => coloursAt([0, 0.18], [1.1, 0.18])).toEqual(["page", "accent"]);
+
+	await app.button("Show my room").click();
+	await expect.poll(() => coloursAt([0, 0.18], [0.5, 0.18])).toEqual(["accent", "page"]);
+	await app.button("Zoom in").click();
+	await expect.poll(() => coloursAt([0.5, 0.18])).toEqual(["accent"]);
+	await mouse.move(...await at(0, 0));
+	await mouse.wheel(0, 400);
+	await expect.poll(() => coloursAt([0.5, 0.1])).toEqual(["page"]);
+	await mouse.click(...await at(0, 0));
+	await app.text("You are here").waitFor();
+});
+
+it("says when there is no path, refuses a bad weight, and keeps a note across a restart", async () => {
+	const { app, game } = await openMap([GATE, { num: 9, name: "Pit", area: "Town", exits: {} }]);
+	await app.button("List rooms").click();
+	await app.button("Gate").click();
+	await app.button("Go here").click();
+	await app.text("No known path").waitFor();
+	await app.field("Note").fill("Locked at night");
+	await app.field("Weight").fill("0");
+	await app.button("Save").click();
+	await app.text(/whole number from 1/).waitFor();
+	await app.field("Weight").fill("5");
+	await app.button("Save").click();
+	await app.text("Locked at night").waitFor();
+	expect(game.commands()).toEqual([]);
+
+	await app.reload();
+	await app.connect("Test game");
+	await app.button("Map").click();
+	await app.button("List rooms").click();
+	await app.button("Gate").click();
+	expect([await app.field("Note").inputValue(), await app.field("Weight").inputValue()]).toEqual(["Locked at night", "5"]);
+});
+
+it("shows other levels and areas, and adds nothing with auto-map off", async () => {
+	const tower = { num: 3, name: "Tower", area: "Town", exits: { d: 1 } };
+	const { app, game } = await openMap([{ num: 7, name: "Glade", area: "Wood", exits: {} }, GATE, tower], { width: 568, height: 320 });
+	await app.text("Town · level 1").waitFor();
+	await app.button("Level down").click();
+	await app.text("Town · level 0").waitFor();
+
+	await app.button("Map settings").click();
+	await app.page.getByRole("switch", { name: "Auto-map" }).click();
+	await app.page.getByRole("radio", { name: "Wood" }).click();
+	await app.button("Close").click();
+	await app.text("Wood · level 0").waitFor();
+
+	game.gmcp("Room.Info", ROAD);
+	game.gmcp("Room.Info", GATE);
+	await app.button("Show my room").click();
+	await app.text("Town · level 0").waitFor();
+	expect(await app.page.getByRole("img", { name: /^Map of/ }).getAttribute("aria-label")).toBe("Map of 1 room");
+});
