@@ -1,31 +1,38 @@
 import { Buffer } from "buffer";
+import { COMMAND, OPTION } from "@mud-client/protocol/constants/Telnet";
+import { gmcpFrame } from "@mud-client/protocol/gmcp/GmcpCodec";
+import { commandFrame } from "@mud-client/protocol/telnet/Frames";
+import { TelnetParser } from "@mud-client/protocol/telnet/TelnetParser";
 import type { Cancel } from "@mud-client/protocol/types/Cancel";
+import { createDecoder, encodeText } from "@mud-client/protocol/utils/TextCodec";
 import { milliseconds } from "@mud-client/protocol/utils/Time";
 import type { Clock, MudTransport } from "../types/Platform";
 import { PracticeGame } from "./PracticeGame";
 
-// The wire is handled as Latin-1 text, one character a byte.
-const WILL_GMCP = "\xff\xfb\xc9";
-const DO_GMCP = "\xff\xfd\xc9";
-const BEGIN_GMCP = "\xff\xfa\xc9";
-const END_SUBNEGOTIATION = "\xff\xf0";
-const GO_AHEAD = "\xff\xf9";
-const TELNET_COMMAND = /\xff(?:\xfa[^]*?\xff\xf0|[\xfb-\xfe][^]|[^])/g;
-
 const PULSE = milliseconds(2000);
 
-const toWire = (text: string): string => Buffer.from(text, "utf8").toString("latin1");
+const ignore = (): void => {};
 
-/** The practice world, as a telnet server at the other end of a socket. The client writes whole telnet commands, and so does this. */
+/** The practice world, as a telnet server at the other end of a socket. */
 export class PracticeTransport implements MudTransport {
 	private readonly game = new PracticeGame({
-		line: text => this.queue(`${toWire(text)}\r\n`),
-		prompt: text => this.queue(toWire(text) + GO_AHEAD),
-		gmcp: (name, data) => this.queue(this.gmcpEnabled ? BEGIN_GMCP + toWire(`${name} ${JSON.stringify(data)}`) + END_SUBNEGOTIATION : ""),
+		line: text => this.queue(encodeText(`${text}\r\n`, "utf-8")),
+		prompt: text => this.queue(encodeText(text, "utf-8"), commandFrame(COMMAND.GA)),
+		gmcp: (name, data) => this.queue(...this.gmcpEnabled ? [gmcpFrame(name, JSON.stringify(data))] : []),
 		hangUp: () => {
 			this.state = "closing";
 		}
 	});
+
+	private readonly parser = new TelnetParser({
+		data: bytes => this.readCommands(this.decode(bytes)),
+		negotiation: (verb, option) => this.negotiate(verb, option),
+		command: ignore,
+		subnegotiation: ignore,
+		oversized: ignore
+	}, () => this.clock.now());
+
+	private readonly decode = createDecoder("utf-8");
 
 	private state: "new" | "open" | "closing" | "closed" = "new";
 
@@ -35,7 +42,7 @@ export class PracticeTransport implements MudTransport {
 
 	private incoming = "";
 
-	private outgoing = "";
+	private outgoing: Uint8Array[] = [];
 
 	private cancelDelivery: Cancel | null = null;
 
@@ -50,7 +57,7 @@ export class PracticeTransport implements MudTransport {
 	connect(): Promise<void> {
 		if (this.state === "new") {
 			this.state = "open";
-			this.queue(WILL_GMCP);
+			this.queue(commandFrame(COMMAND.WILL, OPTION.GMCP));
 			this.game.welcome();
 			this.schedulePulse();
 		}
@@ -58,22 +65,8 @@ export class PracticeTransport implements MudTransport {
 	}
 
 	write(bytes: Uint8Array): void {
-		if (this.state !== "open") {
-			return;
-		}
-		const text = Buffer.from(bytes).toString("latin1").replace(TELNET_COMMAND, command => {
-			if (command === DO_GMCP && !this.gmcpEnabled) {
-				this.gmcpEnabled = true;
-				this.game.reportAll();
-			}
-			return "";
-		});
-		const lines = (this.incoming + text).split("\r\n");
-		this.incoming = lines.pop()!;
-		for (const line of lines) {
-			if (this.state === "open") {
-				this.game.command(Buffer.from(line, "latin1").toString("utf8"));
-			}
+		if (this.state === "open") {
+			this.parser.receive(bytes);
 		}
 	}
 
@@ -100,6 +93,23 @@ export class PracticeTransport implements MudTransport {
 		this.cancelPulse?.();
 	}
 
+	private negotiate(verb: number, option: number): void {
+		if (verb === COMMAND.DO && option === OPTION.GMCP && !this.gmcpEnabled) {
+			this.gmcpEnabled = true;
+			this.game.reportAll();
+		}
+	}
+
+	private readCommands(text: string): void {
+		const lines = (this.incoming + text).split("\r\n");
+		this.incoming = lines.pop()!;
+		for (const line of lines) {
+			if (this.state === "open") {
+				this.game.command(line);
+			}
+		}
+	}
+
 	private schedulePulse(): void {
 		this.cancelPulse = this.clock.after(PULSE, () => {
 			this.schedulePulse();
@@ -109,14 +119,14 @@ export class PracticeTransport implements MudTransport {
 		});
 	}
 
-	private queue(wire: string): void {
-		this.outgoing += wire;
+	private queue(...chunks: Uint8Array[]): void {
+		this.outgoing.push(...chunks);
 		this.scheduleDelivery();
 	}
 
 	/** Like a real server's, a reply never arrives inside the call that sent the command. */
 	private scheduleDelivery(): void {
-		if (this.state !== "closed" && this.outgoing !== "") {
+		if (this.state !== "closed" && this.outgoing.length > 0) {
 			this.cancelDelivery ??= this.clock.after(milliseconds(0), () => this.deliver());
 		}
 	}
@@ -126,10 +136,10 @@ export class PracticeTransport implements MudTransport {
 		if (this.paused) {
 			return;
 		}
-		const bytes = Buffer.from(this.outgoing, "latin1");
-		this.outgoing = "";
+		const bytes = Buffer.concat(this.outgoing);
+		this.outgoing = [];
 		this.dataListener?.(bytes);
-		if (this.state === "closing" && this.outgoing === "") {
+		if (this.state === "closing" && this.outgoing.length === 0) {
 			this.close();
 			this.closeListener?.(null);
 		}

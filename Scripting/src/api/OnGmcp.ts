@@ -33,7 +33,7 @@ export const onGMCP: Call = (args, runtime) => {
 	registration.onCancel(script.host.watchMessages(name, message => runtime.handle(message, delivery(message, false))));
 
 	const replays = script.host.lastMessages(name);
-	runtime.sandbox.spend(replays.length * STEP_COSTS.replay);
+	runtime.sandbox.spend(STEP_COSTS.subscription + replays.length * STEP_COSTS.replay);
 	replays.forEach(message => runtime.afterwards(delivery(message, true)));
 	return [registration.handle()];
 };

@@ -52,7 +52,7 @@ const METHODS: Readonly<Record<string, Method>> = {
 	remove: model => model.registration.cancel()
 };
 
-function createHandle(model: WidgetModel, runtime: Runtime, { bridge }: LuaTable): LuaTable {
+function createHandle(model: WidgetModel, runtime: Runtime): LuaTable {
 	const methods: Record<string, LuaInput> = {};
 	for (const [name, method] of Object.entries(METHODS)) {
 		methods[name] = ([self, ...values]: readonly LuaValue[]) => {
@@ -62,14 +62,14 @@ function createHandle(model: WidgetModel, runtime: Runtime, { bridge }: LuaTable
 			return method(model, new Arguments(name, values, runtime.sandbox), runtime);
 		};
 	}
-	const handle = new LuaTable(bridge.toLua(methods), bridge);
-	bridge.held.add(handle.cell);
-	model.registration.onCancel(() => void bridge.held.delete(handle.cell));
+	const handle = runtime.sandbox.newTable(methods);
+	handle.hold();
+	model.registration.onCancel(() => handle.release());
 	return handle;
 }
 
 export const widget: Call = (args, runtime) => {
-	const table = args.required(1, aTable);
+	args.required(1, aTable);
 	const { id, kind, ...options } = args.options(1, WIDGET_OPTIONS);
 	if (id === undefined) {
 		throw args.error(1, "option 'id': string expected, got nil");
@@ -87,7 +87,7 @@ export const widget: Call = (args, runtime) => {
 		throw args.error(1, "option 'kind': string expected, got nil");
 	}
 	const model = new WidgetModel(runtime, id, kind);
-	const handle = createHandle(model, runtime, table);
+	const handle = createHandle(model, runtime);
 	widgets.set(id, { model, handle });
 	model.registration.onCancel(() => void widgets.delete(id));
 	model.configure(options, true);

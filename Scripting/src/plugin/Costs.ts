@@ -3,9 +3,10 @@ import { MAX_LINE_LENGTH } from "@mud-client/protocol/constants/Limits";
 /** The work that the app does for a call, in steps, on top of what the sandbox charges for handing the values over. */
 export const STEP_COSTS = {
 	registration: 50,
+	subscription: 300,
 	replay: 20,
 	send: 50,
-	expandedSend: 200,
+	expandedSend: 2000,
 	print: 20,
 	variable: 10,
 	widgetUpdate: 20,

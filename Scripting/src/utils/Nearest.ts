@@ -2,6 +2,7 @@ import { distance } from "fastest-levenshtein";
 
 /** Longer than any valid name, so nothing is lost, and the comparison stays cheap. */
 const COMPARED_LENGTH = 32;
+const SHORT_NAME_LENGTH = 4;
 
 /** What people write for a name that shares few letters with it. */
 const SYNONYMS: Readonly<Record<string, readonly string[]>> = {
@@ -39,6 +40,7 @@ export function nearest(typed: string, candidates: readonly string[]): string {
 
 /** The name that `typed` is probably a slip for, if there is one. */
 export function likelyMeant(typed: string, candidates: readonly string[]): string | null {
-	const name = typed.slice(0, COMPARED_LENGTH).toLowerCase();
-	return candidates.find(candidate => candidate !== typed && distance(name, candidate.toLowerCase()) <= Math.min(2, name.length / 2 - 0.5)) ?? null;
+	const best = nearest(typed, candidates);
+	const allowedEdits = typed.length > SHORT_NAME_LENGTH ? 2 : 1;
+	return best !== typed && distance(typed.toLowerCase(), best.toLowerCase()) <= allowedEdits ? best : null;
 }
