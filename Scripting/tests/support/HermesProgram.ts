@@ -1,5 +1,5 @@
 import { transformAsync } from "@babel/core";
-import { build } from "esbuild";
+import { build, type BuildOptions } from "esbuild";
 import { execFile } from "node:child_process";
 import { mkdtemp, rm, writeFile } from "node:fs/promises";
 import { createRequire } from "node:module";
@@ -50,8 +50,7 @@ const run = promisify(execFile);
 export class HermesProgram {
 	private constructor(private readonly code: string) {}
 
-	/** `alias` swaps a package for the one at a path. */
-	static async bundle(entry: URL, alias: Record<string, string> = {}): Promise<HermesProgram> {
+	static async bundle(entry: URL, options: Pick<BuildOptions, "alias" | "define"> = {}): Promise<HermesProgram> {
 		const { outputFiles } = await build({
 			entryPoints: [fileURLToPath(entry)],
 			bundle: true,
@@ -61,8 +60,8 @@ export class HermesProgram {
 			platform: "browser",
 			target: "es2020",
 			tsconfigRaw: { compilerOptions: { useDefineForClassFields: false } },
-			alias,
-			logLevel: "error"
+			logLevel: "error",
+			...options
 		});
 		const lowered = await transformAsync(outputFiles[0]!.text, {
 			babelrc: false,
