@@ -30,6 +30,9 @@ const PRELUDE = `
 var write = typeof print === "function" ? print : console.log;
 globalThis.console = globalThis.console || { log: write, warn: write, error: write };
 globalThis.performance = globalThis.performance || { now: Date.now };
+globalThis.TextEncoder = globalThis.TextEncoder || function () {
+	this.encode = function (text) { return Uint8Array.from(unescape(encodeURIComponent(text)), function (byte) { return byte.charCodeAt(0); }); };
+};
 [Array, String].forEach(function (type) {
 	if (!type.prototype.at) {
 		Object.defineProperty(type.prototype, "at", { value: function (index) { return this[index < 0 ? this.length + index : index]; } });
