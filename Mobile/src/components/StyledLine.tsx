@@ -2,15 +2,16 @@ import type { LineOrigin } from "@mud-client/engine/types/Session";
 import type { StyledText } from "@mud-client/protocol/ansi/StyledText";
 import type { Span } from "@mud-client/protocol/types/Span";
 import { memo, type ReactNode } from "react";
-import { StyleSheet, Text, type TextStyle } from "react-native";
+import { type StyleProp, StyleSheet, Text, type TextStyle } from "react-native";
 import { GAME_COLOURS, ORIGIN_COLOURS } from "@/theme/Colours";
 import { FONTS, MONOSPACE } from "@/theme/Tokens";
 import { spansOfPiece } from "./list/LineRows";
+import { type RunStyle, TextRun } from "./TextRun";
 
 const LINE_SPACING = 1.3;
 
-export function gameTextStyle(fontSize: number): TextStyle {
-	return { ...MONOSPACE, fontSize, lineHeight: Math.round(fontSize * LINE_SPACING) };
+export function gameTextStyle(fontSize: number): StyleProp<TextStyle> {
+	return [styles.line, { fontSize, lineHeight: Math.round(fontSize * LINE_SPACING) }];
 }
 
 function decorationOf({ underline, strikethrough }: Span): TextStyle["textDecorationLine"] {
@@ -20,7 +21,7 @@ function decorationOf({ underline, strikethrough }: Span): TextStyle["textDecora
 	return strikethrough ? "line-through" : undefined;
 }
 
-function styleOf(span: Span): TextStyle {
+function styleOf(span: Span): RunStyle {
 	return {
 		color: span.inverse ? span.bg ?? GAME_COLOURS.background : span.fg ?? undefined,
 		backgroundColor: span.inverse ? span.fg ?? GAME_COLOURS.text : span.bg ?? undefined,
@@ -51,12 +52,12 @@ interface Props {
 export const StyledLine = memo(function StyledLine({ content, fontSize, origin = "server", piece }: Props): ReactNode {
 	const spans = drawableSpans(content, piece);
 	return (
-		<Text selectable style={[styles.line, gameTextStyle(fontSize), { color: ORIGIN_COLOURS[origin] }]}>
-			{spans.length === 0 ? " " : spans.map((span, index) => <Text key={index} style={styleOf(span)}>{span.text}</Text>)}
+		<Text selectable style={[gameTextStyle(fontSize), { color: ORIGIN_COLOURS[origin] }]}>
+			{spans.length === 0 ? " " : spans.map((span, index) => <TextRun key={index} style={styleOf(span)}>{span.text}</TextRun>)}
 		</Text>
 	);
 });
 
 const styles = StyleSheet.create({
-	line: { writingDirection: "ltr" }
+	line: { ...MONOSPACE, writingDirection: "ltr" }
 });

@@ -27,6 +27,9 @@ export function DragHandle({ name, index, count, drag, onMove }: Props): ReactNo
 	const pan = Gesture.Pan()
 		.runOnJS(true)
 		.minDistance(DRAG_SLOP)
+		.onBegin(() => {
+			dragged.current = false;
+		})
 		.onStart(() => {
 			dragged.current = true;
 			drag.start(index);
@@ -43,14 +46,12 @@ export function DragHandle({ name, index, count, drag, onMove }: Props): ReactNo
 					disabled={count < 2}
 					accessibilityActions={moves.map(({ label }) => ({ name: label, label }))}
 					onAccessibilityAction={event => moves.find(({ label }) => label === event.nativeEvent.actionName)?.onPress()}
-					onPressIn={() => {
-						dragged.current = false;
-					}}
 					onPress={() => {
 						// A browser clicks at the end of a drag too.
 						if (!dragged.current) {
 							showMenu({ title: name, actions: moves });
 						}
+						dragged.current = false;
 					}}
 				/>
 			</View>

@@ -22,6 +22,9 @@ export interface FollowListProps<Item> {
 	keyOf: (item: Item, index: number) => string;
 	renderItem: (item: Item) => ReactElement;
 
+	/** Puts items that don't fill the list at its top, and not at its bottom. */
+	fromTop?: boolean;
+
 	/** Breaks items that are too large for one row into several. */
 	toRows?: (items: readonly Item[]) => readonly Item[];
 
@@ -33,13 +36,10 @@ export interface FollowListProps<Item> {
 	ref?: Ref<FollowListHandle>;
 }
 
-/** FlashList's own autoscroll loses the end in a flood, and its offset correction would fight ours. */
-const FOLLOWING = { startRenderingFromBottom: true, disabled: true };
-const HOLDING = { startRenderingFromBottom: true };
 const DRAW_DISTANCE = 200;
 
 /** Follows its last item until the player scrolls up, then holds still and offers a button back. */
-export function FollowList<Item>({ label, items, keyOf, renderItem, toRows, place, onRowWidth, ref }: FollowListProps<Item>): ReactNode {
+export function FollowList<Item>({ label, items, keyOf, renderItem, fromTop, toRows, place, onRowWidth, ref }: FollowListProps<Item>): ReactNode {
 	const list = useRef<FlashListRef<Item>>(null);
 	const [start] = useState(place?.current);
 	const { held, returns, pin, follow, onScroll, onGrab, onRelease } = useFollowing(list, items, start?.held ?? null);
@@ -52,6 +52,9 @@ export function FollowList<Item>({ label, items, keyOf, renderItem, toRows, plac
 		return toRows?.(shown) ?? shown;
 	}, [source, following, toRows]);
 	const renderRow = useCallback(({ item }: { item: Item }) => renderItem(item), [renderItem]);
+
+	// FlashList's own autoscroll loses the end in a flood, and its offset correction would fight our following.
+	const anchoring = useMemo(() => ({ startRenderingFromBottom: !fromTop, disabled: following }), [fromTop, following]);
 
 	// FlashList remembers the row that it last held still, and would jump to where that was. New keys make it forget.
 	const keyOfRow = useCallback((item: Item, index: number) => `${returns}/${keyOf(item, index)}`, [keyOf, returns]);
@@ -74,7 +77,7 @@ export function FollowList<Item>({ label, items, keyOf, renderItem, toRows, plac
 				renderItem={renderRow}
 				drawDistance={DRAW_DISTANCE}
 				initialScrollIndex={start?.topRow}
-				maintainVisibleContentPosition={held ? HOLDING : FOLLOWING}
+				maintainVisibleContentPosition={anchoring}
 				contentContainerStyle={styles.content}
 				keyboardShouldPersistTaps="handled"
 				indicatorStyle="white"

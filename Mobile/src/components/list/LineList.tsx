@@ -3,7 +3,7 @@ import { StyledLine } from "../StyledLine";
 import { FollowList, type FollowListProps } from "./FollowList";
 import { keyOfRow, type ListedLine, toRows } from "./LineRows";
 
-interface Props extends Pick<FollowListProps<ListedLine>, "label" | "place" | "onRowWidth" | "ref"> {
+interface Props extends Pick<FollowListProps<ListedLine>, "label" | "fromTop" | "place" | "onRowWidth" | "ref"> {
 	lines: readonly ListedLine[];
 	fontSize: number;
 }
