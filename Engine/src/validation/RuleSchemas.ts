@@ -30,11 +30,17 @@ function patternFault(rule: { pattern: string; isRegex: boolean }, scope: "line"
 	return typeof compiled === "string" ? compiled : null;
 }
 
+/** Each check makes a Lua state. A form checks again on every key, and a file's triggers often share one body. */
+let lastCheck: { source: string; fault: ReturnType<typeof checkSyntax> } | undefined;
+
 function scriptFault(source: string): string | null {
 	if (source.trim() === "") {
 		return t("validation:script");
 	}
-	const fault = checkSyntax(source);
+	if (lastCheck?.source !== source) {
+		lastCheck = { source, fault: checkSyntax(source) };
+	}
+	const { fault } = lastCheck;
 	return fault && (fault.line === null ? fault.message : t("validation:scriptLine", { line: fault.line, message: fault.message }));
 }
 
