@@ -2,13 +2,14 @@ import { t } from "@mud-client/locales";
 import { createMaterialTopTabNavigator } from "@react-navigation/material-top-tabs";
 import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
+import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
 import { Screen } from "@/components/Screen";
 import { useClient } from "@/hooks/UseClient";
 import { useLive } from "@/hooks/UseLive";
 import { useSelectedSessionId } from "@/stores/SessionViews";
-import { themedStyles, useTheme } from "@/theme/Theme";
-import { COLUMN, TYPE } from "@/theme/Tokens";
+import { themedStyles } from "@/theme/Theme";
+import { COLUMN } from "@/theme/Tokens";
 import type { RuleKindName } from "./RuleKinds";
 import { RuleList } from "./RuleList";
 import { useServerOptions } from "./UseServerOptions";
@@ -18,6 +19,13 @@ type TabName = RuleKindName | "variable";
 
 const Tab = createMaterialTopTabNavigator<Record<TabName, undefined>>();
 const RULE_TABS = ["trigger", "alias", "timer"] as const;
+
+/** Four labels share the width of a small phone. */
+const MAX_LABEL_SCALE = 1.2;
+
+function tabLabel({ focused, children }: { focused: boolean; children: string }): ReactNode {
+	return <AppText variant="label" colour={focused ? "accent" : "muted"} numberOfLines={1} maxFontSizeMultiplier={MAX_LABEL_SCALE}>{children}</AppText>;
+}
 
 /** The server whose variables are shown: the player's choice, or else the one being played. */
 function useShownServer(): [string, (profileId: string) => void] {
@@ -30,7 +38,6 @@ function useShownServer(): [string, (profileId: string) => void] {
 
 export function AutomationScreen(): ReactNode {
 	const styles = useStyles();
-	const { colours } = useTheme();
 	const navigation = useNavigation();
 	const [tab, setTab] = useState<TabName>("trigger");
 	const [profileId, chooseServer] = useShownServer();
@@ -51,12 +58,11 @@ export function AutomationScreen(): ReactNode {
 				screenListeners={({ route }) => ({ focus: () => setTab(route.name) })}
 				screenOptions={({ route }) => ({
 					title: t(`automation:${route.name}.tab`),
+					tabBarAccessibilityLabel: t(`automation:${route.name}.tab`),
 					lazy: true,
-					tabBarActiveTintColor: colours.accent,
-					tabBarInactiveTintColor: colours.muted,
 					tabBarStyle: styles.bar,
 					tabBarItemStyle: styles.item,
-					tabBarLabelStyle: styles.label,
+					tabBarLabel: tabLabel,
 					tabBarIndicatorStyle: styles.indicator,
 					sceneStyle: styles.scene
 				})}
@@ -71,7 +77,6 @@ export function AutomationScreen(): ReactNode {
 const useStyles = themedStyles(colours => ({
 	bar: { ...COLUMN, backgroundColor: colours.page, borderBottomWidth: 1, borderBottomColor: colours.line, elevation: 0, shadowOpacity: 0, boxShadow: "none" },
 	item: { paddingHorizontal: 0 },
-	label: { ...TYPE.label, marginHorizontal: 0 },
 	indicator: { backgroundColor: colours.accent },
 	scene: { backgroundColor: colours.page }
 }));

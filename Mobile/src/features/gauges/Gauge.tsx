@@ -18,7 +18,7 @@ const LEVEL_MARKS = {
 } as const;
 
 /** A labelled bar, for a dark ground. A low level has a mark as well as a colour. */
-export function Gauge({ reading, ...rest }: { reading: GaugeReading } & ViewProps): ReactNode {
+export function Gauge({ reading, hideLabel, ...rest }: { reading: GaugeReading; hideLabel?: boolean } & ViewProps): ReactNode {
 	const styles = useStyles();
 	const { bar, level, percent } = reading;
 	const words = gaugeWords(reading);
@@ -36,7 +36,7 @@ export function Gauge({ reading, ...rest }: { reading: GaugeReading } & ViewProp
 			aria-valuetext={words.spoken}
 		>
 			<View style={styles.caption}>
-				<AppText {...text} style={styles.label}>{bar.label}</AppText>
+				<AppText {...text} style={styles.label}>{hideLabel ? " " : bar.label}</AppText>
 				{mark && <Icon {...mark} size={14} />}
 				<AppText {...text} colour={mark?.colour}>{words.percent}</AppText>
 			</View>

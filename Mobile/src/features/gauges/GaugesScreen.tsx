@@ -32,7 +32,7 @@ function GaugeList({ session }: { session: Session }): ReactNode {
 					leading={handle}
 					onPress={() => navigation.navigate("GaugeEditor", { profileId: session.profileId, id })}
 				>
-					<Gauge reading={reading} />
+					<Gauge reading={reading} hideLabel />
 				</Card>
 			)}
 		/>
