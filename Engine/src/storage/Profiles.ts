@@ -1,9 +1,9 @@
 import { t } from "@mud-client/locales";
 import type { SecretStore } from "../types/Platform";
 import type { Profile } from "../types/Records";
+import { describeError } from "../utils/Errors";
 import { newId } from "./Ids";
 import type { Library } from "./Library";
-import { reasonOf } from "./StorageError";
 
 /** What the player fills in, the password aside. */
 export type ProfileFields = Omit<Profile, "id" | "passwordRef" | "lastConnectedAt">;
@@ -20,7 +20,7 @@ async function storePassword(secrets: SecretStore, profileId: string, password: 
 	}
 	const key = `password.${profileId}`;
 	await secrets.write(key, password).catch(error => {
-		throw new Error(t("storage:passwordNotSaved", { reason: reasonOf(error).split(password).join("********") }));
+		throw new Error(t("storage:passwordNotSaved", { reason: describeError(error).split(password).join("********") }));
 	});
 	return key;
 }
@@ -28,7 +28,7 @@ async function storePassword(secrets: SecretStore, profileId: string, password: 
 async function removePassword(secrets: SecretStore, profile: Profile | undefined): Promise<null> {
 	if (profile?.passwordRef) {
 		await secrets.remove(profile.passwordRef).catch(error => {
-			throw new Error(t("storage:passwordNotRemoved", { reason: reasonOf(error) }));
+			throw new Error(t("storage:passwordNotRemoved", { reason: describeError(error) }));
 		});
 	}
 	return null;

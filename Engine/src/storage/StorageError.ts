@@ -1,11 +1,10 @@
 import { t } from "@mud-client/locales";
-
-export const reasonOf = (error: unknown): string => error instanceof Error ? error.message : String(error);
+import { describeError } from "../utils/Errors";
 
 /** The database can't be used, and has been left as it was. The message is for the player. */
 export class StorageError extends Error {
 	constructor(readonly kind: "newer" | "damaged", cause?: unknown) {
-		super(kind === "newer" ? t("storage:newer") : t("storage:damaged", { reason: reasonOf(cause) }));
+		super(kind === "newer" ? t("storage:newer") : t("storage:damaged", { reason: describeError(cause) }));
 		this.name = "StorageError";
 	}
 }

@@ -3,10 +3,10 @@ import type { Cancel } from "@mud-client/protocol/types/Cancel";
 import { milliseconds, type Milliseconds } from "@mud-client/protocol/utils/Time";
 import type { Clock, Database } from "../types/Platform";
 import { Emitter } from "../utils/Emitter";
+import { describeError } from "../utils/Errors";
 import { Live } from "../utils/Live";
 import { deleteGroup, deleteRows, upsertRows, type RowGroup, type Statement } from "./Rows";
 import type { SavedMap } from "./SavedMap";
-import { reasonOf } from "./StorageError";
 import { inTransaction } from "./Transaction";
 
 const BATCH_DELAY = milliseconds(500);
@@ -128,7 +128,7 @@ export class WriteQueue {
 		}
 		catch (error) {
 			this.putBack(changed, erased);
-			this.report(t("storage:writeFailed", { reason: reasonOf(error) }));
+			this.report(t("storage:writeFailed", { reason: describeError(error) }));
 			this.flushAfter(RETRY_DELAY);
 			return false;
 		}

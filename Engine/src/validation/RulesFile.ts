@@ -1,8 +1,8 @@
 import { z } from "zod";
 import { t } from "@mud-client/locales";
 import { newId } from "../storage/Ids";
-import { reasonOf } from "../storage/StorageError";
 import type { Alias, Timer, Trigger } from "../types/Records";
+import { describeError } from "../utils/Errors";
 import { aliasSchema, timerSchema, triggerSchema } from "./RuleSchemas";
 
 const LIST = z.array(z.unknown(), { error: t("validation:file.list") }).default([]);
@@ -55,7 +55,7 @@ function parseJson(json: string): unknown {
 		return JSON.parse(json.replace(/^\ufeff/, ""));
 	}
 	catch (error) {
-		throw failure(t("validation:file.json", { reason: reasonOf(error) }));
+		throw failure(t("validation:file.json", { reason: describeError(error) }));
 	}
 }
 

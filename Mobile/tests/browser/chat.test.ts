@@ -21,4 +21,8 @@ it("Chat lists the newest of many messages as text, and filters them by channel"
 	await app.page.getByRole("radio", { name: "tell" }).click();
 	await app.text("Bob").waitFor();
 	await expect.poll(() => app.text(/^rumour/).count()).toBe(0);
+
+	game.gmcp("Comm.Channel", { chan: "tell", msg: "spam\n".repeat(20_000) });
+	await app.text("too long to show").waitFor();
+	expect(await app.text(/^spam$/).count()).toBe(50);
 });

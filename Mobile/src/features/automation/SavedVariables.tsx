@@ -1,10 +1,10 @@
 import type { SavedMap } from "@mud-client/engine/storage/SavedMap";
+import { describeError } from "@mud-client/engine/utils/Errors";
 import { t } from "@mud-client/locales";
 import type { Json } from "@mud-client/protocol/types/Json";
 import { type ReactNode, useEffect, useState } from "react";
 import { EmptyState } from "@/components/EmptyState";
 import { useClient } from "@/hooks/UseClient";
-import { describeError } from "@/utils/Errors";
 
 interface Props {
 	profileId: string;
