@@ -5,7 +5,7 @@ import { Live } from "../utils/Live";
 import { anchorsOf } from "./Anchors";
 import { AreaGrid, ISLAND_GAP, type Cell } from "./AreaGrid";
 import { MAX_EXITS, MAX_FIELD_LENGTH, MAX_MAP_CHARACTERS, MAX_ROOMS, MIN_WEIGHT } from "./Limits";
-import { findRoute, type RouteStep } from "./Route";
+import { RouteFinder, type RouteStep } from "./RouteFinder";
 
 /** What the server says of a room. The rest is the map's or the player's. */
 type RoomFacts = Pick<Room, "id" | "name" | "area" | "exits">;
@@ -43,6 +43,8 @@ export class GameMap {
 
 	private readonly grids = new Map<string, AreaGrid>();
 
+	private readonly routes = new RouteFinder();
+
 	private eastEdge = -ISLAND_GAP;
 
 	private characters = 0;
@@ -52,6 +54,7 @@ export class GameMap {
 	constructor(private readonly profileId: string, private readonly saved: SavedMap<Room>) {
 		for (const room of saved.values()) {
 			this.index(room);
+			this.routes.set(room);
 		}
 	}
 
@@ -68,7 +71,7 @@ export class GameMap {
 	}
 
 	route(fromId: string, toId: string): RouteStep[] | null {
-		return findRoute(this.saved, fromId, toId);
+		return this.routes.find(fromId, toId);
 	}
 
 	/** Adds or updates a room. What a report leaves out stays as it was, and a malformed report changes nothing. */
@@ -108,6 +111,7 @@ export class GameMap {
 	}
 
 	private save(room: Room): void {
+		this.routes.set(room);
 		this.saved.set(room.id, room);
 		this.overview.invalidate();
 	}

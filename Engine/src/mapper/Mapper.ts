@@ -5,7 +5,7 @@ import { Emitter } from "../utils/Emitter";
 import { Live } from "../utils/Live";
 import type { GameMap } from "./GameMap";
 import { STEP_TIMEOUT } from "./Limits";
-import type { RouteStep } from "./Route";
+import type { RouteStep } from "./RouteFinder";
 
 export interface MapperHost {
 	autoMap(): boolean;

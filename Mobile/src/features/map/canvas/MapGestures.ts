@@ -7,7 +7,6 @@ const TAP_SLOP = 10;
 /** Dragging and pinching run on the UI thread. A tap reports its place in the view. */
 export function mapGestures({ x, y, cellSize, zoom, settle }: Camera, onTap: (point: Point) => void): ComposedGesture {
 	const pan = Gesture.Pan()
-		.withTestId("map-pan")
 		.averageTouches(true)
 		.minDistance(TAP_SLOP)
 		.onChange(event => {

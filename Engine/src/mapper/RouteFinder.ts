@@ -1,0 +1,68 @@
+import FlatQueue from "flatqueue";
+import type { Room } from "../types/Records";
+
+export interface RouteStep {
+	readonly direction: string;
+	readonly toRoomId: string;
+}
+
+interface Place {
+	room: Room;
+
+	/** Where each exit leads, once it has been looked up and found. */
+	neighbours: (Place | undefined)[];
+
+	/** The latest search to have reached it, and from where. */
+	search: number;
+	cameFrom: Place | null;
+}
+
+/** Finds the cheapest way by Dijkstra's method, where entering a room costs its weight. */
+export class RouteFinder {
+	private readonly places = new Map<string | null, Place>();
+
+	private search = 0;
+
+	/** Adds the room, or replaces the one with its id. */
+	set(room: Room): void {
+		const neighbours = room.exits.map(exit => this.places.get(exit.toRoomId));
+		const place = this.places.get(room.id);
+		this.places.set(room.id, place ? Object.assign(place, { room, neighbours }) : { room, neighbours, search: 0, cameFrom: null });
+	}
+
+	/** Null if there is no way. */
+	find(fromId: string, toId: string): RouteStep[] | null {
+		const start = this.places.get(fromId);
+		const goal = this.places.get(toId);
+		if (!start || !goal) {
+			return null;
+		}
+		const search = start.search = ++this.search;
+		const frontier = new FlatQueue<Place>();
+		frontier.push(start, 0);
+
+		// Every way into a room costs the same, so the first to reach it is the cheapest.
+		while (frontier.length > 0 && goal.search !== search) {
+			const cost = frontier.peekValue()!;
+			const place = frontier.pop()!;
+			for (let index = 0; index < place.neighbours.length; index++) {
+				const next = place.neighbours[index] ??= this.places.get(place.room.exits[index]!.toRoomId);
+				if (next && next.search !== search) {
+					next.search = search;
+					next.cameFrom = place;
+					frontier.push(next, cost + next.room.weight);
+				}
+			}
+		}
+		return goal.search === search ? traceBack(start, goal) : null;
+	}
+}
+
+function traceBack(start: Place, goal: Place): RouteStep[] {
+	const steps: RouteStep[] = [];
+	for (let place = goal; place !== start; place = place.cameFrom!) {
+		const { room, neighbours } = place.cameFrom!;
+		steps.push({ direction: room.exits[neighbours.indexOf(place)]!.direction, toRoomId: place.room.id });
+	}
+	return steps.reverse();
+}
