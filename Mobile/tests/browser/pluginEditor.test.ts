@@ -72,8 +72,9 @@ test("a draft survives a reload, and goes only when the author discards it", asy
 });
 
 test("in 2,000 lines only those in view are coloured, and they lie exactly under the field's own", async () => {
-	const app = await openEditor(longSource(2000));
-	await app.page.keyboard.press("Control+End");
+	const app = await openEditor("");
+	await app.page.evaluate(source => navigator.clipboard.writeText(source), longSource(2000));
+	await app.page.keyboard.press("ControlOrMeta+v");
 	const last = app.text(/^-- Handler 399$/).first();
 	await last.waitFor();
 	expect(await app.text(/^-- Handler \d+$/).count()).toBeLessThan(40);

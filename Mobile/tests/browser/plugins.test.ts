@@ -26,8 +26,8 @@ test("a plugin that raises an error is switched off, shows the message, and leav
 
 	await pluginSwitch(app, "Broken").click();
 	await app.button("Error in Broken").getByText("x", { exact: true }).waitFor();
-	expect(await pluginSwitch(app, "Broken").isChecked()).toBe(false);
 	expect(await app.text("Broken was switched off: x").count()).toBe(1);
+	await expect.poll(() => pluginSwitch(app, "Broken").isChecked()).toBe(false);
 
 	await tab(app, "Session").click();
 	await app.send("look");
@@ -46,7 +46,7 @@ test("a plugin is created, tried, enabled, broken, mended, exported, deleted and
 
 	game.send("Rat drops 12 coins\r\n");
 	await app.button("Details").click();
-	for (const shown of [/attempt to compare/, /tonumber/, "Error on line 4", "Rat drops 12 coins", "saw Rat", /of 1,000,000 steps/, /plugin:4/]) {
+	for (const shown of [/attempt to compare/, /tonumber/, "Error on line 4", "Rat drops 12 coins", "saw Rat", /^[1-9][\d,]* of 1,000,000 steps/, /plugin:4/]) {
 		await app.text(shown).first().waitFor();
 	}
 	await app.button("Go to line 4").click();

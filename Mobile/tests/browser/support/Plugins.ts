@@ -40,8 +40,7 @@ export async function exportFile(app: DrivenApp, name: string) {
 
 /** The line of the source that holds the caret, from 1, or null when the field is not focused. */
 export function caretLine(app: DrivenApp) {
-	return app.field("Source").evaluate((field: HTMLTextAreaElement) =>
-		field === document.activeElement ? field.value.slice(0, field.selectionStart).split("\n").length : null);
+	return app.field("Source").evaluate(field => field.matches(":focus") ? field.value.slice(0, field.selectionStart).split("\n").length : null);
 }
 
 /** Valid Lua, in blocks of five lines. */

@@ -1,5 +1,6 @@
 import { feedFor } from "@mud-client/engine/trial/Feed";
 import { t } from "@mud-client/locales";
+import { StyledText } from "@mud-client/protocol/ansi/StyledText";
 import type { PluginFailure } from "@mud-client/scripting/types/PluginFailure";
 import type { ReactNode } from "react";
 import { AppText } from "@/components/AppText";
@@ -21,7 +22,7 @@ interface Props {
 export function FailureSections({ failure, source, onJump, onReplay, onEnable }: Props): ReactNode {
 	const styles = useStyles();
 	const { line, event, traceback } = failure;
-	const cause = feedFor(event).trim();
+	const cause = event.kind === "line" ? StyledText.parse(event.ansi)[0]!.text() : feedFor(event);
 	return (
 		<>
 			<Section>

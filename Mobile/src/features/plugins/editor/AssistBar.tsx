@@ -1,4 +1,5 @@
 import { t } from "@mud-client/locales";
+import { hintFor } from "@mud-client/scripting/plugin/Hints";
 import { type ReactNode, useMemo } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
@@ -34,10 +35,14 @@ function SyntaxStatus({ store, problem }: Props): ReactNode {
 	}
 	const { line, message } = problem;
 	const text = line === null ? briefly(message) : t("editor:syntax.problem", { line, message: briefly(message) });
+	const hint = hintFor(message);
 	return (
-		<Touchable label={text} aria-live="polite" onPress={() => store.setState(state => goToLine(state, line ?? 1))} style={styles.status}>
+		<Touchable label={text} accessibilityHint={hint ?? undefined} aria-live="polite" onPress={() => store.setState(state => goToLine(state, line ?? 1))} style={styles.status}>
 			<Icon name="error" size={18} colour="danger" />
-			<AppText variant="caption" colour="danger" numberOfLines={2} style={styles.fill}>{text}</AppText>
+			<View style={styles.fill}>
+				<AppText variant="caption" colour="danger" numberOfLines={hint ? 1 : 2}>{text}</AppText>
+				{hint !== null && <AppText variant="caption" numberOfLines={2}>{hint}</AppText>}
+			</View>
 		</Touchable>
 	);
 }
@@ -55,12 +60,12 @@ export function AssistBar({ store, problem }: Props): ReactNode {
 				{completions.length > 0
 					? (
 							<KeyStrip label={t("editor:completions")}>
-								{completions.map(completion => <Key key={completion.label} tinted text={completion.label} onPress={() => complete(completion)} />)}
+								{completions.map(offer => <Key key={offer.label} tinted text={offer.label} onPress={() => complete(offer)} />)}
 							</KeyStrip>
 						)
 					: <SyntaxStatus store={store} problem={problem} />}
-				<IconButton icon="undo" colour="text" label={t("editor:undo")} disabled={undoSteps.length === 0} onPress={() => store.setState(undo)} />
-				{redoSteps.length > 0 && <IconButton icon="redo" colour="text" label={t("editor:redo")} onPress={() => store.setState(redo)} />}
+				<IconButton icon="undo" label={t("editor:undo")} disabled={undoSteps.length === 0} onPress={() => store.setState(undo)} />
+				{redoSteps.length > 0 && <IconButton icon="redo" label={t("editor:redo")} onPress={() => store.setState(redo)} />}
 			</View>
 			<View style={[styles.row, short && styles.fill]}><SymbolKeys store={store} /></View>
 		</View>

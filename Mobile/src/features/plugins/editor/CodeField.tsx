@@ -51,11 +51,11 @@ export function CodeField({ store, markedLine, onFocusChange }: Props): ReactNod
 		}
 	}, [placed]);
 	useEffect(() => {
-		if (caretColumn !== null) {
+		if (caretColumn !== null && (placed || input.current?.isFocused())) {
 			revealRows((caretLine - 1) * lineHeight, (caretLine + 2) * lineHeight + CODE_PADDING);
 			revealColumns((caretColumn - CARET_MARGIN_COLUMNS) * columnWidth, (caretColumn + CARET_MARGIN_COLUMNS) * columnWidth);
 		}
-	}, [caretLine, caretColumn, lineHeight, columnWidth, revealRows, revealColumns]);
+	}, [caretLine, caretColumn, placed, lineHeight, columnWidth, revealRows, revealColumns]);
 
 	const { lines } = document;
 	const first = Math.max(0, Math.min(topBatch * BATCH, lines.length) - SPARE_LINES);
@@ -84,6 +84,7 @@ export function CodeField({ store, markedLine, onFocusChange }: Props): ReactNod
 					placeholder={t("editor:placeholder")}
 					multiline
 					scrollEnabled={false}
+					rejectResponderTermination={false}
 					allowFontScaling={false}
 					importantForAutofill="no"
 					textBreakStrategy="simple"

@@ -17,9 +17,12 @@ interface Props {
 export function CodePane({ store, lastRun, onFocusChange }: Props): ReactNode {
 	const problem = useSyntaxCheck(store);
 	const failedLine = useStore(store, state => lastRun.source === state.document.text ? lastRun.failure?.line : null);
+
+	// A line that is still being typed is not painted as wrong.
+	const unfinished = useStore(store, ({ typing, document, selection }) => typing && document.lineAt(selection.end) + 1 === problem?.line);
 	return (
 		<>
-			<CodeField store={store} markedLine={problem?.line ?? failedLine ?? null} onFocusChange={onFocusChange} />
+			<CodeField store={store} markedLine={unfinished ? null : problem?.line ?? failedLine ?? null} onFocusChange={onFocusChange} />
 			<AssistBar store={store} problem={problem} />
 		</>
 	);

@@ -8,7 +8,6 @@ import { themedStyles } from "@/theme/Theme";
 import { RADIUS, SPACE } from "@/theme/Tokens";
 import { CodeBlock } from "./CodeBlock";
 import { atLength } from "./FailureText";
-import { Prose } from "./Prose";
 
 /** What went wrong, what to do about it, and where. */
 export function FailureSummary({ failure: { message, line, hint }, source }: { failure: PluginFailure; source: string }): ReactNode {
@@ -25,7 +24,7 @@ export function FailureSummary({ failure: { message, line, hint }, source }: { f
 			{hint !== null && (
 				<View style={[styles.note, styles.hint]}>
 					<Icon name="hint" size={20} colour="accent" />
-					<Prose variant="secondary" colour="text" style={styles.texts}>{hint}</Prose>
+					<AppText variant="secondary" colour="text" style={styles.texts}>{hint}</AppText>
 				</View>
 			)}
 			{line !== null && <CodeBlock source={source} failingLine={line} />}

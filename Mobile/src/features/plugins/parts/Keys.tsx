@@ -11,7 +11,7 @@ export function Key({ text, tinted, onPress }: { text: string; tinted?: boolean;
 	return (
 		<Touchable label={text} tabIndex={-1} onPress={onPress} style={styles.key}>
 			<View style={[styles.cap, tinted && styles.tinted]}>
-				<AppText variant="code" colour={tinted ? "accent" : "text"} style={!tinted && styles.symbol}>{text}</AppText>
+				<AppText variant="code" colour={tinted ? "accent" : "text"} style={text.length <= 2 && !tinted && styles.symbol}>{text}</AppText>
 			</View>
 		</Touchable>
 	);

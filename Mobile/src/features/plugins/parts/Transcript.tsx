@@ -12,11 +12,11 @@ export interface TranscriptLine {
 }
 
 const FONT_SIZE = 13;
-const HEIGHT = { perLine: 17, least: 96, most: 280 };
+const HEIGHT = { perLine: 17, most: 280 };
 
 /** A small terminal that grows with its lines, up to a point. */
 export function Transcript({ label, lines }: { label: string; lines: readonly TranscriptLine[] }): ReactNode {
-	const height = Math.max(HEIGHT.least, Math.min(HEIGHT.most, (lines.length + 3) * HEIGHT.perLine));
+	const height = Math.min(HEIGHT.most, (lines.length + 2) * HEIGHT.perLine);
 	return <ThemeProvider dark><View style={[styles.frame, { height }]}><LineList label={label} lines={lines} fontSize={FONT_SIZE} /></View></ThemeProvider>;
 }
 

@@ -36,11 +36,19 @@ export class TrialLog {
 
 	private nextId = 0;
 
+	private begun = false;
+
 	constructor(private readonly onFailure: (failure: PluginFailure) => void) {}
 
 	add(event: SessionEvent): void {
 		if (event.type === "error") {
 			this.onFailure(event.failure);
+		}
+		this.begun ||= event.type === "state" && event.state === "connected";
+
+		// The pretend server's address would read as if something real had been dialled.
+		if (!this.begun && event.type === "line" && event.line.origin === "client") {
+			return;
 		}
 		for (const content of linesOf(event)) {
 			this.buffer.push({ id: this.nextId++, content });
