@@ -14,6 +14,9 @@ export interface Statement {
 	readonly parameters: readonly SqlValue[];
 }
 
+/** Not every Hermes escapes a lone surrogate, which UTF-8 can't hold. Escaping them all also gives a key one spelling on every engine. */
+const encode = (value: unknown): string => JSON.stringify(value).replace(/[\ud800-\udfff]/g, unit => `\\u${unit.charCodeAt(0).toString(16)}`);
+
 const placeholders = (count: number): string => `(${Array<string>(count).fill("?").join(", ")})`;
 
 function select({ table, owner = {} }: RowGroup): Statement {
@@ -40,7 +43,7 @@ export function upsertRows({ table, owner = {} }: RowGroup, rows: readonly (read
 	return inChunks(rows).map(chunk => ({
 		sql: `INSERT INTO ${table} (${keyColumns.join(", ")}, value) VALUES ${chunk.map(() => row).join(", ")}`
 			+ ` ON CONFLICT (${keyColumns.join(", ")}) DO UPDATE SET value = excluded.value`,
-		parameters: chunk.flatMap(([key, value]) => [...ownerIds, JSON.stringify(key), JSON.stringify(value)])
+		parameters: chunk.flatMap(([key, value]) => [...ownerIds, encode(key), encode(value)])
 	}));
 }
 
@@ -53,6 +56,6 @@ export function deleteRows(group: RowGroup, keys: readonly string[]): Statement[
 	const { sql, parameters } = deleteGroup(group);
 	return inChunks(keys).map(chunk => ({
 		sql: `${sql} AND key IN ${placeholders(chunk.length)}`,
-		parameters: [...parameters, ...chunk.map(key => JSON.stringify(key))]
+		parameters: [...parameters, ...chunk.map(key => encode(key))]
 	}));
 }
