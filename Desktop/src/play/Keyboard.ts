@@ -18,10 +18,10 @@ export class Keyboard {
 	/** While a password is being typed, what was being typed before it. */
 	private setAside: string | null = null;
 
-	constructor(private readonly screen: NodeJS.WriteStream) {}
+	constructor(private readonly input: NodeJS.ReadStream, private readonly screen: NodeJS.WriteStream) {}
 
 	listen(session: Session, quit: () => void): void {
-		const editor = createInterface({ input: process.stdin, output: this.editorOutput(), terminal: true, prompt: "", historySize: HISTORY_SIZE });
+		const editor = createInterface({ input: this.input, output: this.editorOutput(), terminal: true, prompt: "", historySize: HISTORY_SIZE });
 		const followPassword = (): void => this.setHiding(editor, session.wantsPassword());
 		this.editor = editor;
 		editor.on("close", quit);
@@ -33,7 +33,7 @@ export class Keyboard {
 			session.submit(line);
 			followPassword();
 		});
-		process.stdin.prependListener("keypress", (_character, key: Key) => {
+		this.input.prependListener("keypress", (_character, key: Key) => {
 			if (key.name === "escape") {
 				session.cancelPassword();
 			}

@@ -13,6 +13,9 @@ import { PipeReporter } from "./PipeReporter";
 import { loadPlugin, restartOnChange } from "./PluginFiles";
 import { TerminalReporter } from "./TerminalReporter";
 
+/** The terminal keeps the scrollback. */
+const SCROLLBACK_LINES = 1;
+
 export interface PlayOptions {
 	readonly plugin?: readonly string[];
 	readonly rules?: string;
@@ -65,9 +68,10 @@ function follow(session: Session, keyboard: Keyboard): Promise<string | null> {
 
 export async function play(address: { readonly host: string; readonly port: number }, options: PlayOptions): Promise<void> {
 	const client = unsavedClient(NODE_CLOCK, () => new NodeTransport());
+	client.library.saveSettings({ scrollbackLines: SCROLLBACK_LINES });
 	await loadFiles(client, options);
 	const onTerminal = process.stdout.isTTY && !options.json;
-	const keyboard = new Keyboard(onTerminal ? process.stdout : process.stderr);
+	const keyboard = new Keyboard(process.stdin, onTerminal ? process.stdout : process.stderr);
 	const reporter: Reporter = options.json ? new JsonReporter() : onTerminal ? new TerminalReporter(keyboard) : new PipeReporter();
 
 	let ending: Promise<string | null> | undefined;
@@ -86,7 +90,6 @@ export async function play(address: { readonly host: string; readonly port: numb
 	reporter.end(session);
 	keyboard.close();
 	process.stdin.destroy();
-	client.closeSession(session);
 	if (failure) {
 		process.exitCode = 1;
 

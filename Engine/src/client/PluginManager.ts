@@ -1,3 +1,5 @@
+import { milliseconds } from "@mud-client/protocol/utils/Time";
+import { checkSyntax } from "@mud-client/scripting/plugin/PluginSource";
 import { RunningPlugin } from "@mud-client/scripting/plugin/RunningPlugin";
 import { PluginConsole } from "../plugins/PluginConsole";
 import { silentHost } from "../plugins/SilentHost";
@@ -25,6 +27,7 @@ export class PluginManager {
 			this.consoles.delete(id);
 			this.lastUsage.delete(id);
 		});
+		library.plugins.items.get().filter(plugin => plugin.enabled).forEach(({ id }) => clock.after(milliseconds(0), () => this.checkStored(id)));
 	}
 
 	/** Stores the plugin and, if it is enabled, restarts it in every session. */
@@ -82,6 +85,14 @@ export class PluginManager {
 		const existing = this.consoles.get(pluginId) ?? new PluginConsole();
 		this.consoles.set(pluginId, existing);
 		return existing;
+	}
+
+	/** One that can't compile is switched off as the app opens. Others wait for a session, since they may need its variables. */
+	private checkStored(pluginId: string): void {
+		const plugin = this.library.plugins.get(pluginId);
+		if (plugin?.enabled && checkSyntax(plugin.source)) {
+			this.rehearse(plugin);
+		}
 	}
 
 	private rehearse({ id, name, source }: Plugin): void {

@@ -118,11 +118,11 @@ export class Connection {
 			this.enter("reconnecting");
 			return;
 		}
-		const { host, port } = this.host.profile();
+		const { name, host, port } = this.host.profile();
 		const socket = new Socket(this.host.openTransport(), this.host.clock, this.host.scheduler);
 		this.socket = socket;
 		this.resumeToken = null;
-		this.host.notice(t("status:connecting", { host, port }));
+		this.host.notice(t("status:connecting", { name }));
 		this.enter(this.attempt > 0 ? "reconnecting" : "connecting");
 		socket.open({ host, port }, { opened: () => this.opened(socket), lost: error => this.lost(error) });
 	}

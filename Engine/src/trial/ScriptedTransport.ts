@@ -10,12 +10,12 @@ export class ScriptedTransport implements MudTransport {
 
 	private closeListener: ((error: Error | null) => void) | null = null;
 
-	/** `answer` settles when the server accepts or refuses, and `received` gets what the client writes. */
-	constructor(private readonly server: { answer(): Promise<void>; received(bytes: Uint8Array): void }) {}
+	/** `answer` settles when the server accepts or refuses, and `received` gets what the client writes. By default it accepts, and reads nothing. */
+	constructor(private readonly server?: { answer(): Promise<void>; received(bytes: Uint8Array): void }) {}
 
 	async connect(): Promise<void> {
 		this.state = "opening";
-		await this.server.answer();
+		await this.server?.answer();
 		if (this.state === "opening") {
 			this.state = "open";
 		}
@@ -23,7 +23,7 @@ export class ScriptedTransport implements MudTransport {
 
 	write(bytes: Uint8Array): void {
 		if (this.state === "open") {
-			this.server.received(bytes);
+			this.server?.received(bytes);
 		}
 	}
 

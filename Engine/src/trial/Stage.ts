@@ -28,7 +28,7 @@ export class Stage {
 	private transport: ScriptedTransport | null = null;
 
 	openTransport(): ScriptedTransport {
-		this.transport = new ScriptedTransport({ answer: () => Promise.resolve(), received: () => undefined });
+		this.transport = new ScriptedTransport();
 		return this.transport;
 	}
 

@@ -1,6 +1,7 @@
 import { describe, expect, it } from "vitest";
 import { SimulatedClock } from "../../src/clock/SimulatedClock";
 import { Library } from "../../src/storage/Library";
+import { aPlugin } from "../support/SampleRecords";
 import { SqliteDatabase } from "../support/SqliteDatabase";
 import { connected, TestGame } from "../support/TestGame";
 
@@ -42,6 +43,18 @@ describe("a plugin that fails", () => {
 		expect(game.failures).toHaveLength(1);
 		await game.library.flush();
 		expect((await gameOn(database)).library.plugins.get(id)).toMatchObject({ enabled: false, lastError: { line: 1 } });
+	});
+});
+
+describe("a stored plugin that can't compile", () => {
+	it("is switched off when the app opens", async () => {
+		const database = new SqliteDatabase();
+		const { library } = await gameOn(database);
+		library.plugins.save(aPlugin({ id: "broken", source: "x = = 1", enabled: true, lastError: null }));
+		await library.flush();
+		const game = await gameOn(database);
+		await game.wait(0);
+		expect(game.library.plugins.get("broken")).toMatchObject({ enabled: false, lastError: { line: 1 } });
 	});
 });
 

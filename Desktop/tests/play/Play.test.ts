@@ -1,0 +1,76 @@
+import { renameSync } from "node:fs";
+import { describe, expect, it } from "vitest";
+import { mudClient, PATIENTLY, scratchFile, startGame } from "../support/Command";
+
+const play = (game, ...parameters) => mudClient("play", "127.0.0.1", game.port, ...parameters);
+
+describe("play", () => {
+	it("prints lines with their colours, applies rules, and ends with status 0 when the server closes", async () => {
+		const game = await startGame("\x1b[31mred\r\nstill red\x1b[0m\r\nYou are hungry.\r\n\x1b]2;title\x07Name: ");
+		const rules = { triggers: [{ pattern: "^You are hungry", isRegex: true, action: "gag" }], aliases: [{ pattern: "k *", body: "kill %1" }], timers: [] };
+		const run = play(game, "--rules", scratchFile("rules.json", `\ufeff${JSON.stringify(rules)}\r\n`));
+		await expect.poll(() => run.stdout, PATIENTLY).toContain("Name: ");
+		run.write("k rat\r\n");
+		run.endInput();
+		await expect.poll(() => game.commands(), PATIENTLY).toEqual(["kill rat"]);
+		game.players[0].socket.end("Bye");
+		expect(await run.status).toBe(0);
+		expect(run.stdout).toMatch(/^\x1b\[31mred\x1b\[0m\n\x1b\[[\d;]+mstill red\x1b\[0m\nName: \nkill rat\nBye\n$/);
+	});
+
+	it("ends with status 1 and the reason when it can't connect", async () => {
+		const game = await startGame();
+		await game.stop();
+		const run = play(game, "--json");
+		expect(await run.status).toBe(1);
+		expect(run.stderr).toMatch(/^Connection refused/);
+		expect(run.events().at(-1).type).toBe("end");
+	});
+
+	it("reports a session as JSON, and never its password", async () => {
+		const game = await startGame(player => {
+			player.gmcp("Char.Status", { title: "the Bold" });
+			player.gmcp("Room.Info", { num: 7, name: "Gate", area: "Town", exits: { n: 8 } });
+			player.gmcp("Comm.Channel", { chan: "say", player: "Eve", msg: "hi" });
+			player.hideInput(true);
+			player.send("\x1b[38;2;9;0;0mPassword: ");
+		});
+		const run = play(game, "--json");
+		await expect.poll(() => run.events("password"), PATIENTLY).toEqual([{ type: "password", open: true }]);
+		run.write("c4nary\n");
+		await expect.poll(() => game.commands(), PATIENTLY).toEqual(["c4nary"]);
+		game.players[0].socket.end();
+		await run.status;
+		expect(run.stdout + run.stderr).not.toContain("c4nary");
+		expect(run.events().filter(event => event.origin !== "client")).toMatchObject([
+			{ type: "partial", text: "Password: " },
+			{ type: "password", open: true },
+			{ type: "line", text: "Password: ", prompt: true, origin: "server", spans: [{ fg: "#090000", bg: null, bold: false, underline: false }] },
+			{ type: "password", open: false },
+			{
+				type: "end",
+				variables: { "Char.Status.title": "the Bold" },
+				rooms: [{ id: "7", name: "Gate", area: "Town", exits: [{ direction: "north", toRoomId: "8" }] }],
+				chat: [{ channel: "say", from: "Eve", text: "hi" }]
+			}
+		]);
+	});
+
+	it("speaks Latin-1 when asked", async () => {
+		const game = await startGame(Buffer.from("café\r\n", "latin1"));
+		const run = play(game, "--encoding", "latin-1");
+		run.write("éÿ\n");
+		await expect.poll(() => run.stdout, PATIENTLY).toContain("café");
+		await expect.poll(() => game.players[0].received().toString("hex"), PATIENTLY).toBe("e9ffff0d0a");
+	});
+
+	it("restarts a plugin when its file changes, even one that had failed", async () => {
+		const game = await startGame();
+		const file = scratchFile("greeter.lua", `error("x")`);
+		const run = play(game, "--json", "--plugin", file);
+		await expect.poll(() => game.players.length, PATIENTLY).toBe(1);
+		renameSync(scratchFile("new.lua", `onGMCP("$connect", function() send("hello") end)`), file);
+		await expect.poll(() => game.commands(), PATIENTLY).toEqual(["hello"]);
+		expect(run.events("error")).toMatchObject([{ plugin: "greeter", message: "x", line: 1 }]);
+	});
+});

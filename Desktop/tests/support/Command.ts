@@ -1,0 +1,47 @@
+import { spawn } from "node:child_process";
+import { once } from "node:events";
+import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { fileURLToPath } from "node:url";
+import { onTestFinished } from "vitest";
+import { GameServer } from "../../../Mobile/tests/browser/support/GameServer";
+
+export const COMMAND = fileURLToPath(new URL("../../../dist/mud-client.js", import.meta.url));
+
+/** Polling for a new process needs longer than Vitest's default on a busy machine. */
+export const PATIENTLY = { timeout: 30_000 };
+
+export function scratchFile(name, content) {
+	const folder = mkdtempSync(join(tmpdir(), "mud-client-command-"));
+	onTestFinished(() => rmSync(folder, { recursive: true }));
+	writeFileSync(join(folder, name), content);
+	return join(folder, name);
+}
+
+export async function startGame(greeting) {
+	const game = await new GameServer(greeting).start();
+	onTestFinished(() => game.stop());
+	return game;
+}
+
+export function startProgram(program, parameters, options) {
+	const child = spawn(program, parameters.map(String), options);
+	const run = {
+		stdout: "",
+		stderr: "",
+		status: once(child, "close").then(([status]) => status),
+		write: text => child.stdin.write(text),
+		endInput: () => child.stdin.end(),
+		events: type => run.stdout.split("\n").slice(0, -1).map(line => JSON.parse(line)).filter(event => !type || event.type === type)
+	};
+	child.stdout.setEncoding("utf8").on("data", text => run.stdout += text);
+	child.stderr.setEncoding("utf8").on("data", text => run.stderr += text);
+	onTestFinished(() => void child.kill());
+	return run;
+}
+
+/** Starts the built command. */
+export function mudClient(...parameters) {
+	return startProgram(process.execPath, [COMMAND, ...parameters]);
+}
