@@ -20,7 +20,8 @@ function readList(args: Arguments): [number, LuaValue][] {
 	if (!entries.every(entry => typeof entry[0] === "number")) {
 		throw args.error(1, "a list of shapes expected, as in { { shape = ... } }");
 	}
-	return (entries as [number, LuaValue][]).sort((a, b) => a[0] - b[0]);
+	const items = entries as [number, LuaValue][];
+	return items.every((item, index) => item[0] === index + 1) ? items : items.sort((a, b) => a[0] - b[0]);
 }
 
 function readShapes(args: Arguments, sandbox: Sandbox): Shape[] {

@@ -25,8 +25,10 @@ export const onGMCP: Call = (args, runtime) => {
 
 	const registration = new HandlerRegistration(runtime, "handlers", handler);
 	const { script } = registration;
+	const { line } = handler;
 	const delivery = (message: GameMessage, replayed: boolean): Job => ({
 		script,
+		line,
 		work: () => void registration.call([message.data, message.name, replayed], false),
 		describe: () => describeMessage(message)
 	});

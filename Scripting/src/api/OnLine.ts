@@ -36,7 +36,7 @@ function readOptions(args: Arguments): LineOptions {
 }
 
 function compileRegex(source: string, { script, sandbox }: Runtime): Matcher | string {
-	sandbox.spend(source.length * STEP_COSTS.regexCharacter);
+	sandbox.spend(STEP_COSTS.regex + source.length * STEP_COSTS.regexCharacter);
 	const regex = script.host.compileRegex(source);
 	if (typeof regex === "string") {
 		return regex;
@@ -75,10 +75,12 @@ export const onLine: Call = (args, runtime) => {
 	const isLast = options.once ?? false;
 	const registration = new HandlerRegistration(runtime, "handlers", handler, matcher.bytes);
 	const { script } = registration;
+	const { line } = handler;
 	const tryLine = (event: LineEvent, runHandler: boolean): boolean => {
 		let matched = false;
 		runtime.handle(event, {
 			script,
+			line,
 			work() {
 				const { text } = event;
 				const captures = registration.active ? matcher.match(text) : null;

@@ -3,7 +3,7 @@ import type { Arguments } from "../arguments/Arguments";
 import { aTable, aText, quote } from "../arguments/Checks";
 import { sanitiseHtml } from "../html/Sanitiser";
 import { fillTemplate } from "../html/Template";
-import { MEMORY_COSTS, STEP_COSTS, stepsToCopy } from "../plugin/Costs";
+import { MEMORY_COSTS, STEP_COSTS, stepsToSanitise } from "../plugin/Costs";
 import { LimitError } from "../sandbox/Errors";
 import { LIMITS } from "../sandbox/Limits";
 import type { Sandbox } from "../sandbox/Sandbox";
@@ -11,7 +11,7 @@ import type { LuaTable } from "../sandbox/values/LuaTable";
 import { typeName } from "../sandbox/values/Values";
 import type { Method } from "./Call";
 
-const MAX_BYTES_PER_CHARACTER = 3;
+const BEYOND_ASCII = /[^\x00-\x7f]/;
 const LIST_INDEX = /^\d+$/;
 
 /** The page is kept as it was given and as it is shown. */
@@ -22,7 +22,7 @@ function tooLarge(): LimitError {
 }
 
 function checkSize(html: string): void {
-	if (html.length > LIMITS.htmlBytes || (html.length * MAX_BYTES_PER_CHARACTER > LIMITS.htmlBytes && Buffer.byteLength(html) > LIMITS.htmlBytes)) {
+	if (html.length > LIMITS.htmlBytes || (BEYOND_ASCII.test(html) && Buffer.byteLength(html) > LIMITS.htmlBytes)) {
 		throw tooLarge();
 	}
 }
@@ -47,12 +47,10 @@ function fill(template: string, values: LuaTable, args: Arguments, sandbox: Sand
 export const setHtml: Method = (widget, args, { sandbox }) => {
 	const template = args.required(1, aText);
 	const values = args.optional(2, aTable);
-	checkSize(template);
 	const html = values ? fill(template, values, args, sandbox) : template;
 	checkSize(html);
-	sandbox.spend(stepsToCopy(html));
+	sandbox.spend(stepsToSanitise(html));
 	if (html !== widget.htmlSource) {
-		sandbox.spend((html.split("<").length - 1) * STEP_COSTS.htmlTag);
 		widget.htmlSource = html;
 		widget.show(() => ({ kind: "html", html: sanitiseHtml(html) }), html.length * MEMORY_COSTS.character * COPIES_KEPT);
 	}

@@ -1,3 +1,4 @@
+import { STEP_COSTS } from "../plugin/Costs";
 import { ScriptError } from "../sandbox/Errors";
 import type { Sandbox } from "../sandbox/Sandbox";
 import type { LuaTable } from "../sandbox/values/LuaTable";
@@ -42,6 +43,7 @@ export class Arguments {
 	}
 
 	error(position: number, reason: string): ScriptError {
+		this.sandbox.spend(STEP_COSTS.complaint);
 		return new ScriptError(`bad argument #${position} to '${this.callName}' (${reason})`);
 	}
 

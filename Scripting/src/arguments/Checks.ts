@@ -57,10 +57,11 @@ export const aName: Check<string> = value => {
 	return value.length > 0 && value.length <= MAX_NAME_LENGTH ? value : new Complaint(`a name of 1 to ${MAX_NAME_LENGTH} characters expected`);
 };
 
-export const aColour: Check<string> = value => {
+export const aColour: Check<string> = (value, sandbox) => {
 	if (typeof value !== "string") {
 		return expected("string", value);
 	}
+	sandbox.spend(value.endsWith(")") ? STEP_COSTS.colourFunction : 0);
 	return toHexWithAlpha(value) === null ? new Complaint(`CSS colour expected, got ${quote(value)}`) : value;
 };
 

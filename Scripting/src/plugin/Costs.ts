@@ -9,12 +9,16 @@ export const STEP_COSTS = {
 	expandedSend: 2000,
 	print: 20,
 	variable: 10,
+	clientValue: 80,
 	widgetUpdate: 20,
-	shape: 10,
+	shape: 14,
+	colourFunction: 15,
 	controlCharacter: 4,
-	htmlTag: 3,
+	markupCharacter: 3,
 	placeholder: 4,
-	regexCharacter: 50,
+	regex: 400,
+	regexCharacter: 40,
+	complaint: 40,
 	suggestion: 200
 } as const;
 
@@ -29,6 +33,9 @@ export const MEMORY_COSTS = {
 
 const CHARACTERS_PER_STEP = 8;
 const CONTROL_CHARACTER = /[\x00-\x1f\x7f-\x9f]/g;
+const MARKUP_CHARACTER = /[<>&]/g;
+
+const countOf = (character: RegExp, text: string): number => text.length - text.replace(character, "").length;
 
 export function stepsToCopy(text: string): number {
 	return Math.ceil(text.length / CHARACTERS_PER_STEP);
@@ -36,7 +43,11 @@ export function stepsToCopy(text: string): number {
 
 /** Runs of plain text are quick to parse. Each colour, tab and line break is work of its own. */
 export function stepsToParse(ansi: string): number {
-	return stepsToCopy(ansi) + (ansi.length - ansi.replace(CONTROL_CHARACTER, "").length) * STEP_COSTS.controlCharacter;
+	return stepsToCopy(ansi) + countOf(CONTROL_CHARACTER, ansi) * STEP_COSTS.controlCharacter;
+}
+
+export function stepsToSanitise(html: string): number {
+	return stepsToCopy(html) + countOf(MARKUP_CHARACTER, html) * STEP_COSTS.markupCharacter;
 }
 
 /** For text that the app keeps beyond the plugin's own memory. A plain slice would keep the whole of a long string alive. */

@@ -14,7 +14,7 @@ export class RunningPlugin {
 
 	private runtime: Runtime | null = null;
 
-	private peakEventSteps = 0;
+	private lastUsage: PluginUsage = { peakEventSteps: 0, memoryBytes: 0 };
 
 	constructor(private readonly source: string, host: PluginHost) {
 		this.script = new Script(host);
@@ -24,7 +24,10 @@ export class RunningPlugin {
 		if (this.runtime || this.script.ended) {
 			return;
 		}
-		const runtime = new Runtime("plugin", () => this.stop());
+		const runtime = new Runtime("plugin", () => {
+			this.lastUsage = this.usage();
+			this.stop();
+		});
 		this.runtime = runtime;
 		installApi(runtime);
 		runtime.load({
@@ -36,13 +39,14 @@ export class RunningPlugin {
 
 	/** Removes all that the plugin registered. It is safe at any time, also in the middle of one of its handlers. */
 	stop(): void {
-		this.peakEventSteps = this.runtime?.peakEventSteps ?? this.peakEventSteps;
 		this.runtime?.sandbox.close();
 		this.runtime = null;
 		this.script.end();
 	}
 
+	/** It walks the whole state. After a failure it gives the figures at that moment. */
 	usage(): PluginUsage {
-		return { peakEventSteps: this.runtime?.peakEventSteps ?? this.peakEventSteps, memoryBytes: this.runtime?.sandbox.memoryBytes() ?? 0 };
+		const { runtime } = this;
+		return runtime ? { peakEventSteps: runtime.peakEventSteps, memoryBytes: runtime.sandbox.memoryBytes() } : this.lastUsage;
 	}
 }

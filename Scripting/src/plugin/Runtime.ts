@@ -10,6 +10,9 @@ const SUSTAINED_LIMIT = `sustained work limit passed: more than ${LIMITS.sustain
 /** One entry into Lua on a script's behalf. */
 export interface Job {
 	readonly script: Script;
+
+	/** Where its handler starts. It is blamed for a limit that is passed while no Lua runs, as in matching the handler's pattern. */
+	readonly line?: number | null;
 	work(): void;
 
 	/** What was being handled, asked only after a failure. */
@@ -36,7 +39,7 @@ export class Runtime {
 
 	private eventBudget = 0;
 
-	/** @param beforeReport Called when a script has failed and ended, before its host is told. */
+	/** @param beforeReport Called when a script has failed, before it ends and its host is told. */
 	constructor(chunkName: string, private readonly beforeReport: () => void) {
 		this.sandbox = new Sandbox(chunkName);
 	}
@@ -104,11 +107,21 @@ export class Runtime {
 		}
 	}
 
-	private fail({ script, describe }: Job, { message, line, traceback }: ScriptFailure): void {
-		const wasSustained = this.eventBudget < LIMITS.eventSteps && this.sandbox.eventSteps >= this.eventBudget;
-		const reason = wasSustained ? SUSTAINED_LIMIT + (line === null ? "" : ` (line ${line})`) : message;
-		script.end();
+	private fail(job: Job, failure: ScriptFailure): void {
+		const line = failure.line ?? job.line ?? null;
+		const message = this.messageOf(failure, line);
+		this.peakEventSteps = Math.max(this.peakEventSteps, this.sandbox.eventSteps);
 		this.beforeReport();
-		script.host.failed({ message: reason, line, traceback, hint: hintFor(reason), event: describe() });
+		job.script.end();
+		job.script.host.failed({ message, line, traceback: failure.traceback, hint: hintFor(message), event: job.describe() });
+	}
+
+	/** The sustained limit is enforced as a smaller budget, so that the stop falls on a line of the plugin. */
+	private messageOf(failure: ScriptFailure, line: number | null): string {
+		const place = line === null ? "" : ` (line ${line})`;
+		if (this.eventBudget < LIMITS.eventSteps && this.sandbox.eventSteps >= this.eventBudget) {
+			return SUSTAINED_LIMIT + place;
+		}
+		return this.sandbox.stopped && failure.line === null ? failure.message + place : failure.message;
 	}
 }

@@ -28,6 +28,9 @@ class PlainReader {
 
 	private atWordStart = true;
 
+	/** A line of nothing but actions is left out, since they are shown as buttons. */
+	private lineHasOwnText = false;
+
 	private action: { readonly id: string; label: string } | null = null;
 
 	private preformattedDepth = 0;
@@ -57,6 +60,9 @@ class PlainReader {
 		}
 		if (this.action) {
 			this.action.label += text;
+		}
+		else if (text.trim() !== "") {
+			this.lineHasOwnText = true;
 		}
 		const collapsed = text.replace(/[ \t\r\n\f]+/g, " ");
 		const flowed = this.atWordStart && collapsed.startsWith(" ") ? collapsed.slice(1) : collapsed;
@@ -94,10 +100,10 @@ class PlainReader {
 	}
 
 	private endLine(): void {
-		const line = this.line.trimEnd();
-		if (line !== "") {
-			this.lines.push(line);
+		if (this.lineHasOwnText) {
+			this.lines.push(this.line.trimEnd());
 		}
+		this.lineHasOwnText = false;
 		this.line = "";
 		this.atWordStart = true;
 	}

@@ -8,32 +8,35 @@ const MAX_LINES = 2000;
 
 /** A text widget's last lines, each counted as the plugin's memory while it is kept. */
 export class TextLog {
-	private readonly entries: { readonly line: WidgetLine; readonly release: Cancel }[] = [];
+	/** By line id, since dropping an array's first item is slow without a JIT. */
+	private readonly entries = new Map<number, { readonly line: WidgetLine; readonly release: Cancel }>();
 
 	private nextId = 0;
 
 	constructor(private readonly sandbox: Sandbox) {}
 
 	lines(): WidgetLine[] {
-		return this.entries.map(entry => entry.line);
+		return Array.from(this.entries.values(), entry => entry.line);
 	}
 
 	append(lines: readonly StyledText[]): void {
 		const added = lines.slice(-MAX_LINES);
-		this.dropOldest(this.entries.length + added.length - MAX_LINES);
+		this.dropOldest(this.entries.size + added.length - MAX_LINES);
 		for (const content of added) {
 			const release = this.sandbox.reserve(MEMORY_COSTS.widgetLine + content.size * MEMORY_COSTS.character);
-			this.entries.push({ line: { id: this.nextId++, content }, release });
+			this.entries.set(this.nextId, { line: { id: this.nextId++, content }, release });
 		}
 	}
 
 	clear(): void {
-		this.dropOldest(this.entries.length);
+		this.dropOldest(this.entries.size);
 	}
 
 	private dropOldest(count: number): void {
-		if (count > 0) {
-			this.entries.splice(0, count).forEach(entry => entry.release());
+		const first = this.nextId - this.entries.size;
+		for (let id = first; id < first + count; id++) {
+			this.entries.get(id)!.release();
+			this.entries.delete(id);
 		}
 	}
 }

@@ -73,7 +73,7 @@ describe("onLine", () => {
 	it("tries a pattern without running its handler", () => {
 		const host = start(`onLine({pattern = "^a$", once = true}, print)`);
 		const [watcher] = host.lineWatchers;
-		expect([watcher!.matches!(new FakeLine("a")), watcher!.matches!(new FakeLine("ab"))]).toEqual([true, false]);
+		expect([watcher!.matches(new FakeLine("a")), watcher!.matches(new FakeLine("ab"))]).toEqual([true, false]);
 		expect(host.printed).toEqual([]);
 	});
 
@@ -99,10 +99,10 @@ describe("onLine", () => {
 		expect(host.failure).toMatchObject({ message: expect.stringMatching(/^step limit/), event: { kind: "line", ansi: "both", prompt: false } });
 	});
 
-	it.each([`onLine(".-.-.-.-.-[bc]", print)`, `for _ = 1, 20 do onLine({regex = "z"}, print) end`])("charges for matching in %s", source => {
+	it.each([`onLine(".-.-.-.-.-[bc]", function() end)`, `for _ = 1, 20 do onLine({regex = "z"}, function() end) end`])("charges for matching in %s", source => {
 		const host = start(source);
 		host.line("a".repeat(60_000));
-		expect(host.failure).toMatchObject({ message: expect.stringMatching(/^step limit/) });
+		expect(host.failure).toMatchObject({ message: expect.stringMatching(/^step limit.* \(line 1\)$/), line: 1 });
 	});
 
 	it("allows 2,000 live handlers, not counting cancelled ones", () => {

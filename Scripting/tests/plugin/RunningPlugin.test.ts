@@ -107,13 +107,14 @@ describe("limits", () => {
 		expect(errorOf(`local long = ("x"):rep(1e5) while true do ${call} end`)).toMatch(/limit passed.*\(line 1\)$/);
 	});
 
-	it("show in the usage, also after a stop", () => {
+	it("show in the usage, also as it was at a failure", () => {
 		const host = new FakeHost();
-		const plugin = host.run(`${burn(500_000)} kept = ("x"):rep(1e6) onLine(function() ${burn(100_000)} end)`);
+		const plugin = host.run(`${burn(500_000)} kept = ("x"):rep(1e6) onLine(function(text) ${burn(100_000)} if text == "fail" then ${burn(100_000)} error() end end)`);
 		host.line("x");
-		expect(plugin.usage().memoryBytes).toBeGreaterThan(1e6);
-		plugin.stop();
 		expect(plugin.usage().peakEventSteps / 100_000).toBeCloseTo(1);
+		host.line("fail");
+		expect(plugin.usage().peakEventSteps / 100_000).toBeCloseTo(2);
+		expect(plugin.usage().memoryBytes).toBeGreaterThan(1e6);
 	});
 });
 

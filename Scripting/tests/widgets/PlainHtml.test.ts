@@ -8,6 +8,10 @@ describe("toPlainHtml", () => {
 		expect(toPlainHtml(html).text).toBe("Ann & Bo\nHP  3\n• sword\n• shield\n(worn)\n a\n  b\nMap 1 / 4");
 	});
 
+	it("leaves out a line that holds only actions", () => {
+		expect(toPlainHtml(`<p>Go <a href="action:n">north</a></p><p><a href="action:a">A</a> <a href="action:b">B</a></p>`).text).toBe("Go north");
+	});
+
 	it("lists the actions, each with something to read", () => {
 		expect(toPlainHtml(`<a href="action:heal"> <b>Heal</b> me</a><a>Nowhere</a><a href="action:rest"></a>`).actions)
 			.toEqual([{ id: "heal", label: "Heal me" }, { id: "rest", label: "rest" }]);
