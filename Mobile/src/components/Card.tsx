@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useId } from "react";
 import { View } from "react-native";
 import type { IconName } from "@/constants/Icons";
 import { themedStyles } from "@/theme/Theme";
@@ -32,6 +32,7 @@ interface Props {
 
 export function Card({ title, caption = [], icon, failed, disabled, onPress, onLongPress, leading, trailing, children }: Props): ReactNode {
 	const styles = useStyles();
+	const captionId = useId();
 	const captions = [caption].flat().filter(Boolean);
 	const mainStyle = [styles.main, Boolean(leading) && styles.afterLeading];
 	const main = (
@@ -39,7 +40,7 @@ export function Card({ title, caption = [], icon, failed, disabled, onPress, onL
 			{icon && <View style={[styles.badge, failed && styles.failedBadge]}><Icon name={icon} size={22} colour={failed ? "danger" : "accent"} /></View>}
 			<View style={styles.texts}>
 				<AppText variant="strong" numberOfLines={2}>{title}</AppText>
-				{captions.map((line, index) => <AppText key={index} variant="secondary" numberOfLines={2}>{line}</AppText>)}
+				<View id={captionId}>{captions.map((line, index) => <AppText key={index} variant="secondary" numberOfLines={2}>{line}</AppText>)}</View>
 			</View>
 		</>
 	);
@@ -49,7 +50,15 @@ export function Card({ title, caption = [], icon, failed, disabled, onPress, onL
 				{leading}
 				{onPress
 					? (
-							<Touchable label={title} accessibilityHint={captions.join(". ")} disabled={disabled} onPress={onPress} onLongPress={onLongPress} style={mainStyle}>
+							<Touchable
+								label={title}
+								accessibilityHint={captions.join(". ")}
+								aria-describedby={captionId}
+								disabled={disabled}
+								onPress={onPress}
+								onLongPress={onLongPress}
+								style={mainStyle}
+							>
 								{main}
 							</Touchable>
 						)

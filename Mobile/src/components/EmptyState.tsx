@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import type { IconName } from "@/constants/Icons";
+import { useWindowShape } from "@/hooks/UseWindowShape";
 import { themedStyles } from "@/theme/Theme";
 import { RADIUS, SPACE } from "@/theme/Tokens";
 import { AppText } from "./AppText";
@@ -20,9 +21,10 @@ interface Props {
 /** Fills its parent, and scrolls where that is too small. */
 export function EmptyState({ icon, title, message, children }: Props): ReactNode {
 	const styles = useStyles();
+	const { short } = useWindowShape();
 	return (
 		<ScrollView contentContainerStyle={styles.content}>
-			<View style={styles.badge}><Icon name={icon} size={36} colour="accent" /></View>
+			{!short && <View style={styles.badge}><Icon name={icon} size={36} colour="accent" /></View>}
 			<AppText role="heading" aria-level={2} variant="heading" style={styles.text}>{title}</AppText>
 			{message ? <AppText variant="secondary" style={styles.text}>{message}</AppText> : null}
 			{children ? <View style={styles.actions}>{children}</View> : null}

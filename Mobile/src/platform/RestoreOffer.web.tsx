@@ -3,7 +3,7 @@ import { useEffect, useState, type ReactNode } from "react";
 import { t } from "@mud-client/locales";
 import { Banner } from "@/components/Banner";
 import { useClient } from "@/hooks/UseClient";
-import { describeError } from "@/utils/Errors";
+import { describeError } from "@mud-client/engine/utils/Errors";
 import { isEmpty, restoreNewestCopy } from "./desktop/Copies";
 import { launcherStatus } from "./desktop/LauncherLink";
 

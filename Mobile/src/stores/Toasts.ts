@@ -1,6 +1,6 @@
 import { create } from "zustand";
 import type { Action } from "@/types/Action";
-import { describeError } from "@/utils/Errors";
+import { describeError } from "@mud-client/engine/utils/Errors";
 
 export interface Toast {
 	readonly id: number;

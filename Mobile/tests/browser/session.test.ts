@@ -87,6 +87,13 @@ describe("the command field", () => {
 		expect(await isFocused(app, "Command")).toBe(true);
 	});
 
+	test("gets what is typed after a click on the output", async () => {
+		const { app, game } = await playing("A mossy cellar.\r\n");
+		await app.text("A mossy cellar.").click();
+		await app.page.keyboard.type("look\n");
+		await expect.poll(() => game.commands()).toEqual(["look"]);
+	});
+
 	test("walks the history by the arrow keys, and comes back to what was being typed", async () => {
 		const { app } = await playing();
 		await app.send("north");

@@ -1,6 +1,7 @@
 import { beforeEach, describe, expect, jest, test } from "@jest/globals";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { AccessibilityInfo, BackHandler, Platform } from "react-native";
+import { AccessibilityInfo, BackHandler, Dimensions, Platform } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { addProfile, connect, fill, mountApp, play, press, send, setOnline } from "./support/Harness";
 
 const WILL_ECHO = Buffer.of(255, 251, 1);
@@ -21,6 +22,23 @@ describe("the keyboard", () => {
 			view = view.parent;
 		}
 		expect(view?.props).toMatchObject({ behavior: "padding", enabled: true });
+	});
+
+	test("takes the header's place where it leaves little room", async () => {
+		await play();
+		const height = Dimensions.get("window").height - 200;
+		const state = jest.mocked(useKeyboardState);
+		const closed = state.getMockImplementation()!;
+		state.mockImplementation(select => closed(keyboard => select!({ ...keyboard, isVisible: true, height })));
+		try {
+			await press("Chat");
+			await press("Back");
+			await screen.findByLabelText("Command");
+			expect(screen.queryByRole("button", { name: "Close session" })).toBeNull();
+		}
+		finally {
+			state.mockImplementation(closed);
+		}
 	});
 
 	test("offers digits for numbers, and hides a password", async () => {

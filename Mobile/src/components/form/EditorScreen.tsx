@@ -3,7 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useRef, useState } from "react";
 import { useBackButton } from "@/hooks/UseBackButton";
 import { confirmDiscard } from "@/stores/Prompts";
-import { describeError } from "@/utils/Errors";
+import { describeError } from "@mud-client/engine/utils/Errors";
 import { Banner } from "../Banner";
 import { Button } from "../Button";
 import { Screen, type ScreenProps } from "../Screen";

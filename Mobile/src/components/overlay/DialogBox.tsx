@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { useIsCramped } from "@/hooks/UseIsCramped";
 import { themedStyles } from "@/theme/Theme";
 import { RADIUS, SHADOW, SPACE } from "@/theme/Tokens";
 import { AppText } from "../AppText";
@@ -18,15 +19,26 @@ export interface DialogBoxProps {
 /** A box over a scrim that fills its parent. */
 export function DialogBox({ title, actions, scroll = true, onScrimPress, children }: DialogBoxProps & { onScrimPress?: () => void }): ReactNode {
 	const styles = useStyles();
+	const heading = <AppText role="heading" variant="heading" numberOfLines={3} style={styles.title}>{title}</AppText>;
+	const buttons = actions ? <View style={styles.actions}>{actions}</View> : null;
+
+	// With a keyboard over most of the window, a fixed title and buttons would leave no room for the field.
+	const allScrolls = useIsCramped() && scroll;
 	return (
 		<View style={styles.scrim}>
 			{onScrimPress && <Pressable aria-hidden tabIndex={-1} onPress={onScrimPress} style={StyleSheet.absoluteFill} />}
-			<View style={styles.box}>
-				<AppText role="heading" variant="heading" numberOfLines={3} style={styles.title}>{title}</AppText>
+			<View style={[styles.box, allScrolls && styles.tightBox]}>
+				{!allScrolls && heading}
 				{scroll
-					? <ScrollView keyboardShouldPersistTaps="handled" style={styles.shrinking} contentContainerStyle={styles.content}>{children}</ScrollView>
+					? (
+							<ScrollView keyboardShouldPersistTaps="handled" style={styles.shrinking}>
+								{allScrolls && heading}
+								<View style={styles.content}>{children}</View>
+								{allScrolls && buttons}
+							</ScrollView>
+						)
 					: <View style={[styles.shrinking, styles.content]}>{children}</View>}
-				{actions ? <View style={styles.actions}>{actions}</View> : null}
+				{!allScrolls && buttons}
 			</View>
 		</View>
 	);
@@ -44,6 +56,7 @@ const useStyles = themedStyles(colours => ({
 		borderRadius: RADIUS.dialog,
 		boxShadow: SHADOW.raised
 	},
+	tightBox: { paddingVertical: SPACE.small },
 	title: { flexShrink: 0, paddingHorizontal: SPACE.dialog },
 	shrinking: { flexGrow: 0, flexShrink: 1 },
 	content: { paddingHorizontal: SPACE.dialog, paddingVertical: SPACE.tight, gap: SPACE.card },

@@ -7,7 +7,7 @@ import { Button } from "@/components/Button";
 import { Input } from "@/components/Input";
 import { DialogBox } from "@/components/overlay/DialogBox";
 import { useBackButton } from "@/hooks/UseBackButton";
-import { useEscapeKey } from "@/hooks/UseEscapeKey";
+import { useEscapeKey } from "@/hooks/UsePageKeys";
 
 /** Covers its own session and no more, so that the header still leads to the others. */
 export function PasswordPrompt({ session, text }: { session: Session; text: string }): ReactNode {

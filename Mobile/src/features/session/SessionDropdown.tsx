@@ -2,7 +2,7 @@ import type { Session } from "@mud-client/engine/session/Session";
 import type { ReactNode } from "react";
 import { Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useBackButton } from "@/hooks/UseBackButton";
-import { useEscapeKey } from "@/hooks/UseEscapeKey";
+import { useEscapeKey } from "@/hooks/UsePageKeys";
 import { themedStyles } from "@/theme/Theme";
 import { RADIUS, SHADOW, SPACE } from "@/theme/Tokens";
 import { SessionTab } from "./SessionTab";

@@ -9,6 +9,7 @@ import { Icon } from "@/components/Icon";
 import { IconButton } from "@/components/IconButton";
 import { Touchable } from "@/components/Touchable";
 import { useClient } from "@/hooks/UseClient";
+import { useIsCramped } from "@/hooks/UseIsCramped";
 import { confirm } from "@/stores/Prompts";
 import { selectSession } from "@/stores/SessionViews";
 import { themedStyles } from "@/theme/Theme";
@@ -30,6 +31,7 @@ export function SessionHeader({ sessions, selected, children }: Props): ReactNod
 	const client = useClient();
 	const navigation = useNavigation();
 	const [dropdownOpen, setDropdownOpen] = useState(false);
+	const cramped = useIsCramped();
 	const { left, right } = useSafeAreaInsets();
 	const { shown, hidden } = splitTabs(sessions, selected, useSafeAreaFrame().width - left - right - 2 * TOUCH_TARGET);
 
@@ -57,7 +59,7 @@ export function SessionHeader({ sessions, selected, children }: Props): ReactNod
 
 	return (
 		<>
-			<View style={styles.header}>
+			<View style={[styles.header, cramped && styles.away]}>
 				<IconButton icon="back" label={t("app:back")} onPress={() => navigation.navigate("Servers")} />
 				<View role="tablist" style={styles.tabs}>
 					{shown.map(session => (
@@ -82,6 +84,7 @@ export function SessionHeader({ sessions, selected, children }: Props): ReactNod
 
 const useStyles = themedStyles(colours => ({
 	header: { flexDirection: "row", alignItems: "center", paddingVertical: SPACE.tight, borderBottomWidth: 1, borderBottomColor: colours.line },
+	away: { display: "none" },
 	tabs: { flex: 1, flexDirection: "row" },
 	tab: { flex: 1, maxWidth: TAB_WIDTH.max },
 	more: { width: OVERFLOW_WIDTH, flexDirection: "row", alignItems: "center", justifyContent: "flex-end" },

@@ -1,6 +1,6 @@
 import type { Session } from "@mud-client/engine/session/Session";
 import { t } from "@mud-client/locales";
-import type { ReactNode } from "react";
+import { type ReactNode, useId } from "react";
 import { type StyleProp, View, type ViewStyle } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Touchable } from "@/components/Touchable";
@@ -25,6 +25,7 @@ export function SessionTab({ session, selected = false, onPress, style }: Props)
 	const asksPassword = useLive(session.passwordPrompt) !== null;
 	const twins = useLive(useClient().sessions).filter(other => other.profileId === session.profileId);
 	const number = twins.indexOf(session) + 1;
+	const captionId = useId();
 	const caption = t(asksPassword && !selected ? "session:needsPassword" : `session:states.${state}`);
 
 	return (
@@ -33,6 +34,7 @@ export function SessionTab({ session, selected = false, onPress, style }: Props)
 			aria-selected={selected}
 			label={number > 1 ? t("session:numbered", { name, number }) : name}
 			accessibilityHint={caption}
+			aria-describedby={captionId}
 			onPress={onPress}
 			style={[styles.tab, selected && styles.selected, style]}
 		>
@@ -42,7 +44,7 @@ export function SessionTab({ session, selected = false, onPress, style }: Props)
 					<AppText variant="label" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.name}>{name}</AppText>
 					{number > 1 && <AppText variant="label" colour="accent" maxFontSizeMultiplier={1.3}>{number}</AppText>}
 				</View>
-				<AppText variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.3}>{caption}</AppText>
+				<AppText id={captionId} variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.3}>{caption}</AppText>
 			</View>
 		</Touchable>
 	);

@@ -5,7 +5,9 @@ import { Platform, StyleSheet, type TextInput, View } from "react-native";
 import type { FollowListHandle } from "@/components/list/FollowList";
 import { WriteErrorBanner } from "@/components/WriteErrorBanner";
 import { useLive } from "@/hooks/UseLive";
+import { usePageKeys } from "@/hooks/UsePageKeys";
 import { useWindowShape } from "@/hooks/UseWindowShape";
+import { useOpenDialogs } from "@/stores/OpenDialogs";
 import { viewOf } from "@/stores/SessionViews";
 import { GaugeStrip } from "../gauges/GaugeStrip";
 import { WidgetDocks } from "../widgets/WidgetDocks";
@@ -37,6 +39,13 @@ export function SessionView({ session }: { session: Session }): ReactNode {
 		}
 		wantsFocus.current = covered;
 	}, [covered]);
+
+	// After a click on the output or on a button, typing still goes to the game.
+	usePageKeys(event => {
+		if (/^\S$/.test(event.key) && !event.ctrlKey && !event.metaKey && !prompt && useOpenDialogs.getState() === 0) {
+			field.current?.focus();
+		}
+	});
 
 	function fillField(command: string): void {
 		viewOf(session).draft.setState(command);

@@ -5,7 +5,7 @@ import { MAX_PLUGIN_FILE_BYTES } from "@mud-client/scripting/plugin/PluginSource
 import { pickFile, shareFile } from "@/platform/Files";
 import { confirm } from "@/stores/Prompts";
 import { showToast } from "@/stores/Toasts";
-import { describeError } from "@/utils/Errors";
+import { describeError } from "@mud-client/engine/utils/Errors";
 import { forgetEditing } from "./Drafts";
 import { fromFile, toFile } from "./PluginFiles";
 import { findByName, pluginFrom } from "./PluginRecords";

@@ -5,7 +5,7 @@ import { t } from "@mud-client/locales";
 import type { PluginFailure } from "@mud-client/scripting/types/PluginFailure";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useClient } from "@/hooks/UseClient";
-import { describeError } from "@/utils/Errors";
+import { describeError } from "@mud-client/engine/utils/Errors";
 import type { EditorStore } from "../editor/EditorStore";
 import { keepFeed, readFeed } from "../library/Drafts";
 import { TrialLog } from "./TrialLog";
