@@ -6,7 +6,8 @@ import { TelnetParser } from "@mud-client/protocol/telnet/TelnetParser";
 import type { Cancel } from "@mud-client/protocol/types/Cancel";
 import { createDecoder, encodeText } from "@mud-client/protocol/utils/TextCodec";
 import { milliseconds } from "@mud-client/protocol/utils/Time";
-import type { Clock, MudTransport } from "../types/Platform";
+import { ScriptedTransport } from "../trial/ScriptedTransport";
+import type { Clock } from "../types/Platform";
 import { PracticeGame } from "./PracticeGame";
 
 const PULSE = milliseconds(2000);
@@ -14,13 +15,13 @@ const PULSE = milliseconds(2000);
 const ignore = (): void => {};
 
 /** The practice world, as a telnet server at the other end of a socket. */
-export class PracticeTransport implements MudTransport {
+export class PracticeTransport extends ScriptedTransport {
 	private readonly game = new PracticeGame({
 		line: text => this.queue(encodeText(`${text}\r\n`, "utf-8")),
 		prompt: text => this.queue(encodeText(text, "utf-8"), commandFrame(COMMAND.GA)),
 		gmcp: (name, data) => this.queue(...this.gmcpEnabled ? [gmcpFrame(name, JSON.stringify(data))] : []),
 		hangUp: () => {
-			this.state = "closing";
+			this.hungUp = true;
 		}
 	});
 
@@ -34,62 +35,39 @@ export class PracticeTransport implements MudTransport {
 
 	private readonly decode = createDecoder("utf-8");
 
-	private state: "new" | "open" | "closing" | "closed" = "new";
-
 	private gmcpEnabled = false;
 
-	private paused = false;
+	private hungUp = false;
 
 	private incoming = "";
 
-	private outgoing: Uint8Array[] = [];
+	private readonly outgoing: Uint8Array[] = [];
 
-	private cancelDelivery: Cancel | null = null;
+	private cancelFlush: Cancel | null = null;
 
 	private cancelPulse: Cancel | null = null;
 
-	private dataListener: ((bytes: Uint8Array) => void) | null = null;
+	constructor(private readonly clock: Clock) {
+		super({ answer: () => Promise.resolve(), received: bytes => this.parser.receive(bytes) });
+	}
 
-	private closeListener: ((error: Error | null) => void) | null = null;
-
-	constructor(private readonly clock: Clock) {}
-
-	connect(): Promise<void> {
-		if (this.state === "new") {
-			this.state = "open";
+	override async connect(): Promise<void> {
+		await super.connect();
+		if (this.state === "open") {
 			this.queue(commandFrame(COMMAND.WILL, OPTION.GMCP));
 			this.game.welcome();
 			this.schedulePulse();
 		}
-		return Promise.resolve();
 	}
 
-	write(bytes: Uint8Array): void {
-		if (this.state === "open") {
-			this.parser.receive(bytes);
-		}
+	override resume(): void {
+		super.resume();
+		this.queue();
 	}
 
-	onData(listener: (bytes: Uint8Array) => void): void {
-		this.dataListener = listener;
-	}
-
-	onClose(listener: (error: Error | null) => void): void {
-		this.closeListener = listener;
-	}
-
-	pause(): void {
-		this.paused = true;
-	}
-
-	resume(): void {
-		this.paused = false;
-		this.scheduleDelivery();
-	}
-
-	close(): void {
-		this.state = "closed";
-		this.cancelDelivery?.();
+	override close(): void {
+		super.close();
+		this.cancelFlush?.();
 		this.cancelPulse?.();
 	}
 
@@ -104,7 +82,7 @@ export class PracticeTransport implements MudTransport {
 		const lines = (this.incoming + text).split("\r\n");
 		this.incoming = lines.pop()!;
 		for (const line of lines) {
-			if (this.state === "open") {
+			if (!this.hungUp) {
 				this.game.command(line);
 			}
 		}
@@ -113,35 +91,27 @@ export class PracticeTransport implements MudTransport {
 	private schedulePulse(): void {
 		this.cancelPulse = this.clock.after(PULSE, () => {
 			this.schedulePulse();
-			if (this.state === "open") {
-				this.game.pulse();
-			}
+			this.game.pulse();
 		});
 	}
 
+	/** Like a real server's, a reply never arrives inside the call that sent the command. */
 	private queue(...chunks: Uint8Array[]): void {
 		this.outgoing.push(...chunks);
-		this.scheduleDelivery();
-	}
-
-	/** Like a real server's, a reply never arrives inside the call that sent the command. */
-	private scheduleDelivery(): void {
-		if (this.state !== "closed" && this.outgoing.length > 0) {
-			this.cancelDelivery ??= this.clock.after(milliseconds(0), () => this.deliver());
+		if (this.state === "open" && this.outgoing.length > 0) {
+			this.cancelFlush ??= this.clock.after(milliseconds(0), () => this.flush());
 		}
 	}
 
-	private deliver(): void {
-		this.cancelDelivery = null;
+	private flush(): void {
+		this.cancelFlush = null;
 		if (this.paused) {
 			return;
 		}
-		const bytes = Buffer.concat(this.outgoing);
-		this.outgoing = [];
-		this.dataListener?.(bytes);
-		if (this.state === "closing" && this.outgoing.length === 0) {
+		this.deliver(Buffer.concat(this.outgoing.splice(0)));
+		if (this.hungUp && this.outgoing.length === 0) {
+			this.drop();
 			this.close();
-			this.closeListener?.(null);
 		}
 	}
 }
