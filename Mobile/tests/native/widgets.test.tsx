@@ -49,6 +49,8 @@ async function show(source) {
 }
 
 beforeAll(async () => {
+	// CanvasKit needs UTF-16, which Expo's TextDecoder lacks.
+	globalThis.TextDecoder = require("node:util").TextDecoder;
 	globalThis.CanvasKit = await require("canvaskit-wasm/bin/full/canvaskit")({ wasmBinary: require("node:fs").readFileSync("node_modules/canvaskit-wasm/bin/full/canvaskit.wasm") });
 });
 

@@ -1,6 +1,7 @@
 import { FULL_TURN, type ResolvedShape } from "@mud-client/scripting/widgets/Geometry";
 import type { Point } from "@mud-client/scripting/widgets/HitTest";
 import { PaintStyle, type SkCanvas, Skia, type SkPaint, type SkPath, type SkTypeface, StrokeJoin } from "@shopify/react-native-skia";
+import { Platform } from "react-native";
 
 export interface Typefaces {
 	readonly regular: SkTypeface;
@@ -35,6 +36,10 @@ export function pathContains(d: string, { x, y }: Point): boolean {
 function drawText(canvas: SkCanvas, shape: Extract<ResolvedShape, { shape: "text" }>, paint: SkPaint, typefaces: Typefaces): void {
 	const font = Skia.Font(shape.bold ? typefaces.bold : typefaces.regular, shape.size);
 	font.setLinearMetrics(true);
+	// It evens out letters on a coarse screen. On phones the binding throws, and their screens don't need it.
+	if (Platform.OS === "web") {
+		font.setSubpixel(true);
+	}
 	const shift = shape.align === "left" ? 0 : font.getTextWidth(shape.text) * TEXT_ANCHORS[shape.align];
 	canvas.drawText(shape.text, shape.x - shift, shape.y + shape.size * BASELINE_DROP, paint, font);
 	font.dispose();

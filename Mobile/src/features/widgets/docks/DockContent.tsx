@@ -6,6 +6,7 @@ import { DIVIDER, placeWidgets } from "./DockLayout";
 import type { DockState } from "./UseDock";
 
 const SCROLL_REPORT_MS = 50;
+const FADE = 16;
 
 /** A dock's widgets, which scroll when they don't fit. They are placed side by side in one parent, so that a new layout reloads none. */
 export function DockContent({ state: { dock, columns, captioned, preference }, height }: { state: DockState; height: number }): ReactNode {
@@ -16,26 +17,35 @@ export function DockContent({ state: { dock, columns, captioned, preference }, h
 	const viewTop = Math.min(scrolled, Math.max(0, contentHeight - height));
 	const share = 100 / columns.length;
 	return (
-		<ScrollView
-			bounces={false}
-			persistentScrollbar
-			keyboardShouldPersistTaps="always"
-			scrollEventThrottle={SCROLL_REPORT_MS}
-			onScroll={event => setScrolled(event.nativeEvent.contentOffset.y)}
-			contentContainerStyle={{ height: contentHeight }}
-		>
-			{columns.slice(1).map((_, index) => <View key={index} style={[styles.rule, { left: `${(index + 1) * share}%`, height: Math.max(height, contentHeight) }]} />)}
-			{slots.map(({ item, column, top, height: own }) => (
-				<View key={item.key} style={[styles.slot, top > 0 && styles.divided, { top, height: own, left: `${column * share}%`, width: `${share}%` }]}>
-					<WidgetPanel placed={item} captioned={captioned} paused={top >= viewTop + height || top + own <= viewTop} />
-				</View>
-			))}
-		</ScrollView>
+		<>
+			<ScrollView
+				bounces={false}
+				persistentScrollbar
+				keyboardShouldPersistTaps="always"
+				scrollEventThrottle={SCROLL_REPORT_MS}
+				onScroll={event => setScrolled(event.nativeEvent.contentOffset.y)}
+				contentContainerStyle={{ height: contentHeight }}
+			>
+				{columns.slice(1).map((_, index) => <View key={index} style={[styles.rule, { left: `${(index + 1) * share}%`, height: Math.max(height, contentHeight) }]} />)}
+				{slots.map(({ item, column, top, height: own }) => (
+					<View key={item.key} style={[styles.slot, top > 0 && styles.divided, { top, height: own, left: `${column * share}%`, width: `${share}%` }]}>
+						<WidgetPanel placed={item} captioned={captioned} paused={top >= viewTop + height || top + own <= viewTop} />
+					</View>
+				))}
+			</ScrollView>
+			{viewTop >= 1 && <View style={[styles.fade, styles.above]} />}
+			{viewTop + height <= contentHeight - 1 && <View style={[styles.fade, styles.below]} />}
+		</>
 	);
 }
 
 const useStyles = themedStyles(colours => ({
 	slot: { position: "absolute", borderTopWidth: DIVIDER, borderColor: colours.page },
 	divided: { borderColor: colours.row },
-	rule: { position: "absolute", zIndex: 1, width: DIVIDER, backgroundColor: colours.row }
+	rule: { position: "absolute", zIndex: 1, width: DIVIDER, backgroundColor: colours.row },
+
+	// An edge fades out where there is more to scroll to.
+	fade: { position: "absolute", left: -FADE, right: -FADE, height: FADE, pointerEvents: "none", boxShadow: `0 0 ${FADE}px ${FADE / 2}px ${colours.page}` },
+	above: { top: -FADE },
+	below: { bottom: -FADE }
 }));

@@ -13,7 +13,7 @@ export function DockView({ state, size }: { state: DockState; size: number }): R
 	const height = onSide ? sideHeight : size;
 	return (
 		<View style={[styles.dock, styles[state.dock]]} onLayout={onSide ? event => setSideHeight(event.nativeEvent.layout.height) : undefined}>
-			<View style={onSide ? { width: size } : { height }}>
+			<View style={[styles.window, onSide ? { width: size } : { height }]}>
 				{size > 0 && height > 0 && <DockContent state={state} height={height} />}
 			</View>
 			<DockBar state={state} size={size} />
@@ -23,6 +23,7 @@ export function DockView({ state, size }: { state: DockState; size: number }): R
 
 const useStyles = themedStyles(colours => ({
 	dock: { zIndex: 1, backgroundColor: colours.page },
+	window: { overflow: "hidden" },
 	top: { flexDirection: "column" },
 	side: { flexDirection: "row-reverse" },
 	bottom: { flexDirection: "column-reverse" }

@@ -26,5 +26,5 @@ export function PlainHtmlView({ html, onTap }: { html: string; onTap: (tap: Tap)
 const styles = StyleSheet.create({
 	content: { padding: SPACE.small, gap: SPACE.small },
 	actions: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.small },
-	action: { maxWidth: "100%" }
+	action: { flexGrow: 1, maxWidth: "100%", paddingHorizontal: SPACE.small }
 });
