@@ -9,7 +9,7 @@ import { TapArea } from "./TapArea";
 
 export function TextWidget({ widget, lines }: { widget: Widget; lines: readonly WidgetLine[] }): ReactNode {
 	const { fontSize } = useLive(useClient().library.settings);
-	const list = <View style={styles.padded}><LineList label={widget.title} lines={lines} fontSize={fontSize} /></View>;
+	const list = <View style={styles.padded}><LineList label={widget.title} lines={lines} fontSize={fontSize} fromTop /></View>;
 	return widget.tappable ? <TapArea accessible={false} onTap={point => widget.tap({ id: null, ...point })}>{list}</TapArea> : list;
 }
 
