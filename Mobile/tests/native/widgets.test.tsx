@@ -4,23 +4,9 @@ import { Platform } from "react-native";
 import { aPlugin } from "@mud-client/engine/tests/support/SampleRecords";
 import { retryEngine } from "@/features/widgets/html/WebEngine";
 import { addProfile, connect, play, press } from "./support/Harness";
+import { loadCanvasKit } from "./support/WebSkia";
 
-// Real Skia, compiled for the web, stands in for the phone's. Only its view is a fake.
-jest.mock("@shopify/react-native-skia", () => {
-	const Skia = require("@shopify/react-native-skia/lib/commonjs/skia/web").JsiSkApi(globalThis.CanvasKit);
-	const font = require("node:fs").readFileSync(require("node:path").join(process.cwd(), "node_modules/@expo-google-fonts/jetbrains-mono/400Regular/JetBrainsMono_400Regular.ttf"));
-	return {
-		...require("@shopify/react-native-skia/lib/commonjs/skia/types"),
-		Skia,
-		SkiaPictureView: "SkiaPictureView",
-		loadData: async (_source, decode) => decode(Skia.Data.fromBytes(new Uint8Array(font))),
-		createPicture: paint => {
-			const recorder = Skia.PictureRecorder();
-			paint(recorder.beginRecording());
-			return recorder.finishRecordingAsPicture();
-		}
-	};
-});
+jest.mock("@shopify/react-native-skia", () => require("./support/WebSkia").webSkia());
 
 const SHEET = `
 local w = widget{ id = "w", kind = "html", title = "Sheet", onTap = function(tap) send(tap.id) end }
@@ -48,11 +34,7 @@ async function show(source) {
 	return session;
 }
 
-beforeAll(async () => {
-	// CanvasKit needs UTF-16, which Expo's TextDecoder lacks.
-	globalThis.TextDecoder = require("node:util").TextDecoder;
-	globalThis.CanvasKit = await require("canvaskit-wasm/bin/full/canvaskit")({ wasmBinary: require("node:fs").readFileSync("node_modules/canvaskit-wasm/bin/full/canvaskit.wasm") });
-});
+beforeAll(loadCanvasKit);
 
 afterEach(async () => {
 	jest.restoreAllMocks();

@@ -34,6 +34,8 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
 	};
 });
 
+jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("expo-keep-awake", () => ({
 	activateKeepAwakeAsync: async () => Object.assign(mockPhone, { awake: true }),
 	deactivateKeepAwake: async () => Object.assign(mockPhone, { awake: false })

@@ -5,6 +5,8 @@ const WASM = "node_modules/canvaskit-wasm/bin/full/canvaskit.wasm";
 
 /** Await this before anything imports Skia. */
 export async function loadCanvasKit() {
+	// CanvasKit needs UTF-16, which Expo's TextDecoder lacks.
+	globalThis.TextDecoder = require("node:util").TextDecoder;
 	globalThis.CanvasKit = await require("canvaskit-wasm/bin/full/canvaskit")({ wasmBinary: readFileSync(WASM) });
 }
 
