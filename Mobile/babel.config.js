@@ -1,1 +1,6 @@
-module.exports = { presets: ["babel-preset-expo"] };
+module.exports = {
+	presets: ["babel-preset-expo"],
+
+	// Metro handles import() itself, and Jest can't.
+	env: { test: { plugins: ["@babel/plugin-transform-dynamic-import"] } }
+};
