@@ -7,10 +7,10 @@ import { themedStyles } from "@/theme/Theme";
 import { webStyle } from "@/utils/WebStyle";
 import { selectionChanged, textChanged } from "../code/EditorState";
 import { ColouredLine } from "../parts/ColouredLine";
+import { useScrollAxis } from "../parts/UseScrollAxis";
 import type { EditorStore } from "./EditorStore";
 import { handleShortcut } from "./Shortcuts";
 import { CODE_PADDING, useCodeMetrics } from "./UseCodeMetrics";
-import { useScrollAxis } from "./UseScrollAxis";
 
 /** Lines are drawn in batches of this many, with two batches to spare on either side of the view. */
 const BATCH = 12;

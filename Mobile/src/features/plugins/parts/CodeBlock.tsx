@@ -11,7 +11,7 @@ const CONTEXT_LINES = 3;
 /** Lua to be read. With `failingLine`, which counts from 1, it shows that line and its neighbours, numbered. */
 export function CodeBlock({ source, failingLine }: { source: string; failingLine?: number }): ReactNode {
 	const styles = useStyles();
-	const { lines } = useMemo(() => LuaDocument.from(source.trimEnd()), [source]);
+	const { lines } = useMemo(() => LuaDocument.from(source), [source]);
 	const first = failingLine ? Math.max(0, failingLine - 1 - CONTEXT_LINES) : 0;
 	const shown = failingLine ? lines.slice(first, failingLine + CONTEXT_LINES) : lines;
 	const digits = String(first + shown.length).length;

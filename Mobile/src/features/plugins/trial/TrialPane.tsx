@@ -1,6 +1,6 @@
 import { straighten } from "@mud-client/engine/session/PhonePunctuation";
 import { t } from "@mud-client/locales";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
 import { Keyboard, ScrollView, StyleSheet, View } from "react-native";
 import { Field } from "@/components/form/Field";
 import { Input } from "@/components/Input";
@@ -8,10 +8,12 @@ import { COLUMN, SPACE } from "@/theme/Tokens";
 import { caretAt, findEdit } from "../code/TextEdit";
 import { ButtonRow } from "../parts/ButtonRow";
 import { Key, KeyStrip } from "../parts/Keys";
+import { useScrollAxis } from "../parts/UseScrollAxis";
 import { TrialResultView } from "./TrialResultView";
 import type { TrialControls } from "./UseTrial";
 
 const FEED_STEPS = ["gmcp", "input", "wait", "prompt", "tap", "disconnect", "connect"] as const;
+const RESULT_PREVIEW = 200;
 
 /** A feed holds JSON, which a phone's curly quotes would break. Pasted game text keeps its own. */
 function asTyped(before: string, after: string): string {
@@ -21,6 +23,16 @@ function asTyped(before: string, after: string): string {
 
 export function TrialPane({ trial, onJump }: { trial: TrialControls; onJump: (line: number) => void }): ReactNode {
 	const { feed, feedError, running, result, replay } = trial;
+	const { props: scrolling, reveal } = useScrollAxis("y");
+	const [formBottom, setFormBottom] = useState(0);
+
+	// On a small phone the form fills the pane, and a run would seem to have done nothing.
+	const revealResult = useEffectEvent(() => reveal(formBottom, formBottom + RESULT_PREVIEW));
+	useEffect(() => {
+		if (result) {
+			revealResult();
+		}
+	}, [result]);
 
 	function run(): void {
 		Keyboard.dismiss();
@@ -28,8 +40,8 @@ export function TrialPane({ trial, onJump }: { trial: TrialControls; onJump: (li
 	}
 
 	return (
-		<ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.column}>
-			<View style={styles.form}>
+		<ScrollView {...scrolling} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.column}>
+			<View style={styles.form} onLayout={({ nativeEvent: { layout } }) => setFormBottom(layout.y + layout.height)}>
 				<Field label={t("editor:trial.feed")} hint={t("editor:trial.feedHint")} error={feedError ?? undefined}>
 					<Input
 						code

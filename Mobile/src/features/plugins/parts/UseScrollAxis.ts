@@ -10,7 +10,7 @@ interface Axis {
 	reveal(from: number, to: number): void;
 }
 
-/** One scrolling direction of the code. */
+/** Follows one direction of a scroll view, which takes `props`. */
 export function useScrollAxis(axis: "x" | "y", onMove?: (offset: number) => void): Axis {
 	const ref = useRef<ScrollView>(null);
 	const offset = useRef(0);
