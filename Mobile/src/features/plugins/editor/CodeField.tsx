@@ -122,7 +122,10 @@ const useStyles = themedStyles(colours => ({
 		borderRadius: 0,
 		paddingHorizontal: CODE_PADDING,
 		paddingVertical: CODE_PADDING,
+
+		// A line in a right-to-left script must stay on its colours.
+		textAlign: "left",
 		writingDirection: "ltr",
-		...webStyle({ caretColor: colours.accent, outlineStyle: "none", overflow: "hidden" })
+		...webStyle({ unicodeBidi: "isolate", caretColor: colours.accent, outlineStyle: "none", overflow: "hidden" })
 	}
 }));

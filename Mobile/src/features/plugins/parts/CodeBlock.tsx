@@ -3,6 +3,7 @@ import { ScrollView, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { themedStyles } from "@/theme/Theme";
 import { RADIUS, SPACE, TYPE } from "@/theme/Tokens";
+import { webStyle } from "@/utils/WebStyle";
 import { LuaDocument } from "../code/LuaDocument";
 import { ColouredLine } from "./ColouredLine";
 
@@ -36,5 +37,5 @@ const useStyles = themedStyles(colours => ({
 	content: { flexGrow: 1, flexDirection: "column", paddingVertical: SPACE.small },
 	row: { flexDirection: "row", paddingHorizontal: SPACE.item },
 	failing: { backgroundColor: colours.dangerSoft },
-	code: { ...TYPE.code, fontSize: 13 }
+	code: { ...TYPE.code, fontSize: 13, ...webStyle({ tabSize: 2 }) }
 }));

@@ -27,7 +27,7 @@ export const ColouredLine = memo(function ColouredLine({ line: { text, opening }
 });
 
 const useStyles = themedStyles(colours => ({
-	plain: { color: colours.text, writingDirection: "ltr" },
+	plain: { color: colours.text, textAlign: "left", writingDirection: "ltr" },
 	keyword: { color: colours.codeKeyword },
 	constant: { color: colours.codeConstant },
 	string: { color: colours.success },
