@@ -40,6 +40,8 @@ export class Expansion {
 	/** Bodies that expand to nothing count too, or they could branch without end. */
 	private deadEnds = 0;
 
+	private charactersMade = 0;
+
 	constructor(private readonly rules: ExpansionRules) {}
 
 	ofTyped(line: string): readonly Action[] | string {
@@ -118,7 +120,8 @@ export class Expansion {
 
 	private fill(template: string, { captures }: Scope): string {
 		const text = fillIn(template, captures, name => this.assigned.get(name) ?? this.rules.variable(name));
-		if (text === null) {
+		this.charactersMade += text?.length ?? Infinity;
+		if (text === null || this.charactersMade > MAX_COMMAND_LENGTH) {
 			throw new ExpansionRefused(t("status:refusal.tooLong", { limit: MAX_COMMAND_LENGTH }));
 		}
 		return text;

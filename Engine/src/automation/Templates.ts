@@ -3,10 +3,22 @@ import type { Json } from "@mud-client/protocol/types/Json";
 export const MAX_COMMAND_LENGTH = 64 * 1024;
 
 const PLACEHOLDER = /%(\d)|\$\{([^{}$]{1,200})\}/g;
-const LINE_BREAK = /\r\n|[\r\n]/;
+const LINE_BREAKS = /\r\n|[\r\n]/g;
+
+/** A variable's table is never changed in place, and a large one is slow to write out. */
+const textOfTable = new WeakMap<object, string>();
+
+function asText(value: NonNullable<Json>): string {
+	if (typeof value !== "object") {
+		return String(value);
+	}
+	const text = textOfTable.get(value) ?? JSON.stringify(value);
+	textOfTable.set(value, text);
+	return text;
+}
 
 export function splitLines(text: string): string[] {
-	return text.split(LINE_BREAK);
+	return text.split(LINE_BREAKS);
 }
 
 /** Splits one line at the separator, which a backslash makes literal. A lone command keeps its spaces, and may be empty. */
@@ -43,9 +55,9 @@ export function fillIn(template: string, captures: readonly string[] | null, var
 		if (value === undefined || value === null) {
 			return placeholder;
 		}
-		const text = typeof value === "string" ? value : JSON.stringify(value);
+		const text = asText(value);
 		length += text.length - placeholder.length;
-		return splitLines(text).join(" ");
+		return length > MAX_COMMAND_LENGTH ? "" : text.replace(LINE_BREAKS, " ");
 	});
 	return length > MAX_COMMAND_LENGTH ? null : filled;
 }

@@ -1,6 +1,7 @@
 import { t } from "@mud-client/locales";
 import { seconds, type Seconds } from "@mud-client/protocol/utils/Time";
 import type { FailureEvent } from "@mud-client/scripting/types/PluginFailure";
+import { splitLines } from "../automation/Templates";
 
 const MAX_WAIT = seconds(24 * 60 * 60);
 
@@ -59,7 +60,7 @@ function readStep(line: string): FeedStep | string {
 
 /** Throws a `FeedError` that names the first line at fault. */
 export function parseFeed(feed: string): FeedStep[] {
-	const lines = feed.split(/\r\n|[\r\n]/);
+	const lines = splitLines(feed);
 	if (lines.at(-1) === "") {
 		lines.pop();
 	}
