@@ -1,5 +1,6 @@
 import { installApi } from "../api/Globals";
 import { applyResult, describeLine } from "../api/LineValue";
+import type { Sandbox } from "../sandbox/Sandbox";
 import type { LuaFunction } from "../sandbox/values/LuaFunction";
 import type { LineEvent, PluginHost } from "../types/PluginHost";
 import { Runtime } from "./Runtime";
@@ -23,6 +24,9 @@ interface LoadedScript {
 export class TriggerScripts {
 	private readonly loaded = new Map<TriggerScript, LoadedScript>();
 
+	/** By source: long lists of triggers repeat a few bodies, and compiling one costs as much as many runs of it. */
+	private readonly bodies = new Map<string, { readonly body: LuaFunction; users: number }>();
+
 	private runtime: Runtime | null = null;
 
 	run(trigger: TriggerScript, event: LineEvent, captures: readonly string[]): void {
@@ -30,13 +34,8 @@ export class TriggerScripts {
 		const entry = this.loadedFor(trigger);
 		runtime.handle(event, {
 			script: entry.script,
-			work() {
-				if (!entry.body) {
-					const body = runtime.sandbox.compile(PREAMBLE + trigger.source);
-					body.hold();
-					entry.script.own(() => body.release());
-					entry.body = body;
-				}
+			work: () => {
+				entry.body ??= this.compile(trigger.source, entry.script, runtime.sandbox);
 				applyResult(entry.body.call([event.text, captures]), event, runtime.sandbox);
 			},
 			describe: () => describeLine(event)
@@ -65,6 +64,20 @@ export class TriggerScripts {
 		installApi(runtime);
 		this.runtime = runtime;
 		return runtime;
+	}
+
+	private compile(source: string, user: Script, sandbox: Sandbox): LuaFunction {
+		const shared = this.bodies.get(source) ?? { body: sandbox.compile(PREAMBLE + source), users: 0 };
+		this.bodies.set(source, shared);
+		shared.body.hold();
+		shared.users++;
+		user.own(() => {
+			if (--shared.users === 0) {
+				shared.body.release();
+				this.bodies.delete(source);
+			}
+		});
+		return shared.body;
 	}
 
 	private loadedFor(trigger: TriggerScript): LoadedScript {

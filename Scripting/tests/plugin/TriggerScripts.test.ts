@@ -32,6 +32,14 @@ describe("TriggerScripts", () => {
 		expect(hosts[0]!.printed).toEqual(["1", "2"]);
 	});
 
+	it("keeps scripts with the same body apart", () => {
+		const { hit, hosts } = setUp("print(text) assert(text ~= 'bad')", "print(text) assert(text ~= 'bad')");
+		hit(0, "a");
+		hit(1, "bad");
+		hit(0, "b");
+		expect(hosts.map(host => [host.printed, host.failures.length])).toEqual([[["a", "b"], 0], [["bad"], 1]]);
+	});
+
 	it("gives each script on a line a budget of its own", () => {
 		const { scripts, triggers, hosts } = setUp(burn(900_000), burn(900_000));
 		const line = new FakeLine("a");
