@@ -4,6 +4,7 @@ import { t } from "@mud-client/locales";
 import { memo, type ReactNode, useMemo, useState } from "react";
 import { type GestureResponderEvent, ScrollView, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { useIsCramped } from "@/hooks/UseIsCramped";
 import { useLive } from "@/hooks/UseLive";
 import { useWindowShape } from "@/hooks/UseWindowShape";
 import { SPACE, TOUCH_TARGET } from "@/theme/Tokens";
@@ -31,13 +32,13 @@ function PressableGauge({ reading, onLongPress }: { reading: GaugeReading; onLon
 	);
 }
 
-/** The session's gauges, two abreast. A phone in landscape has height for only one row, and takes four. */
+/** The session's gauges, two abreast. Where the window is wide or a keyboard leaves little height, a row takes four. */
 export const GaugeStrip = memo(function GaugeStrip({ session }: { session: Session }): ReactNode {
 	const readings = useLive(session.gauges);
-	const { short, wide } = useWindowShape();
+	const { wide } = useWindowShape();
 	const [menuId, setMenuId] = useState<string | null>(null);
 	const menuReading = readings.find(({ bar }) => bar.id === menuId);
-	const flat = short && wide;
+	const flat = useIsCramped() || wide;
 	if (readings.length === 0) {
 		return null;
 	}
