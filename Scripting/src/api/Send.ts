@@ -30,7 +30,7 @@ function holdsLineBreak(value: Json | undefined): boolean {
 function sendCommand(args: Arguments, { script, sandbox }: Runtime): Refusal {
 	const text = args.required(1, aText);
 	const { expand = false } = args.options(2, COMMAND_OPTIONS);
-	sandbox.spend(expand ? STEP_COSTS.expandedSend + text.length : STEP_COSTS.send + stepsToCopy(text));
+	sandbox.spend(expand ? STEP_COSTS.expandedSend + text.length * STEP_COSTS.expandedCharacter : STEP_COSTS.send + stepsToCopy(text));
 	if (LINE_BREAK.test(text)) {
 		return LINE_BREAK_REFUSAL;
 	}

@@ -7,6 +7,7 @@ export const STEP_COSTS = {
 	replay: 20,
 	send: 50,
 	expandedSend: 2000,
+	expandedCharacter: 16,
 	print: 20,
 	variable: 10,
 	clientValue: 80,
