@@ -2,7 +2,7 @@ import { z } from "zod";
 import { t } from "@mud-client/locales";
 import { keepaliveField, switchField, textField, wholeNumberField } from "./Fields";
 
-const FONT_SIZES = { min: 8, max: 32 };
+export const FONT_SIZES = { min: 8, max: 32 };
 const SCROLLBACK_LINES = { min: 500, max: 50_000 };
 
 /** Letters, digits and the marks that mean something in a body would split ordinary commands. */

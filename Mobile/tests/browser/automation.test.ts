@@ -1,6 +1,7 @@
 import { aProfile, aTrigger } from "@mud-client/engine/tests/support/SampleRecords";
 import { describe, expect, it } from "vitest";
 import { openApp, startGame } from "./support/Harness";
+import { playing } from "./support/Playing";
 
 const openTab = (app, name) => app.page.getByRole("tab", { name, exact: true }).click();
 const choose = (app, name) => app.page.getByRole("radio", { name, exact: true }).click();
@@ -34,13 +35,6 @@ async function add(app, fields, choices = []) {
 	}
 	await fill(app, fields);
 	await save(app);
-}
-
-async function playing() {
-	const game = await startGame("Welcome.\r\n");
-	const app = await openApp();
-	await app.play(game);
-	return { game, app };
 }
 
 describe("rules added during play", () => {

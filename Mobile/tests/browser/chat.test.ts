@@ -1,10 +1,8 @@
 import { expect, it } from "vitest";
-import { openApp, startGame } from "./support/Harness";
+import { playing } from "./support/Playing";
 
 it("Chat lists the newest of many messages as text, and filters them by channel", async () => {
-	const game = await startGame("Welcome.\r\n");
-	const app = await openApp();
-	await app.play(game);
+	const { game, app } = await playing();
 	await app.button("Chat").click();
 	await app.text("No messages yet").waitFor();
 

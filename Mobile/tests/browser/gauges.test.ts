@@ -1,5 +1,5 @@
 import { describe, expect, it } from "vitest";
-import { openApp, startGame } from "./support/Harness";
+import { playing } from "./support/Playing";
 
 const CRITICAL = "rgb(198, 40, 40)";
 const WARN = "rgb(163, 95, 0)";
@@ -9,13 +9,6 @@ const fillOf = (app, name) => gauge(app, name).getByTestId("gauge-fill").evaluat
 	percent: Math.round(100 * fill.clientWidth / fill.parentElement.clientWidth),
 	colour: getComputedStyle(fill).backgroundColor
 }));
-
-async function playing() {
-	const game = await startGame("Welcome.\r\n");
-	const app = await openApp();
-	await app.play(game);
-	return { game, app };
-}
 
 describe("gauges", () => {
 	it("show a dash until their values arrive, then 20% in the critical colour", async () => {
