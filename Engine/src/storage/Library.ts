@@ -11,6 +11,7 @@ import { PROFILE_TABLES, ProfileData, readProfileRows } from "./ProfileData";
 import { readRows } from "./Rows";
 import { SavedMap } from "./SavedMap";
 import { StorageError } from "./StorageError";
+import { asUnwritten, writeUnwritten, type Unwritten } from "./Unwritten";
 import { WriteQueue } from "./WriteQueue";
 
 /** The tables that are read whole at start-up. */
@@ -29,8 +30,9 @@ function asStorageError(error: unknown): never {
 	throw error instanceof StorageError ? error : new StorageError("damaged", error);
 }
 
-async function readTables(database: Database): Promise<Map<Table, Map<string, unknown>>> {
+async function readTables(database: Database, unwritten: Unwritten | null): Promise<Map<Table, Map<string, unknown>>> {
 	await migrate(database);
+	await writeUnwritten(database, unwritten);
 	return new Map(await Promise.all(TABLES.map(async table => [table, await readRows(database, { table })] as const)));
 }
 
@@ -95,8 +97,8 @@ export class Library {
 	}
 
 	/** Throws a `StorageError`, having written nothing, when the database is newer than the app or can't be read. */
-	static async open(database: Database, clock: Clock): Promise<Library> {
-		return new Library(database, clock, await readTables(database).catch(asStorageError));
+	static async open(database: Database, clock: Clock, unwritten: Unwritten | null = null): Promise<Library> {
+		return new Library(database, clock, await readTables(database, unwritten).catch(asStorageError));
 	}
 
 	/** A library that stores nothing. */
@@ -140,6 +142,11 @@ export class Library {
 	/** Writes what is queued now, and resolves to whether that worked. Never rejects. */
 	flush(): Promise<boolean> {
 		return this.queue.flush();
+	}
+
+	/** For an app that is ending with no time to flush: what to hand to the next `open`. */
+	unwritten(): Unwritten | null {
+		return asUnwritten(this.queue.unwritten());
 	}
 
 	private ownedCollections(): OwnedCollection[] {

@@ -4,7 +4,7 @@ import { StorageError } from "./StorageError";
 import { inTransaction } from "./Transaction";
 
 /** In order. A database's `user_version` counts those it has had, so a released one is never changed or removed. */
-const MIGRATIONS = [RECORDS];
+export const MIGRATIONS = [RECORDS];
 
 /** Reads the version without writing, and throws unless the database is safe to write to. */
 async function soundVersion(database: Database, newest: number): Promise<number> {

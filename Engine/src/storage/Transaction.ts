@@ -1,4 +1,5 @@
 import type { Database } from "../types/Platform";
+import type { Statement } from "./Rows";
 
 export async function inTransaction(database: Database, work: () => Promise<void>): Promise<void> {
 	try {
@@ -11,4 +12,12 @@ export async function inTransaction(database: Database, work: () => Promise<void
 		await database.exec("ROLLBACK").catch(() => undefined);
 		throw error;
 	}
+}
+
+export function runAll(database: Database, statements: readonly Statement[]): Promise<void> {
+	return inTransaction(database, async () => {
+		for (const { sql, parameters } of statements) {
+			await database.run(sql, parameters);
+		}
+	});
 }

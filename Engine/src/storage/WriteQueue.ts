@@ -7,7 +7,7 @@ import { describeError } from "../utils/Errors";
 import { Live } from "../utils/Live";
 import { deleteGroup, deleteRows, upsertRows, type RowGroup, type Statement } from "./Rows";
 import type { SavedMap } from "./SavedMap";
-import { inTransaction } from "./Transaction";
+import { runAll } from "./Transaction";
 
 const BATCH_DELAY = milliseconds(500);
 const RETRY_DELAY = milliseconds(3000);
@@ -36,6 +36,10 @@ function statementsFor({ map, destination }: Source, changedKeys: ReadonlySet<st
 	];
 }
 
+function batchOf(changed: ReadonlyMap<Source, ReadonlySet<string>>, erased: readonly RowGroup[]): Statement[] {
+	return [...erased.map(deleteGroup), ...[...changed].flatMap(([source, keys]) => statementsFor(source, keys))];
+}
+
 /**
  * The database's only writer: one transaction at a time, holding everything changed since the last.
  * It queues keys and reads their values when it writes, so a value set a million times is written once.
@@ -50,6 +54,8 @@ export class WriteQueue {
 	private changed = new Map<Source, Set<string>>();
 
 	private erased: RowGroup[] = [];
+
+	private writing: readonly Statement[] = [];
 
 	private cancelTimer: Cancel | null = null;
 
@@ -95,6 +101,11 @@ export class WriteQueue {
 		return this.latestBatch;
 	}
 
+	/** The batch that is being written, and then what is queued. */
+	unwritten(): Statement[] {
+		return [...this.writing, ...batchOf(this.changed, this.erased)];
+	}
+
 	private keysOf(source: Source): Set<string> {
 		let keys = this.changed.get(source);
 		if (!keys) {
@@ -119,18 +130,17 @@ export class WriteQueue {
 			return true;
 		}
 		try {
-			const statements = [...erased.map(deleteGroup), ...[...changed].flatMap(([source, keys]) => statementsFor(source, keys))];
-			await inTransaction(database, async () => {
-				for (const { sql, parameters } of statements) {
-					await database.run(sql, parameters);
-				}
-			});
+			this.writing = batchOf(changed, erased);
+			await runAll(database, this.writing);
 		}
 		catch (error) {
 			this.putBack(changed, erased);
 			this.report(t("storage:writeFailed", { reason: describeError(error) }));
 			this.flushAfter(RETRY_DELAY);
 			return false;
+		}
+		finally {
+			this.writing = [];
 		}
 		this.report(null);
 
