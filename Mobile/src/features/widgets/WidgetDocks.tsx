@@ -1,6 +1,7 @@
 import type { Session } from "@mud-client/engine/session/Session";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { useIsCramped } from "@/hooks/UseIsCramped";
 import { useLive } from "@/hooks/UseLive";
 import { shareArea } from "./docks/DockLayout";
 import { DockView } from "./docks/DockView";
@@ -10,6 +11,7 @@ import { RestrictedBanner } from "./html/RestrictedBanner";
 /** Surrounds a session's output with its plugins' widgets. The output keeps its place in the tree as docks come and go. */
 export function WidgetDocks({ session, children }: { session: Session; children: ReactNode }): ReactNode {
 	const widgets = useLive(session.widgets);
+	const cramped = useIsCramped();
 	const [area, setArea] = useState({ width: 0, height: 0 });
 	const top = useDock("top", widgets, area);
 	const side = useDock("side", widgets, area);
@@ -17,7 +19,7 @@ export function WidgetDocks({ session, children }: { session: Session; children:
 	const sizes = shareArea(area, { top: top.wanted, side: side.wanted, bottom: bottom.wanted });
 	return (
 		<View style={styles.fill}>
-			{widgets.some(({ widget }) => widget.kind === "html") && <RestrictedBanner />}
+			{!cramped && widgets.some(({ widget }) => widget.kind === "html") && <RestrictedBanner />}
 			<View testID="docks" style={styles.fill} onLayout={event => setArea(event.nativeEvent.layout)}>
 				{sizes.top !== null && <DockView state={top} size={sizes.top} />}
 				<View style={styles.middle}>
