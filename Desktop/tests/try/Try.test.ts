@@ -42,3 +42,12 @@ it("lets no plugin write a control sequence to the terminal", async () => {
 	expect(await run.status).toBe(1);
 	expect(run.stdout + run.stderr).not.toMatch(/[\x1b\x07]/);
 });
+
+it("reports a text widget once for a run of appends, and again at each tick", async () => {
+	const source = `
+		local log = widget{ id = "log", kind = "text" }
+		timer(1, function() for i = 1, 500 do log:setText(i, { append = true }) end end, { repeating = true })`;
+	const run = mudClient("try", scratchFile("a.lua", source), scratchFile("feed.txt", "@wait 2"), "--json");
+	expect(await run.status).toBe(0);
+	expect(run.events("widget").filter(event => event.text).map(event => event.text.split("\n").length)).toEqual([500, 1000]);
+});

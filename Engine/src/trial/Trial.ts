@@ -53,14 +53,17 @@ export async function runTrial({ name, source, feed, pace, cancelled, onEvent }:
 	});
 
 	let sliceEnd = pace.now() + SLICE;
+	const pause = async (): Promise<void> => {
+		if (pace.now() > sliceEnd) {
+			await new Promise<void>(resolve => pace.after(milliseconds(0), resolve));
+			sliceEnd = pace.now() + SLICE;
+		}
+	};
 	const settle = async (duration: number): Promise<void> => {
 		const end = milliseconds(clock.now() + duration);
 		do {
 			stage.layOutWidgets(session);
-			if (pace.now() > sliceEnd) {
-				await new Promise<void>(resolve => pace.after(milliseconds(0), resolve));
-				sliceEnd = pace.now() + SLICE;
-			}
+			await pause();
 		} while (!cancelled?.() && clock.stepToward(end));
 	};
 
