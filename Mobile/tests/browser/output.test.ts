@@ -81,6 +81,17 @@ describe("the output", () => {
 		expect(await app.button("Latest").count()).toBe(0);
 	});
 
+	test("still follows on return to a last line that is taller than the screen", async () => {
+		const game = await startGame(`${numberedLines(1, 100)}${"tall ".repeat(400)}\r\n`);
+		const app = await openApp({ width: 320, height: 568 });
+		await app.play(game);
+		await app.button("Chat").click();
+		await app.button("Back").click();
+		await restingRows(app);
+		game.send("one more\r\n");
+		await expect.poll(() => lastVisible(app)).toBe("one more");
+	});
+
 	test("copies a selection in the order that it is shown", async () => {
 		const { app } = await fullScrollback();
 		const rows = (await scrollUp(app, 700)).slice(2, 30);

@@ -58,6 +58,7 @@ describe("a finger on the output", () => {
 		const line = await screen.findByText("A mossy cellar.");
 		const scroller = screen.UNSAFE_root.find(view => String(view.type) === "RCTScrollView" && view.findAll(child => child === line).length > 0);
 		await act(async () => fireEvent.scroll(scroller, scrolledTo(1300)));
+		await act(async () => fireEvent(scroller, "scrollBeginDrag", scrolledTo(1300)));
 		expect(screen.queryByRole("button", { name: "Latest" })).toBeNull();
 		await act(async () => fireEvent.scroll(scroller, scrolledTo(1200)));
 		await screen.findByRole("button", { name: "Latest" });

@@ -35,7 +35,7 @@ export function useFollowing<Item>(list: RefObject<FlashListRef<Item> | null>, i
 	}
 
 	// These change between renders, and the very next pin has to respect them.
-	const view = useRef({ following: !initial, grabbed: false, offset: 0, height: 0 }).current;
+	const view = useRef({ following: !initial, grabbed: false, offset: 0, height: Infinity }).current;
 
 	function pin(): void {
 		const scroller = list.current?.getNativeScrollRef();
@@ -61,7 +61,7 @@ export function useFollowing<Item>(list: RefObject<FlashListRef<Item> | null>, i
 			view.following = false;
 			setHeld(holdItems(items));
 		}
-		else if (!view.following && atEnd && offset > view.offset && height === view.height) {
+		else if (!view.following && atEnd && offset > view.offset && height <= view.height) {
 			follow();
 		}
 		if (offset < EARLIER_WITHIN_SCREENS * height) {
