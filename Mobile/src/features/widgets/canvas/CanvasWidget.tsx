@@ -9,4 +9,4 @@ function Undrawn({ widget, label }: CanvasProps): ReactNode {
 	return <WidgetNotice message={label ?? t("widgets:failed", { title: widget.title })} />;
 }
 
-export const CanvasWidget = lazySkia(() => import("./SkiaCanvas"), Undrawn, { needsWebGl: false });
+export const CanvasWidget = lazySkia(() => import("./SkiaCanvas"), Undrawn);
