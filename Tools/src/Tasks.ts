@@ -1,13 +1,19 @@
 import { join } from "node:path";
 import { pathToFileURL } from "node:url";
-import { foldersWith, ROOT, run, say } from "../Workspace.js";
+import { foldersWith, ROOT, run, say, ToolError } from "../Workspace.js";
 import { buildAll, COMMAND_FILE } from "./Build";
 import { mendGlobalGitInstall } from "./GitInstall";
 import { drawIcons } from "./Icons";
 import { checkPhoneBuilds } from "./PhoneBuilds";
-import { ensureChromium, ensureLua } from "./Programs";
+import { ensureChromium, provide } from "./Programs";
 
 type Task = (parameters: string[]) => void | Promise<void>;
+
+/** The one test file that needs the reference Lua, which npm does not carry. */
+const LUA_COMPARISON = "Scripting/tests/sandbox/Reference.test.ts";
+
+/** The clients that the benchmarks compare with, by program and Debian package. */
+const PEERS = [["tf5", "tf5"], ["tt++", "tintin++"]] as const;
 
 function lint(parameters: string[]): void {
 	say("Linting…");
@@ -32,12 +38,18 @@ async function test(parameters: string[]): Promise<void> {
 		lint([]);
 		typecheck([]);
 	}
-	ensureLua();
+	const hasLua = provide("lua5.3", "lua5.3");
+	if (!hasLua && process.env.CI) {
+		throw new ToolError(`${LUA_COMPARISON} needs lua5.3 on the path.`);
+	}
 	await ensureChromium();
 	await buildAll();
-	run("vitest", ["run", ...parameters]);
+	run("vitest", ["run", ...hasLua ? [] : ["--exclude", LUA_COMPARISON], ...parameters]);
 	if (everything) {
 		testNative([]);
+	}
+	if (!hasLua) {
+		say(`\nNOT RUN: ${LUA_COMPARISON}, because lua5.3 is not on the path and could not be installed.`);
 	}
 }
 
@@ -64,6 +76,11 @@ export const TASKS: Record<string, Task> = {
 
 	"bench": async parameters => {
 		await buildAll();
+		for (const [program, debianPackage] of PEERS) {
+			if (!provide(program, debianPackage)) {
+				say(`${program} is missing, so the benchmarks that compare with it will fail. Its Debian package is ${debianPackage}.`);
+			}
+		}
 		run("tsx", ["Benchmarks/src/Main.ts", ...parameters]);
 	}
 };

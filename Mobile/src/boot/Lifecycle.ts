@@ -84,7 +84,7 @@ export class Lifecycle {
 	private async openClient(): Promise<Client> {
 		const device = await openDevice(() => this.enter({ name: "stopped", reason: "otherTab", details: null }));
 		const sqlite = await openSqlite();
-		const library = await Library.open(asDatabase(sqlite), device.clock);
+		const library = await Library.open(asDatabase(sqlite), device.clock, device.unwritten);
 		const client = new Client({
 			clock: device.clock,
 			library,
@@ -95,7 +95,7 @@ export class Lifecycle {
 			}
 		});
 		device.watchNetwork(online => client.setOnline(online));
-		device.keepCopies?.(library, sqlite);
+		device.safeguard?.(library, sqlite);
 		followForeground(client);
 		keepScreenAwake(client);
 		return client;

@@ -1,6 +1,7 @@
 import { BridgeTransport } from "./desktop/BridgeTransport";
 import { createBrowserClock } from "./desktop/BrowserClock";
 import { keepCopies } from "./desktop/Copies";
+import { keepLastChanges, readLastChanges } from "./desktop/LastChanges";
 import { greetLauncher } from "./desktop/LauncherLink";
 import { launcherSecrets } from "./desktop/LauncherSecrets";
 import { becomeOnlyTab } from "./desktop/OnlyTab";
@@ -18,5 +19,15 @@ function watchNetwork(listener: (online: boolean) => void): void {
 export async function openDevice(onWaiting: () => void): Promise<Device> {
 	const { keychain } = await greetLauncher();
 	await becomeOnlyTab(onWaiting);
-	return { clock: createBrowserClock(), secrets: launcherSecrets(keychain), openTransport: () => new BridgeTransport(), watchNetwork, keepCopies };
+	return {
+		clock: createBrowserClock(),
+		secrets: launcherSecrets(keychain),
+		openTransport: () => new BridgeTransport(),
+		watchNetwork,
+		unwritten: readLastChanges(),
+		safeguard(library, database) {
+			keepLastChanges(library);
+			keepCopies(library, database);
+		}
+	};
 }

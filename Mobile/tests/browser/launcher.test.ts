@@ -16,12 +16,12 @@ describe("the page and its launcher", () => {
 		}
 	});
 
-	test("a reload keeps working, time after time", async () => {
+	test("a reload straight after Save loses nothing, time after time", async () => {
 		const app = await openApp();
-		await app.addProfile({ name: "Discworld", port: 4000 });
-		for (let reloads = 0; reloads < 5; reloads++) {
+		for (let saved = 1; saved <= 4; saved++) {
+			await app.addProfile({ name: `Realm ${saved}`, port: 4000 });
 			await app.reload();
-			await expect.poll(() => app.text("Discworld").count()).toBe(1);
+			await expect.poll(() => app.text(/^Realm \d$/).count()).toBe(saved);
 		}
 	});
 

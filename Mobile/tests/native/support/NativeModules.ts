@@ -1,4 +1,4 @@
-import { afterEach, jest } from "@jest/globals";
+import { beforeEach, jest } from "@jest/globals";
 import { configure } from "@testing-library/react-native";
 import { AppState, NativeModules } from "react-native";
 import "react-native-gesture-handler/jestSetup";
@@ -52,7 +52,9 @@ jest.mock("expo-sqlite", () => ({
 	}
 }));
 
-afterEach(() => {
+beforeEach(() => {
+	// The engine updates screens from its own timers, as it does on a phone, and React would warn of each update.
+	Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 	AppState.currentState = "active";
 	sockets.length = 0;
 	resetPhone();
