@@ -1,18 +1,25 @@
+import { setTimeout as delay } from "node:timers/promises";
 import type { SecretStore } from "@mud-client/engine/types/Platform";
 
 const SERVICE = "mud-client";
 const PROBE_KEY = "availability";
-const PROBE_TIMEOUT_MS = 3000;
 
-/** The system's keychain, or null where there is none. */
-export async function openKeychain(): Promise<SecretStore | null> {
+/** The page waits for the answer before it opens. */
+const PROBE_TIMEOUT_MS = 5000;
+
+/** The system's keychain, or null where there is none that answers. */
+export function openKeychain(): Promise<SecretStore | null> {
+	return Promise.race([probeKeychain(), delay(PROBE_TIMEOUT_MS, null, { ref: false })]);
+}
+
+async function probeKeychain(): Promise<SecretStore | null> {
 	try {
 		const { AsyncEntry } = await import("@napi-rs/keyring");
 
 		// Left to choose, Linux falls back to the kernel's keyring, which forgets at the next restart.
 		const entry = (key: string): InstanceType<typeof AsyncEntry> => new AsyncEntry(SERVICE, key, { linux: { store: "secret-service" } });
 
-		await entry(PROBE_KEY).getSecret(AbortSignal.timeout(PROBE_TIMEOUT_MS));
+		await entry(PROBE_KEY).getSecret();
 		return {
 			available: true,
 			read: key => entry(key).getPassword(),

@@ -3,10 +3,8 @@ import { setTimeout as pause } from "node:timers/promises";
 import { describe, expect, onTestFinished, test, vi } from "vitest";
 import { WebSocket, type ClientOptions } from "ws";
 import { BRIDGE_WINDOW_BYTES, LAUNCHER_PATHS } from "@mud-client/engine/launcher/LauncherApi";
-import { startGame } from "../../../Mobile/tests/browser/support/Harness";
+import { PATIENTLY, startGame } from "../support/Command";
 import { launch } from "./Support";
-
-const PATIENCE = { timeout: 30_000 };
 
 function dial(url: URL, options: ClientOptions) {
 	const socket = new WebSocket(url, options);
@@ -27,7 +25,7 @@ function dial(url: URL, options: ClientOptions) {
 async function bridgeTo(port: number) {
 	const { link, url } = await launch();
 	const page = dial(url(LAUNCHER_PATHS.bridge, { host: "127.0.0.1", port }), { origin: link.origin });
-	await vi.waitFor(() => expect(page.notices).not.toEqual([]), PATIENCE);
+	await vi.waitFor(() => expect(page.notices).not.toEqual([]), PATIENTLY);
 	return page;
 }
 
@@ -37,7 +35,7 @@ describe("the bridge", () => {
 		const game = await startGame(player => player.socket.once("data", received => player.socket.end(received)));
 		const page = await bridgeTo(game.port);
 		page.socket.send(bytes);
-		await expect.poll(() => page.notices, PATIENCE).toEqual([{ type: "open" }, { type: "closed", error: null }]);
+		await expect.poll(() => page.notices, PATIENTLY).toEqual([{ type: "open" }, { type: "closed", error: null }]);
 		expect(Buffer.concat(page.chunks)).toEqual(bytes);
 	});
 
@@ -52,20 +50,20 @@ describe("the bridge", () => {
 		const game = await startGame();
 		const page = await bridgeTo(game.port);
 		page.socket.terminate();
-		await expect.poll(() => [game.players.length, game.connected().length], PATIENCE).toEqual([1, 0]);
+		await expect.poll(() => [game.players.length, game.connected().length], PATIENTLY).toEqual([1, 0]);
 	});
 
 	test("holds a flood back until the page has taken what it was sent", async () => {
 		const floodBytes = 32 * 1024 * 1024;
 		const game = await startGame(Buffer.alloc(floodBytes, "x"));
 		const page = await bridgeTo(game.port);
-		await expect.poll(() => page.byteCount, PATIENCE).toBeGreaterThanOrEqual(BRIDGE_WINDOW_BYTES);
+		await expect.poll(() => page.byteCount, PATIENTLY).toBeGreaterThanOrEqual(BRIDGE_WINDOW_BYTES);
 		await pause(300);
 		expect(page.byteCount).toBeLessThan(2 * BRIDGE_WINDOW_BYTES);
 
 		page.socket.send(String(page.byteCount));
 		page.socket.on("message", (message: Buffer) => page.socket.send(String(message.length)));
-		await expect.poll(() => page.byteCount, PATIENCE).toBe(floodBytes);
+		await expect.poll(() => page.byteCount, PATIENTLY).toBe(floodBytes);
 	});
 
 	test("gives up on a game that reads nothing, before memory fills", async () => {
@@ -75,7 +73,7 @@ describe("the bridge", () => {
 		for (let sent = 0; sent < 64; sent++) {
 			page.socket.send(megabyte);
 		}
-		await expect.poll(() => page.notices.at(-1), PATIENCE).toEqual({ type: "closed", error: "ENOBUFS" });
+		await expect.poll(() => page.notices.at(-1), PATIENTLY).toEqual({ type: "closed", error: "ENOBUFS" });
 	});
 
 	test.each<[string, (link: URL) => ClientOptions, string?]>([

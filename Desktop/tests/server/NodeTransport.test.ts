@@ -1,8 +1,6 @@
 import { describe, expect, test, vi } from "vitest";
-import { startGame } from "../../../Mobile/tests/browser/support/Harness";
 import { NodeTransport } from "../../src/server/NodeTransport";
-
-const PATIENCE = { timeout: 30_000 };
+import { PATIENTLY, startGame } from "../support/Command";
 
 function listen() {
 	const transport = new NodeTransport();
@@ -18,10 +16,10 @@ describe("the transport on Node's socket", () => {
 		const { transport, heard } = listen();
 		transport.pause();
 		await transport.connect("127.0.0.1", game.port);
-		await expect.poll(() => [game.players.length, game.connected().length], PATIENCE).toEqual([1, 0]);
+		await expect.poll(() => [game.players.length, game.connected().length], PATIENTLY).toEqual([1, 0]);
 		expect(heard).toEqual([]);
 		transport.resume();
-		await expect.poll(() => heard, PATIENCE).toEqual(["Goodbye.", "closed: cleanly"]);
+		await expect.poll(() => heard, PATIENTLY).toEqual(["Goodbye.", "closed: cleanly"]);
 	});
 
 	test("reports a reset once", async () => {
@@ -29,7 +27,7 @@ describe("the transport on Node's socket", () => {
 		const { transport, heard } = listen();
 		await transport.connect("127.0.0.1", game.port);
 		transport.write(Uint8Array.of(1));
-		await expect.poll(() => heard, PATIENCE).toEqual([expect.stringContaining("ECONNRESET")]);
+		await expect.poll(() => heard, PATIENTLY).toEqual([expect.stringContaining("ECONNRESET")]);
 	});
 
 	test.each(["127.0.0.1", "localhost"])("rejects a refusal by %s, and reports no close for it", async host => {
@@ -53,7 +51,7 @@ describe("the transport on Node's socket", () => {
 		late.transport.close();
 		late.transport.close();
 		late.transport.write(Buffer.from("late\r\n"));
-		await vi.waitFor(() => expect([game.commands(), game.connected()]).toEqual([["quit"], []]), PATIENCE);
+		await vi.waitFor(() => expect([game.commands(), game.connected()]).toEqual([["quit"], []]), PATIENTLY);
 		expect([early.heard, late.heard]).toEqual([[], []]);
 	});
 });
