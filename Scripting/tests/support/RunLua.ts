@@ -3,7 +3,9 @@ import { LIMITS } from "../../src/sandbox/Limits";
 import { Sandbox } from "../../src/sandbox/Sandbox";
 import type { LuaInput, LuaValue } from "../../src/sandbox/values/Values";
 
-export interface Outcome {
+const SOURCES_IN_A_STATE = 10;
+
+interface Outcome {
 	readonly value: LuaValue;
 	readonly failure: ScriptFailure | null;
 }
@@ -34,4 +36,16 @@ export function valueOf(source: string, args: readonly LuaInput[] = [], steps?: 
 /** For calling from another process, with a budget that suits a whole test. */
 export function valueOfLongRun(source: string): LuaValue {
 	return valueOf(source, [], 1_000 * LIMITS.eventSteps);
+}
+
+/** How each source failed, or null. A few share each state, and each has a small budget. */
+export function messagesOf({ prelude, sources }: { prelude: string; sources: readonly string[] }): (string | null)[] {
+	let sandbox: Sandbox | null = null;
+	return sources.map((source, index) => {
+		if (sandbox === null || sandbox.stopped || index % SOURCES_IN_A_STATE === 0) {
+			sandbox = new Sandbox();
+			runIn(sandbox, prelude);
+		}
+		return runIn(sandbox, source, [], LIMITS.eventSteps / 10).failure?.message ?? null;
+	});
 }
