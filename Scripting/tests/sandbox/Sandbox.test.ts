@@ -108,6 +108,20 @@ describe("steps", () => {
 		expect(call()?.message).toContain("step limit");
 	});
 
+	it("can run out anywhere, and the failure still has its line", () => {
+		const source = `local function wide(...) local a, b, c, d, e, f, g, h = ... return select("#", ...), h end
+			local function tail(...) return wide(1, 2, 3, 4, 5, ...) end
+			local t = setmetatable({}, { __index = function(_, k) return coroutine.yield(k) end, __call = tail })
+			local co = coroutine.wrap(function() return pcall(function() return t.x .. t(1) .. nil end) end)
+			co() co("a") xpcall(error, tail, {}) load("return 1")()
+			for word in ("a b"):gsub(".", { a = "é" }):gmatch("%S") do table.sort({ 2, 1 }, function(a, b) return a < b end) end`;
+		const finished = new Sandbox();
+		expect(runIn(finished, source).failure).toBeNull();
+		for (let steps = 10; steps < finished.eventSteps; steps++) {
+			expect(runIn(new Sandbox(), source, [], steps).failure?.message).toMatch(/^step limit .* \(line [1-6]\)$/);
+		}
+	});
+
 	it("are not taken for compiling the densest source of the largest size", () => {
 		const head = "do return 1 end local t = {";
 		const source = `${head}${"1,".repeat((LIMITS.sourceBytes - head.length - 1) / 2)}}`;
