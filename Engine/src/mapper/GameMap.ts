@@ -98,7 +98,8 @@ export class GameMap {
 			this.unindex(known);
 		}
 		const { x, y, z } = known && this.isFree(facts.area, known) ? known : this.place(facts, previousId);
-		const room: Room = { ...facts, profileId: this.profileId, x, y, z, note: known?.note ?? null, weight: known?.weight ?? MIN_WEIGHT };
+		const { id, name, area, exits } = facts;
+		const room: Room = { id, profileId: this.profileId, area, name, exits, x, y, z, note: known?.note ?? null, weight: known?.weight ?? MIN_WEIGHT };
 		this.index(room);
 		this.save(room);
 	}

@@ -25,9 +25,18 @@ export class RouteFinder {
 
 	/** Adds the room, or replaces the one with its id. */
 	set(room: Room): void {
-		const neighbours = room.exits.map(exit => this.places.get(exit.toRoomId));
-		const place = this.places.get(room.id);
-		this.places.set(room.id, place ? Object.assign(place, { room, neighbours }) : { room, neighbours, search: 0, cameFrom: null });
+		const place = this.places.get(room.id) ?? { room, neighbours: [], search: 0, cameFrom: null };
+		this.places.set(room.id, place);
+		place.room = room;
+		place.neighbours = room.exits.map(exit => this.places.get(exit.toRoomId));
+
+		// Most exits have a way back, and linking those now spares the first search a lookup for each.
+		for (const neighbour of place.neighbours) {
+			const back = neighbour?.room.exits.findIndex(exit => exit.toRoomId === room.id) ?? -1;
+			if (back >= 0) {
+				neighbour!.neighbours[back] = place;
+			}
+		}
 	}
 
 	/** Null if there is no way. */
