@@ -54,6 +54,16 @@ it("maps a walk north as two rooms and a vertical line, and walks back south", a
 	await expect.poll(() => coloursAt([0, 0.18], [0, -0.82])).toEqual(["accent", "dialog"]);
 });
 
+it("keeps open the details of a room that was touched outside their box", async () => {
+	const lane = [4, 3, 2, 1].map(num => ({ num, name: `Lane ${num}`, exits: { s: num + 1, n: num - 1 } }));
+	const { app, at, coloursAt } = await openMap(lane, { hasTouch: true });
+	await expect.poll(() => coloursAt([0, 3.18])).toEqual(["dialog"]);
+	await app.page.touchscreen.tap(...await at(0, 3));
+	await app.field("Note").fill("The far end");
+	await app.button("Save").click();
+	await expect.poll(() => coloursAt([-0.39, 2.72])).toEqual([DARK_COLOURS.warning]);
+});
+
 it("pans, zooms and comes back to the player, without WebGL", async () => {
 	const { app, at, coloursAt } = await openMap([GATE, ROAD], { chromiumArguments: ["--disable-3d-apis"] });
 	const { mouse } = app.page;

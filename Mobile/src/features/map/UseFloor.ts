@@ -20,34 +20,42 @@ export interface Floor {
 	readonly below: number | undefined;
 }
 
-/** An area with no level means the level that the player was last on, or its first. */
+/** An area with no level means the level that the player was last on, or else its ground level. */
 export interface FloorChoice {
 	readonly area: string;
 	readonly level?: number;
 }
 
-function floorOf(areaRooms: readonly Room[], chosenLevel: number | undefined, lastRoom: Room | undefined): Floor | null {
-	const origin = lastRoom?.area === areaRooms[0]?.area ? lastRoom : areaRooms[0];
-	if (!origin) {
+/** An area's rooms by level, lowest first. */
+function levelsOf(rooms: readonly Room[]): Map<number, Room[]> {
+	const levels = new Map([...new Set(rooms.map(room => room.z))].sort((a, b) => a - b).map(level => [level, [] as Room[]]));
+	rooms.forEach(room => levels.get(room.z)!.push(room));
+	return levels;
+}
+
+function floorOf(roomsByLevel: ReadonlyMap<number, readonly Room[]>, chosenLevel: number | undefined, lastRoom: Room | undefined): Floor | null {
+	const levels = [...roomsByLevel.keys()];
+	const first = (roomsByLevel.get(0) ?? roomsByLevel.get(levels[0] ?? 0))?.[0];
+	if (!first) {
 		return null;
 	}
-	const levels = [...new Set(areaRooms.map(room => room.z))].sort((a, b) => a - b);
-	const level = chosenLevel !== undefined && levels.includes(chosenLevel) ? chosenLevel : origin.z;
-	const rooms = areaRooms.filter(room => room.z === level);
-	const focus = nearestRoom(rooms, origin);
-	return { area: origin.area, level, rooms, focus, above: levels[levels.indexOf(level) + 1], below: levels[levels.indexOf(level) - 1] };
+	const origin = lastRoom?.area === first.area && roomsByLevel.has(lastRoom.z) ? lastRoom : first;
+	const level = chosenLevel !== undefined && roomsByLevel.has(chosenLevel) ? chosenLevel : origin.z;
+	const rooms = roomsByLevel.get(level)!;
+	const focus = origin.z === level ? origin : nearestRoom(rooms, origin);
+	return { area: first.area, level, rooms, focus, above: levels[levels.indexOf(level) + 1], below: levels[levels.indexOf(level) - 1] };
 }
 
 /** The floor on show, which is null while the map is empty. It is the player's until another is chosen, and again after null is. */
-export function useFloor(mapper: Mapper): [Floor | null, (choice: FloorChoice | null) => void] {
-	const { map } = mapper;
+export function useFloor({ map, position }: Mapper): [Floor | null, (choice: FloorChoice | null) => void] {
 	const { areas } = useLive(map.overview);
-	const { roomId } = useLive(mapper.position);
+	const { roomId } = useLive(position);
 	const [choice, choose] = useState<FloorChoice | null>(null);
-	const floor = useMemo(() => {
-		const lastRoom = roomId === null ? undefined : map.room(roomId);
-		const chosen = choice && areas.includes(choice.area) ? choice : null;
-		return floorOf(map.roomsIn(chosen?.area ?? lastRoom?.area ?? areas[0] ?? ""), chosen?.level, lastRoom);
-	}, [map, areas, roomId, choice]);
-	return [floor, choose];
+	const lastRoom = roomId === null ? undefined : map.room(roomId);
+	const chosen = choice && areas.includes(choice.area) ? choice : null;
+	const area = chosen?.area ?? lastRoom?.area ?? areas[0] ?? "";
+
+	// `areas` is a new list after every change to the map, and a step between known rooms changes nothing.
+	const roomsByLevel = useMemo(() => levelsOf(areas.length > 0 ? map.roomsIn(area) : []), [map, areas, area]);
+	return [useMemo(() => floorOf(roomsByLevel, chosen?.level, lastRoom), [roomsByLevel, chosen, lastRoom]), choose];
 }

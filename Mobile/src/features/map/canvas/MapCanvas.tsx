@@ -1,7 +1,7 @@
 import { t } from "@mud-client/locales";
 import type { Point } from "@mud-client/scripting/widgets/HitTest";
 import { type ReactNode, use, useEffect, useMemo, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { type GestureResponderEvent, StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { scheduleOnUI } from "react-native-worklets";
 import { IconButton } from "@/components/IconButton";
@@ -21,6 +21,9 @@ import { useWheelZoom } from "./UseWheelZoom";
 
 const ZOOM_STEP = 1.4;
 
+/** A browser follows a tap with a click, which would land on the dialog that the tap opened. */
+const dropLateClick = (event: GestureResponderEvent): void => event.preventDefault();
+
 export default function MapCanvas({ floor: { rooms, focus }, hereId, onChoose, onOpenRoom }: FloorProps): ReactNode {
 	const { regular: typeface } = use(TYPEFACES);
 	const { colours } = useTheme();
@@ -30,7 +33,7 @@ export default function MapCanvas({ floor: { rooms, focus }, hereId, onChoose, o
 	const wheel = useWheelZoom(camera);
 	const drawing = useMemo(() => ({ rooms, links: linksOf(rooms) }), [rooms]);
 	const tileCellSize = tiles?.cellSize ?? mapGridSize;
-	const look = useMemo(() => ({ cellSize: tileCellSize, labels, hereId, colours, typeface }), [tileCellSize, labels, hereId, colours, typeface]);
+	const look = useMemo(() => ({ cellSize: tileCellSize, labels, colours, typeface }), [tileCellSize, labels, colours, typeface]);
 	const { x, y, cellSize, paintedSize, zoom, settle } = camera;
 
 	useEffect(() => {
@@ -71,9 +74,10 @@ export default function MapCanvas({ floor: { rooms, focus }, hereId, onChoose, o
 					aria-label={t("map:picture", { count: rooms.length })}
 					collapsable={false}
 					onLayout={event => setSize(event.nativeEvent.layout)}
+					onTouchEnd={dropLateClick}
 					style={[styles.fill, styles.clipped]}
 				>
-					{tiles && <TileLayer camera={camera} tiles={tiles} size={size} drawing={drawing} look={look} />}
+					{tiles && <TileLayer camera={camera} tiles={tiles} size={size} drawing={drawing} look={look} hereId={hereId} />}
 				</View>
 			</GestureDetector>
 			<ButtonStack side="right">

@@ -11,7 +11,6 @@ import type { Drawing } from "./Tiles";
 export interface MapLook {
 	readonly cellSize: number;
 	readonly labels: boolean;
-	readonly hereId: string | null;
 	readonly colours: Colours;
 	readonly typeface: SkTypeface;
 }
@@ -48,9 +47,9 @@ export class MapPainter {
 		this.markSize = Math.min(6, cellSize / 14 + 1);
 	}
 
-	paint({ rooms, links }: Drawing): void {
+	paint({ rooms, links }: Drawing, hereId: string | null): void {
 		links.forEach(link => this.drawLink(link));
-		rooms.forEach(room => this.drawRoom(room));
+		rooms.forEach(room => this.drawRoom(room, room.id === hereId));
 		this.paints.forEach(paint => paint.dispose());
 		this.font?.dispose();
 	}
@@ -92,9 +91,8 @@ export class MapPainter {
 		}
 	}
 
-	private drawRoom(room: Room): void {
+	private drawRoom(room: Room, isHere: boolean): void {
 		const { canvas, half, look } = this;
-		const isHere = room.id === look.hereId;
 		const centre = this.toPoints(room);
 		const rect = { x: centre.x - half.x, y: centre.y - half.y, width: 2 * half.x, height: 2 * half.y };
 		if (look.cellSize < DETAIL_FROM) {

@@ -3,25 +3,34 @@ import { memo, type ReactNode, useCallback, useMemo } from "react";
 import { View } from "react-native";
 import { Surface } from "@/features/widgets/canvas/Surface";
 import { type MapLook, MapPainter } from "./MapPainter";
-import { type Drawing, drawingIn, TILE_SIZE } from "./Tiles";
+import { type Drawing, drawingIn, isSameDrawing, TILE_SIZE } from "./Tiles";
 
 const SIZE = { width: TILE_SIZE, height: TILE_SIZE };
 
 interface Props {
 	drawing: Drawing;
 	look: MapLook;
+	hereId: string | null;
 	column: number;
 	row: number;
 }
 
-export const MapTile = memo(function MapTile({ drawing, look, column, row }: Props): ReactNode {
+function TilePicture({ drawing, look, hereId, column, row }: Props): ReactNode {
 	const [left, top] = [column * TILE_SIZE, row * TILE_SIZE];
-	const part = useMemo(() => drawingIn(drawing, column, row, look.cellSize), [drawing, column, row, look.cellSize]);
 	const paint = useCallback((canvas: SkCanvas) => {
 		canvas.save();
 		canvas.translate(-left, -top);
-		new MapPainter(canvas, look).paint(part);
+		new MapPainter(canvas, look).paint(drawing, hereId);
 		canvas.restore();
-	}, [part, look, left, top]);
-	return part.rooms.length + part.links.length > 0 && <View style={{ position: "absolute", left, top }}><Surface size={SIZE} paint={paint} /></View>;
-});
+	}, [drawing, look, hereId, left, top]);
+	return <View style={{ position: "absolute", left, top }}><Surface size={SIZE} paint={paint} /></View>;
+}
+
+/** A step or a new room repaints only the tiles that it shows in. A tile never changes its place. */
+const LastingPicture = memo(TilePicture, (a, b) => a.look === b.look && a.hereId === b.hereId && isSameDrawing(a.drawing, b.drawing));
+
+export function MapTile({ drawing, look, hereId, column, row }: Props): ReactNode {
+	const part = useMemo(() => drawingIn(drawing, column, row, look.cellSize), [drawing, column, row, look.cellSize]);
+	return part.rooms.length + part.links.length > 0
+		&& <LastingPicture drawing={part} look={look} hereId={part.rooms.some(room => room.id === hereId) ? hereId : null} column={column} row={row} />;
+}

@@ -16,11 +16,12 @@ interface Props {
 	size: WidgetSize;
 	drawing: Drawing;
 	look: MapLook;
+	hereId: string | null;
 }
 
 const between = (first: number, last: number): number[] => Array.from({ length: last - first + 1 }, (_unused, index) => first + index);
 
-export function TileLayer({ camera: { x, y, cellSize }, tiles, size: { width, height }, drawing, look }: Props): ReactNode {
+export function TileLayer({ camera: { x, y, cellSize }, tiles, size: { width, height }, drawing, look, hereId }: Props): ReactNode {
 	const placed = useAnimatedStyle(() => ({
 		transform: [
 			{ translateX: Math.round(width / 2 - x.get() * cellSize.get()) },
@@ -32,7 +33,7 @@ export function TileLayer({ camera: { x, y, cellSize }, tiles, size: { width, he
 		<Animated.View style={[styles.origin, placed]}>
 			<View style={[styles.origin, { transform: [{ scale: UNIT_CELL_SIZE / tiles.cellSize }] }]}>
 				{between(tiles.top, tiles.bottom).flatMap(row => between(tiles.left, tiles.right).map(column => (
-					<MapTile key={`${column} ${row}`} drawing={drawing} look={look} column={column} row={row} />
+					<MapTile key={`${column} ${row}`} drawing={drawing} look={look} hereId={hereId} column={column} row={row} />
 				)))}
 			</View>
 		</Animated.View>

@@ -10,6 +10,13 @@ export interface Drawing {
 	readonly links: readonly Link[];
 }
 
+export function isSameDrawing(a: Drawing, b: Drawing): boolean {
+	const isSamePoint = (p: Point, q: Point): boolean => p.x === q.x && p.y === q.y;
+	const isSameLink = (p: Link, q: Link): boolean => p.kind === q.kind && isSamePoint(p.from, q.from) && isSamePoint(p.to, q.to);
+	return a.rooms.length === b.rooms.length && a.rooms.every((room, index) => room === b.rooms[index])
+		&& a.links.length === b.links.length && a.links.every((link, index) => isSameLink(link, b.links[index]!));
+}
+
 /** What shows in one tile, when a cell is `cellSize` points wide. */
 export function drawingIn({ rooms, links }: Drawing, column: number, row: number, cellSize: number): Drawing {
 	const cells = TILE_SIZE / cellSize;
