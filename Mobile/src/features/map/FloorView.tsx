@@ -17,7 +17,7 @@ function Undrawn(props: FloorProps): ReactNode {
 	);
 }
 
-const MapCanvas = lazySkia(() => import("./canvas/MapCanvas"), Undrawn, { needsWebGl: false });
+const MapCanvas = lazySkia(() => import("./canvas/MapCanvas"), Undrawn);
 
 /** A floor as a picture or as a list, with the way to the levels above and below. */
 export function FloorView({ asList, ...props }: FloorProps & { asList: boolean }): ReactNode {
