@@ -8,6 +8,9 @@ import { announce, useScreenReader } from "@/platform/Speech";
 /** An unfinished line that has stood this long is a question that waits for an answer. */
 const PROMPT_PAUSE = milliseconds(500);
 
+/** Minutes of speech. The rest of such a line can still be read in the output. */
+const MAX_SPOKEN_LENGTH = 4000;
+
 /** Queues the session's new lines for speech while a screen reader is on. */
 export function useSpokenOutput(session: Session): void {
 	const { clock } = useClient();
@@ -22,7 +25,7 @@ export function useSpokenOutput(session: Session): void {
 		function speak(text: string): void {
 			const unheard = text.startsWith(spokenStart) ? text.slice(spokenStart.length) : text;
 			if (unheard.trim() !== "") {
-				announce(unheard);
+				announce(unheard.slice(0, MAX_SPOKEN_LENGTH));
 			}
 		}
 
