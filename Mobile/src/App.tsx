@@ -37,7 +37,14 @@ function Navigation(): ReactNode {
 	const covered = useOpenDialogs(count => count > 0) && Platform.OS === "web";
 	const theme = useMemo(() => ({
 		...dark ? DarkTheme : DefaultTheme,
-		colors: { primary: colours.accent, background: colours.page, card: colours.page, text: colours.text, border: colours.line, notification: colours.danger }
+		colors: {
+			primary: colours.accent,
+			background: colours.page,
+			card: colours.page,
+			text: colours.text,
+			border: colours.line,
+			notification: colours.danger
+		}
 	}), [dark, colours]);
 
 	return (

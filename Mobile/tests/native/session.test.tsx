@@ -50,7 +50,9 @@ describe("the keyboard", () => {
 });
 
 describe("a finger on the output", () => {
-	const scrolledTo = (y: number) => ({ nativeEvent: { contentOffset: { x: 0, y }, contentSize: { width: 390, height: 2000 }, layoutMeasurement: { width: 390, height: 700 } } });
+	const scrolledTo = (y: number) => ({
+		nativeEvent: { contentOffset: { x: 0, y }, contentSize: { width: 390, height: 2000 }, layoutMeasurement: { width: 390, height: 700 } }
+	});
 
 	test("holds it when it drags up, and lets it follow at the end again", async () => {
 		const { socket } = await play();

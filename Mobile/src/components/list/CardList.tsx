@@ -1,9 +1,9 @@
-import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import type { ReactElement, ReactNode, Ref } from "react";
 import { StyleSheet, View } from "react-native";
 import { COLUMN, SPACE } from "@/theme/Tokens";
 
-export interface CardListProps<Item> extends Pick<FlashListProps<Item>, "scrollEnabled"> {
+export interface CardListProps<Item> {
 	items: readonly Item[];
 	keyOf: (item: Item) => string;
 	renderItem: (item: Item, index: number) => ReactElement;
@@ -20,10 +20,10 @@ export function CardListRow({ children }: { children: ReactNode }): ReactNode {
 }
 
 /** A virtualised column of cards that fills its parent. */
-export function CardList<Item>({ items, keyOf, renderItem, header, footer, ...rest }: CardListProps<Item>): ReactNode {
+export function CardList<Item>({ items, keyOf, renderItem, header, footer, ref }: CardListProps<Item>): ReactNode {
 	return (
 		<FlashList
-			{...rest}
+			ref={ref}
 			data={items}
 			keyExtractor={keyOf}
 			renderItem={({ item, index }) => <CardListRow>{renderItem(item, index)}</CardListRow>}

@@ -10,6 +10,9 @@ interface Props extends Pick<FollowListProps<ListedLine>, "label" | "fromTop" | 
 
 /** Game text that follows its last line. It fills its parent, which gives it a dark ground. */
 export function LineList({ lines, fontSize, ...rest }: Props): ReactNode {
-	const renderRow = useCallback((row: ListedLine) => <StyledLine content={row.content} origin={row.origin} piece={row.piece} fontSize={fontSize} />, [fontSize]);
+	const renderRow = useCallback(
+		(row: ListedLine) => <StyledLine content={row.content} origin={row.origin} piece={row.piece} fontSize={fontSize} />,
+		[fontSize]
+	);
 	return <FollowList {...rest} items={lines} keyOf={keyOfRow} toRows={toRows} renderItem={renderRow} />;
 }

@@ -59,7 +59,7 @@ export function ProfileEditorScreen({ route }: { route: RouteProp<ProfileRoutes,
 		<FormScreen
 			title={t(profile ? "profiles:editor.edit" : "profiles:editor.new")}
 			form={form}
-			onSave={({ password, ...fields }) => saveProfile(client, { ...fields, id: profile?.id, password: keepsPassword && !password ? undefined : password })}
+			onSave={fields => saveProfile(client, { ...fields, id: profile?.id, password: fields.password || (keepsPassword ? undefined : "") })}
 		>
 			<Section>
 				<TextField control={control} name="name" label={t("profiles:editor.name")} autoCapitalize="words" />
