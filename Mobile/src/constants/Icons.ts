@@ -44,7 +44,6 @@ export const ICONS = {
 	restart: "refresh",
 	right: "chevron-right",
 	room: "meeting-room",
-	search: "search",
 	send: "send",
 	servers: "dns",
 	session: "terminal",
@@ -57,8 +56,7 @@ export const ICONS = {
 	up: "arrow-upward",
 	variable: "data-object",
 	walk: "directions-walk",
-	warning: "warning-amber",
-	widgets: "widgets"
+	warning: "warning-amber"
 } as const;
 
 export type IconName = keyof typeof ICONS;
