@@ -1,6 +1,9 @@
 export const MAX_PATTERN_LENGTH = 4096;
 export const MAX_GROUP_DEPTH = 40;
 
+/** Bounds the time that studying a regex takes. Each part counts once more for every group around it. */
+export const MAX_REGEX_WEIGHT = 3000;
+
 // Work is counted in steps of the native regex engine. On Hermes, 128 of them take about a microsecond.
 
 /** A match whose worst case is this small runs natively without further thought. */

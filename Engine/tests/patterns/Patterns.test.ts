@@ -150,6 +150,9 @@ describe("a regex", () => {
 		["((a{1000}){1000}){1000}|(b*)*c", /too large/],
 		["(?:){999999999}", /too large/],
 		[`(?:${"(?:a*|b*)".repeat(40)})*c`, /too large/],
+		[`${"(?:".repeat(39)}${"a?".repeat(1500)}${")*".repeat(39)}`, /too large/],
+		[`(${"a|".repeat(500)}b)${"\\1".repeat(500)}`, /too large/],
+		[`(?i)${"[\u0100-\uffff]".repeat(500)}`, /too large/],
 		["(".repeat(2000) + ")".repeat(2000), /nested at most/],
 		["a".repeat(5000), /at most 4096 characters/]
 	])("refusal %# gives its reason", (source, reason) => {

@@ -1,4 +1,4 @@
-import { ANY_CHARACTER, overlap, union, type CharacterSet } from "./CharacterSet";
+import { ANY_CHARACTER, cover, overlap, type CharacterSet } from "./CharacterSet";
 import { larger, ONCE, PER_CHARACTER, plus, times, UNBOUNDED, type Growth } from "./Growth";
 import { AT_END, either, openingOf, type Opening } from "./Opening";
 import { reachOf } from "./Reach";
@@ -100,7 +100,7 @@ function choiceCost(options: readonly RegexNode[], rest: Opening): Cost {
 		steps = join(steps, cost.steps);
 		exits = join(exits, cost.exits);
 		quickSteps += opening.quickSteps;
-		seen = union(seen, opening.first);
+		seen = cover(seen, opening.first);
 	}
 	return { steps: plus(steps, [quickSteps]), exits };
 }

@@ -7,6 +7,7 @@ export type CharacterSet = readonly CharacterRange[];
 
 const LAST_ASCII = 0x7f;
 const LAST_CODE = 0xffff;
+const MAX_COVER_RANGES = 20;
 
 export const ANY_CHARACTER: CharacterSet = [[0, LAST_CODE]];
 export const DIGITS: CharacterSet = [[0x30, 0x39]];
@@ -31,7 +32,14 @@ export function setOf(ranges: readonly CharacterRange[]): CharacterSet {
 	return merged;
 }
 
-export const union = (a: CharacterSet, b: CharacterSet): CharacterSet => setOf(a.concat(b));
+/** Holds both sets, and more where that keeps it small. */
+export function cover(a: CharacterSet, b: CharacterSet): CharacterSet {
+	return coarsen(setOf(coarsen(a).concat(coarsen(b))));
+}
+
+function coarsen(set: CharacterSet): CharacterSet {
+	return set.length > MAX_COVER_RANGES ? [...set.slice(0, MAX_COVER_RANGES - 1), [set[MAX_COVER_RANGES - 1]![0], set[set.length - 1]![1]]] : set;
+}
 
 export function complement(set: CharacterSet): CharacterSet {
 	const gaps: CharacterRange[] = [];

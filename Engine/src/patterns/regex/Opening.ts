@@ -1,5 +1,5 @@
-import { characterSet, union, type CharacterSet } from "./CharacterSet";
-import { canBeEmpty, sum, type RegexNode } from "./RegexTree";
+import { characterSet, cover, type CharacterSet } from "./CharacterSet";
+import { canBeEmpty, type RegexNode } from "./RegexTree";
 
 /** How the rest of a regex begins, which decides where trying it is cheap. */
 export interface Opening {
@@ -19,7 +19,7 @@ export const AT_END: Opening = { first: [[END, END]], quickSteps: 1, text: "" };
 const ANYWHERE: Opening = { first: [[0, END]], quickSteps: 1, text: "" };
 
 export function either(a: Opening, b: Opening): Opening {
-	return { first: union(a.first, b.first), quickSteps: a.quickSteps + b.quickSteps, text: "" };
+	return { first: cover(a.first, b.first), quickSteps: a.quickSteps + b.quickSteps, text: "" };
 }
 
 /** How the node begins when `rest` comes after it. */
@@ -33,10 +33,8 @@ export function openingOf(node: RegexNode, rest: Opening): Opening {
 			const firstToConsume = node.items.findIndex(item => !canBeEmpty(item));
 			return (firstToConsume < 0 ? node.items : node.items.slice(0, firstToConsume + 1)).reduceRight((after, item) => openingOf(item, after), rest);
 		}
-		case "choice": {
-			const options = node.options.map(option => openingOf(option, rest));
-			return { first: union([], options.flatMap(option => option.first)), quickSteps: sum(options, option => option.quickSteps), text: "" };
-		}
+		case "choice":
+			return node.options.map(option => openingOf(option, rest)).reduce(either);
 		case "capture":
 			return openingOf(node.body, rest);
 		case "repeat": {

@@ -1,12 +1,16 @@
 import { RegExpParser, type AST } from "@eslint-community/regexpp";
 import { t } from "@mud-client/locales";
-import { MAX_GROUP_DEPTH } from "../Limits";
+import { MAX_GROUP_DEPTH, MAX_REGEX_WEIGHT } from "../Limits";
 import { complement, DIGITS, inAnyCase, LINE_CHARACTERS, setOf, SPACES, WORD_CHARACTERS, type CharacterSet } from "./CharacterSet";
 import { RegexRefusal } from "./RegexRefusal";
 import type { RegexNode, RegexTree } from "./RegexTree";
 
 /** The newest syntax that every platform's own engine runs. */
 const ECMA_VERSION = 2018;
+
+/** What finding the other cases of a range's letters adds to a regex's weight. */
+const CHARACTERS_PER_WEIGHT = 32;
+const MAX_RANGE_WEIGHT = 64;
 
 const ESCAPE_SETS = { digit: DIGITS, space: SPACES, word: WORD_CHARACTERS };
 
@@ -37,15 +41,28 @@ class RegexReader {
 	private backwards = false;
 
 	/** The groups that were read forwards and hold no backreference, so that following a backreference ends there. */
-	private readonly plainGroups = new Map<unknown, RegexNode>();
+	private readonly plainGroups = new Map<unknown, { readonly body: RegexNode; readonly weight: number }>();
 
 	private backreferenceCount = 0;
+
+	private depth = 0;
+
+	private weight = 0;
 
 	constructor(private readonly ignoreCase: boolean) {}
 
 	choice(alternatives: readonly AST.Alternative[]): RegexNode {
+		this.depth++;
 		const options = alternatives.map(alternative => this.sequence(alternative.elements));
+		this.depth--;
 		return options.length === 1 ? options[0]! : { kind: "choice", options };
+	}
+
+	private weigh(weight: number): void {
+		this.weight += weight;
+		if (this.weight > MAX_REGEX_WEIGHT) {
+			throw new RegexRefusal(t("patterns:tooLarge"));
+		}
 	}
 
 	private sequence(elements: readonly AST.Element[]): RegexNode {
@@ -57,6 +74,7 @@ class RegexReader {
 			}
 			items.push(codes.length > 0 ? this.text(codes) : this.element(elements[index++]!));
 		}
+		this.weigh(this.depth * Math.max(1, items.length));
 		return items.length === 1 ? items[0]! : { kind: "sequence", items: this.backwards ? items.reverse() : items };
 	}
 
@@ -79,10 +97,13 @@ class RegexReader {
 			}
 			case "Assertion":
 				return this.assertion(element);
-			case "Backreference":
+			case "Backreference": {
+				const group = this.backwards ? undefined : this.plainGroups.get(element.resolved);
 				this.needsBacktracking = true;
 				this.backreferenceCount++;
-				return { kind: "backreference", group: this.backwards ? null : this.plainGroups.get(element.resolved) ?? null };
+				this.weigh(this.depth * (group?.weight ?? 0));
+				return { kind: "backreference", group: group?.body ?? null };
+			}
 			default:
 				return { kind: "set", set: this.set(element) };
 		}
@@ -90,10 +111,10 @@ class RegexReader {
 
 	private capture(group: AST.CapturingGroup): RegexNode {
 		const index = this.captureCount++;
-		const { backreferenceCount } = this;
+		const { backreferenceCount, weight } = this;
 		const body = this.choice(group.alternatives);
 		if (!this.backwards && this.backreferenceCount === backreferenceCount) {
-			this.plainGroups.set(group, body);
+			this.plainGroups.set(group, { body, weight: this.weight - weight });
 		}
 		return { kind: "capture", index, body };
 	}
@@ -133,6 +154,10 @@ class RegexReader {
 	}
 
 	private range(first: number, last: number): CharacterSet {
-		return this.ignoreCase ? inAnyCase(first, last) : [[first, last]];
+		if (!this.ignoreCase) {
+			return [[first, last]];
+		}
+		this.weigh(Math.min(MAX_RANGE_WEIGHT, (last - first) / CHARACTERS_PER_WEIGHT));
+		return inAnyCase(first, last);
 	}
 }
