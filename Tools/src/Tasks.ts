@@ -9,11 +9,19 @@ import { ensureChromium, provide } from "./Programs";
 
 type Task = (parameters: string[]) => void | Promise<void>;
 
+const PARENT_CHECK_MS = 250;
+
 /** The one test file that needs the reference Lua, which npm does not carry. */
 const LUA_COMPARISON = "Scripting/tests/sandbox/Reference.test.ts";
 
 /** The clients that the benchmarks compare with, by program and Debian package. */
 const PEERS = [["tf5", "tf5"], ["tt++", "tintin++"]] as const;
+
+/** Stopping npm stops only the shell between it and this process, and a launcher left behind would keep its port. */
+function endWithParent(): void {
+	const parent = process.ppid;
+	setInterval(() => process.ppid === parent || process.exit(), PARENT_CHECK_MS).unref();
+}
 
 function lint(parameters: string[]): void {
 	say("Linting…");
@@ -63,8 +71,9 @@ export const TASKS: Record<string, Task> = {
 	test,
 	"test:native": testNative,
 
-	// In this process, which has the same arguments, so that a signal sent to npm reaches the launcher.
+	// The command runs in this process, which has the same arguments.
 	"start": async () => {
+		endWithParent();
 		await buildAll();
 		await import(pathToFileURL(join(ROOT, COMMAND_FILE)).href);
 	},
