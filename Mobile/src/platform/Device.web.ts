@@ -1,3 +1,4 @@
+import MaterialIcons from "@expo/vector-icons/MaterialIcons";
 import { BridgeTransport } from "./desktop/BridgeTransport";
 import { createBrowserClock } from "./desktop/BrowserClock";
 import { keepCopies } from "./desktop/Copies";
@@ -17,6 +18,9 @@ function watchNetwork(listener: (online: boolean) => void): void {
 
 /** Calls `onWaiting` if another tab has the app open, and goes on when that tab closes. */
 export async function openDevice(onWaiting: () => void): Promise<Device> {
+	// Left to the first icon, a font that is slow to arrive would be an unhandled rejection, and so a crash.
+	MaterialIcons.loadFont().catch(() => undefined);
+
 	const { keychain } = await greetLauncher();
 	await becomeOnlyTab(onWaiting);
 	return {

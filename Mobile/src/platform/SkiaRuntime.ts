@@ -1,4 +1,4 @@
 /** On a phone, Skia is part of the app. */
-export function prepareSkia(_needsWebGl: boolean): Promise<void> {
+export function prepareSkia(): Promise<void> {
 	return Promise.resolve();
 }

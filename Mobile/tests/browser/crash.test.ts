@@ -49,6 +49,16 @@ describe("the crash screen", () => {
 		expect(await copiedDetails(app)).toContain("React error");
 	});
 
+	test("does not follow fonts that never arrive", async () => {
+		const app = await openApp();
+		await app.page.clock.install();
+		await app.page.route("**/*.ttf", route => route.abort());
+		await app.reload();
+		await app.page.clock.runFor(60_000);
+		await app.addProfile({ name: "Discworld", port: 4000 });
+		expect(await app.text(APOLOGY).count()).toBe(0);
+	});
+
 	test("copies no password, game text or link, even from an error that holds them", async () => {
 		const game = await startGame(player => player.prompt("The vault code is zebra. Name:"));
 		const app = await openApp();

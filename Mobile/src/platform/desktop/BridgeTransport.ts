@@ -1,13 +1,14 @@
 import { BRIDGE_WINDOW_BYTES, LAUNCHER_PATHS, type BridgeNotice } from "@mud-client/engine/launcher/LauncherApi";
 import type { MudTransport } from "@mud-client/engine/types/Platform";
 import { t } from "@mud-client/locales";
+import { TransportListeners } from "../TransportListeners";
 import { launcherUrl } from "./LauncherLink";
 
 /** Often enough that the launcher never waits for a page that keeps up. */
 const REPORT_EVERY_BYTES = BRIDGE_WINDOW_BYTES / 4;
 
 /** A game's socket, held by the launcher. */
-export class BridgeTransport implements MudTransport {
+export class BridgeTransport extends TransportListeners implements MudTransport {
 	private socket: WebSocket | null = null;
 
 	private state: "opening" | "open" | "closed" = "opening";
@@ -15,10 +16,6 @@ export class BridgeTransport implements MudTransport {
 	private paused = false;
 
 	private unreportedBytes = 0;
-
-	private dataListener: ((bytes: Uint8Array) => void) | null = null;
-
-	private closeListener: ((error: Error | null) => void) | null = null;
 
 	connect(host: string, port: number): Promise<void> {
 		return new Promise((resolve, reject) => {
@@ -61,14 +58,6 @@ export class BridgeTransport implements MudTransport {
 		if (this.state === "open") {
 			this.socket?.send(bytes);
 		}
-	}
-
-	onData(listener: (bytes: Uint8Array) => void): void {
-		this.dataListener = listener;
-	}
-
-	onClose(listener: (error: Error | null) => void): void {
-		this.closeListener = listener;
 	}
 
 	/** What is already on its way still arrives, and that is one window at most. */

@@ -1,17 +1,14 @@
 import TcpSocket from "react-native-tcp-socket";
 import type { MudTransport } from "@mud-client/engine/types/Platform";
+import { TransportListeners } from "../TransportListeners";
 
 /** The library has none by default, and a connection that the session gave up on would hold a native thread for minutes. */
 const CONNECT_TIMEOUT_MS = 16_000;
 
-export class PhoneTransport implements MudTransport {
+export class PhoneTransport extends TransportListeners implements MudTransport {
 	private socket: TcpSocket.Socket | null = null;
 
 	private state: "opening" | "open" | "ending" | "closed" = "opening";
-
-	private dataListener: ((bytes: Uint8Array) => void) | null = null;
-
-	private closeListener: ((error: Error | null) => void) | null = null;
 
 	connect(host: string, port: number): Promise<void> {
 		return new Promise((resolve, reject) => {
@@ -47,14 +44,6 @@ export class PhoneTransport implements MudTransport {
 		}
 	}
 
-	onData(listener: (bytes: Uint8Array) => void): void {
-		this.dataListener = listener;
-	}
-
-	onClose(listener: (error: Error | null) => void): void {
-		this.closeListener = listener;
-	}
-
 	pause(): void {
 		if (this.state === "open") {
 			this.socket?.pause();
@@ -68,16 +57,16 @@ export class PhoneTransport implements MudTransport {
 	}
 
 	close(): void {
+		this.dataListener = null;
+		this.closeListener = null;
+
 		// Destroying a socket whose connect is still queued can crash Android, so that one is destroyed when it opens.
 		if (this.state === "open") {
 			// Android's reading thread never ends while it is paused.
-			this.dataListener = null;
 			this.socket?.resume();
 			this.socket?.destroy();
 		}
 		this.state = "closed";
-		this.dataListener = null;
-		this.closeListener = null;
 	}
 
 	private finish(socket: TcpSocket.Socket, error: Error | null): void {
