@@ -11,6 +11,9 @@ const MAX_LITERALS_PER_ITEM = 512;
 const LONE_SEARCH_COST = 4;
 const REBUILD_OVERHEAD = 256;
 
+/** For this few literals, native searches are quicker than the automaton's loop. */
+const MAX_LITERALS_WITHOUT_AUTOMATON = 2;
+
 interface Entry<Item> {
 	readonly item: Item;
 	readonly order: number;
@@ -129,7 +132,7 @@ export class PatternIndex<Item> {
 	}
 
 	private searchRecent(text: string): void {
-		this.workSinceRebuild += this.recent.size * LONE_SEARCH_COST;
+		this.workSinceRebuild += this.postings.size > MAX_LITERALS_WITHOUT_AUTOMATON ? this.recent.size * LONE_SEARCH_COST : 0;
 		if (this.workSinceRebuild > REBUILD_OVERHEAD + this.postings.size + (this.automaton?.stateCount ?? 0)) {
 			this.automaton = new LiteralAutomaton([...this.postings.values()]);
 			this.recent.forEach(posting => posting.finder = null);

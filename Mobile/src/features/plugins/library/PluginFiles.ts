@@ -15,10 +15,10 @@ function fileNameFor(name: string): string {
 	return `${stem === "" || WINDOWS_DEVICE.test(stem) ? `plugin ${stem}`.trim() : stem}.lua`;
 }
 
-/** The name travels in the header, since browsers and chat apps rename files. */
+/** The source is left as written, with its line numbers, unless the file would then import under another name. */
 function withName(source: string, name: string): string {
 	const headerName = readHeader(source).name;
-	if (headerName === name) {
+	if (headerName === null ? fileNameFor(name) === `${name}.lua` : headerName === name) {
 		return source;
 	}
 	const header = `-- name: ${name}`;

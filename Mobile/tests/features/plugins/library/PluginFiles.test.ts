@@ -21,13 +21,15 @@ test("an export changes nothing but the name in the header", () => {
 	const source = "-- version: 2\n-- name: Old\nx = 1\n-- name: Other";
 	expect(toFile({ name: "Old", source }).text).toBe(source);
 	expect(toFile({ name: "$& new", source }).text).toBe("-- version: 2\n-- name: $& new\nx = 1\n-- name: Other");
-	expect(toFile({ name: "New", source: "x = 1" }).text).toBe("-- name: New\nx = 1");
+	expect(toFile({ name: "New", source: "x = 1" })).toEqual({ name: "New.lua", text: "x = 1" });
+	expect(toFile({ name: "New: 2", source: "x = 1" }).text).toBe("-- name: New: 2\nx = 1");
 });
 
-test("any name survives an export and an import, even when the file is renamed", () => {
+test("any name survives an export and an import", () => {
 	const names = fc.string({ unit: "grapheme", minLength: 1, maxLength: 10 }).map(tidyName).filter(Boolean);
 	fc.assert(fc.property(names, fc.constantFrom("", "x = 1", "-- name: Old\nx = 1", "-- name:\n\n-- name: Old"), (name, source) => {
-		expect(imported("download (1)", toFile({ name, source }).text).name).toBe(name);
+		const file = toFile({ name, source });
+		expect(imported(file.name, file.text).name).toBe(name);
 	}), { seed: 5 });
 });
 
