@@ -1,10 +1,11 @@
+import type { StyledText } from "@mud-client/protocol/ansi/StyledText";
 import type { LineInFlight } from "../lines/LineInFlight";
 import type { SessionEvent } from "../types/Session";
 import type { Emitter } from "../utils/Emitter";
 import { AutoLogin, type AutoLoginHost } from "./AutoLogin";
 import { PasswordMask } from "./PasswordMask";
 import type { PasswordPrompt } from "./PasswordPrompt";
-import { asksForPassword, isYesOrNoQuestion } from "./PromptWords";
+import { asksForPassword, isHiddenInput, isYesOrNoQuestion, lineAsksForPassword } from "./PromptWords";
 
 export interface LoginHost extends AutoLoginHost {
 	readonly prompt: PasswordPrompt;
@@ -31,11 +32,14 @@ export class Login {
 	private askedLine: number | "next" | null = null;
 
 	/** The newest text that no command has answered, as the server sent it. */
-	private latest: LineInFlight | null = null;
+	private latest: StyledText | null = null;
 
 	private latestNumber = -1;
 
 	private latestIsPrompt = false;
+
+	/** The newest line when a password was last sent. */
+	private answeredLine: number | null = null;
 
 	private atPasswordPrompt = false;
 
@@ -52,7 +56,8 @@ export class Login {
 	}
 
 	wantsPassword(): boolean {
-		return this.host.prompt.isOpen || this.atPasswordPrompt;
+		const unanswered = this.latestNumber === this.answeredLine ? null : this.latest;
+		return this.host.prompt.isOpen || this.atPasswordPrompt || (unanswered !== null && lineAsksForPassword(unanswered.text()));
 	}
 
 	/** A retyped password can be typed ahead of its prompt. */
@@ -63,7 +68,7 @@ export class Login {
 	/** Takes a finished line, or an unfinished one that is being offered as a prompt. */
 	read(line: LineInFlight, number: number): void {
 		this.note(line, number, line.prompt);
-		if (line.prompt) {
+		if (line.prompt && !isHiddenInput(line.text)) {
 			this.prompted(line.text, number);
 		}
 	}
@@ -82,7 +87,7 @@ export class Login {
 		this.automatic.heardServer();
 		if (this.echo === "unhandled") {
 			this.echo = "held";
-			const text = this.latest?.text.trim() ?? "";
+			const text = this.latest?.text().trim() ?? "";
 			const beside = text !== "" && (this.latestIsPrompt || asksForPassword(text));
 			if (!beside || this.latestNumber !== this.askedLine) {
 				this.ask(beside ? text : "", beside ? this.latestNumber : "next");
@@ -126,7 +131,7 @@ export class Login {
 	}
 
 	private note(line: LineInFlight, number: number, mayBePrompt: boolean): void {
-		this.latest = line;
+		this.latest = line.content;
 		this.latestNumber = number;
 		this.latestIsPrompt = mayBePrompt;
 		if (this.askedLine === "next" && line.text.trim()) {
@@ -176,6 +181,7 @@ export class Login {
 
 	private send(password: string): void {
 		this.unmaskingLine = null;
+		this.answeredLine = this.latestNumber;
 		this.atPasswordPrompt = false;
 		this.passwordSentAt = this.host.clock.now();
 		this.mask.add(password);

@@ -223,6 +223,29 @@ describe("a canary password", () => {
 		expect(game.failures).toEqual([]);
 	});
 
+	it("stays masked while the server shows a star for each of its letters", async () => {
+		const { game, player } = await connected();
+		player.receive(WILL_ECHO, "Password: ");
+		player.type(SECRET);
+		player.receive("*".repeat(SECRET.length));
+		await game.wait(3);
+		expect(player.asking).toBeNull();
+		player.receive(`\r\n${SECRET} is wrong.\r\n`);
+		expect(player.screen().at(-1)).toBe("******** is wrong.");
+	});
+
+	it("is known for one after a prompt that ends in a line break, whatever a plugin makes of that", async () => {
+		const { game, player } = await connected();
+		game.addPlugin(`onLine(function() return { replace = "Hello" } end)`);
+		player.receive("Enter your password:\r\n", GA);
+		player.type(SECRET);
+		player.type("look");
+		player.receive("Eve: your password:\r\n");
+		player.type("say no");
+		expect(player.commands).toEqual([SECRET, "look", "say no"]);
+		expect(player.session.history.get()).toEqual(["look", "say no"]);
+	});
+
 	it("is no longer masked after the next prompt", async () => {
 		const { player } = await named({ password: "sword" });
 		player.receive("Password: ", GA, "20hp> ", GA, "A sword lies here.\r\n");
