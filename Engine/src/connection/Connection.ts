@@ -87,6 +87,11 @@ export class Connection {
 		else if (this.isTrying() && this.waitingForNetwork === this.host.online()) {
 			this.dial();
 		}
+		else if (this.state === "error" && this.host.online() && this.host.profile().autoReconnect) {
+			// A network is often dead for a while before it is reported lost, and that uses up the attempts.
+			this.attempt = 1;
+			this.dial();
+		}
 	}
 
 	/** Phones suspend sockets silently. Writing to a dead one makes it fail, and reconnecting then starts afresh. */

@@ -121,6 +121,21 @@ describe("the network", () => {
 		expect(player.state).toBe("connected");
 	});
 
+	it("revives a session that gave up before the loss was reported, but not one closed by hand", async () => {
+		const { game, player } = await connected(RECONNECTING);
+		const closed = await game.open(RECONNECTING);
+		closed.session.disconnect();
+		game.answer = refuse;
+		player.drop();
+		await game.wait(60);
+		expect(player.state).toBe("error");
+		game.client.setOnline(false);
+		game.answer = () => Promise.resolve();
+		game.client.setOnline(true);
+		await game.wait(0);
+		expect([player.state, closed.state]).toEqual(["connected", "disconnected"]);
+	});
+
 	it("finds a socket that died in the background, and starts afresh", async () => {
 		const { game, player } = await connected(RECONNECTING);
 		player.drop();
