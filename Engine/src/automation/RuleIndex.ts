@@ -1,4 +1,5 @@
 import { t } from "@mud-client/locales";
+import type { Cancel } from "@mud-client/protocol/types/Cancel";
 import type { TextMatch, TextPattern } from "@mud-client/scripting/types/PluginHost";
 import { PatternIndex } from "../patterns/PatternIndex";
 import { compileRule } from "../patterns/Patterns";
@@ -17,6 +18,8 @@ interface RuleIndexOptions {
 	notice(text: string): void;
 }
 
+const byPosition = (a: CompiledRule<unknown>, b: CompiledRule<unknown>): number => a.position - b.position;
+
 export function runsFor(rule: Rule, profileId: string): boolean {
 	return rule.enabled && (rule.profileId === null || rule.profileId === profileId);
 }
@@ -30,7 +33,10 @@ export function capturesOf(text: string, match: TextMatch): string[] {
 export class RuleIndex<Kind extends Trigger | Alias> {
 	private rules: readonly Kind[] | null = null;
 
-	private index!: PatternIndex<CompiledRule<Kind>>;
+	private index = new PatternIndex<CompiledRule<Kind>>(byPosition);
+
+	/** Null for a rule whose pattern was refused. */
+	private readonly indexed = new Map<Kind, Cancel | null>();
 
 	private readonly patterns = new WeakMap<Kind, TextPattern | string>();
 
@@ -51,15 +57,29 @@ export class RuleIndex<Kind extends Trigger | Alias> {
 		const rules = this.saved.items.get();
 		if (rules !== this.rules) {
 			this.rules = rules;
-			this.index = new PatternIndex((a, b) => a.position - b.position);
-			rules.filter(rule => runsFor(rule, this.options.profileId)).forEach((rule, position) => {
-				const pattern = this.patterns.get(rule) ?? this.compile(rule);
-				if (typeof pattern !== "string") {
-					this.index.add({ rule, pattern, position }, pattern.literals);
-				}
-			});
+			this.follow(rules.filter(rule => runsFor(rule, this.options.profileId)));
 		}
 		return this.index;
+	}
+
+	/** Rules that have only gone are taken out of the index, since a flood can switch off a thousand faulty scripts one by one. */
+	private follow(running: readonly Kind[]): void {
+		if (running.every(rule => this.indexed.has(rule))) {
+			const kept = new Set(running);
+			this.indexed.forEach((unindex, rule) => {
+				if (!kept.has(rule)) {
+					unindex?.();
+					this.indexed.delete(rule);
+				}
+			});
+			return;
+		}
+		this.index = new PatternIndex<CompiledRule<Kind>>(byPosition);
+		this.indexed.clear();
+		running.forEach((rule, position) => {
+			const pattern = this.patterns.get(rule) ?? this.compile(rule);
+			this.indexed.set(rule, typeof pattern === "string" ? null : this.index.add({ rule, pattern, position }, pattern.literals));
+		});
 	}
 
 	private compile(rule: Kind): TextPattern | string {
