@@ -30,12 +30,17 @@ const program = new Command("mud-client")
 	.enablePositionalOptions()
 	.option("--port <number>", t("command:port"), (text: string) => readPort(text, 0))
 	.option("--no-open", t("command:noOpen"))
-	.action(async (options: { port?: number; open: boolean }) => (await import("./server/Serve")).serve(options));
+	.action(async (options: { port?: number; open: boolean }, { args }: Command) => {
+		if (args.length > 0) {
+			throw new UsageError(t("command:unknownCommand", { name: args[0] }));
+		}
+		await (await import("./server/Serve")).serve(options);
+	});
 
 program.command("play")
 	.description(t("command:play.about"))
 	.argument("<host>", undefined, readHost)
-	.argument("<port>", undefined, text => readPort(text))
+	.argument("<port>", undefined, (text: string) => readPort(text))
 	.option("--plugin <file>", t("command:play.plugin"), (file, files: string[] = []) => [...files, file])
 	.option("--rules <file>", t("command:play.rules"))
 	.addOption(new Option("--encoding <name>", t("command:play.encoding")).choices(ENCODINGS).default(ENCODINGS[0]))
@@ -48,6 +53,9 @@ program.command("try")
 	.argument("[feed]")
 	.option("--json", t("command:json"))
 	.action(async (file: string, feed: string | undefined, options: { json?: boolean }) => (await import("./try/Try")).tryPlugin(file, feed, options));
+
+// Set last, so that the commands don't inherit it: the action names a stray word, which Commander would only count.
+program.allowExcessArguments();
 
 // A reader such as `head` may stop reading, which is no fault.
 process.stdout.on("error", (error: NodeJS.ErrnoException) => process.exit(error.code === "EPIPE" ? 0 : 1));

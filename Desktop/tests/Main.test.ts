@@ -5,7 +5,8 @@ import { mudClient, scratchFile } from "./support/Command";
 const PLAY = ["play", "127.0.0.1", 1];
 
 it.each([
-	["an unknown command", () => ["dance"], /dance|argument/],
+	["an unknown command", () => ["dance"], /unknown command 'dance'/],
+	["an argument too many", () => ["try", "a.lua", "feed", "more"], /too many arguments/],
 	["an unknown option", () => [...PLAY, "--jsno"], /--jsno/],
 	["a missing port", () => ["play", "127.0.0.1"], /port/],
 	["a port out of range", () => ["play", "127.0.0.1", 70000], /1 to 65535/],

@@ -8,6 +8,7 @@ import { readText } from "../terminal/InputFiles";
 import { JsonReporter } from "../terminal/JsonReporter";
 import { NODE_CLOCK } from "../terminal/NodeClock";
 import type { Reporter } from "../terminal/Reporter";
+import { WidgetFrames } from "../terminal/WidgetFrames";
 import { Keyboard } from "./Keyboard";
 import { PipeReporter } from "./PipeReporter";
 import { loadPlugin, restartOnChange } from "./PluginFiles";
@@ -72,7 +73,7 @@ export async function play(address: { readonly host: string; readonly port: numb
 	await loadFiles(client, options);
 	const onTerminal = process.stdout.isTTY && !options.json;
 	const keyboard = new Keyboard(process.stdin, onTerminal ? process.stdout : process.stderr);
-	const reporter: Reporter = options.json ? new JsonReporter() : onTerminal ? new TerminalReporter(keyboard) : new PipeReporter();
+	const reporter: Reporter = options.json ? new WidgetFrames(new JsonReporter()) : onTerminal ? new TerminalReporter(keyboard) : new PipeReporter();
 
 	let ending: Promise<string | null> | undefined;
 	const session = await client.openSession(unsavedProfile({ ...address, name: address.host, encoding: options.encoding }), opening => {

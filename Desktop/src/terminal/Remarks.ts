@@ -1,5 +1,5 @@
 import { t } from "@mud-client/locales";
-import type { PlacedWidget, SessionEvent } from "@mud-client/engine/types/Session";
+import type { ChatMessage, PlacedWidget, SessionEvent } from "@mud-client/engine/types/Session";
 import { StyledText } from "@mud-client/protocol/ansi/StyledText";
 import type { PluginFailure } from "@mud-client/scripting/types/PluginFailure";
 
@@ -35,8 +35,17 @@ function describe(event: SessionEvent): string | null {
 	}
 }
 
-/** An event other than a line, in words. A plugin's text is stripped of anything that a terminal would obey. */
+/** A plugin's text is stripped of anything that a terminal would obey. */
+function plainLines(text: string): string {
+	return StyledText.parse(text).map(line => `${line.text()}\n`).join("");
+}
+
+export function remarkOnChat({ channel, from, text }: ChatMessage): string {
+	return plainLines(t("command:report.chat", { channel, message: from === null ? text : `${from}: ${text}` }));
+}
+
+/** An event other than a line, in words. */
 export function remarkOn(event: SessionEvent): string {
 	const text = describe(event);
-	return text === null ? "" : StyledText.parse(text).map(line => `${line.text()}\n`).join("");
+	return text === null ? "" : plainLines(text);
 }

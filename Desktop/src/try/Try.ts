@@ -4,8 +4,9 @@ import { BatchedWriter } from "../terminal/BatchedWriter";
 import { fileError, readPlugin, readText } from "../terminal/InputFiles";
 import { JsonReporter } from "../terminal/JsonReporter";
 import { NODE_CLOCK } from "../terminal/NodeClock";
-import { remarkOn } from "../terminal/Remarks";
+import { remarkOn, remarkOnChat } from "../terminal/Remarks";
 import type { Reporter } from "../terminal/Reporter";
+import { WidgetFrames } from "../terminal/WidgetFrames";
 
 function transcript(): Reporter {
 	const out = new BatchedWriter(text => process.stdout.write(text));
@@ -18,14 +19,17 @@ function transcript(): Reporter {
 				out.write(`${event.line.content.ansi()}\n`);
 			}
 		},
-		end: () => out.flush()
+		end(session) {
+			session.chat.get().forEach(message => out.write(remarkOnChat(message)));
+			out.flush();
+		}
 	};
 }
 
 export async function tryPlugin(pluginPath: string, feedPath: string | undefined, options: { readonly json?: boolean }): Promise<void> {
 	const plugin = await readPlugin(pluginPath);
 	const feed = feedPath === undefined ? "" : await readText(feedPath, text => text);
-	const reporter = options.json ? new JsonReporter() : transcript();
+	const reporter = new WidgetFrames(options.json ? new JsonReporter() : transcript());
 	const trial = await runTrial({ ...plugin, feed, pace: NODE_CLOCK, onEvent: event => reporter.report(event) }).catch((error: unknown) => {
 		throw error instanceof FeedError ? fileError(feedPath!, error) : error;
 	});

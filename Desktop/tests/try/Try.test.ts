@@ -17,11 +17,11 @@ const FEED = `@gmcp Char.Vitals {"hp":30,"maxhp":150}\n@input look\n`;
 it.each([["clean files", text => text], ["files saved on Windows", text => `\ufeff${text.replaceAll("\n", "\r\n")}`]])("reports a run of %s", async (_name, save) => {
 	const run = mudClient("try", scratchFile("a.lua", save(PLUGIN)), scratchFile("feed.txt", save(`${FEED}boom\nafter\n`)), "--json");
 	expect(await run.status).toBe(1);
-	expect(run.events().slice(run.events().findIndex(event => event.shapes?.length))).toMatchObject([
-		{ type: "widget", plugin: "Watcher", id: "hp", kind: "canvas", shapes: [{ shape: "rect", w: "20%" }] },
-		{ type: "widget", id: "log", text: "hp 30" },
+	expect(run.events().slice(run.events().findIndex(event => event.gmcp))).toMatchObject([
 		{ type: "sent", gmcp: "Core.Ping", body: "[1]" },
 		{ type: "print", plugin: "Watcher", text: expect.stringMatching(/^360\t/) },
+		{ type: "widget", plugin: "Watcher", id: "hp", kind: "canvas", shapes: [{ shape: "rect", w: "20%" }] },
+		{ type: "widget", id: "log", text: "hp 30" },
 		{ type: "sent", text: "look" },
 		{ type: "line", text: "look", origin: "input" },
 		{ type: "error", plugin: "Watcher", message: "x", line: 10, traceback: expect.stringContaining("10") },
@@ -32,9 +32,9 @@ it.each([["clean files", text => text], ["files saved on Windows", text => `\ufe
 });
 
 it("tells a run that passes in words, with status 0", async () => {
-	const run = mudClient("try", scratchFile("a.lua", PLUGIN), scratchFile("feed.txt", FEED));
+	const run = mudClient("try", scratchFile("a.lua", PLUGIN), scratchFile("feed.txt", `${FEED}@gmcp Comm.Channel {"chan":"say","player":"Eve","msg":"hi"}`));
 	expect(await run.status).toBe(0);
-	expect(run.stdout).toMatch(/\[hp] 1 shape\n\[log] hp 30\n> Core.Ping \[1]\n\[Watcher] 360.*\n> look\n$/);
+	expect(run.stdout).toMatch(/> Core.Ping \[1]\n\[Watcher] 360.*\n\[hp] 1 shape\n\[log] hp 30\n> look\nChat, say: Eve: hi\n$/);
 });
 
 it("lets no plugin write a control sequence to the terminal", async () => {
@@ -50,4 +50,11 @@ it("reports a text widget once for a run of appends, and again at each tick", as
 	const run = mudClient("try", scratchFile("a.lua", source), scratchFile("feed.txt", "@wait 2"), "--json");
 	expect(await run.status).toBe(0);
 	expect(run.events("widget").filter(event => event.text).map(event => event.text.split("\n").length)).toEqual([500, 1000]);
+});
+
+it("reports a widget's last picture, once, ahead of the error that removed it", async () => {
+	const source = `local w = widget{ id = "w", kind = "html" } for i = 1, 9 do w:setHtml(i) end error("x")`;
+	const run = mudClient("try", scratchFile("a.lua", source), "--json");
+	expect(await run.status).toBe(1);
+	expect(run.events().filter(event => event.plugin)).toMatchObject([{ type: "widget", html: "9" }, { type: "error" }]);
 });

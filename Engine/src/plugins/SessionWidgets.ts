@@ -36,6 +36,8 @@ export class SessionWidgets {
 	}
 
 	removed(widget: Widget): void {
+		// Whoever has yet to paint its last update still gets that, and not an emptied widget.
+		this.entries.get(widget)?.placed.content.get();
 		this.entries.delete(widget);
 		this.placed.invalidate();
 	}

@@ -144,6 +144,7 @@ export class WidgetModel implements Widget {
 	}
 
 	private discard(): void {
+		this.registration.script.host.widgetRemoved(this);
 		this.onTap?.release();
 		this.onResize?.release();
 		this.onTap = null;
@@ -152,6 +153,5 @@ export class WidgetModel implements Widget {
 		this.log.clear();
 		this.htmlSource = "";
 		this.current = EMPTY_CONTENT[this.kind];
-		this.registration.script.host.widgetRemoved(this);
 	}
 }
