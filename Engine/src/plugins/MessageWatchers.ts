@@ -1,5 +1,6 @@
 import type { Cancel } from "@mud-client/protocol/types/Cancel";
 import type { GameMessage } from "@mud-client/protocol/types/GameData";
+import { MAX_NAME_LENGTH } from "@mud-client/scripting/arguments/Checks";
 import type { ScriptOwner } from "../types/Session";
 import { BoundedMap } from "../utils/BoundedMap";
 import { jsonSize } from "../utils/JsonSize";
@@ -12,21 +13,24 @@ const NEVER_REPLAYED = new Set(["$chat", "$disconnect", "comm.channel", "comm.ch
 
 interface Entry extends Registration {
 	readonly name: string;
-	readonly key: string;
-	readonly handler: (message: GameMessage) => void;
+
+	/** Null once cancelled. */
+	handler: ((message: GameMessage) => void) | null;
 }
 
-/** Both names are in lower case. */
-function covers(watched: string, sent: string): boolean {
-	if (watched === "*") {
-		return !sent.startsWith("$");
+/** The names under which a handler gets this package: its own, those above it, and `*`. All are in lower case. */
+function namesCovering(sent: string): string[] {
+	const names = sent.startsWith("$") || sent === "*" ? [sent] : [sent, "*"];
+	for (let dot = sent.indexOf("."); dot >= 0 && dot <= MAX_NAME_LENGTH; dot = sent.indexOf(".", dot + 1)) {
+		names.push(sent.slice(0, dot));
 	}
-	return sent.startsWith(watched) && (sent.length === watched.length || sent[watched.length] === ".");
+	return names;
 }
 
 /** The `onGMCP` handlers of all a session's scripts, and the last message of each package, for those that come late. */
 export class MessageWatchers {
-	private readonly entries = new Set<Entry>();
+	/** By name in lower case. */
+	private readonly entries = new Map<string, Set<Entry>>();
 
 	private readonly last = new BoundedMap<GameMessage>(REPLAY_LIMITS);
 
@@ -38,13 +42,20 @@ export class MessageWatchers {
 	constructor(private readonly order: RunOrder) {}
 
 	add(owner: ScriptOwner, name: string, handler: (message: GameMessage) => void): Cancel {
-		const entry = { owner, name, key: name.toLowerCase(), handler, sequence: this.nextSequence++ };
-		this.entries.add(entry);
-		return () => void this.entries.delete(entry);
+		const key = name.toLowerCase();
+		const entry: Entry = { owner, name, handler, sequence: this.nextSequence++ };
+		const peers = this.entries.get(key) ?? new Set();
+		this.entries.set(key, peers.add(entry));
+		return () => {
+			entry.handler = null;
+			if (peers.delete(entry) && peers.size === 0) {
+				this.entries.delete(key);
+			}
+		};
 	}
 
 	watchedNames(): string[] {
-		return Array.from(this.entries, entry => entry.name);
+		return [...this.entries.values()].flatMap(peers => Array.from(peers, entry => entry.name));
 	}
 
 	lastMessages(name: string): GameMessage[] {
@@ -53,15 +64,15 @@ export class MessageWatchers {
 			const message = this.lastFromClient.get(key);
 			return message ? [message] : [];
 		}
-		return this.last.toArray().filter(([sent]) => covers(key, sent)).map(([, message]) => message);
+		return this.last.oldestFirst(sent => key === "*" || sent === key || sent.startsWith(`${key}.`)).map(entry => entry.value);
 	}
 
 	publish(message: GameMessage): void {
 		const key = message.name.toLowerCase();
 		this.remember(key, message);
 		const interested: Entry[] = [];
-		this.entries.forEach(entry => covers(entry.key, key) && interested.push(entry));
-		interested.sort(this.order).forEach(entry => this.entries.has(entry) && entry.handler(message));
+		namesCovering(key).forEach(name => this.entries.get(name)?.forEach(entry => interested.push(entry)));
+		interested.sort(this.order).forEach(entry => entry.handler?.(message));
 	}
 
 	connected(): void {

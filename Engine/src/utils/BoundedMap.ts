@@ -1,8 +1,22 @@
+/** Forgetting needs a sort, so it goes in batches. */
+const SHARE_KEPT = 0.9;
+
+interface Entry<Value> {
+	readonly key: string;
+	readonly value: Value;
+	readonly bytes: number;
+
+	/** A count, because a large `Map` grows slow when one key is deleted and set again and again to keep it last. */
+	readonly written: number;
+}
+
 /** A map for what a server sends: past its limits, it forgets the entries that were written longest ago. */
 export class BoundedMap<Value> {
-	private readonly entries = new Map<string, { readonly value: Value; readonly bytes: number }>();
+	private readonly entries = new Map<string, Entry<Value>>();
 
 	private totalBytes = 0;
+
+	private writes = 0;
 
 	constructor(private readonly limits: { readonly entries: number; readonly bytes: number }) {}
 
@@ -16,12 +30,15 @@ export class BoundedMap<Value> {
 
 	set(key: string, value: Value, valueBytes: number): void {
 		const bytes = key.length + valueBytes;
-		this.delete(key);
-		while (this.entries.size > 0 && (this.entries.size >= this.limits.entries || this.totalBytes + bytes > this.limits.bytes)) {
-			this.delete(this.entries.keys().next().value!);
+		this.totalBytes += bytes - (this.entries.get(key)?.bytes ?? 0);
+		this.entries.set(key, { key, value, bytes, written: this.writes++ });
+		if (this.exceeds(1)) {
+			for (const oldest of this.oldestFirst(other => other !== key)) {
+				if (this.exceeds(SHARE_KEPT)) {
+					this.delete(oldest.key);
+				}
+			}
 		}
-		this.entries.set(key, { value, bytes });
-		this.totalBytes += bytes;
 	}
 
 	delete(key: string): void {
@@ -34,8 +51,15 @@ export class BoundedMap<Value> {
 		this.totalBytes = 0;
 	}
 
-	/** Oldest first. */
 	toArray(): [string, Value][] {
 		return Array.from(this.entries, ([key, { value }]) => [key, value]);
+	}
+
+	oldestFirst(wanted: (key: string) => boolean): Entry<Value>[] {
+		return Array.from(this.entries.values()).filter(entry => wanted(entry.key)).sort((a, b) => a.written - b.written);
+	}
+
+	private exceeds(share: number): boolean {
+		return this.entries.size > this.limits.entries * share || this.totalBytes > this.limits.bytes * share;
 	}
 }

@@ -4,9 +4,9 @@ import { BoundedMap } from "../utils/BoundedMap";
 import { jsonSize } from "../utils/JsonSize";
 
 const MIB = 1024 * 1024;
-const VALUE_LIMITS = { entries: 5000, bytes: 8 * MIB };
-const PACKAGE_LIMITS = { entries: 1000, bytes: 8 * MIB };
-const FIELD_LIMITS = { entries: 2000, bytes: 2 * MIB };
+const VALUE_LIMITS = { entries: 20_000, bytes: 8 * MIB };
+const PACKAGE_LIMITS = { entries: 10_000, bytes: 8 * MIB };
+const FIELD_LIMITS = { entries: 20_000, bytes: 2 * MIB };
 
 /** No real name has more parts, and a look-up tries each. */
 const MAX_NAME_PARTS = 12;
@@ -58,7 +58,7 @@ export class ProtocolValues {
 	get(name: string): Json | undefined {
 		const value = this.values.get(name);
 		if (value !== undefined || !name.includes(".")) {
-			return value ?? this.undottedPackage(name);
+			return value ?? (this.isUndottedPackage(name) ? this.inPackage(name, []) : undefined);
 		}
 		const parts = name.split(".", MAX_NAME_PARTS);
 		for (let length = parts.length; length > 0; length--) {
@@ -73,6 +73,9 @@ export class ProtocolValues {
 	delete(name: string): void {
 		this.values.delete(name);
 		const dot = name.lastIndexOf(".");
+		if (dot > 0 || this.isUndottedPackage(name)) {
+			this.packages.delete(name.toLowerCase());
+		}
 		const parent = dot > 0 ? this.packages.get(name.slice(0, dot).toLowerCase()) : undefined;
 		if (parent?.hasFields) {
 			parent.fields.delete(name.slice(dot + 1));
@@ -92,8 +95,8 @@ export class ProtocolValues {
 	}
 
 	/** A package such as `Group` needs its exact spelling, so that it doesn't hide a player's own `group`. */
-	private undottedPackage(name: string): Json | undefined {
-		return this.packages.get(name.toLowerCase())?.name === name ? this.inPackage(name, []) : undefined;
+	private isUndottedPackage(name: string): boolean {
+		return this.packages.get(name.toLowerCase())?.name === name;
 	}
 
 	private inPackage(packageName: string, [field, ...deeper]: readonly string[]): Json | undefined {
