@@ -9,6 +9,7 @@ import { type LineRules, ServerLines } from "../lines/ServerLines";
 import { Login, type LoginHost } from "../login/Login";
 import type { GameMessages } from "../session/GameMessages";
 import type { Output } from "../session/Output";
+import { OutgoingMessages } from "./OutgoingMessages";
 import type { Socket } from "./Socket";
 
 const FAREWELL = /^\s*(quit|qq|logout)\b/i;
@@ -36,6 +37,8 @@ export class Conversation {
 
 	readonly login: Login;
 
+	readonly outgoing: OutgoingMessages;
+
 	private readonly lines: ServerLines;
 
 	private readonly dialect = new Dialect();
@@ -45,15 +48,22 @@ export class Conversation {
 	constructor(private readonly socket: Socket, private readonly host: ConversationHost) {
 		const { clock, output, rules } = host;
 		this.stream = new GameStream({ encoding: host.profile.encoding, ...host.size, now: () => clock.now() }, this.streamListener());
+		this.outgoing = new OutgoingMessages(this.stream, host.events);
 		this.login = new Login({ ...host, sendCommand: text => this.writeCommand(text), sendPassword: password => this.write(password) });
 		this.lines = new ServerLines({ stream: this.stream, login: this.login, clock, output, rules });
 		socket.inbox.open({
-			parse: bytes => this.stream.receive(bytes),
+			parse: bytes => {
+				this.stream.receive(bytes);
+				this.outgoing.followOffers();
+			},
 			line: (content, time) => {
 				host.heard();
 				this.lines.finish(content, false, time);
 			},
-			caughtUp: () => this.lines.showOpenLine()
+			caughtUp: () => {
+				this.outgoing.followOffers();
+				this.lines.showOpenLine();
+			}
 		});
 	}
 

@@ -35,23 +35,13 @@ export class SessionHost implements PluginHost {
 	}
 
 	sendGmcp(name: string, body: string | null): Refusal {
-		const stream = this.parts.connection.conversation?.stream;
-		if (!stream?.gmcpEnabled) {
-			return t(stream ? "status:refusal.gmcpOff" : "status:refusal.notConnected");
-		}
-		stream.sendGmcp(name, body);
-		this.parts.events.emit({ type: "sent", gmcp: name, body: body ?? "" });
-		return null;
+		const { conversation } = this.parts.connection;
+		return conversation ? conversation.outgoing.sendGmcp(name, body) : t("status:refusal.notConnected");
 	}
 
 	sendMsdp(command: string, value: Json | undefined): Refusal {
-		const stream = this.parts.connection.conversation?.stream;
-		if (!stream?.msdpEnabled) {
-			return t(stream ? "status:refusal.msdpOff" : "status:refusal.notConnected");
-		}
-		stream.sendMsdp(command, value);
-		this.parts.events.emit({ type: "sent", msdp: command, body: JSON.stringify(value) ?? "" });
-		return null;
+		const { conversation } = this.parts.connection;
+		return conversation ? conversation.outgoing.sendMsdp(command, value) : t("status:refusal.notConnected");
 	}
 
 	echo(line: StyledText): void {

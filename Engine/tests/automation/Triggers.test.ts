@@ -55,6 +55,17 @@ describe("triggers", () => {
 		expect(player.commands).toEqual(["fine", "fine"]);
 	});
 
+	it("keep their order as others are switched off and on again", async () => {
+		const { game, player } = await connected();
+		const [, second] = ["a", "b", "c"].map(body => game.addTrigger({ pattern: "go", body }));
+		player.receive("go\n");
+		game.library.triggers.save({ ...second, enabled: false });
+		player.receive("go\n");
+		game.library.triggers.save(second);
+		player.receive("go\n");
+		expect(player.commands.join("")).toBe("abcacabc");
+	});
+
 	it("lose what their script registered when they are switched off", async () => {
 		const { game, player } = await connected();
 		const trigger = game.addTrigger({ pattern: "go", action: "script", body: "timer(1, function() send('late') end)" });
@@ -87,6 +98,15 @@ describe("timers", () => {
 		game.clock.suspend(300_000);
 		await game.wait(0);
 		expect(player.commands).toHaveLength(11);
+	});
+
+	it("wait out a plugin's delay that is too long for a platform timer", async () => {
+		const { game, player } = await connected();
+		game.addPlugin(`timer(30 * 86400, function() send("month") end) timer(math.huge, function() send("never") end)`);
+		await game.wait(29 * 86_400);
+		expect(player.commands).toEqual([]);
+		await game.wait(86_400);
+		expect(player.commands).toEqual(["month"]);
 	});
 
 	it("keep their place when another changes", async () => {

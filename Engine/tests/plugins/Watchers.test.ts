@@ -1,5 +1,5 @@
 import { describe, expect, it } from "vitest";
-import { connected, WILL_GMCP, WILL_MSDP } from "../support/TestGame";
+import { connected, TestGame, WILL_GMCP, WILL_MSDP } from "../support/TestGame";
 
 const printed = player => player.eventsOf("print").map(event => event.text);
 
@@ -51,6 +51,16 @@ describe("message handlers", () => {
 		expect(printed(player)).toEqual(["char.VITALS\t3", "below\tchar.VITALS"]);
 	});
 
+	it("run in the order they were made, whatever their names, unless cancelled on the way", async () => {
+		const { game, player } = await connected();
+		game.addPlugin(`
+			local last
+			for _, name in ipairs{ "A", "*", "a.b.c", "A.B", "A.B.C.D" } do onGMCP(name, function() print(name) last:cancel() end) end
+			last = onGMCP("A", function() print("cancelled") end)`);
+		player.gmcp("A.B.C");
+		expect(printed(player)).toEqual(["A", "*", "a.b.c", "A.B"]);
+	});
+
 	it("are filled at once when they come late, chat excepted", async () => {
 		const { game, player } = await connected();
 		player.receive(WILL_GMCP);
@@ -58,6 +68,13 @@ describe("message handlers", () => {
 		player.gmcp("Comm.Channel", { chan: "say", msg: "hi" });
 		game.addPlugin(`for _, name in ipairs{ "*", "$vitals", "$chat", "$connect" } do onGMCP(name, function(_, package, replayed) print(package, replayed) end) end`);
 		expect(printed(player)).toEqual(["Char.Vitals\ttrue", "$vitals\ttrue", "$connect\ttrue"]);
+	});
+
+	it("get those last messages in the order they came", async () => {
+		const { game, player } = await connected();
+		["Items.List", "Items.Add", "Items.List"].forEach(name => player.gmcp(name, {}));
+		game.addPlugin(`onGMCP("Items", function(_, package) print(package) end)`);
+		expect(printed(player)).toEqual(["Items.Add", "Items.List"]);
 	});
 
 	it("never take a server's word for a $ name", async () => {
@@ -79,5 +96,24 @@ describe("message handlers", () => {
 		expect(player.server.frames.join()).toMatch(/"Group 1".*LEVEL/s);
 		expect(player.server.frames.join()).not.toContain("$room");
 		expect(printed(player)).toEqual(["7"]);
+	});
+});
+
+describe("a message sent on connecting", () => {
+	const SOURCE = `
+		onGMCP("$connect", function() print(send{ gmcp = "Char.Items.Inv" }, send{ msdp = "LIST", data = "COMMANDS" }) end)
+		onLine("late", function() print(send{ gmcp = "Too.Late" }) end)`;
+
+	it("waits for the server's offer, and follows the handshake", async () => {
+		const game = new TestGame();
+		game.addPlugin(SOURCE);
+		const player = await game.open();
+		player.receive("late\n");
+		expect(player.server.bytes).toEqual([]);
+		player.receive(WILL_GMCP);
+		player.receive(WILL_MSDP);
+		expect(printed(player)).toEqual(["true\ttrue", "nil\tthe server has not turned GMCP on"]);
+		expect(player.server.frames.join()).toMatch(/^Core.Hello.*Core.Supports.Set.*Char.Items.Inv.*REPORT.*COMMANDS$/s);
+		expect(player.eventsOf("sent")).toMatchObject([{ gmcp: "Char.Items.Inv" }, { msdp: "LIST" }]);
 	});
 });

@@ -6,9 +6,6 @@ import type { Call } from "./Call";
 
 const MIN_INTERVAL = 0.1;
 
-/** About 24 days: a platform timer that is set for longer fires at once. */
-const MAX_INTERVAL = Math.floor((2 ** 31 - 1) / 1000);
-
 export const TIMER_OPTIONS = { repeating: aBoolean };
 
 export const timer: Call = (args, runtime) => {
@@ -18,7 +15,7 @@ export const timer: Call = (args, runtime) => {
 	}
 	const handler = args.required(2, aFunction);
 	const { repeating = false } = args.options(3, TIMER_OPTIONS);
-	const interval = seconds(Math.min(MAX_INTERVAL, Math.max(MIN_INTERVAL, delay)));
+	const interval = seconds(Math.max(MIN_INTERVAL, delay));
 
 	const registration = new HandlerRegistration(runtime, "timers", handler);
 	const job: Job = {

@@ -1,5 +1,5 @@
 import { FULL_TURN, type ResolvedShape } from "@mud-client/scripting/widgets/Geometry";
-import type { Point } from "@mud-client/scripting/widgets/HitTest";
+import { type Point, TEXT_ANCHORS } from "@mud-client/scripting/widgets/HitTest";
 import { PaintStyle, type SkCanvas, Skia, type SkPaint, type SkPath, type SkTypeface, StrokeJoin } from "@shopify/react-native-skia";
 import { Platform } from "react-native";
 
@@ -10,7 +10,6 @@ export interface Typefaces {
 
 /** Skia's angles start at three o'clock, and a widget's at the top. */
 const TOP_ANGLE = -90;
-const TEXT_ANCHORS = { left: 0, center: 0.5, right: 1 };
 
 /** Half a capital's height, as a share of the text size: how far the baseline lies below the middle. */
 const BASELINE_DROP = 0.365;
