@@ -14,4 +14,5 @@ const project = platform => ({
 	transformIgnorePatterns: [`/node_modules/(?!${TRANSLATED.join("|")})`, "/node_modules/react-native-reanimated/plugin/", "/node_modules/@react-native/babel-preset/"]
 });
 
-module.exports = { projects: [project("ios"), project("android")], testTimeout: 120_000 };
+// A failed test can leave a session running, which would keep Jest from ever ending.
+module.exports = { projects: [project("ios"), project("android")], testTimeout: 120_000, forceExit: true };

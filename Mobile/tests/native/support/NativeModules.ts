@@ -8,6 +8,7 @@ import { fakeTcpModule, sockets } from "./FakeTcpModule";
 configure({ asyncUtilTimeout: 30_000 });
 
 NativeModules.TcpSockets = fakeTcpModule;
+globalThis.expo.modules.ExponentConstants = {};
 
 Object.assign(globalThis, { requestIdleCallback: (task: () => void) => setTimeout(task), cancelIdleCallback: clearTimeout });
 ErrorUtils.setGlobalHandler = handler => Object.assign(mockPhone, { onUncaught: handler });
