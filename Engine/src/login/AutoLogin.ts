@@ -37,9 +37,17 @@ export class AutoLogin {
 		this.heardServer();
 	}
 
-	/** The name has just been sent, and the profile has no password to follow it with. */
+	/** The name has been sent, and nothing since. */
+	get followsName(): boolean {
+		return this.stage === "afterName";
+	}
+
+	get hasPassword(): boolean {
+		return this.followsName && Boolean(this.password);
+	}
+
 	get lacksPassword(): boolean {
-		return this.stage === "afterName" && this.password === null;
+		return this.followsName && this.password === null;
 	}
 
 	heardServer(): void {

@@ -36,7 +36,7 @@ export class Login {
 
 	private latestNumber = -1;
 
-	private latestIsPrompt = false;
+	private latestKind: "line" | "open" | "prompt" = "line";
 
 	/** The newest line when a password was last sent. */
 	private answeredLine: number | null = null;
@@ -56,8 +56,7 @@ export class Login {
 	}
 
 	wantsPassword(): boolean {
-		const unanswered = this.latestNumber === this.answeredLine ? null : this.latest;
-		return this.host.prompt.isOpen || this.atPasswordPrompt || (unanswered !== null && lineAsksForPassword(unanswered.text()));
+		return this.host.prompt.isOpen || this.atPasswordPrompt || this.latestAsksInWords();
 	}
 
 	/** A retyped password can be typed ahead of its prompt. */
@@ -67,14 +66,14 @@ export class Login {
 
 	/** Takes a finished line, or an unfinished one that is being offered as a prompt. */
 	read(line: LineInFlight, number: number): void {
-		this.note(line, number, line.prompt);
+		this.note(line, number, line.prompt ? "prompt" : "line");
 		if (line.prompt && !isHiddenInput(line.text)) {
 			this.prompted(line.text, number);
 		}
 	}
 
 	readOpenLine(line: LineInFlight, number: number): void {
-		this.note(line, number, true);
+		this.note(line, number, "open");
 	}
 
 	lineEnded(number: number): void {
@@ -86,12 +85,10 @@ export class Login {
 	caughtUp(): void {
 		this.automatic.heardServer();
 		if (this.echo === "unhandled") {
-			this.echo = "held";
-			const text = this.latest?.text().trim() ?? "";
-			const beside = text !== "" && (this.latestIsPrompt || asksForPassword(text));
-			if (!beside || this.latestNumber !== this.askedLine) {
-				this.ask(beside ? text : "", beside ? this.latestNumber : "next");
-			}
+			this.answerEcho();
+		}
+		else if (this.automatic.followsName && this.latestKind === "line" && this.latestAsksInWords()) {
+			this.ask(this.latest!.text(), this.latestNumber);
 		}
 	}
 
@@ -130,10 +127,29 @@ export class Login {
 		this.stopAsking();
 	}
 
-	private note(line: LineInFlight, number: number, mayBePrompt: boolean): void {
+	private latestAsksInWords(): boolean {
+		return this.latest !== null && this.latestNumber !== this.answeredLine && lineAsksForPassword(this.latest.text());
+	}
+
+	private answerEcho(): void {
+		const text = this.latest?.text().trim() ?? "";
+
+		// A stored password waits until the line is taken for a prompt, so that sending it ends that line.
+		if (this.automatic.hasPassword && this.latestKind === "open" && !isHiddenInput(text) && this.latestNumber !== this.askedLine) {
+			return;
+		}
+		this.echo = "held";
+		const beside = text !== "" && (this.latestKind !== "line" || asksForPassword(text));
+		if (!beside || this.latestNumber !== this.askedLine) {
+			this.ask(beside ? text : "", beside ? this.latestNumber : "next");
+		}
+	}
+
+	private note(line: LineInFlight, number: number, kind: typeof this.latestKind): void {
+		const mayBePrompt = kind !== "line";
 		this.latest = line.content;
 		this.latestNumber = number;
-		this.latestIsPrompt = mayBePrompt;
+		this.latestKind = kind;
 		if (this.askedLine === "next" && line.text.trim()) {
 			this.askedLine = number;
 		}

@@ -65,6 +65,8 @@ describe("a stored password", () => {
 		["WILL ECHO well before the prompt", [[WILL_ECHO], ["\r\nPassword: "]]],
 		["WILL ECHO well after the prompt", [["Password: "], [WILL_ECHO]]],
 		["a marked prompt and then WILL ECHO", [["Password: ", GA], [WILL_ECHO]]],
+		["WILL ECHO beside a blank line", [[WILL_ECHO, " "]]],
+		["a prompt that ends in a line break", [["Enter your password:\r\n", GA]]],
 		["WILL ECHO alone", [[WILL_ECHO]]],
 		["the prompt alone", [["What is your password? "]]]
 	])("answers %s once", async (_name, packets) => {
@@ -78,9 +80,22 @@ describe("a stored password", () => {
 		expect(everythingVisible(player)).not.toContain("c4nary");
 	});
 
+	it("ends its prompt's line, however that was split, and lets no timer go first", async () => {
+		const { game, player } = await named();
+		game.addTimer({ intervalSec: 0.5, repeat: false, body: "tick" });
+		player.receive(WILL_ECHO, "Pass");
+		await game.wait(1);
+		player.receive("word: ");
+		await game.wait(0.3);
+		player.receive(WONT_ECHO, "Welcome.\r\n");
+		expect(player.commands).toEqual(["Bob", SECRET]);
+		expect(player.screen().slice(-2)).toEqual(["Password: ", "Welcome."]);
+	});
+
 	it("is not tried twice", async () => {
 		const { game, player } = await named();
 		player.receive(WILL_ECHO, "Password: ");
+		await game.wait(0.3);
 		player.receive("\r\nWrong.\r\nPassword: ");
 		await game.wait(1);
 		expect(player.commands).toEqual(["Bob", SECRET]);
@@ -210,6 +225,7 @@ describe("a canary password", () => {
 		game.addAlias("*", "say %0");
 		game.addTrigger({ pattern: "*", action: "chat" });
 		player.receive(WILL_GMCP, WILL_ECHO, "Password: ");
+		await game.wait(0.3);
 		if (how === "typed") {
 			player.type(SECRET);
 		}
