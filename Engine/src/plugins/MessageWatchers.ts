@@ -64,7 +64,8 @@ export class MessageWatchers {
 			const message = this.lastFromClient.get(key);
 			return message ? [message] : [];
 		}
-		return this.last.oldestFirst(sent => key === "*" || sent === key || sent.startsWith(`${key}.`)).map(entry => entry.value);
+		const below = `${key}.`;
+		return this.last.oldestFirst(sent => key === "*" || sent === key || sent.startsWith(below)).map(entry => entry.value);
 	}
 
 	publish(message: GameMessage): void {

@@ -56,7 +56,9 @@ export class BoundedMap<Value> {
 	}
 
 	oldestFirst(wanted: (key: string) => boolean): Entry<Value>[] {
-		return Array.from(this.entries.values()).filter(entry => wanted(entry.key)).sort((a, b) => a.written - b.written);
+		const found: Entry<Value>[] = [];
+		this.entries.forEach((entry, key) => wanted(key) && found.push(entry));
+		return found.sort((a, b) => a.written - b.written);
 	}
 
 	private exceeds(share: number): boolean {

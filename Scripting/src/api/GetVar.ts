@@ -1,5 +1,5 @@
 import { aScope, aString } from "../arguments/Checks";
-import { STEP_COSTS } from "../plugin/Costs";
+import { STEP_COSTS, stepsToCopyTables } from "../plugin/Costs";
 import type { Call } from "./Call";
 import { CLIENT_PREFIX, CLIENT_VARIABLES } from "./ClientValues";
 
@@ -7,6 +7,7 @@ export const getVar: Call = (args, { script, sandbox }) => {
 	const name = args.required(1, aString);
 	const scope = args.optional(2, aScope) ?? "profile";
 	const fromClient = name.startsWith(CLIENT_PREFIX);
-	sandbox.spend(fromClient ? STEP_COSTS.clientValue : STEP_COSTS.variable);
-	return [fromClient ? CLIENT_VARIABLES.get(name)?.(script.host) : script.host.getVariable(name, scope)];
+	const value = fromClient ? CLIENT_VARIABLES.get(name)?.(script.host) : script.host.getVariable(name, scope);
+	sandbox.spend((fromClient ? STEP_COSTS.clientValue : STEP_COSTS.variable) + stepsToCopyTables(value));
+	return [value];
 };

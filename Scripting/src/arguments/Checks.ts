@@ -1,5 +1,5 @@
 import type { Json } from "@mud-client/protocol/types/Json";
-import { shorten, STEP_COSTS } from "../plugin/Costs";
+import { shorten, STEP_COSTS, stepsToCopyTables } from "../plugin/Costs";
 import { ScriptError } from "../sandbox/Errors";
 import type { Sandbox } from "../sandbox/Sandbox";
 import { LuaFunction } from "../sandbox/values/LuaFunction";
@@ -76,9 +76,11 @@ export function oneOf<Name extends string>(noun: string, valid: readonly Name[])
 
 export const aScope = oneOf<VariableScope>("scope", ["profile", "session", "plugin"]);
 
-export const aJsonValue: Check<Json | undefined> = value => {
+export const aJsonValue: Check<Json | undefined> = (value, sandbox) => {
 	try {
-		return toJson(value);
+		const copy = toJson(value);
+		sandbox.spend(stepsToCopyTables(copy));
+		return copy;
 	}
 	catch (error) {
 		if (error instanceof ScriptError) {

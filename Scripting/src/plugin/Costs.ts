@@ -11,10 +11,14 @@ export const STEP_COSTS = {
 	print: 20,
 	variable: 10,
 	clientValue: 80,
+	copiedTable: 8,
+	copiedItem: 1,
+	copiedField: 4,
 	widgetUpdate: 50,
 	shape: 22,
 	colourFunction: 15,
 	controlCharacter: 4,
+	htmlCharacter: 0.5,
 	markupCharacter: 3,
 	placeholder: 4,
 	regex: 400,
@@ -42,13 +46,26 @@ export function stepsToCopy(text: string): number {
 	return Math.ceil(text.length / CHARACTERS_PER_STEP);
 }
 
+/** For a value on its way into Lua or out of it. */
+export function stepsToCopyTables(value: unknown): number {
+	if (typeof value !== "object" || value === null) {
+		return 0;
+	}
+	const children = Array.isArray(value) ? value : Object.values(value);
+	let steps = STEP_COSTS.copiedTable + children.length * (children === value ? STEP_COSTS.copiedItem : STEP_COSTS.copiedField);
+	for (let index = 0; index < children.length; index++) {
+		steps += stepsToCopyTables(children[index]);
+	}
+	return steps;
+}
+
 /** Runs of plain text are quick to parse. Each colour, tab and line break is work of its own. */
 export function stepsToParse(ansi: string): number {
 	return stepsToCopy(ansi) + countOf(CONTROL_CHARACTER, ansi) * STEP_COSTS.controlCharacter;
 }
 
 export function stepsToSanitise(html: string): number {
-	return stepsToCopy(html) + countOf(MARKUP_CHARACTER, html) * STEP_COSTS.markupCharacter;
+	return Math.ceil(html.length * STEP_COSTS.htmlCharacter) + countOf(MARKUP_CHARACTER, html) * STEP_COSTS.markupCharacter;
 }
 
 /** For text that the app keeps beyond the plugin's own memory. A plain slice would keep the whole of a long string alive. */

@@ -2,11 +2,13 @@ import { t } from "@mud-client/locales";
 import { decodeText, encodeText } from "@mud-client/protocol/utils/TextCodec";
 import { LIMITS } from "../sandbox/Limits";
 import { Sandbox } from "../sandbox/Sandbox";
+import { shorten } from "./Costs";
 
 const BYTE_ORDER_MARK = /^\ufeff/;
 const LINE_END = /\r\n?/g;
 const HEADER_FIELDS = ["name", "version", "description"] as const;
 const HEADER_LINE = /^--+\s*(\w+)\s*:(.*)$/;
+const MAX_HEADER_FIELD_LENGTH = 1000;
 
 export type PluginHeader = Record<typeof HEADER_FIELDS[number], string | null>;
 
@@ -53,7 +55,7 @@ export function readHeader(source: string): PluginHeader {
 		const [, key, value] = HEADER_LINE.exec(line) ?? [];
 		const field = HEADER_FIELDS.find(name => name === key?.toLowerCase());
 		if (field) {
-			header[field] ??= value!.trim() || null;
+			header[field] ??= shorten(value!.trim(), MAX_HEADER_FIELD_LENGTH) || null;
 		}
 	}
 	return header;

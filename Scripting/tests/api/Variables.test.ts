@@ -53,3 +53,15 @@ describe("getVar and setVar", () => {
 		});
 	});
 });
+
+describe("copying a large table", () => {
+	it.each(["t[i] = i", "t['k' .. i] = i"])("leaves room in one event to build 50,000 entries with %s, and save them", statement => {
+		const host = start(`timer(1, function() local t = {} for i = 1, 50000 do ${statement} end setVar("t", t) print("saved") end)`);
+		host.wait(1);
+		expect(host.printed).toEqual(["saved"]);
+	});
+
+	it.each([`setVar("t", t)`, `getVar("t")`])("counts towards the step limit in %s", call => {
+		expect(errorOf(`local t = {} for i = 1, 5000 do t[i] = {} end setVar("t", t) for _ = 1, 120 do ${call} end`)).toMatch(/^step limit/);
+	});
+});

@@ -21,6 +21,10 @@ describe("readHeader", () => {
 		expect(readHeader("\n-- A note\n--Name:  Bars: the sequel \n-- name: second\n-- version: 1.2\nx = 1\n-- description: late"))
 			.toEqual({ name: "Bars: the sequel", version: "1.2", description: null });
 	});
+
+	it("cuts a field that has no end, since the name goes with every event", () => {
+		expect(readHeader(`-- name: ${"x".repeat(400_000)}`).name).toHaveLength(1000);
+	});
 });
 
 describe("checkSyntax", () => {
