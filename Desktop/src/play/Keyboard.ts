@@ -44,6 +44,10 @@ export class Keyboard {
 	printAbove(text: string, prompt: string): void {
 		const editor = this.setAside === null ? this.editor : null;
 		this.prompt = prompt;
+		if (editor && editor.getPrompt() + editor.line + prompt === "") {
+			this.screen.write(text);
+			return;
+		}
 		this.screen.write(cursorUp(editor?.getCursorPos().rows ?? 0) + CLEAR_DOWN + text + (editor ? "" : prompt));
 		if (editor) {
 			// A redraw starts by moving up over the rows of the one before, so one is made unseen and its rows are put there.

@@ -1,9 +1,18 @@
+import { spawnSync } from "node:child_process";
 import type { SessionEvent } from "@mud-client/engine/types/Session";
 import type { StyledText } from "@mud-client/protocol/ansi/StyledText";
 import { BatchedWriter } from "../terminal/BatchedWriter";
 import { remarkOn } from "../terminal/Remarks";
 import type { Reporter } from "../terminal/Reporter";
 import type { Keyboard } from "./Keyboard";
+
+/**
+ * A terminal's driver would take a fifth of a flood's time to turn each LF into CR LF. The reporter's lines have both already, so that is
+ * switched off, as full-screen programs do. Call this in raw mode, because leaving that is what switches it back on.
+ */
+export function skipOutputProcessing(): void {
+	spawnSync("stty", ["-opost"], { stdio: ["inherit", "ignore", "ignore"] });
+}
 
 /** Prints the game on a terminal, above a last row that holds the unfinished line and what is being typed. */
 export class TerminalReporter implements Reporter {
@@ -16,14 +25,14 @@ export class TerminalReporter implements Reporter {
 	report(event: SessionEvent): void {
 		if (event.type === "line") {
 			this.open = event.line.origin === "server" ? null : this.open;
-			this.out.write(`${event.line.content.ansi()}\n`);
+			this.out.write(`${event.line.content.ansi()}\r\n`);
 		}
 		else if (event.type === "partial") {
 			this.open = event.content;
 			this.out.write("");
 		}
 		else if (event.type === "print" || event.type === "error") {
-			this.out.write(remarkOn(event));
+			this.out.write(remarkOn(event).replaceAll("\n", "\r\n"));
 		}
 	}
 

@@ -1,4 +1,5 @@
-const FLUSH_ABOVE_CHARACTERS = 256 * 1024;
+/** Larger strings go to a slower part of the heap, and their pieces outlive a collection. */
+const FLUSH_ABOVE_CHARACTERS = 32 * 1024;
 
 /** Gathers a turn's output into one write, because a system call for each line would cost more than all the rest. */
 export class BatchedWriter {

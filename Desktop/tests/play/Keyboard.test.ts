@@ -11,7 +11,7 @@ const UP = "\x1b[A";
 /** A session on a real terminal emulator. */
 async function onTerminal() {
 	const { player } = await connected();
-	const terminal = new xterm.Terminal({ cols: COLUMNS, rows: 24, convertEol: true, allowProposedApi: true });
+	const terminal = new xterm.Terminal({ cols: COLUMNS, rows: 24, allowProposedApi: true });
 	const input = new PassThrough();
 	const keyboard = new Keyboard(input, { columns: COLUMNS, write: text => terminal.write(text) });
 	const reporter = new TerminalReporter(keyboard);

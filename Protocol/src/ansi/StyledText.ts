@@ -50,7 +50,7 @@ export class StyledText {
 	/** Self-contained and safe to print: it holds only SGR sequences, and leaves the default style on. */
 	ansi(): string {
 		const { clean, opening } = this;
-		return (opening !== "" || clean.includes(ESC)) && !clean.endsWith(RESET) ? opening + clean + RESET : opening + clean;
+		return !clean.endsWith(RESET) && (opening !== "" || clean.includes(ESC)) ? opening + clean + RESET : opening + clean;
 	}
 
 	spans(): Span[] {
