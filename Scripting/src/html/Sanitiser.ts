@@ -1,4 +1,5 @@
 import { Parser } from "htmlparser2";
+import { FilterXSS } from "xss";
 import { actionOf } from "./Actions";
 import { ALLOWED_TAGS, TAGS_DROPPED_WHOLE, VOID_TAGS } from "./AllowList";
 import { sanitiseCss } from "./Css";
@@ -6,15 +7,11 @@ import { escapeQuotedAttribute, escapeText } from "./Escape";
 
 const EMBEDDED_IMAGE = /^data:image\//i;
 
-function leavesTheWidget(attribute: string, value: string): boolean {
-	return (attribute === "href" && actionOf(value) === null) || (attribute === "src" && !EMBEDDED_IMAGE.test(value));
-}
-
 function openingTag(tag: string, attributes: Readonly<Record<string, string>>, allowed: readonly string[]): string {
 	let html = `<${tag}`;
 	for (const name in attributes) {
-		const value = attributes[name]!.trim();
-		if (allowed.includes(name) && !leavesTheWidget(name, value)) {
+		if (allowed.includes(name)) {
+			const value = attributes[name]!.trim();
 			html += ` ${name}="${escapeQuotedAttribute(name === "style" ? sanitiseCss(value) : value)}"`;
 		}
 	}
@@ -22,10 +19,10 @@ function openingTag(tag: string, attributes: Readonly<Record<string, string>>, a
 }
 
 /**
- * Keeps formatting, CSS, `data:` images and `action:` links. The result runs no script, navigates nowhere and makes no request.
- * No markup is passed through: the page is written anew from what the parser read, with allowed names and escaped values.
+ * Rewrites any input as balanced markup with short tags, one spelling for each character, and clean CSS.
+ * The filter needs that: it doesn't look into style sheets, and its time is quadratic in a tag's attributes.
  */
-export function sanitiseHtml(html: string): string {
+function normalise(html: string): string {
 	const parts: string[] = [];
 	let droppedDepth = 0;
 	let styleSheet: string | null = null;
@@ -62,4 +59,23 @@ export function sanitiseHtml(html: string): string {
 		}
 	}).end(html);
 	return parts.join("");
+}
+
+const filter = new FilterXSS({
+	whiteList: Object.fromEntries(ALLOWED_TAGS),
+	stripIgnoreTag: true,
+	css: false,
+	onTagAttr(_tag, name, value) {
+		const leavesTheWidget = (name === "href" && actionOf(value) === null) || (name === "src" && !EMBEDDED_IMAGE.test(value));
+		return leavesTheWidget ? "" : undefined;
+	},
+	safeAttrValue: (_tag, _name, value) => value.replace(/"/g, "&quot;"),
+
+	// A style sheet needs its child combinators, and a ">" alone starts nothing.
+	escapeHtml: text => text.replace(/</g, "&lt;")
+});
+
+/** Keeps formatting, CSS, `data:` images and `action:` links. The result runs no script, navigates nowhere and makes no request. */
+export function sanitiseHtml(html: string): string {
+	return filter.process(normalise(html));
 }
