@@ -1,4 +1,5 @@
 import { t } from "@mud-client/locales";
+import type { StyledText } from "@mud-client/protocol/ansi/StyledText";
 import type { Cancel } from "@mud-client/protocol/types/Cancel";
 import type { TextMatch, TextPattern } from "@mud-client/scripting/types/PluginHost";
 import { PatternIndex } from "../patterns/PatternIndex";
@@ -44,12 +45,8 @@ export class RuleIndex<Kind extends Trigger | Alias> {
 		this.current();
 	}
 
-	get isEmpty(): boolean {
-		return this.current().size === 0;
-	}
-
 	/** The rules that might match, by priority. */
-	candidates(text: string): readonly CompiledRule<Kind>[] {
+	candidates(text: StyledText | string): readonly CompiledRule<Kind>[] {
 		return this.current().candidates(text);
 	}
 

@@ -27,11 +27,8 @@ export class Triggers {
 	constructor(private readonly host: TriggersHost) {}
 
 	apply(line: LineInFlight): void {
-		if (this.host.index.isEmpty) {
-			return;
-		}
-		const { text } = line;
-		const candidates = this.host.index.candidates(text);
+		const candidates = this.host.index.candidates(line.content);
+		const text = candidates.length > 0 ? line.text : "";
 		for (let position = 0; position < candidates.length; position++) {
 			const trigger = candidates[position]!;
 			const match = trigger.pattern.match(text);

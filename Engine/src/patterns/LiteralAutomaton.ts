@@ -1,7 +1,13 @@
+import { ESC } from "@mud-client/protocol/ansi/Sgr";
 import { caseVariants } from "./LetterCase";
 
+/** Symbol 0 is for characters in no literal. This one starts a colour code, and never has a transition. */
+const COLOUR_SYMBOL = 1;
+const FIRST_LETTER_SYMBOL = 2;
+
 /** Characters beyond this many share symbols, which can only add a false find. */
-const MAX_SYMBOL = 255;
+const LETTER_SYMBOLS = 254;
+const COLOUR_END = "m".charCodeAt(0);
 const FIRST_TABLE_SIZE = 1 << 12;
 const MAX_TABLE_SIZE = 1 << 21;
 const MAX_STATES = 40_000;
@@ -15,6 +21,9 @@ export interface Literal {
 
 interface State<Item> {
 	readonly depth: number;
+
+	/** Its first `depth` characters lead here. */
+	readonly spelling: string;
 
 	/** Where its transitions start in the table. */
 	readonly row: number;
@@ -32,8 +41,17 @@ interface State<Item> {
 	readonly nextEnding: State<Item> | null;
 }
 
+/** The index of a colour code's last character. A code is too short to repay a call to `indexOf`. */
+function endOfColour(text: string, start: number): number {
+	let index = start + 2;
+	while (index < text.length && text.charCodeAt(index) !== COLOUR_END) {
+		index++;
+	}
+	return index;
+}
+
 /**
- * Aho-Corasick over a fixed set of literals, ignoring letter case.
+ * Aho-Corasick over a fixed set of literals, ignoring letter case and colour codes.
  * States and transitions are made when a text first needs them and dropped when there are too many, so memory is bounded whatever the literals.
  */
 export class LiteralAutomaton<Item extends Literal> {
@@ -51,12 +69,13 @@ export class LiteralAutomaton<Item extends Literal> {
 		for (const { text } of literals) {
 			for (let index = 0; index < text.length; index++) {
 				if (this.symbols[text.charCodeAt(index)] === 0) {
-					const symbol = characters++ % MAX_SYMBOL + 1;
+					const symbol = characters++ % LETTER_SYMBOLS + FIRST_LETTER_SYMBOL;
 					caseVariants(text.charCodeAt(index)).forEach(code => this.symbols[code] = symbol);
 				}
 			}
 		}
-		this.rowLength = Math.min(characters, MAX_SYMBOL) + 1;
+		this.symbols[ESC.charCodeAt(0)] = COLOUR_SYMBOL;
+		this.rowLength = Math.min(characters, LETTER_SYMBOLS) + FIRST_LETTER_SYMBOL;
 		this.reset();
 	}
 
@@ -64,7 +83,7 @@ export class LiteralAutomaton<Item extends Literal> {
 		return this.states.length;
 	}
 
-	/** Reports each place where a literal occurs. */
+	/** Reports each place where a literal occurs. Every ESC in the text must start a whole colour code. */
 	scan(text: string, found: (literal: Item) => void): void {
 		const { symbols } = this;
 		const { length } = text;
@@ -74,8 +93,11 @@ export class LiteralAutomaton<Item extends Literal> {
 			if (next > 0) {
 				row = next;
 			}
+			else if (symbols[text.charCodeAt(index)] === COLOUR_SYMBOL) {
+				index = endOfColour(text, index);
+			}
 			else {
-				const state = next === 0 ? this.learn(row, text, index) : this.stateAt(-next);
+				const state = next === 0 ? this.learn(row, symbols[text.charCodeAt(index)]!) : this.stateAt(-next);
 				this.report(state, text, index + 1, found);
 				({ row } = state);
 				({ table } = this);
@@ -93,17 +115,16 @@ export class LiteralAutomaton<Item extends Literal> {
 		return this.states[row / this.rowLength - 1]!;
 	}
 
-	private learn(row: number, text: string, index: number): State<Item> {
+	private learn(row: number, symbol: number): State<Item> {
 		let from = this.stateAt(row);
 		if (this.states.length >= MAX_STATES || this.states.length * this.rowLength >= MAX_TABLE_SIZE * 0.75) {
-			const since = index - from.depth;
+			const { spelling, depth } = from;
 			this.reset();
 			from = this.states[0]!;
-			for (let position = since; position < index; position++) {
-				from = this.advance(from, this.symbols[text.charCodeAt(position)]!);
+			for (let position = 0; position < depth; position++) {
+				from = this.advance(from, this.symbols[spelling.charCodeAt(position)]!);
 			}
 		}
-		const symbol = this.symbols[text.charCodeAt(index)]!;
 		const to = this.advance(from, symbol);
 		this.table[from.row + symbol] = to.ending.length > 0 || to.nextEnding ? -to.row : to.row;
 		return to;
@@ -127,6 +148,7 @@ export class LiteralAutomaton<Item extends Literal> {
 		const isTail = literals.length === 1 && depth >= TAIL_DEPTH;
 		const state: State<Item> = {
 			depth,
+			spelling: literals[0]?.text ?? "",
 			row: (this.states.length + 1) * this.rowLength,
 			fallback,
 			branches: isTail ? null : this.groupBySymbol(literals, depth),
@@ -164,22 +186,26 @@ export class LiteralAutomaton<Item extends Literal> {
 		for (let state: State<Item> | null = reached; state; state = state.nextEnding) {
 			const { ending, depth } = state;
 			for (let index = 0; index < ending.length; index++) {
-				if (this.hasTail(text, end - depth, ending[index]!.text, depth)) {
+				if (this.hasTail(text, end, ending[index]!.text, depth)) {
 					found(ending[index]!);
 				}
 			}
 		}
 	}
 
+	/** Whether the text, from `start`, goes on as the literal does from `from`. */
 	private hasTail(text: string, start: number, literal: string, from: number): boolean {
 		const { symbols } = this;
-		if (start + literal.length > text.length) {
-			return false;
+		let matched = from;
+		for (let index = start; index < text.length && matched < literal.length; index++) {
+			const symbol = symbols[text.charCodeAt(index)];
+			if (symbol === COLOUR_SYMBOL) {
+				index = endOfColour(text, index);
+			}
+			else if (symbol !== symbols[literal.charCodeAt(matched++)]) {
+				return false;
+			}
 		}
-		let index = from;
-		while (index < literal.length && symbols[literal.charCodeAt(index)] === symbols[text.charCodeAt(start + index)]) {
-			index++;
-		}
-		return index === literal.length;
+		return matched === literal.length;
 	}
 }

@@ -1,3 +1,5 @@
+import { ESC, withoutSgr } from "@mud-client/protocol/ansi/Sgr";
+import type { StyledText } from "@mud-client/protocol/ansi/StyledText";
 import type { Cancel } from "@mud-client/protocol/types/Cancel";
 import { LiteralAutomaton, type Literal } from "./LiteralAutomaton";
 
@@ -10,9 +12,6 @@ const MAX_LITERALS_PER_ITEM = 512;
 /** What searching one text for one literal on its own costs, and what any rebuild costs, in rebuilt literals. */
 const LONE_SEARCH_COST = 4;
 const REBUILD_OVERHEAD = 256;
-
-/** For this few literals, native searches are quicker than the automaton's loop. */
-const MAX_LITERALS_WITHOUT_AUTOMATON = 2;
 
 interface Entry<Item> {
 	readonly item: Item;
@@ -63,7 +62,8 @@ export class PatternIndex<Item> {
 	/** An item with no literals is a candidate for every text. */
 	add(item: Item, literals: readonly string[]): Cancel {
 		const entry: Entry<Item> = { item, order: this.additions++, lastSearch: 0 };
-		const postings = literals.length > MAX_LITERALS_PER_ITEM || literals.includes("") ? [] : literals.map(literal => this.post(literal, entry));
+		const searchable = literals.length <= MAX_LITERALS_PER_ITEM && literals.every(literal => literal !== "" && !literal.includes(ESC));
+		const postings = searchable ? literals.map(literal => this.post(literal, entry)) : [];
 		this.entries.add(entry);
 		if (postings.length === 0) {
 			this.unconditional.add(entry);
@@ -79,13 +79,14 @@ export class PatternIndex<Item> {
 		};
 	}
 
-	/** In order. The list is never changed afterwards. */
-	candidates(text: string): readonly Item[] {
+	/** In order. The list is never changed afterwards. A line is searched with its colours in, so most never have their plain text built. */
+	candidates(text: StyledText | string): readonly Item[] {
+		const coloured = typeof text === "string" ? text.replaceAll(ESC, " ") : text.clean;
 		this.search++;
 		if (this.recent.size > 0) {
-			this.searchRecent(text);
+			this.searchRecent(withoutSgr(coloured));
 		}
-		this.automaton?.scan(text, this.collect);
+		this.automaton?.scan(coloured, this.collect);
 		const unconditional = this.sortedUnconditional ??= this.sortUnconditional();
 		const { found } = this;
 		this.found = null;
@@ -132,7 +133,7 @@ export class PatternIndex<Item> {
 	}
 
 	private searchRecent(text: string): void {
-		this.workSinceRebuild += this.postings.size > MAX_LITERALS_WITHOUT_AUTOMATON ? this.recent.size * LONE_SEARCH_COST : 0;
+		this.workSinceRebuild += this.recent.size * LONE_SEARCH_COST;
 		if (this.workSinceRebuild > REBUILD_OVERHEAD + this.postings.size + (this.automaton?.stateCount ?? 0)) {
 			this.automaton = new LiteralAutomaton([...this.postings.values()]);
 			this.recent.forEach(posting => posting.finder = null);

@@ -47,16 +47,16 @@ export class LineWatchers {
 			return;
 		}
 		const firstNew = this.nextSequence;
-		let { text } = line;
-		let candidates = this.index.candidates(text);
+		let { content } = line;
+		let candidates = this.index.candidates(content);
 		for (let position = 0; position < candidates.length; position++) {
 			const entry = candidates[position]!;
 			if (entry.unindex && entry.sequence < firstNew) {
 				this.offer(entry.watcher, line);
 			}
-			if (line.text !== text) {
-				({ text } = line);
-				candidates = this.index.candidates(text).filter(later => this.order(entry, later) < 0);
+			if (line.content !== content) {
+				({ content } = line);
+				candidates = this.index.candidates(content).filter(later => this.order(entry, later) < 0);
 				position = -1;
 			}
 		}

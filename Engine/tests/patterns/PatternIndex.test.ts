@@ -1,5 +1,6 @@
 import fc from "fast-check";
 import { expect, it } from "vitest";
+import { StyledText } from "@mud-client/protocol/ansi/StyledText";
 import { LiteralAutomaton } from "../../src/patterns/LiteralAutomaton";
 import { PatternIndex } from "../../src/patterns/PatternIndex";
 
@@ -76,4 +77,27 @@ it("misses nothing with thousands of different characters, or with huge and coun
 	index.add(5000, ["x".repeat(1_000_000)]);
 	index.add(5001, Array.from({ length: 100_000 }, (_unused, number) => `word${number}`));
 	expect(index.candidates(`${word(2999)} word99999 ${"x".repeat(1_000_000)}`)).toEqual(expect.arrayContaining([2999, 5000, 5001]));
+});
+
+it("finds the same items in a line whatever colour codes break it up", () => {
+	const colours = fc.constantFrom("", "", "\x1b[m", "\x1b[1;31m", "\x1b[0m\x1b[38;5;1m");
+	const words = fc.string({ unit: fc.constantFrom("a", "m", "1", "["), minLength: 1, maxLength: 16 });
+	fc.assert(fc.property(fc.array(words, { minLength: 1 }), fc.infiniteStream(colours), (held, codes) => {
+		const index = new PatternIndex(byNumber);
+		held.forEach((word, item) => index.add(item, [word]));
+
+		// Enough searches for the automaton to take over from the lone ones.
+		for (let round = 0; round < 100; round++) {
+			const text = held[round % held.length].slice(round % 2) + held[(round * 7) % held.length];
+			const [line] = StyledText.parse([...text].map(character => character + codes.next().value).join(""));
+			expect(index.candidates(line)).toEqual(held.flatMap((word, item) => text.includes(word) ? [item] : []));
+		}
+	}), { seed: 9, numRuns: 40 });
+});
+
+it("takes an escape character in plain text for an ordinary one", () => {
+	const index = new PatternIndex(byNumber);
+	index.add(0, ["[1m"]);
+	index.add(1, ["\x1b["]);
+	expect(Array.from({ length: 200 }, () => index.candidates("\x1b[1m")).at(-1)).toEqual([0, 1]);
 });

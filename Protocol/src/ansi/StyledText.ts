@@ -19,7 +19,7 @@ export class StyledText {
 	 * @param clean Only printable characters and whole SGR sequences.
 	 * @param opening The SGR sequence for the style that earlier lines left on.
 	 */
-	constructor(private readonly clean: string, private readonly opening: string) {}
+	constructor(readonly clean: string, private readonly opening: string) {}
 
 	/** One line in the default style. Escape sequences vanish, and line breaks become spaces. */
 	static plain(text: string): StyledText {
