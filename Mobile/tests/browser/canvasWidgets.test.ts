@@ -78,6 +78,29 @@ it("paints a widget that is scrolled out of its dock only when it comes back", a
 	await expect.poll(() => coloursAt(app, "paint", [[385, 20]])).toEqual(["#ff0000"]);
 });
 
+it("goes on playing while a costly picture is painted, and then paints the latest", async () => {
+	const { app, game } = await playWithPlugins([`
+		local w = widget{ id = "paint", kind = "canvas", height = 300 }
+		onLine("^paint (%a+) (%d+)", function(_, line)
+		  local shapes = {}
+		  for n = 1, tonumber(line.captures[2]) do shapes[n] = { shape = "circle", x = 190, y = 150, r = 250, fill = line.captures[1], opacity = n == 1 and 1 or 0.5 } end
+		  w:draw(shapes)
+		end)`]);
+	await widgetOf(app, "paint").locator("canvas").waitFor();
+	await app.page.evaluate(`{
+		const { putImageData } = CanvasRenderingContext2D.prototype;
+		window.linesAtPaint = [];
+		CanvasRenderingContext2D.prototype.putImageData = function(...given) { linesAtPaint.push(document.body.textContent); putImageData.apply(this, given); };
+	}`);
+	game.send("paint red 2000\r\n");
+	await app.text("paint red").waitFor();
+	game.send("paint green 1\r\n");
+	await app.text("paint green").waitFor();
+	game.send("paint blue 1\r\n");
+	await expect.poll(() => coloursAt(app, "paint", [[190, 50]]), { timeout: 50_000 }).toEqual(["#0000ff"]);
+	expect(await app.page.evaluate("linesAtPaint")).toEqual([expect.stringContaining("paint blue"), expect.any(String)]);
+});
+
 it("draws more canvases than a page has WebGL contexts, and needs none", async () => {
 	const eight = plugin => `for n = 1, 8 do widget{ id = "${plugin}" .. n, kind = "canvas", height = 24 }:draw{ { shape = "circle", x = 9, y = 9, r = 9, fill = "red" } } end`;
 	const { app } = await playWithPlugins(["a", "b", "c"].map(eight), { width: 1280, height: 900, chromiumArguments: ["--disable-3d-apis"] });

@@ -5,7 +5,7 @@ import { type GestureResponderEvent, StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { scheduleOnUI } from "react-native-worklets";
 import { IconButton } from "@/components/IconButton";
-import { TYPEFACES } from "@/features/widgets/canvas/Typefaces";
+import { TYPEFACES } from "@/components/canvas/Typefaces";
 import { useClient } from "@/hooks/UseClient";
 import { useLive } from "@/hooks/UseLive";
 import { useTheme } from "@/theme/Theme";

@@ -20,7 +20,7 @@ const LABELS_FROM = 56;
 const DETAIL_FROM = 24;
 
 /** Half a room's width and height, in cells. */
-const LABELLED_ROOM = { x: 0.4, y: 0.29 };
+const LABELLED_ROOM = { x: 0.42, y: 0.29 };
 const PLAIN_ROOM = { x: 0.25, y: 0.25 };
 
 const LABEL_LINES = 3;
@@ -47,11 +47,18 @@ export class MapPainter {
 		this.markSize = Math.min(6, cellSize / 14 + 1);
 	}
 
-	paint({ rooms, links }: Drawing, hereId: string | null): void {
-		links.forEach(link => this.drawLink(link));
-		rooms.forEach(room => this.drawRoom(room, room.id === hereId));
-		this.paints.forEach(paint => paint.dispose());
-		this.font?.dispose();
+	* paint({ rooms, links }: Drawing, hereId: string | null): Generator<void, void> {
+		try {
+			links.forEach(link => this.drawLink(link));
+			for (const room of rooms) {
+				this.drawRoom(room, room.id === hereId);
+				yield;
+			}
+		}
+		finally {
+			this.paints.forEach(paint => paint.dispose());
+			this.font?.dispose();
+		}
 	}
 
 	private pen(colour: keyof Colours, strokeWidth = 0): SkPaint {
@@ -127,7 +134,7 @@ export class MapPainter {
 		}
 		const size = this.font.getSize();
 		const advance = size * FONT_METRICS.advance;
-		const lines = wrapLabel(name, Math.floor((2 * this.half.x - 4) / advance), LABEL_LINES);
+		const lines = wrapLabel(name, Math.floor((2 * this.half.x - 8) / advance), LABEL_LINES);
 		for (const [index, line] of lines.entries()) {
 			const y = centre.y + ((index - (lines.length - 1) / 2) * FONT_METRICS.lineHeight + FONT_METRICS.baselineDrop) * size;
 			this.canvas.drawText(line, centre.x - line.length * advance / 2, y, pen, this.font);

@@ -1,7 +1,7 @@
 import type { SkCanvas } from "@shopify/react-native-skia";
 import { memo, type ReactNode, useCallback, useMemo } from "react";
 import { View } from "react-native";
-import { Surface } from "@/features/widgets/canvas/Surface";
+import { Surface } from "@/components/canvas/Surface";
 import { type MapLook, MapPainter } from "./MapPainter";
 import { type Drawing, drawingIn, isSameDrawing, TILE_SIZE } from "./Tiles";
 
@@ -17,10 +17,10 @@ interface Props {
 
 function TilePicture({ drawing, look, hereId, column, row }: Props): ReactNode {
 	const [left, top] = [column * TILE_SIZE, row * TILE_SIZE];
-	const paint = useCallback((canvas: SkCanvas) => {
+	const paint = useCallback(function* (canvas: SkCanvas) {
 		canvas.save();
 		canvas.translate(-left, -top);
-		new MapPainter(canvas, look).paint(drawing, hereId);
+		yield* new MapPainter(canvas, look).paint(drawing, hereId);
 		canvas.restore();
 	}, [drawing, look, hereId, left, top]);
 	return <View style={{ position: "absolute", left, top }}><Surface size={SIZE} paint={paint} /></View>;

@@ -1,12 +1,8 @@
 import { FULL_TURN, type ResolvedShape } from "@mud-client/scripting/widgets/Geometry";
 import { type Point, TEXT_ANCHORS } from "@mud-client/scripting/widgets/HitTest";
-import { PaintStyle, type SkCanvas, Skia, type SkPaint, type SkPath, type SkTypeface, StrokeJoin } from "@shopify/react-native-skia";
+import { PaintStyle, type SkCanvas, Skia, type SkPaint, type SkPath, StrokeJoin } from "@shopify/react-native-skia";
 import { Platform } from "react-native";
-
-export interface Typefaces {
-	readonly regular: SkTypeface;
-	readonly bold: SkTypeface;
-}
+import type { Typefaces } from "@/components/canvas/Typefaces";
 
 /** Skia's angles start at three o'clock, and a widget's at the top. */
 const TOP_ANGLE = -90;
@@ -71,8 +67,8 @@ function drawShape(canvas: SkCanvas, shape: ResolvedShape, paint: SkPaint, style
 	}
 }
 
-/** Draws shapes in order, each filled and then stroked. */
-export function paintShapes(canvas: SkCanvas, shapes: readonly ResolvedShape[], typefaces: Typefaces): void {
+/** Draws shapes in order, each filled and then stroked, and can be paused between them. */
+export function* paintShapes(canvas: SkCanvas, shapes: readonly ResolvedShape[], typefaces: Typefaces): Generator<void, void> {
 	const fill = Skia.Paint();
 	const stroke = Skia.Paint();
 	stroke.setStyle(PaintStyle.Stroke);
@@ -95,6 +91,7 @@ export function paintShapes(canvas: SkCanvas, shapes: readonly ResolvedShape[], 
 				stroke.setStrokeWidth(shape.strokeWidth);
 				drawShape(canvas, shape, coloured(stroke, shape.stroke, shape.opacity), PaintStyle.Stroke, typefaces);
 			}
+			yield;
 		}
 	}
 	finally {

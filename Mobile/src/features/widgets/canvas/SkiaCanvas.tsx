@@ -3,11 +3,11 @@ import { hitTest } from "@mud-client/scripting/widgets/HitTest";
 import type { SkCanvas } from "@shopify/react-native-skia";
 import { type ReactNode, use, useCallback } from "react";
 import { View } from "react-native";
+import { Surface } from "@/components/canvas/Surface";
+import { TYPEFACES } from "@/components/canvas/Typefaces";
 import { TapArea } from "../TapArea";
 import type { CanvasProps } from "./CanvasProps";
 import { paintShapes, pathContains } from "./Painter";
-import { Surface } from "./Surface";
-import { TYPEFACES } from "./Typefaces";
 
 const MAX_SPOKEN_ACTIONS = 20;
 

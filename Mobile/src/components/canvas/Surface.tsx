@@ -4,6 +4,6 @@ import type { SurfaceProps } from "./SurfaceProps";
 
 /** One recorded picture, so that thousands of shapes cost no React elements. */
 export function Surface({ size, paint }: SurfaceProps): ReactNode {
-	const picture = useMemo(() => createPicture(paint, size), [paint, size]);
+	const picture = useMemo(() => createPicture(canvas => Array.from(paint(canvas)), size), [paint, size]);
 	return <SkiaPictureView picture={picture} pointerEvents="none" style={size} />;
 }

@@ -1,7 +1,11 @@
 import { loadData, Skia, type SkTypeface } from "@shopify/react-native-skia";
 import { FONT_FILES } from "@/theme/Fonts";
 import { FONTS } from "@/theme/Tokens";
-import type { Typefaces } from "./Painter";
+
+export interface Typefaces {
+	readonly regular: SkTypeface;
+	readonly bold: SkTypeface;
+}
 
 async function load(name: keyof typeof FONT_FILES): Promise<SkTypeface> {
 	const typeface = await loadData(FONT_FILES[name], data => Skia.Typeface.MakeFreeTypeFaceFromData(data));
