@@ -1,5 +1,6 @@
-import type { ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { type ReactNode, useEffect, useState } from "react";
+import { type LayoutRectangle, ScrollView, View } from "react-native";
+import { useScrollAxis } from "@/hooks/UseScrollAxis";
 import { themedStyles } from "@/theme/Theme";
 import { RADIUS, SPACE } from "@/theme/Tokens";
 import { AppText } from "./AppText";
@@ -19,12 +20,28 @@ export interface ChoiceProps<Value> {
 
 export function Choice<Value>({ label, options, value, onChange, oneRow }: ChoiceProps<Value>): ReactNode {
 	const styles = useStyles();
+	const { props: scrolling, reveal } = useScrollAxis("x");
+	const [chosenBox, setChosenBox] = useState<LayoutRectangle | null>(null);
+	useEffect(() => {
+		if (chosenBox) {
+			reveal(chosenBox.x, chosenBox.x + chosenBox.width);
+		}
+	}, [chosenBox, reveal]);
+
 	const group = (
 		<View role="radiogroup" aria-label={label} style={[styles.group, !oneRow && styles.wrapped]}>
 			{options.map((option, index) => {
 				const chosen = option.value === value;
 				return (
-					<Touchable key={index} role="radio" aria-checked={chosen} label={option.label} onPress={() => onChange(option.value)} style={[styles.option, chosen && styles.chosen]}>
+					<Touchable
+						key={index}
+						role="radio"
+						aria-checked={chosen}
+						label={option.label}
+						onPress={() => onChange(option.value)}
+						onLayout={event => oneRow && chosen && setChosenBox(event.nativeEvent.layout)}
+						style={[styles.option, chosen && styles.chosen]}
+					>
 						{chosen && <Icon name="check" size={16} colour="accent" />}
 						<AppText variant="label" colour={chosen ? "accent" : "text"} numberOfLines={1} style={styles.label}>{option.label}</AppText>
 					</Touchable>
@@ -32,7 +49,7 @@ export function Choice<Value>({ label, options, value, onChange, oneRow }: Choic
 			})}
 		</View>
 	);
-	return oneRow ? <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scroller}>{group}</ScrollView> : group;
+	return oneRow ? <ScrollView {...scrolling} horizontal showsHorizontalScrollIndicator={false} style={styles.scroller}>{group}</ScrollView> : group;
 }
 
 const useStyles = themedStyles(colours => ({

@@ -2,14 +2,13 @@ import { t } from "@mud-client/locales";
 import { createMaterialTopTabNavigator } from "@react-navigation/material-top-tabs";
 import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
-import { AppText } from "@/components/AppText";
+import { create } from "zustand";
 import { Button } from "@/components/Button";
 import { Screen } from "@/components/Screen";
+import { TopTabs } from "@/components/TopTabs";
 import { useClient } from "@/hooks/UseClient";
 import { useLive } from "@/hooks/UseLive";
 import { useSelectedSessionId } from "@/stores/SessionViews";
-import { themedStyles } from "@/theme/Theme";
-import { COLUMN } from "@/theme/Tokens";
 import type { RuleKindName } from "./RuleKinds";
 import { RuleList } from "./RuleList";
 import { useServerOptions } from "./UseServerOptions";
@@ -19,13 +18,10 @@ type TabName = RuleKindName | "variable";
 
 const Tab = createMaterialTopTabNavigator<Record<TabName, undefined>>();
 const RULE_TABS = ["trigger", "alias", "timer"] as const;
+const TABS = ([...RULE_TABS, "variable"] as const).map(name => ({ name, label: t(`automation:${name}.tab`) }));
 
-/** Four labels share the width of a small phone. */
-const MAX_LABEL_SCALE = 1.2;
-
-function tabLabel({ focused, children }: { focused: boolean; children: string }): ReactNode {
-	return <AppText variant="label" colour={focused ? "accent" : "muted"} numberOfLines={1} maxFontSizeMultiplier={MAX_LABEL_SCALE}>{children}</AppText>;
-}
+/** Outlives the screen, so that a trip to the game and back returns to the same tab. */
+const useShownTab = create<TabName>(() => "trigger");
 
 /** The server whose variables are shown: the player's choice, or else the one being played. */
 function useShownServer(): [string, (profileId: string) => void] {
@@ -37,9 +33,8 @@ function useShownServer(): [string, (profileId: string) => void] {
 }
 
 export function AutomationScreen(): ReactNode {
-	const styles = useStyles();
 	const navigation = useNavigation();
-	const [tab, setTab] = useState<TabName>("trigger");
+	const tab = useShownTab();
 	const [profileId, chooseServer] = useShownServer();
 
 	function add(): void {
@@ -54,18 +49,11 @@ export function AutomationScreen(): ReactNode {
 	return (
 		<Screen title={t("automation:title")} subtitle={t(`automation:${tab}.subtitle`)} actions={<Button icon="add" label={t("app:add")} onPress={add} />}>
 			<Tab.Navigator
+				initialRouteName={tab}
 				backBehavior="none"
-				screenListeners={({ route }) => ({ focus: () => setTab(route.name) })}
-				screenOptions={({ route }) => ({
-					title: t(`automation:${route.name}.tab`),
-					tabBarAccessibilityLabel: t(`automation:${route.name}.tab`),
-					lazy: true,
-					tabBarStyle: styles.bar,
-					tabBarItemStyle: styles.item,
-					tabBarLabel: tabLabel,
-					tabBarIndicatorStyle: styles.indicator,
-					sceneStyle: styles.scene
-				})}
+				screenListeners={({ route }) => ({ focus: () => useShownTab.setState(route.name, true) })}
+				screenOptions={{ lazy: true }}
+				tabBar={({ navigation: tabs }) => <TopTabs tabs={TABS} shown={tab} onChange={name => tabs.navigate(name)} />}
 			>
 				{RULE_TABS.map(kind => <Tab.Screen key={kind} name={kind}>{() => <RuleList kind={kind} />}</Tab.Screen>)}
 				<Tab.Screen name="variable">{() => <VariablesTab profileId={profileId} onChooseServer={chooseServer} onAdd={add} />}</Tab.Screen>
@@ -73,10 +61,3 @@ export function AutomationScreen(): ReactNode {
 		</Screen>
 	);
 }
-
-const useStyles = themedStyles(colours => ({
-	bar: { ...COLUMN, backgroundColor: colours.page, borderBottomWidth: 1, borderBottomColor: colours.line, elevation: 0, shadowOpacity: 0, boxShadow: "none" },
-	item: { paddingHorizontal: 0 },
-	indicator: { backgroundColor: colours.accent },
-	scene: { backgroundColor: colours.page }
-}));

@@ -4,7 +4,7 @@ import type { RuleKindName } from "./RuleKinds";
 import { VariableEditorScreen } from "./VariableEditorScreen";
 
 export type AutomationRoutes = {
-	Automation: undefined;
+	Automation: { screen: RuleKindName } | undefined;
 	RuleEditor: { kind: RuleKindName; id?: string };
 	VariableEditor: { profileId: string; name?: string };
 };

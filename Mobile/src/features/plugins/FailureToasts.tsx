@@ -14,7 +14,7 @@ export function FailureToasts(): null {
 		message: t(`plugins:failed.${kind}`, { name, message: briefly(failure.message), line: failure.line, context: failure.line === null ? undefined : "at" }),
 		action: kind === "plugin"
 			? { label: t("plugins:details.open"), onPress: () => navigation.navigate("PluginDetails", { pluginId: id }) }
-			: { label: t("plugins:failed.showTriggers"), onPress: () => navigation.navigate("Automation") }
+			: { label: t("plugins:failed.showTriggers"), onPress: () => navigation.navigate("Automation", { screen: "trigger" }) }
 	})), [failures, navigation]);
 	return null;
 }

@@ -7,7 +7,7 @@ import { themedStyles } from "@/theme/Theme";
 import { webStyle } from "@/utils/WebStyle";
 import { selectionChanged, textChanged } from "../code/EditorState";
 import { ColouredLine } from "../parts/ColouredLine";
-import { useScrollAxis } from "../parts/UseScrollAxis";
+import { useScrollAxis } from "@/hooks/UseScrollAxis";
 import type { EditorStore } from "./EditorStore";
 import { handleShortcut } from "./Shortcuts";
 import { CODE_PADDING, useCodeMetrics } from "./UseCodeMetrics";

@@ -1,6 +1,8 @@
+import { t } from "@mud-client/locales";
 import { type ReactNode, useState } from "react";
 import { Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
+import { TopTabs } from "@/components/TopTabs";
 import { useClient } from "@/hooks/UseClient";
 import { themedStyles } from "@/theme/Theme";
 import { webStyle } from "@/utils/WebStyle";
@@ -11,9 +13,16 @@ import { TrialPane } from "../trial/TrialPane";
 import { useTrial } from "../trial/UseTrial";
 import { CodePane } from "./CodePane";
 import type { EditorStore } from "./EditorStore";
-import { type Pane, PaneTabs } from "./PaneTabs";
 
 const SIDE_BY_SIDE_FROM = 800;
+
+const PANES = [
+	{ name: "code", icon: "code", label: t("editor:panes.code") },
+	{ name: "trial", icon: "play", label: t("editor:panes.trial") },
+	{ name: "reference", icon: "book", label: t("editor:panes.reference") }
+] as const;
+
+type Pane = typeof PANES[number]["name"];
 
 interface Props {
 	pluginId: string | null;
@@ -61,7 +70,7 @@ export function Workbench({ pluginId, store, replay, nameRow, needsName }: Props
 	}
 
 	const covered = !sideBySide && shown !== "code";
-	const tabs = <PaneTabs panes={sideBySide ? ["trial", "reference"] : ["code", "trial", "reference"]} shown={shown} onChange={open} />;
+	const tabs = <TopTabs tabs={PANES.filter(({ name }) => name !== "code" || !sideBySide)} shown={shown} onChange={open} />;
 	const name = <View style={styles.name}>{nameRow}</View>;
 	return (
 		<View style={styles.fill}>

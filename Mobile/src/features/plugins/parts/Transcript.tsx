@@ -17,7 +17,11 @@ const HEIGHT = { perLine: 17, most: 280 };
 /** A small terminal that grows with its lines, up to a point. */
 export function Transcript({ label, lines }: { label: string; lines: readonly TranscriptLine[] }): ReactNode {
 	const height = Math.min(HEIGHT.most, (lines.length + 2) * HEIGHT.perLine);
-	return <ThemeProvider dark><View style={[styles.frame, { height }]}><LineList label={label} lines={lines} fontSize={FONT_SIZE} /></View></ThemeProvider>;
+	return (
+		<ThemeProvider dark>
+			<View style={[styles.frame, { height }]}><LineList label={label} lines={lines} fontSize={FONT_SIZE} fromTop /></View>
+		</ThemeProvider>
+	);
 }
 
 const styles = StyleSheet.create({

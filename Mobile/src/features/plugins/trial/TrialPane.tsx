@@ -8,7 +8,7 @@ import { COLUMN, SPACE } from "@/theme/Tokens";
 import { caretAt, findEdit } from "../code/TextEdit";
 import { ButtonRow } from "../parts/ButtonRow";
 import { Key, KeyStrip } from "../parts/Keys";
-import { useScrollAxis } from "../parts/UseScrollAxis";
+import { useScrollAxis } from "@/hooks/UseScrollAxis";
 import { TrialResultView } from "./TrialResultView";
 import type { TrialControls } from "./UseTrial";
 

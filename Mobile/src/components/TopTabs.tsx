@@ -1,0 +1,44 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import type { IconName } from "@/constants/Icons";
+import { themedStyles } from "@/theme/Theme";
+import { COLUMN } from "@/theme/Tokens";
+import { AppText } from "./AppText";
+import { Icon } from "./Icon";
+import { Touchable } from "./Touchable";
+
+/** Four labels share the width of a small phone. */
+const MAX_LABEL_SCALE = 1.2;
+
+interface Props<Name> {
+	tabs: readonly { readonly name: Name; readonly label: string; readonly icon?: IconName }[];
+	shown: Name;
+	onChange: (name: Name) => void;
+}
+
+/** Underlined tabs that divide one screen. */
+export function TopTabs<Name extends string>({ tabs, shown, onChange }: Props<Name>): ReactNode {
+	const styles = useStyles();
+	return (
+		<View style={styles.bar}>
+			<View role="tablist" style={styles.tabs}>
+				{tabs.map(({ name, label, icon }) => {
+					const colour = name === shown ? "accent" : "muted";
+					return (
+						<Touchable key={name} role="tab" aria-selected={name === shown} label={label} onPress={() => onChange(name)} style={[styles.tab, name === shown && styles.shown]}>
+							{icon && <Icon name={icon} size={18} colour={colour} />}
+							<AppText variant="label" colour={colour} numberOfLines={1} maxFontSizeMultiplier={MAX_LABEL_SCALE}>{label}</AppText>
+						</Touchable>
+					);
+				})}
+			</View>
+		</View>
+	);
+}
+
+const useStyles = themedStyles(colours => ({
+	bar: { borderBottomWidth: 1, borderBottomColor: colours.line },
+	tabs: { ...COLUMN, flexDirection: "row" },
+	tab: { flexGrow: 1, flexDirection: "row", alignItems: "center", justifyContent: "center", gap: 6, borderBottomWidth: 2, borderBottomColor: "transparent" },
+	shown: { borderBottomColor: colours.accent }
+}));
