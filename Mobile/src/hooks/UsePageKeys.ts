@@ -16,7 +16,6 @@ export function usePageKeys(onKey: (event: KeyboardEvent) => void): void {
 	}, []);
 }
 
-/** A browser's counterpart of the back button. */
 export function useEscapeKey(onEscape: () => void): void {
 	usePageKeys(event => event.key === "Escape" && onEscape());
 }

@@ -19,6 +19,13 @@ export const SCREENS = {
 	Settings: SettingsScreen
 } satisfies Record<keyof AppRoutes, unknown>;
 
+const OPENED_FROM: Partial<Record<string, object>> = { Automation: AUTOMATION_SCREENS, Plugins: PLUGIN_SCREENS };
+
+/** A list keeps its place under its own editors. Every other screen is mounted afresh on each visit, and costs nothing meanwhile. */
+export function waitsUnder(routeName: string, shownName: string): boolean {
+	return shownName in (OPENED_FROM[routeName] ?? {});
+}
+
 export function isAlwaysDark(routeName: string): boolean {
 	return routeName in DARK_SCREENS;
 }

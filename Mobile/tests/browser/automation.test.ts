@@ -37,6 +37,18 @@ async function add(app, fields, choices = []) {
 	await save(app);
 }
 
+it("leaves nothing of the lists in the page during play, and returns to the same tab", async () => {
+	const { app } = await playing();
+	await leaveSessionFor(app, "Aliases");
+	await add(app, { Pattern: "k *", Body: "kill %1" });
+	await openTab(app, "Session");
+	await app.field("Command").waitFor();
+	expect(await app.page.getByText("kill %1").count()).toBe(0);
+	await app.button("Scripts").click();
+	await app.button("Automation").click();
+	await app.text("kill %1").waitFor();
+});
+
 describe("rules added during play", () => {
 	it("an alias expands what is typed, until it is switched off", async () => {
 		const { game, app } = await playing();

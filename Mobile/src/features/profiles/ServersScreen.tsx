@@ -2,7 +2,7 @@ import { PRACTICE_PROFILE } from "@mud-client/engine/practice/PracticeProfile";
 import { t } from "@mud-client/locales";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { BackHandler, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
@@ -13,7 +13,9 @@ import { Section } from "@/components/Section";
 import { useBackButton } from "@/hooks/UseBackButton";
 import { useClient } from "@/hooks/UseClient";
 import { useLive } from "@/hooks/UseLive";
+import { leaveApp, LEAVING_CLOSES_SESSIONS } from "@/platform/BackButton";
 import { RestoreOffer } from "@/platform/RestoreOffer";
+import { confirm } from "@/stores/Prompts";
 import { SPACE } from "@/theme/Tokens";
 import { ProfileCard } from "./ProfileCard";
 import { usePlay } from "./UsePlay";
@@ -25,8 +27,15 @@ export function ServersScreen(): ReactNode {
 	const online = useLive(client.online);
 	const play = usePlay();
 
+	async function leave(): Promise<void> {
+		const question = { title: t("profiles:leave.title"), message: t("profiles:leave.message"), confirmLabel: t("profiles:leave.confirm"), destructive: true };
+		if (!LEAVING_CLOSES_SESSIONS || client.sessions.get().length === 0 || await confirm(question)) {
+			leaveApp();
+		}
+	}
+
 	// Back leaves the app from its start screen, whichever tabs were visited before.
-	useBackButton(BackHandler.exitApp);
+	useBackButton(() => void leave());
 
 	const empty = profiles.length === 0;
 	const add = <Button icon="add" label={t("app:add")} onPress={() => navigation.navigate("ProfileEditor", {})} />;
