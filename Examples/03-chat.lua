@@ -13,9 +13,10 @@ local function drawTabs()
   local width = 100 / #channels
   for index, channel in ipairs(channels) do
     local left, chosen = (index - 1) * width, channel == current
-    table.insert(shapes, { shape = "rect", id = channel, x = left .. "%", w = width .. "%", h = "100%", fill = chosen and "#2d6cdf" or "#23262d" })
+    table.insert(shapes, { shape = "rect", id = channel, x = left .. "%", w = width .. "%", h = "100%", fill = "#23262d" })
+    if chosen then table.insert(shapes, { shape = "rect", x = left .. "%", y = "94%", w = width .. "%", h = "6%", fill = "#5aa9ff" }) end
     table.insert(shapes, {
-      shape = "text", x = (left + width / 2) .. "%", y = "50%", align = "center", size = 12, bold = chosen, fill = "white",
+      shape = "text", x = (left + width / 2) .. "%", y = "50%", align = "center", size = 12, bold = chosen, fill = chosen and "#5aa9ff" or "white",
       text = channel:sub(1, 7) .. (unread[channel] and "•" or ""),
     })
   end

@@ -26,7 +26,7 @@ export function Header({ title, subtitle, onBack, leading, actions, fullWidth }:
 	const topLevel = !onBack && !leading;
 	return (
 		<View style={styles.header}>
-			<View style={[styles.row, !fullWidth && COLUMN, topLevel && styles.topLevel]}>
+			<View style={[styles.row, !fullWidth && styles.column, topLevel && styles.topLevel]}>
 				{onBack ? <IconButton icon="back" label={t("app:back")} onPress={onBack} /> : leading}
 				<View style={[styles.titles, Boolean(leading) && styles.centred]}>
 					<AppText role="heading" variant={topLevel ? "title" : "heading"} numberOfLines={1} style={styles.line}>{title}</AppText>
@@ -41,6 +41,7 @@ export function Header({ title, subtitle, onBack, leading, actions, fullWidth }:
 const useStyles = themedStyles(colours => ({
 	header: { borderBottomWidth: 1, borderBottomColor: colours.line },
 	row: { flexDirection: "row", alignItems: "center", gap: SPACE.tight, minHeight: 60, paddingHorizontal: SPACE.small },
+	column: { ...COLUMN, paddingRight: SPACE.page },
 	titles: { flex: 1, paddingVertical: SPACE.tight },
 	topLevel: { minHeight: 68, paddingHorizontal: SPACE.page },
 	centred: { alignItems: "center" },

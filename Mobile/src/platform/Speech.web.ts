@@ -12,10 +12,13 @@ region.setAttribute("role", "log");
 region.setAttribute("aria-live", "polite");
 region.style.cssText = "position:fixed;top:0;width:1px;height:1px;contain:strict;clip-path:inset(50%);white-space:pre;user-select:none";
 
+// Assistive technology sees through this. To scripts and extensions, the page holds each line once.
+const batches = region.attachShadow({ mode: "closed" });
+
 let waiting: string[] = [];
 
 function speakWaiting(): void {
-	const batch = region.appendChild(document.createElement("div"));
+	const batch = batches.appendChild(document.createElement("div"));
 	batch.textContent = waiting.slice(-MAX_BATCH).join("\n");
 	waiting = [];
 	setTimeout(() => batch.remove(), LINGER_MS);

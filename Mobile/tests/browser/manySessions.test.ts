@@ -15,6 +15,18 @@ async function twoSessions() {
 	return { app, game, first: game.players[0]!, second: game.players[1]! };
 }
 
+/** Every line that is put in the live region from now on. */
+async function listenToSpeech(app: DrivenApp) {
+	await app.page.evaluate(`{
+		window.spoken = [];
+		ShadowRoot.prototype.appendChild = function(batch) {
+			if (this.host.ariaLive === "polite") queueMicrotask(() => spoken.push(...batch.textContent.split("\\n")));
+			return Node.prototype.appendChild.call(this, batch);
+		};
+	}`);
+	return () => app.page.evaluate<string[]>("spoken");
+}
+
 describe("many sessions", () => {
 	test.each([320, 390])("eight overflow into a dropdown at %i wide, and nothing in the header overlaps", async width => {
 		const game = await startGame();
@@ -83,15 +95,19 @@ describe("many sessions", () => {
 
 	test("only the visible session is spoken, in order", async () => {
 		const { app, first, second } = await twoSessions();
-		const spoken = await app.page.getByRole("log").evaluateHandle(region => {
-			const texts: string[] = [];
-			new MutationObserver(changes => changes.forEach(change => change.addedNodes.forEach(node => texts.push(...node.textContent!.split("\n")))))
-				.observe(region, { childList: true });
-			return texts;
-		});
+		const spoken = await listenToSpeech(app);
 		first.send("said hidden\r\n");
 		second.send("said one\r\nsaid two\r\nsaid three\r\n");
-		await expect.poll(() => spoken.evaluate(texts => texts.filter(text => text.startsWith("said")))).toEqual(["said one", "said two", "said three"]);
+		await expect.poll(async () => (await spoken()).filter(text => text.startsWith("said"))).toEqual(["said one", "said two", "said three"]);
+		expect(await app.page.getByText("said two").count()).toBe(1);
+	});
+
+	test("the header shows as many tabs as fit after the window is resized", async () => {
+		const { app } = await twoSessions();
+		await app.page.setViewportSize({ width: 300, height: 640 });
+		await app.button("1 more session").waitFor();
+		await app.page.setViewportSize({ width: 844, height: 390 });
+		await expect.poll(() => app.page.getByRole("tab").count()).toBe(2);
 	});
 
 	test("closing a connected one asks first, and closing the last leads to the servers", async () => {

@@ -54,6 +54,25 @@ it("maps a walk north as two rooms and a vertical line, and walks back south", a
 	await expect.poll(() => coloursAt([0, 0.18], [0, -0.82])).toEqual(["accent", "dialog"]);
 });
 
+it("shows a walk in Session, where it can be stopped, and says there how one ended", async () => {
+	const { app, game } = await openMap([GATE, ROAD]);
+	async function walkToGate() {
+		await app.button("List rooms").click();
+		await app.button("Gate").click();
+		await app.button("Go here").click();
+		await app.button("Back").click();
+		await app.field("Command").waitFor();
+	}
+
+	await walkToGate();
+	await app.button("Stop").click();
+	await app.text("Walking to Gate").waitFor({ state: "hidden" });
+	await app.button("Map").click();
+	await walkToGate();
+	game.gmcp("Room.Info", { num: 3, name: "Ditch", area: "Town", exits: {} });
+	await app.text("you arrived somewhere unexpected").waitFor();
+});
+
 it("keeps open the details of a room that was touched outside their box", async () => {
 	const lane = [4, 3, 2, 1].map(num => ({ num, name: `Lane ${num}`, exits: { s: num + 1, n: num - 1 } }));
 	const { app, at, coloursAt } = await openMap(lane, { hasTouch: true });

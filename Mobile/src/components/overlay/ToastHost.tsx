@@ -1,6 +1,7 @@
 import { t } from "@mud-client/locales";
 import { type ReactNode, useEffect } from "react";
 import { AccessibilityInfo, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { dismissToast, type Toast, useToasts } from "@/stores/Toasts";
 import { themedStyles } from "@/theme/Theme";
@@ -12,8 +13,8 @@ import { IconButton } from "../IconButton";
 
 const SHOWN_MS = { plain: 4000, withAction: 10_000 };
 
-/** Toasts sit below the header, clear of its buttons, the keyboard and the command field. */
-const HEADER_CLEARANCE = 76;
+/** Toasts sit above the tallest thing on the bottom edge: the command field with its toolbar. */
+const BOTTOM_CLEARANCE = 112;
 
 function ToastView({ toast: { id, message, tone, action } }: { toast: Toast }): ReactNode {
 	const styles = useStyles();
@@ -44,8 +45,13 @@ function ToastView({ toast: { id, message, tone, action } }: { toast: Toast }): 
 export function ToastHost(): ReactNode {
 	const styles = useStyles();
 	const toasts = useToasts(state => state.toasts);
-	const { top } = useSafeAreaInsets();
-	return <View style={[styles.host, { top: top + HEADER_CLEARANCE }]}>{toasts.map(toast => <ToastView key={toast.id} toast={toast} />)}</View>;
+	const { bottom } = useSafeAreaInsets();
+	const keyboardHeight = useKeyboardState(keyboard => keyboard.isVisible ? keyboard.height : 0);
+	return (
+		<View style={[styles.host, { bottom: Math.max(bottom, keyboardHeight) + BOTTOM_CLEARANCE }]}>
+			{toasts.map(toast => <ToastView key={toast.id} toast={toast} />)}
+		</View>
+	);
 }
 
 const useStyles = themedStyles(colours => ({
@@ -59,7 +65,7 @@ const useStyles = themedStyles(colours => ({
 		paddingVertical: SPACE.tight,
 		backgroundColor: colours.dialog,
 		borderWidth: 1,
-		borderColor: colours.line,
+		borderColor: colours.outline,
 		borderRadius: RADIUS.dialog,
 		boxShadow: SHADOW.raised
 	},

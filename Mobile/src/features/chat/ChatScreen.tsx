@@ -46,7 +46,7 @@ function Messages({ session }: { session: Session }): ReactNode {
 			<View style={styles.messages}>
 				{shown.length === 0
 					? <EmptyState icon="chat" title={t("chat:emptyChannel")} />
-					: <FollowList key={JSON.stringify(channel)} label={t("chat:messages")} items={shown} keyOf={keyOf} renderItem={renderMessage} />}
+					: <FollowList key={JSON.stringify(channel)} label={t("chat:messages")} items={shown} keyOf={keyOf} renderItem={renderMessage} fromTop />}
 			</View>
 		</>
 	);

@@ -27,7 +27,7 @@ export function MapSettings({ onClose, ...areaProps }: AreaProps & { onClose: ()
 	const { library } = useClient();
 	const settings = useLive(library.settings);
 	return (
-		<Dialog title={t("map:settings.title")} onClose={onClose} actions={<Button label={t("app:close")} onPress={onClose} />}>
+		<Dialog title={t("map:settings.title")} onClose={onClose} actions={<Button kind="plain" label={t("app:close")} onPress={onClose} />}>
 			<SettingsRow label={t("map:settings.gridSize")}>
 				<Stepper {...GRID_SIZES} label={t("map:settings.gridSize")} value={settings.mapGridSize} onChange={mapGridSize => library.saveSettings({ mapGridSize })} />
 			</SettingsRow>

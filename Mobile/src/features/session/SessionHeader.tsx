@@ -2,8 +2,8 @@ import type { Session } from "@mud-client/engine/session/Session";
 import { t } from "@mud-client/locales";
 import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
-import { View } from "react-native";
-import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
+import { useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/Icon";
 import { IconButton } from "@/components/IconButton";
@@ -33,7 +33,7 @@ export function SessionHeader({ sessions, selected, children }: Props): ReactNod
 	const [dropdownOpen, setDropdownOpen] = useState(false);
 	const cramped = useIsCramped();
 	const { left, right } = useSafeAreaInsets();
-	const { shown, hidden } = splitTabs(sessions, selected, useSafeAreaFrame().width - left - right - 2 * TOUCH_TARGET);
+	const { shown, hidden } = splitTabs(sessions, selected, useWindowDimensions().width - left - right - 2 * TOUCH_TARGET);
 
 	function select(session: Session): void {
 		setDropdownOpen(false);

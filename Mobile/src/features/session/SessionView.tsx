@@ -10,6 +10,7 @@ import { useWindowShape } from "@/hooks/UseWindowShape";
 import { useOpenDialogs } from "@/stores/OpenDialogs";
 import { viewOf } from "@/stores/SessionViews";
 import { GaugeStrip } from "../gauges/GaugeStrip";
+import { WalkBanner } from "../map/WalkBanner";
 import { WidgetDocks } from "../widgets/WidgetDocks";
 import { CommandField } from "./CommandField";
 import { HistoryDialog } from "./HistoryDialog";
@@ -59,6 +60,7 @@ export function SessionView({ session }: { session: Session }): ReactNode {
 				<StatusBanner session={session} />
 				{session.profileId === PRACTICE_PROFILE.id && <PracticeHint />}
 				<WidgetDocks session={session}><Output ref={output} session={session} /></WidgetDocks>
+				<WalkBanner mapper={session.mapper} />
 				<GaugeStrip session={session} />
 				<View style={oneRow && styles.row}>
 					<View style={oneRow && styles.fill}><CommandField session={session} field={field} onSent={() => output.current?.follow()} /></View>

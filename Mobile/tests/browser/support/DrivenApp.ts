@@ -79,9 +79,8 @@ export class DrivenApp {
 		return this.page.getByLabel(name, { exact: true }).filter({ visible: true });
 	}
 
-	/** Text that is shown, and not the copy of it that a screen reader is given. */
 	text(text: string | RegExp) {
-		return this.page.getByText(text).and(this.page.locator(":not([role=log][aria-live] > *)")).filter({ visible: true });
+		return this.page.getByText(text).filter({ visible: true });
 	}
 
 	status(name: string, state: string) {
