@@ -1,4 +1,4 @@
-import { ESC, withoutSgr } from "@mud-client/protocol/ansi/Sgr";
+import { ESC } from "@mud-client/protocol/ansi/Sgr";
 import type { StyledText } from "@mud-client/protocol/ansi/StyledText";
 import type { Cancel } from "@mud-client/protocol/types/Cancel";
 import { LiteralAutomaton, type Literal } from "./LiteralAutomaton";
@@ -13,6 +13,13 @@ const MAX_LITERALS_PER_ITEM = 512;
 const LONE_SEARCH_COST = 4;
 const REBUILD_OVERHEAD = 256;
 
+/** For this few literals, native searches are quicker than the automaton's loop. */
+const MAX_LITERALS_WITHOUT_AUTOMATON = 2;
+
+/** A finder is slow to compile, so it looks for less of a literal than the automaton does. */
+const MAX_FINDER_LENGTH = 16;
+const ANY_COLOUR_CODES = "(?:\x1b[^m]*m)*";
+
 interface Entry<Item> {
 	readonly item: Item;
 	readonly order: number;
@@ -25,6 +32,12 @@ interface Posting<Item> extends Literal {
 
 	/** Finds the literal until the automaton knows it. */
 	finder: RegExp | null;
+}
+
+/** It may also find a literal such as `1m` inside a colour code, which only adds a candidate. */
+function finderFor(literal: string): RegExp {
+	const characters = literal.slice(0, MAX_FINDER_LENGTH).split("");
+	return new RegExp(characters.map(character => character.replace(/[\\^$.*+?()[\]{}|]/, "\\$&")).join(ANY_COLOUR_CODES), "i");
 }
 
 /**
@@ -84,7 +97,7 @@ export class PatternIndex<Item> {
 		const coloured = typeof text === "string" ? text.replaceAll(ESC, " ") : text.clean;
 		this.search++;
 		if (this.recent.size > 0) {
-			this.searchRecent(withoutSgr(coloured));
+			this.searchRecent(coloured);
 		}
 		this.automaton?.scan(coloured, this.collect);
 		const unconditional = this.sortedUnconditional ??= this.sortUnconditional();
@@ -133,7 +146,7 @@ export class PatternIndex<Item> {
 	}
 
 	private searchRecent(text: string): void {
-		this.workSinceRebuild += this.recent.size * LONE_SEARCH_COST;
+		this.workSinceRebuild += this.postings.size > MAX_LITERALS_WITHOUT_AUTOMATON ? this.recent.size * LONE_SEARCH_COST : 0;
 		if (this.workSinceRebuild > REBUILD_OVERHEAD + this.postings.size + (this.automaton?.stateCount ?? 0)) {
 			this.automaton = new LiteralAutomaton([...this.postings.values()]);
 			this.recent.forEach(posting => posting.finder = null);
@@ -141,7 +154,7 @@ export class PatternIndex<Item> {
 			this.workSinceRebuild = 0;
 		}
 		this.recent.forEach(posting => {
-			posting.finder ??= new RegExp(posting.text.replace(/[\\^$.*+?()[\]{}|]/g, "\\$&"), "i");
+			posting.finder ??= finderFor(posting.text);
 			if (posting.finder.test(text)) {
 				this.collect(posting);
 			}
