@@ -18,12 +18,12 @@ import { FONT_FILES } from "@/theme/Fonts";
 import { ThemeProvider, useTheme } from "@/theme/Theme";
 
 /** What lies over every screen, in that screen's theme. */
-function Overlays(): ReactNode {
+function Overlays({ inGame }: { inGame: boolean }): ReactNode {
 	const { dark } = useTheme();
 	return (
 		<>
 			<StatusBar style={dark ? "light" : "dark"} />
-			<ToastHost />
+			<ToastHost edge={inGame ? "top" : "bottom"} />
 			<PromptHost />
 		</>
 	);
@@ -55,7 +55,7 @@ function Navigation(): ReactNode {
 		>
 			<View aria-hidden={covered} style={styles.fill}><Navigator /></View>
 			<FailureToasts />
-			<ThemeProvider dark={onDarkScreen}><Overlays /></ThemeProvider>
+			<ThemeProvider dark={onDarkScreen}><Overlays inGame={onDarkScreen} /></ThemeProvider>
 		</NavigationContainer>
 	);
 }

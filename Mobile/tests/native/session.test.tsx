@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, jest, test } from "@jest/globals";
+import { milliseconds } from "@mud-client/protocol/utils/Time";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { AccessibilityInfo, BackHandler, Dimensions, Platform } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
@@ -84,7 +85,9 @@ describe("a screen reader", () => {
 		await act(async () => hidden.send("unheard\r\n"));
 		await act(async () => shown.send("one\r\ntwo\r\nYou are hungry.\r\nthree\r\nWho goes there? "));
 		await waitFor(() => expect(announce).toHaveBeenCalledTimes(4));
-		await act(async () => shown.send("\r\nfour\r\n"));
+		await act(async () => shown.send("\r\nYou are hu"));
+		await act(() => new Promise<void>(resolve => client.clock.after(milliseconds(700), resolve)));
+		await act(async () => shown.send("ngry.\r\nfour\r\n"));
 		await waitFor(() => expect(announce.mock.calls).toEqual(["one", "two", "three", "Who goes there? ", "four"].map(text => [text, { queue: true }])));
 	});
 });

@@ -13,8 +13,8 @@ import { IconButton } from "../IconButton";
 
 const SHOWN_MS = { plain: 4000, withAction: 10_000 };
 
-/** Toasts sit above the tallest thing on the bottom edge: the command field with its toolbar. */
-const BOTTOM_CLEARANCE = 112;
+/** Room for a header or the tab bar. */
+const BAR_CLEARANCE = 68;
 
 function ToastView({ toast: { id, message, tone, action } }: { toast: Toast }): ReactNode {
 	const styles = useStyles();
@@ -42,13 +42,14 @@ function ToastView({ toast: { id, message, tone, action } }: { toast: Toast }): 
 	);
 }
 
-export function ToastHost(): ReactNode {
+/** Toasts go to the edge that matters less: a game is played at the bottom, and a list starts at the top. */
+export function ToastHost({ edge }: { edge: "top" | "bottom" }): ReactNode {
 	const styles = useStyles();
 	const toasts = useToasts(state => state.toasts);
-	const { bottom } = useSafeAreaInsets();
+	const { top, bottom } = useSafeAreaInsets();
 	const keyboardHeight = useKeyboardState(keyboard => keyboard.isVisible ? keyboard.height : 0);
 	return (
-		<View style={[styles.host, { bottom: Math.max(bottom, keyboardHeight) + BOTTOM_CLEARANCE }]}>
+		<View style={[styles.host, { [edge]: BAR_CLEARANCE + (edge === "top" ? top : Math.max(bottom, keyboardHeight)) }]}>
 			{toasts.map(toast => <ToastView key={toast.id} toast={toast} />)}
 		</View>
 	);

@@ -39,7 +39,7 @@ export function PluginDetailsScreen({ route: { params: { pluginId } } }: { route
 	}
 	const setEnabled = (enabled: boolean): void => plugins.save({ ...plugin, enabled });
 	return (
-		<Screen scroll title={plugin.name} subtitle={stateOf(plugin)} onBack={leave} actions={<Button kind="plain" label={t("app:edit")} onPress={() => edit({})} />}>
+		<Screen scroll title={plugin.name} subtitle={stateOf(plugin)} onBack={leave} actions={<Button kind="secondary" label={t("app:edit")} onPress={() => edit({})} />}>
 			{plugin.lastError
 				? (
 						<FailureSections

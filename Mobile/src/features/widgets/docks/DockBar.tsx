@@ -70,7 +70,7 @@ const useStyles = themedStyles(colours => ({
 	upright: { width: BAR_THICKNESS.side },
 	titles: { marginLeft: SPACE.small, marginRight: 2 * TOUCH_TARGET, fontWeight: "600" },
 	levelGrip: { position: "absolute", top: 0, bottom: 0, left: 0, right: TOUCH_TARGET },
-	uprightGrip: { position: "absolute", top: 0, bottom: 0, left: 0, right: 0, justifyContent: "center" },
+	uprightGrip: { position: "absolute", top: SPACE.page + TOUCH_TARGET, bottom: 0, left: 0, right: 0, justifyContent: "center" },
 	control: { position: "absolute", width: TOUCH_TARGET, height: TOUCH_TARGET, alignItems: "center", justifyContent: "center" },
 	atEnd: { right: 0 },
 	uprightToggle: { top: SPACE.page },
