@@ -1,5 +1,6 @@
 import { Arguments } from "../arguments/Arguments";
 import { aFunction, aLabel, aName, aTable, Complaint, expected, oneOf, quote, type Check } from "../arguments/Checks";
+import { STEP_COSTS } from "../plugin/Costs";
 import type { Runtime } from "../plugin/Runtime";
 import { ScriptError } from "../sandbox/Errors";
 import { LuaFunction } from "../sandbox/values/LuaFunction";
@@ -59,6 +60,7 @@ function createHandle(model: WidgetModel, runtime: Runtime): LuaTable {
 			if (!(self instanceof LuaTable && self.get(name) instanceof LuaFunction)) {
 				throw new ScriptError(`calling '${name}' on bad self (write w:${name}(...), with a colon)`);
 			}
+			runtime.sandbox.spend(STEP_COSTS.widgetMethod);
 			return method(model, new Arguments(name, values, runtime.sandbox), runtime);
 		};
 	}

@@ -2,18 +2,19 @@ import { MAX_LINE_LENGTH } from "@mud-client/protocol/constants/Limits";
 
 /** The work that the app does for a call, in steps, on top of what the sandbox charges for handing the values over. */
 export const STEP_COSTS = {
-	registration: 50,
+	registration: 80,
 	subscription: 300,
 	replay: 20,
-	send: 50,
+	send: 120,
 	expandedSend: 2000,
 	expandedCharacter: 16,
 	print: 20,
-	variable: 10,
+	variable: 16,
 	clientValue: 80,
-	copiedTable: 8,
+	copiedTable: 12,
 	copiedItem: 1,
 	copiedField: 4,
+	widgetMethod: 20,
 	widgetUpdate: 50,
 	shape: 22,
 	colourFunction: 15,

@@ -151,12 +151,37 @@ const DEEP: Record<string, string> = {
 	"recursion through coroutines": "local function f() coroutine.wrap(f)() end f()"
 };
 
+const MANY_KEYS = "local t = {} for i = 1, 9000 do t['k' .. i] = i end";
+
+/** Most of their time is the app's own work. */
+const ENDLESS_CALLS: Record<string, string> = {
+	"getVar of a large table": `${MANY_KEYS} setVar('t', t) while true do getVar('t') end`,
+	"getVar of a dotted name": "while true do getVar('a.b.c.d.e.f.g.h.i') end",
+	"getVar of the date": "while true do getVar('$date') end",
+	"setVar of a large table": `${MANY_KEYS} while true do setVar('t', t) end`,
+	"setVar of many small tables": "local t = {} for i = 1, 9000 do t[i] = {} end while true do setVar('t', t) end",
+	"setVar of new names": "for i = 1, 1e9 do setVar('v' .. i, i) end",
+	"print": "while true do print(1) end",
+	"a refused message": "while true do send{ msdp = 'LIST' } end",
+	"a refused expansion": "while true do send('#set', { expand = true }) end",
+	"cancelled line handlers": "for i = 1, 1e9 do onLine('a long literal number ' .. i, print):cancel() end",
+	"cancelled regex handlers": "for i = 1, 1e9 do onLine({ regex = '(a+)+b' .. i }, print):cancel() end",
+	"cancelled message handlers": "for i = 1, 1e9 do onGMCP('Package' .. i, print):cancel() end",
+	"cancelled timers": "for i = 1, 1e9 do timer(i, print):cancel() end",
+	"removed widgets": "while true do widget{ id = 'w', kind = 'text' }:remove() end",
+	"a widget's size": "local w = widget{ id = 'w', kind = 'text' } while true do w:size() end",
+	"appended text": "local w = widget{ id = 'w', kind = 'text' } while true do w:setText('a', { append = true }) end",
+	"the largest picture": "local w, s = widget{ id = 'w', kind = 'canvas' }, {} for i = 1, 5000 do s[i] = { shape = 'rect', w = '5%', h = 4, fill = 'red' } end while true do w:draw(s) end",
+	"the densest HTML": "local w, s = widget{ id = 'w', kind = 'html' }, ('<b>x</b>'):rep(32000) for i = 1, 1e9 do w:setHtml(s .. i) end",
+	"a misspelt option": "while true do pcall(widget, { idd = 1 }) end"
+};
+
 function ending(limit: Limit, scripts: Record<string, string>): { name: string; source: string; limit: Limit }[] {
 	return Object.entries(scripts).map(([name, source]) => ({ name, source, limit }));
 }
 
 /** One-line scripts that must each be stopped within one event. */
-export const RUNAWAYS = [...ending("step", ENDLESS), ...ending("memory", GREEDY), ...ending("stack overflow", DEEP)];
+export const RUNAWAYS = [...ending("step", { ...ENDLESS, ...ENDLESS_CALLS }), ...ending("memory", GREEDY), ...ending("stack overflow", DEEP)];
 
 /** Lines that keep a little more on each run, and so must pass the memory limit over many events. */
 export const LEAKS: Record<string, string> = {
