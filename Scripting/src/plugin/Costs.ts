@@ -11,7 +11,7 @@ export const STEP_COSTS = {
 	print: 20,
 	variable: 16,
 	clientValue: 80,
-	copiedTable: 12,
+	copiedTable: 15,
 	copiedItem: 1,
 	copiedField: 4,
 	widgetMethod: 20,
