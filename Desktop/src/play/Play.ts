@@ -1,7 +1,8 @@
 import { createInterface } from "node:readline";
 import { setFlagsFromString } from "node:v8";
 import type { Client } from "@mud-client/engine/client/Client";
-import { unsavedClient, unsavedProfile } from "@mud-client/engine/client/Unsaved";
+import { unsavedClient } from "@mud-client/engine/client/Unsaved";
+import { unsavedProfile } from "@mud-client/engine/client/UnsavedProfile";
 import type { Session } from "@mud-client/engine/session/Session";
 import type { Encoding } from "@mud-client/protocol/types/Encoding";
 import { NodeTransport } from "../server/NodeTransport";

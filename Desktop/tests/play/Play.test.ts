@@ -1,6 +1,7 @@
 import { renameSync } from "node:fs";
 import { describe, expect, it } from "vitest";
-import { mudClient, PATIENTLY, scratchFile, startGame } from "../support/Command";
+import { startGame } from "../../../Mobile/tests/browser/support/Harness";
+import { mudClient, PATIENTLY, scratchFile } from "../support/Command";
 
 const play = (game, ...parameters) => mudClient("play", "127.0.0.1", game.port, ...parameters);
 

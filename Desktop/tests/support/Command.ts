@@ -5,9 +5,8 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { fileURLToPath } from "node:url";
 import { onTestFinished } from "vitest";
-import { GameServer } from "../../../Mobile/tests/browser/support/GameServer";
 
-export const COMMAND = fileURLToPath(new URL("../../../dist/mud-client.js", import.meta.url));
+const COMMAND = fileURLToPath(new URL("../../../dist/mud-client.js", import.meta.url));
 
 /** Polling for a new process needs longer than Vitest's default on a busy machine. */
 export const PATIENTLY = { timeout: 30_000 };
@@ -19,14 +18,9 @@ export function scratchFile(name, content) {
 	return join(folder, name);
 }
 
-export async function startGame(greeting) {
-	const game = await new GameServer(greeting).start();
-	onTestFinished(() => game.stop());
-	return game;
-}
-
-export function startProgram(program, parameters, options) {
-	const child = spawn(program, parameters.map(String), options);
+/** Starts the built command. */
+export function mudClient(...parameters) {
+	const child = spawn(process.execPath, [COMMAND, ...parameters.map(String)]);
 	const run = {
 		stdout: "",
 		stderr: "",
@@ -39,9 +33,4 @@ export function startProgram(program, parameters, options) {
 	child.stderr.setEncoding("utf8").on("data", text => run.stderr += text);
 	onTestFinished(() => void child.kill());
 	return run;
-}
-
-/** Starts the built command. */
-export function mudClient(...parameters) {
-	return startProgram(process.execPath, [COMMAND, ...parameters]);
 }

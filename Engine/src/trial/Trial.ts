@@ -1,7 +1,8 @@
 import { t } from "@mud-client/locales";
 import { milliseconds, toMilliseconds } from "@mud-client/protocol/utils/Time";
 import type { PluginFailure } from "@mud-client/scripting/types/PluginFailure";
-import { enabledPlugin, unsavedClient, unsavedProfile } from "../client/Unsaved";
+import { enabledPlugin, unsavedClient } from "../client/Unsaved";
+import { unsavedProfile } from "../client/UnsavedProfile";
 import { SLICE } from "../clock/Scheduler";
 import { SimulatedClock } from "../clock/SimulatedClock";
 import type { Session } from "../session/Session";

@@ -5,9 +5,7 @@ import type { PluginFailure } from "@mud-client/scripting/types/PluginFailure";
 import type { Widget, WidgetContent } from "@mud-client/scripting/types/Widget";
 import type { Live } from "../utils/Live";
 
-export const SESSION_STATES = ["disconnected", "connecting", "connected", "reconnecting", "error"] as const;
-
-export type SessionState = typeof SESSION_STATES[number];
+export type SessionState = "disconnected" | "connecting" | "connected" | "reconnecting" | "error";
 
 export interface SessionStatus {
 	readonly name: string;

@@ -18,5 +18,3 @@ export const settingsSchema = z.object({
 	keepScreenAwake: switchField,
 	plainHtmlWidgets: switchField
 });
-
-export type SettingsForm = z.input<typeof settingsSchema>;

@@ -16,7 +16,7 @@ const ATTRIBUTES = [
 
 export const FOREGROUND = 38;
 export const BACKGROUND = 48;
-export const INDEXED = 5;
+const INDEXED = 5;
 export const RGB = 2;
 const UNDERLINE_COLOUR = 58;
 const UNDERLINE = 4;

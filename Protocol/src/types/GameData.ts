@@ -8,9 +8,7 @@ export interface GameMessage {
 	readonly data: Json | undefined;
 }
 
-export const VITAL_NAMES = ["hp", "maxhp", "mana", "maxmana", "moves", "maxmoves"] as const;
-
-export type Vitals = Partial<Record<typeof VITAL_NAMES[number], number>>;
+export type Vitals = Partial<Record<"hp" | "maxhp" | "mana" | "maxmana" | "moves" | "maxmoves", number>>;
 
 export interface RoomReport {
 	/** Null where the room can't be mapped. */

@@ -12,7 +12,7 @@ const STARTS_WITH_CLOSER = /^\s*(?:(?:end|until|else|elseif)\b|[)}])/;
 /** How far back the line that opens a block is looked for, so that a key costs little in any file. */
 const OPENER_SEARCH_LINES = 300;
 
-export function indentOf(text: string): string {
+function indentOf(text: string): string {
 	return /^[ \t]*/.exec(text)![0];
 }
 
