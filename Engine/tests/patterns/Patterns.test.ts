@@ -72,8 +72,9 @@ describe("a regex", () => {
 		["hungry|thirsty", ["hungry", "thirsty"]],
 		["(?i)colou?r", ["colour", "color"]],
 		["[[]OOC[\\]] \\w+", ["[OOC] "]],
-		["rat|\\d+", []],
-		["(?:dragon)*", []]
+		["rat|\\w+", []],
+		["(?:dragon)*", []],
+		["[a-z]+[1-3]+[a-f]", ["1", "2", "3"]]
 	])("%s requires one of %j", (source, literals) => {
 		expect(compileRegex(source).literals).toEqual(literals);
 	});

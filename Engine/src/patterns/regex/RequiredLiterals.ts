@@ -1,7 +1,9 @@
+import type { CharacterSet } from "./CharacterSet";
 import { sum, type RegexNode } from "./RegexTree";
 
 /** Neighbouring choices are multiplied out only this far. */
 const MAX_SPELLINGS = 16;
+const MAX_SET_SIZE = 12;
 
 interface Knowledge {
 	/** Every text that the node can match, where they are few. */
@@ -27,7 +29,7 @@ function study(node: RegexNode): Knowledge {
 		case "text":
 			return exactly([node.text]);
 		case "set":
-			return sum(node.set, range => range[1] - range[0] + 1) === 1 ? exactly([String.fromCharCode(node.set[0]![0])]) : UNKNOWN;
+			return studySet(node.set);
 		case "sequence":
 			return studySequence(node.items);
 		case "choice": {
@@ -49,6 +51,18 @@ function study(node: RegexNode): Knowledge {
 		default:
 			return exactly(EMPTY);
 	}
+}
+
+/** A few digits or marks are worth looking for, since most lines of a game have none. Letters are in every line. */
+function studySet(set: CharacterSet): Knowledge {
+	if (sum(set, ([first, last]) => last - first + 1) > MAX_SET_SIZE) {
+		return UNKNOWN;
+	}
+	const members = set.flatMap(([first, last]) => Array.from({ length: last - first + 1 }, (_, offset) => String.fromCharCode(first + offset)));
+	if (members.length === 1) {
+		return exactly(members);
+	}
+	return members.length === 0 || /[a-z ]/i.test(members.join("")) ? UNKNOWN : { spellings: null, required: members };
 }
 
 function studySequence(items: readonly RegexNode[]): Knowledge {
