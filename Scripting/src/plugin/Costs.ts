@@ -13,7 +13,7 @@ export const STEP_COSTS = {
 	clientValue: 80,
 	copiedTable: 15,
 	copiedItem: 1,
-	copiedField: 4,
+	copiedField: 6,
 	widgetMethod: 20,
 	widgetUpdate: 50,
 	shape: 22,

@@ -51,7 +51,7 @@ const run = promisify(execFile);
 
 /** A module, bundled as it would be for a phone, whose exported functions can be called on the Hermes VM or in a Node process. */
 export class HermesProgram {
-	private constructor(private readonly code: string) {}
+	private constructor(private readonly code: Record<Engine, string>) {}
 
 	static async bundle(entry: URL, options: Pick<BuildOptions, "alias" | "define"> = {}): Promise<HermesProgram> {
 		const { outputFiles } = await build({
@@ -74,7 +74,7 @@ export class HermesProgram {
 			presets: [[require.resolve("@babel/preset-env"), { targets: { chrome: 90 }, include: LOWERED.map(name => `transform-${name}`) }]],
 			assumptions: { noClassCalls: true, setClassMethods: true }
 		});
-		return new HermesProgram(PRELUDE + lowered!.code + RUNNER);
+		return new HermesProgram({ hermes: PRELUDE + lowered!.code + RUNNER, node: PRELUDE + outputFiles[0]!.text + RUNNER });
 	}
 
 	/** Calls an export in a new process. The input and the result, which may be a promise, travel as JSON. */
@@ -98,7 +98,7 @@ export class HermesProgram {
 		const folder = await mkdtemp(join(tmpdir(), "mud-client-hermes-"));
 		try {
 			const file = join(folder, "program.cjs");
-			await writeFile(file, `(function () {\nvar call = JSON.parse(${JSON.stringify(JSON.stringify(call))});\n${this.code}\n})();`);
+			await writeFile(file, `(function () {\nvar call = JSON.parse(${JSON.stringify(JSON.stringify(call))});\n${this.code[engine]}\n})();`);
 			return engine === "node"
 				? await use(process.execPath, "--expose-gc", file)
 				: await use(join(dirname(require.resolve("hermes-engine-cli/package.json")), HERMES_FILE!), "-O", "-w", file);
