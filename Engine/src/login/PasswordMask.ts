@@ -1,50 +1,68 @@
+import { TAB_STOP } from "@mud-client/protocol/ansi/LineBuffer";
 import { StyledText } from "@mud-client/protocol/ansi/StyledText";
 import { mask } from "@mud-client/protocol/ansi/TextEdits";
 import type { Json } from "@mud-client/protocol/types/Json";
 
 const SHORTEST_HIDDEN_START = 2;
 
+/** How the text can look in a line, where controls vanish and a tab's width depends on its column. */
+function spellingsOf(text: string): string[] {
+	return Array.from({ length: TAB_STOP.length }, (_, column) => StyledText.plain(" ".repeat(column) + text).text().slice(column));
+}
+
+/** The longest start of the secret, short of all of it, that the text ends in. Empty if it is too short to hide. */
+function startAtEnd(text: string, secret: string): string {
+	let length = secret.length - 1;
+	while (length >= SHORTEST_HIDDEN_START && !text.endsWith(secret.slice(0, length))) {
+		length--;
+	}
+	return length >= SHORTEST_HIDDEN_START ? secret.slice(0, length) : "";
+}
+
+const longestFirst = (a: string, b: string): number => b.length - a.length;
+
 /** Hides the passwords just sent, for servers that repeat what they are told. */
 export class PasswordMask {
 	private passwords: string[] = [];
+
+	/** Each way in which they can come back. The longest is first, or one that is part of it would leave its rest showing. */
+	private secrets: string[] = [];
 
 	guards(text: string): boolean {
 		return this.passwords.includes(text);
 	}
 
 	add(password: string): void {
-		if (password.trim() && !this.guards(password)) {
-			// Servers trim what they read, so that is the form that they would repeat.
-			this.passwords.push(password, password.trim());
+		// Servers trim what they read, so that is the form that they would repeat.
+		const trimmed = password.trim();
+		if (trimmed && !this.guards(password)) {
+			this.passwords.push(password, trimmed);
+			this.secrets = [...new Set([...this.secrets, password, trimmed, ...spellingsOf(trimmed)])].filter(secret => secret.trim()).sort(longestFirst);
 		}
 	}
 
 	clear(): void {
 		this.passwords = [];
+		this.secrets = [];
 	}
 
 	hideInLine(content: StyledText): StyledText {
-		return this.passwords.length === 0 ? content : this.passwords.reduce((hidden, password) => mask(hidden, password), content);
+		return this.secrets.length === 0 ? content : this.secrets.reduce((hidden, secret) => mask(hidden, secret), content);
 	}
 
 	/** An unfinished line may end in the first part of a password. */
 	hideInOpenLine(content: StyledText): StyledText {
-		return this.passwords.reduce((hidden, password) => {
-			const text = hidden.text();
-			let length = password.length - 1;
-			while (length >= SHORTEST_HIDDEN_START && !text.endsWith(password.slice(0, length))) {
-				length--;
-			}
-			return length >= SHORTEST_HIDDEN_START ? mask(hidden, password.slice(0, length)) : hidden;
-		}, this.hideInLine(content));
+		const hidden = this.hideInLine(content);
+		const [start] = this.secrets.map(secret => startAtEnd(hidden.text(), secret)).sort(longestFirst);
+		return start ? mask(hidden, start) : hidden;
 	}
 
 	hideInValue(value: Json): Json {
-		if (this.passwords.length === 0 || value === null || typeof value === "boolean") {
+		if (this.secrets.length === 0 || value === null || typeof value === "boolean") {
 			return value;
 		}
 		if (typeof value !== "object") {
-			return this.passwords.some(password => String(value).includes(password)) ? this.hideInText(String(value)) : value;
+			return this.secrets.some(secret => String(value).includes(secret)) ? this.hideInText(String(value)) : value;
 		}
 		return Array.isArray(value)
 			? value.map(item => this.hideInValue(item))

@@ -239,6 +239,32 @@ describe("a canary password", () => {
 		expect(game.failures).toEqual([]);
 	});
 
+	it.each(["c4n\tary", "c4n\t\ta\try", "c4n\x07ary"])("is masked at any column when it is %j, which no line holds as it is", async secret => {
+		const { player } = await connected();
+		player.receive(WILL_GMCP, WILL_ECHO, "Password: ");
+		player.type(secret);
+		player.receive(WONT_ECHO, "\r\n");
+		for (let column = 0; column < 8; column++) {
+			const indent = ".".repeat(column);
+			player.receive(indent + secret.slice(0, -1));
+			expect(player.screen().at(-1)).toBe(`${indent}********`);
+			player.receive(`${secret.slice(-1)} is wrong.\r\n`);
+			expect(player.screen().at(-1)).toBe(`${indent}******** is wrong.`);
+		}
+		player.gmcp("Char.Login", { said: `it is ${secret}` });
+		expect(player.session.variables.get("Char.Login.said")).toBe("it is ********");
+		expect(everythingVisible(player)).not.toMatch(/c4n/);
+	});
+
+	it("is masked whole when an earlier try is part of it", async () => {
+		const { player } = await connected();
+		player.receive(WILL_ECHO, "Password: ");
+		player.type("sword");
+		player.session.sendPassword("swordfish");
+		player.receive("\r\nswordfish is wrong.\r\n");
+		expect(player.screen().at(-1)).toBe("******** is wrong.");
+	});
+
 	it("stays masked while the server shows a star for each of its letters", async () => {
 		const { game, player } = await connected();
 		player.receive(WILL_ECHO, "Password: ");

@@ -5,7 +5,7 @@ import { StyleTracker } from "./StyleTracker";
 /** Takes a line's clean text, and the SGR sequence for the style that it starts in. */
 type LineSink = (clean: string, opening: string) => void;
 
-const TAB_STOP = " ".repeat(8);
+export const TAB_STOP = " ".repeat(8);
 
 /** The last place at or before `limit` that is inside neither a sequence nor a surrogate pair. */
 function safeCut(clean: string, limit: number): number {
