@@ -1,12 +1,13 @@
 import type { Arguments } from "../arguments/Arguments";
 import { aTable, aText, Complaint } from "../arguments/Checks";
 import { readShape } from "../arguments/Shapes";
-import { MEMORY_COSTS, shorten, STEP_COSTS } from "../plugin/Costs";
+import { MEMORY_COSTS, STEP_COSTS } from "../plugin/Costs";
 import { LimitError } from "../sandbox/Errors";
 import { LIMITS } from "../sandbox/Limits";
 import type { Sandbox } from "../sandbox/Sandbox";
 import type { LuaValue } from "../sandbox/values/Values";
 import type { Shape } from "../types/Widget";
+import { shorten } from "../utils/Shorten";
 import type { Method } from "./Call";
 
 export const DRAW_OPTIONS = { label: aText };

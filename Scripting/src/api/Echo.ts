@@ -1,8 +1,9 @@
 import { StyledText } from "@mud-client/protocol/ansi/StyledText";
 import { sgrFor } from "@mud-client/protocol/ansi/TextEdits";
 import { aBoolean, aColour, aLabel, aText } from "../arguments/Checks";
-import { shorten, stepsToParse } from "../plugin/Costs";
+import { stepsToParse } from "../plugin/Costs";
 import { toHex } from "../utils/Colour";
+import { shorten } from "../utils/Shorten";
 import type { Call } from "./Call";
 
 export const ECHO_OPTIONS = { fg: aColour, bg: aColour, bold: aBoolean, chat: aLabel, from: aLabel };

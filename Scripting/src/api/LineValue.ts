@@ -1,12 +1,13 @@
 import type { StyledText } from "@mud-client/protocol/ansi/StyledText";
 import { toSeconds, type Milliseconds } from "@mud-client/protocol/utils/Time";
-import { MEMORY_COSTS, shorten, stepsToParse } from "../plugin/Costs";
+import { MEMORY_COSTS, stepsToParse } from "../plugin/Costs";
 import type { Sandbox } from "../sandbox/Sandbox";
 import { LazyTable } from "../sandbox/values/LazyTable";
 import { LuaTable } from "../sandbox/values/LuaTable";
 import type { LuaInput, LuaValue } from "../sandbox/values/Values";
 import type { FailureEvent } from "../types/PluginFailure";
 import type { LineEvent } from "../types/PluginHost";
+import { shorten } from "../utils/Shorten";
 
 export type Captures = readonly (string | number)[];
 

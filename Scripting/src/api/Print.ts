@@ -1,4 +1,5 @@
-import { shorten, STEP_COSTS } from "../plugin/Costs";
+import { STEP_COSTS } from "../plugin/Costs";
+import { shorten } from "../utils/Shorten";
 import type { Call } from "./Call";
 
 export const print: Call = (args, { script, sandbox }) => {

@@ -1,5 +1,5 @@
 import type { Json } from "@mud-client/protocol/types/Json";
-import { shorten, STEP_COSTS, stepsToCopyTables } from "../plugin/Costs";
+import { STEP_COSTS, stepsToCopyTables } from "../plugin/Costs";
 import { ScriptError } from "../sandbox/Errors";
 import type { Sandbox } from "../sandbox/Sandbox";
 import { LuaFunction } from "../sandbox/values/LuaFunction";
@@ -9,6 +9,7 @@ import { typeName, type LuaValue } from "../sandbox/values/Values";
 import type { VariableScope } from "../types/PluginHost";
 import { toHexWithAlpha } from "../utils/Colour";
 import { nearest } from "../utils/Nearest";
+import { shorten } from "../utils/Shorten";
 
 export const MAX_NAME_LENGTH = 256;
 

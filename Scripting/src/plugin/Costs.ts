@@ -1,5 +1,3 @@
-import { MAX_LINE_LENGTH } from "@mud-client/protocol/constants/Limits";
-
 /** The work that the app does for a call, in steps, on top of what the sandbox charges for handing the values over. */
 export const STEP_COSTS = {
 	registration: 80,
@@ -67,9 +65,4 @@ export function stepsToParse(ansi: string): number {
 
 export function stepsToSanitise(html: string): number {
 	return Math.ceil(html.length * STEP_COSTS.htmlCharacter) + countOf(MARKUP_CHARACTER, html) * STEP_COSTS.markupCharacter;
-}
-
-/** For text that the app keeps beyond the plugin's own memory. A plain slice would keep the whole of a long string alive. */
-export function shorten(text: string, maxLength: number = MAX_LINE_LENGTH): string {
-	return text.length <= maxLength ? text : [text.slice(0, maxLength - 1), "…"].join("");
 }

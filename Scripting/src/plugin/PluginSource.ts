@@ -2,7 +2,7 @@ import { t } from "@mud-client/locales";
 import { decodeText, encodeText } from "@mud-client/protocol/utils/TextCodec";
 import { LIMITS } from "../sandbox/Limits";
 import { Sandbox } from "../sandbox/Sandbox";
-import { shorten } from "./Costs";
+import { shorten } from "../utils/Shorten";
 
 const BYTE_ORDER_MARK = /^\ufeff/;
 const LINE_END = /\r\n?/g;
