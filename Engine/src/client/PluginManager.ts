@@ -1,6 +1,6 @@
 import { milliseconds } from "@mud-client/protocol/utils/Time";
 import { checkSyntax } from "@mud-client/scripting/plugin/PluginSource";
-import { RunningPlugin } from "@mud-client/scripting/plugin/RunningPlugin";
+import { type PluginUsage, RunningPlugin } from "@mud-client/scripting/plugin/RunningPlugin";
 import { PluginConsole } from "../plugins/PluginConsole";
 import { silentHost } from "../plugins/SilentHost";
 import type { Session } from "../session/Session";
@@ -10,8 +10,6 @@ import type { Plugin } from "../types/Records";
 import type { ScriptFailure, ScriptOwner } from "../types/Session";
 import { Emitter } from "../utils/Emitter";
 import type { Live } from "../utils/Live";
-
-export type PluginUsage = ReturnType<RunningPlugin["usage"]>;
 
 /** What holds for a script across all sessions: saving it, its console, and switching it off when it fails. */
 export class PluginManager {

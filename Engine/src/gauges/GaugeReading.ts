@@ -1,4 +1,4 @@
-import type { Json } from "@mud-client/protocol/types/Json";
+import { type Json, toNumber } from "@mud-client/protocol/types/Json";
 import type { GaugeBar } from "../types/Records";
 
 export interface GaugeReading {
@@ -9,11 +9,6 @@ export interface GaugeReading {
 	/** From 0 to 100, or null until both values exist and the maximum is above 0. */
 	readonly percent: number | null;
 	readonly level: "normal" | "warn" | "critical";
-}
-
-function toNumber(value: Json | undefined): number | null {
-	const number = typeof value === "string" && value.trim() ? Number(value) : value;
-	return typeof number === "number" && Number.isFinite(number) ? number : null;
 }
 
 function levelOf(percent: number | null, { warnPct, criticalPct }: GaugeBar["thresholds"]): GaugeReading["level"] {

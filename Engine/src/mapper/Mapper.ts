@@ -1,5 +1,5 @@
-import type { Cancel } from "@mud-client/protocol/types/Cancel";
 import type { RoomReport } from "@mud-client/protocol/types/GameData";
+import { Alarm } from "../clock/Alarm";
 import type { Clock } from "../types/Platform";
 import { Emitter } from "../utils/Emitter";
 import { Live } from "../utils/Live";
@@ -55,9 +55,11 @@ export class Mapper {
 
 	private walk: Walk | null = null;
 
-	private cancelTimeout: Cancel | null = null;
+	private readonly timeout: Alarm;
 
-	constructor(readonly map: GameMap, private readonly host: MapperHost) {}
+	constructor(readonly map: GameMap, private readonly host: MapperHost) {
+		this.timeout = new Alarm(host.clock);
+	}
 
 	enter(report: RoomReport): void {
 		const previousId = this.isCurrent ? this.roomId : null;
@@ -125,8 +127,7 @@ export class Mapper {
 			this.endWalk("arrived");
 			return;
 		}
-		this.cancelTimeout?.();
-		this.cancelTimeout = this.host.clock.after(STEP_TIMEOUT, () => this.endWalk("stuck"));
+		this.timeout.set(STEP_TIMEOUT, () => this.endWalk("stuck"));
 		this.progress.invalidate();
 		if (!this.host.send(step.direction)) {
 			this.endWalk("refused");
@@ -136,7 +137,7 @@ export class Mapper {
 	private endWalk(end: WalkEnd): void {
 		if (this.walk) {
 			this.walk = null;
-			this.cancelTimeout?.();
+			this.timeout.clear();
 			this.progress.invalidate();
 			this.walkEnded.emit(end);
 		}

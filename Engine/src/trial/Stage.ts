@@ -5,16 +5,15 @@ import { commandFrame } from "@mud-client/protocol/telnet/Frames";
 import { encodeText } from "@mud-client/protocol/utils/TextCodec";
 import type { Widget } from "@mud-client/scripting/types/Widget";
 import { resolveShape } from "@mud-client/scripting/widgets/Geometry";
+import { DEFAULT_WIDTH } from "@mud-client/scripting/widgets/WidgetModel";
 import type { Session } from "../session/Session";
 import type { FeedStep } from "./Feed";
 import { ScriptedTransport } from "./ScriptedTransport";
 
-const WIDGET_WIDTH = 360;
-
 /** Where a finger would land on this shape, or else the widget's middle. */
 function tapPoint(widget: Widget, targetId: string | null): { x: number; y: number } {
 	const content = widget.content();
-	const size = { width: WIDGET_WIDTH, height: widget.height };
+	const size = { width: DEFAULT_WIDTH, height: widget.height };
 	const target = content.kind === "canvas" ? content.shapes.findLast(shape => shape.id === targetId) : undefined;
 	const shape = target && resolveShape(target, size);
 	if (shape?.shape === "rect") {
@@ -48,7 +47,7 @@ export class Stage {
 	}
 
 	layOutWidgets(session: Session): void {
-		session.widgets.get().forEach(({ widget }) => widget.resize({ width: WIDGET_WIDTH, height: widget.height }));
+		session.widgets.get().forEach(({ widget }) => widget.resize({ width: DEFAULT_WIDTH, height: widget.height }));
 	}
 
 	async perform(step: FeedStep, session: Session): Promise<void> {
@@ -57,7 +56,7 @@ export class Stage {
 				return this.transport?.deliver(encodeText(`${step.text}\r\n`, "utf-8"));
 			case "prompt":
 				this.transport?.deliver(encodeText(step.text, "utf-8"));
-				return this.transport?.deliver(Uint8Array.of(COMMAND.IAC, COMMAND.GA));
+				return this.transport?.deliver(commandFrame(COMMAND.GA));
 			case "gmcp":
 				return this.transport?.deliver(gmcpFrame(step.name, step.body));
 			case "input":

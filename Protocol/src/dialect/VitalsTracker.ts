@@ -1,5 +1,5 @@
 import type { Vitals } from "../types/GameData";
-import type { Json } from "../types/Json";
+import { type Json, toNumber } from "../types/Json";
 import type { Fields } from "./Fields";
 
 type VitalName = keyof Vitals;
@@ -30,10 +30,6 @@ const OTHER_MEANINGS: ReadonlyMap<string, { beside: string[]; vital: VitalName |
 /** GoMud leaves a zero out, and is known by the names of its maximums. */
 const ZERO_WHEN_ABSENT = [{ key: "hp", maximum: "hp_max" }, { key: "sp", maximum: "sp_max" }];
 
-function toNumber(value: Json | undefined): number {
-	return typeof value === "number" || (typeof value === "string" && value.trim() !== "") ? Number(value) : NaN;
-}
-
 /** Merges a connection's vitals. Each read gives all that are known, or undefined if the message had none. */
 export class VitalsTracker {
 	/** By the game's own keys, oldest first, because a later message can change what a key means. */
@@ -56,7 +52,7 @@ export class VitalsTracker {
 		let found = false;
 		for (const key of table.keys()) {
 			const value = toNumber(values.get(key));
-			if (Number.isFinite(value)) {
+			if (value !== null) {
 				this.reported.delete(key);
 				this.reported.set(key, value);
 				found = true;

@@ -6,7 +6,8 @@ import type { LuaFunction } from "../sandbox/values/LuaFunction";
 import type { Dock, Tap, Widget, WidgetContent, WidgetKind, WidgetSize } from "../types/Widget";
 import { TextLog } from "./TextLog";
 
-const DEFAULT_WIDTH = 360;
+/** The width of a widget that no screen has measured. */
+export const DEFAULT_WIDTH = 360;
 const DEFAULT_HEIGHT = 120;
 
 /** A resize that this many `onResize` handlers in a row brought about calls no further one, so they can't loop. */
