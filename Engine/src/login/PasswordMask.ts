@@ -62,11 +62,17 @@ export class PasswordMask {
 			return value;
 		}
 		if (typeof value !== "object") {
-			return this.secrets.some(secret => String(value).includes(secret)) ? this.hideInText(String(value)) : value;
+			return this.isIn(String(value)) ? this.hideInText(String(value)) : value;
 		}
 		return Array.isArray(value)
 			? value.map(item => this.hideInValue(item))
 			: Object.fromEntries(Object.entries(value).map(([key, item]) => [this.guards(key) ? this.hideInText(key) : key, this.hideInValue(item)]));
+	}
+
+	/** Colour codes may break a password up. */
+	private isIn(ansi: string): boolean {
+		const plain = StyledText.plain(ansi).text();
+		return this.secrets.some(secret => ansi.includes(secret) || plain.includes(secret));
 	}
 
 	private hideInText(ansi: string): string {

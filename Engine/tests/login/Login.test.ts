@@ -232,6 +232,7 @@ describe("a canary password", () => {
 		player.receive(WONT_ECHO, "\r\nYou said c4n\x1b[31mary");
 		await game.wait(3);
 		player.gmcp("Char.Login", { said: `it is ${SECRET}` });
+		player.gmcp("Char.Login", { said: `in colour ${SECRET.replace("ary", "\x1b[1mary")}` });
 		player.receive(";${x}’s.\r\n");
 		expect(player.commands).toEqual(["Bob", SECRET]);
 		expect(player.screen()).toContain("You said ********.");
