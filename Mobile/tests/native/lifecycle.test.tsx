@@ -1,6 +1,6 @@
 import { describe, expect, jest, test } from "@jest/globals";
 import NetInfo from "@react-native-community/netinfo";
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import * as Clipboard from "expo-clipboard";
 import { phone } from "./support/FakePhone";
 import { sockets } from "./support/FakeTcpModule";
@@ -61,6 +61,28 @@ describe("the native app", () => {
 		client.library.preferences.set("note", "unsaved");
 		await setAppState("background");
 		expect(await storedPreferences()).toContain("unsaved");
+	});
+
+	test("shows a banner while writes fail, and loses none of them", async () => {
+		const banner = "Your latest changes are not stored yet";
+		const storedProfiles = async () => JSON.stringify(await phone.database.all("SELECT * FROM profiles", []));
+		await mountApp();
+		phone.database.failure = "disk full";
+		await addProfile("Cellar");
+		await addProfile("Attic");
+		await screen.findByText(banner);
+		expect(screen.getByText(/Saving failed \(disk full\)/)).toBeTruthy();
+		await screen.findByText("Cellar");
+		await screen.findByText("Attic");
+		await press("Try again");
+		expect(screen.getByText(banner)).toBeTruthy();
+		expect(await storedProfiles()).toBe("[]");
+
+		const retry = screen.getByRole("button", { name: "Try again" });
+		phone.database.failure = null;
+		await act(async () => fireEvent.press(retry));
+		await waitFor(() => expect(screen.queryByText(banner)).toBeNull());
+		expect(await storedProfiles()).toMatch(/Cellar.*Attic/);
 	});
 
 	test("finds on its return that a socket died in the background, and reconnects", async () => {
