@@ -1,4 +1,5 @@
 import { t } from "@mud-client/locales";
+import { sentText } from "@mud-client/engine/session/SentText";
 import type { ChatMessage, PlacedWidget, SessionEvent } from "@mud-client/engine/types/Session";
 import { StyledText } from "@mud-client/protocol/ansi/StyledText";
 import type { PluginFailure } from "@mud-client/scripting/types/PluginFailure";
@@ -29,7 +30,7 @@ function describe(event: SessionEvent): string | null {
 		case "widget":
 			return describeWidget(event.placed);
 		case "sent":
-			return `> ${"text" in event ? event.text : `${"gmcp" in event ? event.gmcp : event.msdp} ${event.body}`}`;
+			return `> ${sentText(event)}`;
 		default:
 			return null;
 	}

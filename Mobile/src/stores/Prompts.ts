@@ -42,6 +42,10 @@ export function confirmDiscard(): Promise<boolean> {
 	});
 }
 
+export function confirmDelete(name: string, message = t("app:deletion.message")): Promise<boolean> {
+	return confirm({ title: t("app:deletion.title", { name }), message, confirmLabel: t("app:delete"), destructive: true });
+}
+
 export function showMenu(menu: Menu): void {
 	setPrompt({ ...menu, kind: "menu" });
 }

@@ -10,6 +10,9 @@ export const FONTS = { mono: "JetBrainsMono", monoBold: "JetBrainsMono-Bold", mo
 /** Ligatures would redraw `->` and `==` in maps and in code. */
 export const MONOSPACE: TextStyle = { fontFamily: FONTS.mono, fontVariant: ["no-contextual", "no-common-ligatures"] };
 
+/** As shares of the font size: every glyph's width, and how far the baseline lies below the middle of a capital. */
+export const MONO_METRICS = { advance: 0.6, baselineDrop: 0.365 } as const;
+
 export const TYPE = {
 	title: { fontSize: 24, lineHeight: 30, fontWeight: "700" },
 	heading: { fontSize: 17, lineHeight: 22, fontWeight: "700" },

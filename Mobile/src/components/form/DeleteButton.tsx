@@ -1,7 +1,7 @@
 import { t } from "@mud-client/locales";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { confirm } from "@/stores/Prompts";
+import { confirmDelete } from "@/stores/Prompts";
 import { Button } from "../Button";
 
 /** The last row of an editor: asks, deletes what is being edited, and returns to the list. */
@@ -9,7 +9,7 @@ export function DeleteButton({ name, onDelete }: { name: string; onDelete: () =>
 	const navigation = useNavigation();
 
 	async function ask(): Promise<void> {
-		if (await confirm({ title: t("automation:delete.title", { name }), message: t("automation:delete.message"), confirmLabel: t("app:delete"), destructive: true })) {
+		if (await confirmDelete(name)) {
 			await onDelete();
 			navigation.goBack();
 		}

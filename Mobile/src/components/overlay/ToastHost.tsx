@@ -1,8 +1,8 @@
 import { t } from "@mud-client/locales";
 import { type ReactNode, useEffect } from "react";
 import { AccessibilityInfo, View } from "react-native";
-import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useKeyboardHeight } from "@/hooks/UseKeyboardHeight";
 import { dismissToast, type Toast, useToasts } from "@/stores/Toasts";
 import { themedStyles } from "@/theme/Theme";
 import { RADIUS, SHADOW, SPACE } from "@/theme/Tokens";
@@ -47,7 +47,7 @@ export function ToastHost({ edge }: { edge: "top" | "bottom" }): ReactNode {
 	const styles = useStyles();
 	const toasts = useToasts(state => state.toasts);
 	const { top, bottom } = useSafeAreaInsets();
-	const keyboardHeight = useKeyboardState(keyboard => keyboard.isVisible ? keyboard.height : 0);
+	const keyboardHeight = useKeyboardHeight();
 	return (
 		<View style={[styles.host, { [edge]: BAR_CLEARANCE + (edge === "top" ? top : Math.max(bottom, keyboardHeight)) }]}>
 			{toasts.map(toast => <ToastView key={toast.id} toast={toast} />)}

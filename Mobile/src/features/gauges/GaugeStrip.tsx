@@ -2,30 +2,24 @@ import type { GaugeReading } from "@mud-client/engine/gauges/GaugeReading";
 import type { Session } from "@mud-client/engine/session/Session";
 import { t } from "@mud-client/locales";
 import { memo, type ReactNode, useMemo, useState } from "react";
-import { type GestureResponderEvent, ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { useIsCramped } from "@/hooks/UseIsCramped";
 import { useLive } from "@/hooks/UseLive";
 import { useWindowShape } from "@/hooks/UseWindowShape";
 import { SPACE, TOUCH_TARGET } from "@/theme/Tokens";
+import { dropLateClick } from "@/utils/LateClick";
 import { Gauge } from "./Gauge";
 import { QuickGaugeMenu } from "./QuickGaugeMenu";
 
 const MENU_ACTIONS = [{ name: "longpress", label: t("gauges:menu") }, { name: "activate", label: t("gauges:menu") }];
-
-/** A browser would end the touch with a click on whatever part of the menu has opened under the finger. */
-function suppressClick(event: GestureResponderEvent): void {
-	if (event.cancelable) {
-		event.preventDefault();
-	}
-}
 
 function PressableGauge({ reading, onLongPress }: { reading: GaugeReading; onLongPress: (id: string) => void }): ReactNode {
 	const { id } = reading.bar;
 	const longPress = useMemo(() => Gesture.LongPress().runOnJS(true).onStart(() => onLongPress(id)), [id, onLongPress]);
 	return (
 		<GestureDetector gesture={longPress} touchAction="pan-y">
-			<View collapsable={false} onTouchEnd={suppressClick} style={styles.target}>
+			<View collapsable={false} onTouchEnd={dropLateClick} style={styles.target}>
 				<Gauge reading={reading} accessibilityActions={MENU_ACTIONS} onAccessibilityAction={() => onLongPress(id)} />
 			</View>
 		</GestureDetector>

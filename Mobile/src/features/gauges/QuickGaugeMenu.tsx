@@ -36,7 +36,7 @@ export function QuickGaugeMenu({ reading, sessionId, onClose }: { reading: Gauge
 	};
 
 	return (
-		<Dialog title={t("gauges:menu")} onClose={onClose} actions={<Button kind="plain" label={t("app:close")} onPress={onClose} />}>
+		<Dialog title={t("gauges:menu")} onClose={onClose}>
 			<Gauge reading={reading} />
 			{threshold("warnPct", bar.thresholds.criticalPct, 100)}
 			{threshold("criticalPct", 0, bar.thresholds.warnPct)}

@@ -1,7 +1,6 @@
 import { t } from "@mud-client/locales";
 import { type ReactNode, useState } from "react";
 import { AppText } from "@/components/AppText";
-import { Button } from "@/components/Button";
 import { Choice } from "@/components/Choice";
 import { Input } from "@/components/Input";
 import { Dialog } from "@/components/overlay/Dialog";
@@ -27,7 +26,7 @@ export function MapSettings({ onClose, ...areaProps }: AreaProps & { onClose: ()
 	const { library } = useClient();
 	const settings = useLive(library.settings);
 	return (
-		<Dialog title={t("map:settings.title")} onClose={onClose} actions={<Button kind="plain" label={t("app:close")} onPress={onClose} />}>
+		<Dialog title={t("map:settings.title")} onClose={onClose}>
 			<SettingsRow label={t("map:settings.gridSize")}>
 				<Stepper {...GRID_SIZES} label={t("map:settings.gridSize")} value={settings.mapGridSize} onChange={mapGridSize => library.saveSettings({ mapGridSize })} />
 			</SettingsRow>

@@ -7,7 +7,7 @@ import { Card } from "@/components/Card";
 import { IconButton } from "@/components/IconButton";
 import { useClient } from "@/hooks/UseClient";
 import { useLive } from "@/hooks/UseLive";
-import { confirm, showMenu } from "@/stores/Prompts";
+import { confirmDelete, showMenu } from "@/stores/Prompts";
 import { showFailure } from "@/stores/Toasts";
 
 function addressOf({ host, port }: Profile): string {
@@ -31,7 +31,7 @@ export function ProfileCard({ profile, onPlay }: { profile: Profile; onPlay: (pr
 	const { id, name } = profile;
 
 	async function remove(): Promise<void> {
-		if (await confirm({ title: t("profiles:delete.title", { name }), message: t("profiles:delete.message"), confirmLabel: t("app:delete"), destructive: true })) {
+		if (await confirmDelete(name, t("profiles:deleteWarning"))) {
 			await deleteProfile(client, id);
 		}
 	}

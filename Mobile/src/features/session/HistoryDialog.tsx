@@ -3,7 +3,6 @@ import { t } from "@mud-client/locales";
 import type { ReactNode } from "react";
 import { FlatList } from "react-native";
 import { AppText } from "@/components/AppText";
-import { Button } from "@/components/Button";
 import { Dialog } from "@/components/overlay/Dialog";
 import { Touchable } from "@/components/Touchable";
 import { useLive } from "@/hooks/UseLive";
@@ -21,7 +20,7 @@ export function HistoryDialog({ session, onPick, onClose }: Props): ReactNode {
 	const styles = useStyles();
 	const commands = [...new Set([...useLive(session.history)].reverse())];
 	return (
-		<Dialog title={t("session:toolbar.history")} scroll={false} onClose={onClose} actions={<Button kind="plain" label={t("app:close")} onPress={onClose} />}>
+		<Dialog title={t("session:toolbar.history")} scroll={false} onClose={onClose}>
 			<FlatList
 				data={commands}
 				keyExtractor={command => command}

@@ -1,7 +1,7 @@
 import { t } from "@mud-client/locales";
 import type { Point } from "@mud-client/scripting/widgets/HitTest";
 import { type ReactNode, use, useEffect, useMemo, useState } from "react";
-import { type GestureResponderEvent, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { scheduleOnUI } from "react-native-worklets";
 import { IconButton } from "@/components/IconButton";
@@ -10,6 +10,7 @@ import { useClient } from "@/hooks/UseClient";
 import { useLive } from "@/hooks/UseLive";
 import { useTheme } from "@/theme/Theme";
 import { TOUCH_TARGET } from "@/theme/Tokens";
+import { dropLateClick } from "@/utils/LateClick";
 import { ButtonStack } from "../ButtonStack";
 import { distanceBetween, nearestRoom } from "../Distance";
 import type { FloorProps } from "../FloorProps";
@@ -20,9 +21,6 @@ import { useCamera } from "./UseCamera";
 import { useWheelZoom } from "./UseWheelZoom";
 
 const ZOOM_STEP = 1.4;
-
-/** A browser follows a tap with a click, which would land on the dialog that the tap opened. */
-const dropLateClick = (event: GestureResponderEvent): void => event.preventDefault();
 
 export default function MapCanvas({ floor: { rooms, focus }, hereId, onChoose, onOpenRoom }: FloorProps): ReactNode {
 	const { regular: typeface } = use(TYPEFACES);

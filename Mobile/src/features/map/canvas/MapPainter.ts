@@ -2,6 +2,7 @@ import type { Room } from "@mud-client/engine/types/Records";
 import type { Point } from "@mud-client/scripting/widgets/HitTest";
 import { PaintStyle, type SkCanvas, type SkFont, Skia, type SkPaint, type SkTypeface, StrokeCap } from "@shopify/react-native-skia";
 import type { Colours } from "@/theme/Colours";
+import { MONO_METRICS } from "@/theme/Tokens";
 import { distanceBetween } from "../Distance";
 import { roomName } from "../Names";
 import { wrapLabel } from "./Label";
@@ -24,9 +25,7 @@ const LABELLED_ROOM = { x: 0.42, y: 0.29 };
 const PLAIN_ROOM = { x: 0.25, y: 0.25 };
 
 const LABEL_LINES = 3;
-
-/** As shares of the font size. */
-const FONT_METRICS = { advance: 0.6, lineHeight: 1.25, baselineDrop: 0.365 };
+const LABEL_LINE_SPACING = 1.25;
 
 /** Draws rooms and links with the origin at cell 0, 0. Skia's objects live outside the JavaScript heap, so each painter serves once. */
 export class MapPainter {
@@ -133,10 +132,10 @@ export class MapPainter {
 			return;
 		}
 		const size = this.font.getSize();
-		const advance = size * FONT_METRICS.advance;
+		const advance = size * MONO_METRICS.advance;
 		const lines = wrapLabel(name, Math.floor((2 * this.half.x - 8) / advance), LABEL_LINES);
 		for (const [index, line] of lines.entries()) {
-			const y = centre.y + ((index - (lines.length - 1) / 2) * FONT_METRICS.lineHeight + FONT_METRICS.baselineDrop) * size;
+			const y = centre.y + ((index - (lines.length - 1) / 2) * LABEL_LINE_SPACING + MONO_METRICS.baselineDrop) * size;
 			this.canvas.drawText(line, centre.x - line.length * advance / 2, y, pen, this.font);
 		}
 	}

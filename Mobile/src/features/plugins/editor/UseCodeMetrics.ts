@@ -1,10 +1,7 @@
 import { useMemo } from "react";
 import { Platform, type TextStyle, useWindowDimensions } from "react-native";
-import { SPACE, TYPE } from "@/theme/Tokens";
+import { MONO_METRICS, SPACE, TYPE } from "@/theme/Tokens";
 import { webStyle } from "@/utils/WebStyle";
-
-/** The advance of every JetBrains Mono glyph, in ems. */
-const GLYPH_WIDTH = 0.6;
 
 export const CODE_PADDING = SPACE.small;
 
@@ -27,7 +24,7 @@ export function useCodeMetrics(): CodeMetrics {
 		const [lineHeight, askedHeight] = Platform.OS === "android" ? [pixels / scale, (pixels - 0.25) / scale] : [points, points];
 		return {
 			lineHeight,
-			columnWidth: fontSize * GLYPH_WIDTH,
+			columnWidth: fontSize * MONO_METRICS.advance,
 			text: { ...TYPE.code, fontSize, lineHeight: askedHeight, includeFontPadding: false, ...webStyle({ whiteSpace: "pre", tabSize: 2 }) }
 		};
 	}, [fontScale, scale]);

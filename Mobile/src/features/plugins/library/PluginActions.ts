@@ -1,11 +1,11 @@
 import type { Client } from "@mud-client/engine/client/Client";
 import type { Plugin } from "@mud-client/engine/types/Records";
+import { describeError } from "@mud-client/engine/utils/Errors";
 import { t } from "@mud-client/locales";
 import { MAX_PLUGIN_FILE_BYTES } from "@mud-client/scripting/plugin/PluginSource";
 import { pickFile, shareFile } from "@/platform/Files";
-import { confirm } from "@/stores/Prompts";
+import { confirm, confirmDelete } from "@/stores/Prompts";
 import { showToast } from "@/stores/Toasts";
-import { describeError } from "@mud-client/engine/utils/Errors";
 import { forgetEditing } from "./Drafts";
 import { fromFile, toFile } from "./PluginFiles";
 import { findByName, pluginFrom } from "./PluginRecords";
@@ -41,7 +41,7 @@ export async function exportPlugin(plugin: Plugin): Promise<void> {
 }
 
 export async function deletePlugin({ library }: Client, { id, name }: Plugin): Promise<void> {
-	if (await confirm({ title: t("plugins:delete.title", { name }), message: t("plugins:delete.message"), confirmLabel: t("app:delete"), destructive: true })) {
+	if (await confirmDelete(name, t("plugins:deleteWarning"))) {
 		library.plugins.remove(id);
 		forgetEditing(library, id);
 	}

@@ -1,10 +1,11 @@
+import { sentText } from "@mud-client/engine/session/SentText";
 import type { SessionEvent } from "@mud-client/engine/types/Session";
 import { Live } from "@mud-client/engine/utils/Live";
 import { RingBuffer } from "@mud-client/engine/utils/RingBuffer";
 import { t } from "@mud-client/locales";
 import { StyledText } from "@mud-client/protocol/ansi/StyledText";
 import type { PluginFailure } from "@mud-client/scripting/types/PluginFailure";
-import type { TranscriptLine } from "../parts/Transcript";
+import type { ListedLine } from "@/components/list/LineRows";
 
 const MAX_LINES = 2000;
 const MAX_CHARACTERS = 1024 * 1024;
@@ -20,7 +21,7 @@ function linesOf(event: SessionEvent): StyledText[] {
 			// A command is listed once, as sent, and not also as its local echo.
 			return event.line.origin === "input" ? [] : [event.line.content];
 		case "sent":
-			return tagged("sent", "text" in event ? event.text : `${"gmcp" in event ? event.gmcp : event.msdp} ${event.body}`);
+			return tagged("sent", sentText(event));
 		case "print":
 			return tagged("print", event.text);
 		default:
@@ -30,9 +31,9 @@ function linesOf(event: SessionEvent): StyledText[] {
 
 /** What a trial showed, sent and printed, in order. It goes on after the feed, since widgets can still be tapped. */
 export class TrialLog {
-	readonly lines = new Live<readonly TranscriptLine[]>(() => this.buffer.toArray());
+	readonly lines = new Live<readonly ListedLine[]>(() => this.buffer.toArray());
 
-	private readonly buffer = new RingBuffer<TranscriptLine>(MAX_LINES, MAX_CHARACTERS, line => line.content.size);
+	private readonly buffer = new RingBuffer<ListedLine>(MAX_LINES, MAX_CHARACTERS, line => line.content.size);
 
 	private nextId = 0;
 

@@ -3,12 +3,10 @@ import { type Point, TEXT_ANCHORS } from "@mud-client/scripting/widgets/HitTest"
 import { PaintStyle, type SkCanvas, Skia, type SkPaint, type SkPath, StrokeJoin } from "@shopify/react-native-skia";
 import { Platform } from "react-native";
 import type { Typefaces } from "@/components/canvas/Typefaces";
+import { MONO_METRICS } from "@/theme/Tokens";
 
 /** Skia's angles start at three o'clock, and a widget's at the top. */
 const TOP_ANGLE = -90;
-
-/** Half a capital's height, as a share of the text size: how far the baseline lies below the middle. */
-const BASELINE_DROP = 0.365;
 
 /** Skia's objects live outside the JavaScript heap, so each is freed as soon as it has served. Bad path data gives nothing. */
 function withPath<Result>(d: string, work: (path: SkPath) => Result): Result | undefined {
@@ -36,7 +34,7 @@ function drawText(canvas: SkCanvas, shape: Extract<ResolvedShape, { shape: "text
 		font.setSubpixel(true);
 	}
 	const shift = shape.align === "left" ? 0 : font.getTextWidth(shape.text) * TEXT_ANCHORS[shape.align];
-	canvas.drawText(shape.text, shape.x - shift, shape.y + shape.size * BASELINE_DROP, paint, font);
+	canvas.drawText(shape.text, shape.x - shift, shape.y + shape.size * MONO_METRICS.baselineDrop, paint, font);
 	font.dispose();
 }
 
