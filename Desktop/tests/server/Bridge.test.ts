@@ -3,7 +3,8 @@ import { setTimeout as pause } from "node:timers/promises";
 import { describe, expect, onTestFinished, test, vi } from "vitest";
 import { WebSocket, type ClientOptions } from "ws";
 import { BRIDGE_WINDOW_BYTES, LAUNCHER_PATHS } from "@mud-client/engine/launcher/LauncherApi";
-import { PATIENTLY, startGame } from "../support/Command";
+import { startGame } from "../../../Mobile/tests/browser/support/Harness";
+import { PATIENTLY } from "../support/Command";
 import { launch } from "./Support";
 
 function dial(url: URL, options: ClientOptions) {

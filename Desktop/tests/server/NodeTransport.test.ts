@@ -1,6 +1,7 @@
 import { describe, expect, test, vi } from "vitest";
 import { NodeTransport } from "../../src/server/NodeTransport";
-import { PATIENTLY, startGame } from "../support/Command";
+import { startGame } from "../../../Mobile/tests/browser/support/Harness";
+import { PATIENTLY } from "../support/Command";
 
 function listen() {
 	const transport = new NodeTransport();

@@ -2,7 +2,8 @@ import { once } from "node:events";
 import { describe, expect, test } from "vitest";
 import { WebSocket } from "ws";
 import { LAUNCHER_PATHS } from "@mud-client/engine/launcher/LauncherApi";
-import { mudClient, PATIENTLY, startGame } from "../support/Command";
+import { startGame } from "../../../Mobile/tests/browser/support/Harness";
+import { mudClient, PATIENTLY } from "../support/Command";
 
 const LINK_LINE = /^http:\/\/127\.0\.0\.1:\d+\/\?secret=\w{48}$/m;
 
