@@ -151,6 +151,15 @@ const DEEP: Record<string, string> = {
 	"recursion through coroutines": "local function f() coroutine.wrap(f)() end f()"
 };
 
+/** Undoes V8's hash of small integers, for results that share their low 16 bits. The large numbers invert its multipliers. */
+const COLLIDING_KEYS = [
+	"local function times(a, b) return ((a >> 16) * b % 65536 * 65536 + (a & 65535) * b) & 0xffffffff end",
+	"local function unshift(h, by) local r = h for k = by, 31, by do r = r ~ (h >> k) end return r end",
+	"local t, first = {} for n = 1, 6000 do",
+	"local h = times(unshift(times(unshift(times(n << 16 | n, 3369993785), 4), 3435973837), 12) + 1 & 0xffffffff, 3221192703)",
+	"if h >= 2^31 then h = h - 2^32 end t[h] = true first = first or h end"
+].join(" ");
+
 const MANY_KEYS = "local t = {} for i = 1, 9000 do t['k' .. i] = i end";
 
 /** Most of their time is the app's own work. */
@@ -181,7 +190,7 @@ function ending(limit: Limit, scripts: Record<string, string>): { name: string; 
 }
 
 /** One-line scripts that must each be stopped within one event. */
-export const RUNAWAYS = [...ending("step", { ...ENDLESS, ...ENDLESS_CALLS }), ...ending("memory", GREEDY), ...ending("stack overflow", DEEP)];
+export const RUNAWAYS = [...ending("step", { ...ENDLESS, ...ENDLESS_CALLS, "colliding keys": `${COLLIDING_KEYS} while true do local _ = t[first] end` }), ...ending("memory", GREEDY), ...ending("stack overflow", DEEP)];
 
 /** Lines that keep a little more on each run, and so must pass the memory limit over many events. */
 export const LEAKS: Record<string, string> = {
