@@ -2,6 +2,7 @@ import { TAB_STOP } from "@mud-client/protocol/ansi/LineBuffer";
 import { StyledText } from "@mud-client/protocol/ansi/StyledText";
 import { mask } from "@mud-client/protocol/ansi/TextEdits";
 import type { Json } from "@mud-client/protocol/types/Json";
+import { entriesOf } from "@mud-client/protocol/utils/Untrusted";
 
 const SHORTEST_HIDDEN_START = 2;
 
@@ -66,7 +67,7 @@ export class PasswordMask {
 		}
 		return Array.isArray(value)
 			? value.map(item => this.hideInValue(item))
-			: Object.fromEntries(Object.entries(value).map(([key, item]) => [this.guards(key) ? this.hideInText(key) : key, this.hideInValue(item)]));
+			: Object.fromEntries(entriesOf(value).map(([key, item]) => [this.guards(key) ? this.hideInText(key) : key, this.hideInValue(item)]));
 	}
 
 	/** Colour codes may break a password up. */

@@ -1,11 +1,12 @@
 import { StyledText } from "../ansi/StyledText";
 import type { Json, JsonObject } from "../types/Json";
+import { entriesOf } from "../utils/Untrusted";
 
 /** A table's values by their lower-case keys. */
 export type Fields = ReadonlyMap<string, Json>;
 
 export function fieldsOf(table: JsonObject): Fields {
-	return new Map(Object.entries(table).map(([key, value]) => [key.toLowerCase(), value]));
+	return new Map(entriesOf(table).map(([key, value]) => [key.toLowerCase(), value]));
 }
 
 /** Text or a number as a one-line label without colours. Empty for any other value. */

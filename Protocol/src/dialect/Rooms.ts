@@ -2,6 +2,7 @@ import type { RoomReport } from "../types/GameData";
 import { isJsonObject, type Json } from "../types/Json";
 import { longDirection } from "./Directions";
 import { fieldsOf, firstLabel, labelOf, type Fields } from "./Fields";
+import { entriesOf } from "../utils/Untrusted";
 
 export const MSDP_ROOM = "ROOM";
 
@@ -15,7 +16,7 @@ function exitEntries(exits: Json | undefined): [Json, Json][] {
 	if (Array.isArray(exits)) {
 		return exits.map(word => [word, null]);
 	}
-	return isJsonObject(exits) ? Object.entries(exits) : [];
+	return isJsonObject(exits) ? entriesOf(exits) : [];
 }
 
 function readExits(exits: Json | undefined): RoomReport["exits"] {

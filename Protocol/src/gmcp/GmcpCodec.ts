@@ -4,11 +4,12 @@ import { subnegotiationFrame } from "../telnet/Frames";
 import type { GameMessage } from "../types/GameData";
 import type { Json } from "../types/Json";
 import { decodeText, encodeText } from "../utils/TextCodec";
+import { valuesOf } from "../utils/Untrusted";
 
 const NAME_END = /[\s{["]|$/;
 
 function nestsWithin(value: Json, levels: number): boolean {
-	return typeof value !== "object" || value === null || (levels > 0 && Object.values(value).every(child => nestsWithin(child, levels - 1)));
+	return typeof value !== "object" || value === null || (levels > 0 && valuesOf(value).every(child => nestsWithin(child, levels - 1)));
 }
 
 function parseBody(body: string): Json {

@@ -4,6 +4,7 @@ import type { Encoding } from "../types/Encoding";
 import { isJsonObject, type Json, type JsonObject } from "../types/Json";
 import { encodeText } from "../utils/TextCodec";
 import { ARRAY_CLOSE, ARRAY_OPEN, TABLE_CLOSE, TABLE_OPEN, VAL, VAR } from "./Markers";
+import { entriesOf } from "../utils/Untrusted";
 
 /** MSDP has no escape for these, and inside text they would change the frame's shape. */
 const RESERVED = /[\x00-\x06]/g;
@@ -21,7 +22,7 @@ function encodeValue(value: Json): string {
 }
 
 function encodeVariables(variables: JsonObject): string {
-	return Object.entries(variables).map(([name, value]) => encodeName(name) + encodeValue(value)).join("");
+	return entriesOf(variables).map(([name, value]) => encodeName(name) + encodeValue(value)).join("");
 }
 
 /** Variables as a server sends them. */

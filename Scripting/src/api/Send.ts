@@ -6,6 +6,7 @@ import type { Runtime } from "../plugin/Runtime";
 import { LuaTable } from "../sandbox/values/LuaTable";
 import type { Refusal } from "../types/PluginHost";
 import type { Call } from "./Call";
+import { entriesOf } from "@mud-client/protocol/utils/Untrusted";
 
 const LINE_BREAK = /[\r\n]/;
 const LINE_BREAK_REFUSAL = "the text holds a line break";
@@ -22,7 +23,7 @@ export const MESSAGE_OPTIONS = { gmcp: aProtocolName, msdp: aProtocolName, data:
 /** MSDP has no escapes, so its text goes on the wire as it is. */
 function holdsLineBreak(value: Json | undefined): boolean {
 	if (typeof value === "object" && value !== null) {
-		return Object.entries(value).some(([key, child]) => LINE_BREAK.test(key) || holdsLineBreak(child));
+		return entriesOf(value).some(([key, child]) => LINE_BREAK.test(key) || holdsLineBreak(child));
 	}
 	return typeof value === "string" && LINE_BREAK.test(value);
 }

@@ -1,3 +1,5 @@
+import { valuesOf } from "@mud-client/protocol/utils/Untrusted";
+
 /** The work that the app does for a call, in steps, on top of what the sandbox charges for handing the values over. */
 export const STEP_COSTS = {
 	registration: 80,
@@ -50,8 +52,8 @@ export function stepsToCopyTables(value: unknown): number {
 	if (typeof value !== "object" || value === null) {
 		return 0;
 	}
-	const children = Array.isArray(value) ? value : Object.values(value);
-	let steps = STEP_COSTS.copiedTable + children.length * (children === value ? STEP_COSTS.copiedItem : STEP_COSTS.copiedField);
+	const children = valuesOf(value as Record<string, unknown>);
+	let steps = STEP_COSTS.copiedTable + children.length * (Array.isArray(value) ? STEP_COSTS.copiedItem : STEP_COSTS.copiedField);
 	for (let index = 0; index < children.length; index++) {
 		steps += stepsToCopyTables(children[index]);
 	}

@@ -169,6 +169,7 @@ const ENDLESS_CALLS: Record<string, string> = {
 	"getVar of the date": "while true do getVar('$date') end",
 	"setVar of a large table": `${MANY_KEYS} while true do setVar('t', t) end`,
 	"setVar of many small tables": "local t = {} for i = 1, 9000 do t[i] = {} end while true do setVar('t', t) end",
+	"setVar of colliding keys": `${COLLIDING_KEYS} while true do setVar('t', t) end`,
 	"setVar of new names": "for i = 1, 1e9 do setVar('v' .. i, i) end",
 	"print": "while true do print(1) end",
 	"a refused message": "while true do send{ msdp = 'LIST' } end",
