@@ -52,9 +52,9 @@ export class GameStream {
 		this.negotiator = new Negotiator(write);
 		this.gmcp = new Subscriptions(GMCP_SUBSCRIPTIONS, write, now);
 		this.msdp = new Subscriptions(MSDP_SUBSCRIPTIONS, write, now);
-		this.lines = new LineBuffer((clean, opening) => {
+		this.lines = new LineBuffer((clean, opening, links) => {
 			this.open = null;
-			listener.line(new StyledText(clean, opening), false);
+			listener.line(new StyledText(clean, opening, links), false);
 		});
 		this.scanner = new TextScanner(this.lines);
 		this.telnet = new TelnetParser({
@@ -85,7 +85,7 @@ export class GameStream {
 	openLine(): StyledText | null {
 		const { width } = this.lines;
 		if (width > 0 && (this.open === null || width !== this.openWidth)) {
-			this.open = new StyledText(this.lines.text, this.lines.opening);
+			this.open = new StyledText(this.lines.text, this.lines.opening, this.lines.links);
 			this.openWidth = width;
 		}
 		return this.open;

@@ -1,9 +1,11 @@
-import { MAX_LINE_LENGTH } from "../constants/Limits";
+import { MAX_LINE_LENGTH, MAX_LINKS_PER_LINE } from "../constants/Limits";
+import type { Link } from "../types/Span";
+import { NO_LINKS, type LinkRange } from "./Links";
 import { ESC, withoutSgr } from "./Sgr";
 import { StyleTracker } from "./StyleTracker";
 
-/** Takes a line's clean text, and the SGR sequence for the style that it starts in. */
-type LineSink = (clean: string, opening: string) => void;
+/** Takes a line's clean text, the SGR sequence for the style that it starts in, and its links. */
+type LineSink = (clean: string, opening: string, links: readonly LinkRange[]) => void;
 
 export const TAB_STOP = " ".repeat(8);
 
@@ -22,6 +24,8 @@ export class LineBuffer {
 	private readonly styles = new StyleTracker();
 	private clean = "";
 	private column = 0;
+	private closedLinks = NO_LINKS;
+	private openLink: Omit<LinkRange, "end"> | null = null;
 
 	/** The last line ended without a break, which may still come. */
 	private awaitsBreak = false;
@@ -43,6 +47,18 @@ export class LineBuffer {
 		return this.column;
 	}
 
+	/** The unfinished line's links. */
+	get links(): readonly LinkRange[] {
+		const { openLink, closedLinks, column } = this;
+		return openLink && column > openLink.start ? [...closedLinks, { ...openLink, end: column }] : closedLinks;
+	}
+
+	/** Links the text that follows. A link ends with its line, so that a server which forgets to close one spoils no more. */
+	setLink(link: Link | null): void {
+		this.closedLinks = this.links;
+		this.openLink = link && this.closedLinks.length < MAX_LINKS_PER_LINE ? { start: this.column, link } : null;
+	}
+
 	append(clean: string): void {
 		let rest = clean;
 		while (this.clean.length + rest.length > MAX_LINE_LENGTH) {
@@ -60,8 +76,8 @@ export class LineBuffer {
 
 	/** Adds a line's last text, and its break. */
 	endLine(clean: string): void {
-		if (this.clean === "" && !this.awaitsBreak && clean.length <= MAX_LINE_LENGTH) {
-			this.sink(clean, this.styles.advance(clean));
+		if (this.clean === "" && !this.awaitsBreak && this.openLink === null && clean.length <= MAX_LINE_LENGTH) {
+			this.sink(clean, this.styles.advance(clean), NO_LINKS);
 			return;
 		}
 		this.append(clean);
@@ -82,13 +98,15 @@ export class LineBuffer {
 	}
 
 	private flush(deliver: boolean): void {
-		const { clean } = this;
+		const { clean, links } = this;
 		const opening = this.styles.advance(clean);
 		this.clean = "";
 		this.column = 0;
+		this.closedLinks = NO_LINKS;
+		this.openLink = null;
 		this.awaitsBreak = false;
 		if (deliver) {
-			this.sink(clean, opening);
+			this.sink(clean, opening, links);
 		}
 	}
 }

@@ -2,7 +2,7 @@ import type { Span } from "../types/Span";
 import { sgr } from "./Sgr";
 
 /** As a span's style, but each colour is the SGR parameters that select it: `31`, `38;5;208` or `48;2;0;0;9`. */
-export type Style = Omit<Span, "text">;
+export type Style = Omit<Span, "text" | "link">;
 
 export const DEFAULT_STYLE: Style = { fg: null, bg: null, bold: false, underline: false, italic: false, inverse: false, strikethrough: false };
 

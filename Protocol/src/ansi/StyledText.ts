@@ -1,5 +1,6 @@
-import type { Span } from "../types/Span";
+import type { Link, Span } from "../types/Span";
 import { LineBuffer } from "./LineBuffer";
+import { NO_LINKS, sizeOfLink, type LinkRange } from "./Links";
 import { coloursOf } from "./Palette";
 import { ESC, RESET, withoutSgr } from "./Sgr";
 import { applySgr, DEFAULT_STYLE, isSameStyle, type Style } from "./Style";
@@ -8,9 +9,28 @@ import { TextScanner } from "./TextScanner";
 export interface StyledRun {
 	text: string;
 	readonly style: Style;
+	readonly link: Link | null;
 }
 
 const CONTROL = /[\x00-\x1f\x7f-\x9f]/;
+
+function splitAtLinks(runs: readonly StyledRun[], links: readonly LinkRange[]): StyledRun[] {
+	const split: StyledRun[] = [];
+	let offset = 0;
+	let next = 0;
+	for (const { text, style } of runs) {
+		const runStart = offset;
+		while (offset < runStart + text.length) {
+			const range = links[next];
+			const inside = range !== undefined && range.start <= offset;
+			const end = Math.min(runStart + text.length, inside ? range.end : range?.start ?? Infinity);
+			split.push({ text: text.slice(offset - runStart, end - runStart), style, link: inside ? range.link : null });
+			offset = end;
+			next += end === range?.end ? 1 : 0;
+		}
+	}
+	return split;
+}
 
 /** One immutable line. It caches nothing, since tens of thousands stay in scrollback and few are ever read twice. */
 export class StyledText {
@@ -18,8 +38,9 @@ export class StyledText {
 	 * For this package's parsers. Other text goes through `plain` or `parse`.
 	 * @param clean Only printable characters and whole SGR sequences.
 	 * @param opening The SGR sequence for the style that earlier lines left on.
+	 * @param links In order, neither empty nor overlapping.
 	 */
-	constructor(readonly clean: string, private readonly opening: string) {}
+	constructor(readonly clean: string, private readonly opening: string, private readonly links = NO_LINKS) {}
 
 	/** One line in the default style. Escape sequences vanish, and line breaks become spaces. */
 	static plain(text: string): StyledText {
@@ -29,7 +50,7 @@ export class StyledText {
 	/** Splits at line breaks, and colour carries over them. There is always a line, and a trailing break adds none. */
 	static parse(ansi: string): StyledText[] {
 		const parsed: StyledText[] = [];
-		const lines = new LineBuffer((clean, opening) => parsed.push(new StyledText(clean, opening)));
+		const lines = new LineBuffer((clean, opening, links) => parsed.push(new StyledText(clean, opening, links)));
 		new TextScanner(lines).write(ansi);
 		if (lines.width > 0 || parsed.length === 0) {
 			lines.endLine("");
@@ -37,9 +58,9 @@ export class StyledText {
 		return parsed;
 	}
 
-	/** How many characters it keeps in memory, colour codes included. */
+	/** How many characters it keeps in memory, colour codes and links included. */
 	get size(): number {
-		return this.clean.length;
+		return this.links === NO_LINKS ? this.clean.length : this.links.reduce((size, { link }) => size + sizeOfLink(link), this.clean.length);
 	}
 
 	/** Without escapes or controls, and with tabs expanded. Built on each call. */
@@ -47,18 +68,22 @@ export class StyledText {
 		return withoutSgr(this.clean);
 	}
 
-	/** Self-contained and safe to print: it holds only SGR sequences, and leaves the default style on. */
+	/** Self-contained and safe to print: it holds only SGR sequences, so no links, and leaves the default style on. */
 	ansi(): string {
 		const { clean, opening } = this;
 		return !clean.endsWith(RESET) && (opening !== "" || clean.includes(ESC)) ? opening + clean + RESET : opening + clean;
 	}
 
 	spans(): Span[] {
-		return this.runs().map(({ text, style }) => ({ text, ...style, ...coloursOf(style) }));
+		return this.runs().map(({ text, style, link }) => ({ text, ...style, ...coloursOf(style), link }));
 	}
 
-	/** The text in runs of one style, none empty. */
+	/** The text in runs of one style and link, none empty. */
 	runs(): StyledRun[] {
+		return this.links.length === 0 ? this.styleRuns() : splitAtLinks(this.styleRuns(), this.links);
+	}
+
+	private styleRuns(): StyledRun[] {
 		const runs: StyledRun[] = [];
 		let style = DEFAULT_STYLE;
 		(this.opening + this.clean).split(ESC).forEach((piece, index) => {
@@ -72,7 +97,7 @@ export class StyledText {
 				last.text += text;
 			}
 			else if (text !== "") {
-				runs.push({ text, style });
+				runs.push({ text, style, link: null });
 			}
 		});
 		return runs;

@@ -1,3 +1,5 @@
+import type { Link } from "../types/Span";
+import { NO_LINKS, type LinkRange } from "./Links";
 import { RESET } from "./Sgr";
 import { BACKGROUND, DEFAULT_STYLE, FOREGROUND, RGB, styleToSgr } from "./Style";
 import { StyledText, type StyledRun } from "./StyledText";
@@ -10,12 +12,40 @@ function trueColour(layer: number, colour: string | undefined): string | null {
 	return channels ? [layer, RGB, ...channels.map(channel => parseInt(channel, 16))].join(";") : null;
 }
 
+function linksOf(runs: readonly StyledRun[]): readonly LinkRange[] {
+	const links: LinkRange[] = [];
+	let end = 0;
+	for (const { text, link } of runs) {
+		const start = end;
+		end += text.length;
+		const last = links.at(-1);
+		if (last?.link === link && last.end === start) {
+			links[links.length - 1] = { ...last, end };
+		}
+		else if (link) {
+			links.push({ start, end, link });
+		}
+	}
+	return links.length === 0 ? NO_LINKS : links;
+}
+
 function fromRuns(runs: readonly StyledRun[]): StyledText {
-	const pieces = runs.filter(({ text }) => text !== "").map(({ text, style }) => {
+	const visible = runs.filter(({ text }) => text !== "");
+	const pieces = visible.map(({ text, style }) => {
 		const opening = styleToSgr(style);
 		return opening === "" ? text : opening + text + RESET;
 	});
-	return new StyledText(pieces.join(""), "");
+	return new StyledText(pieces.join(""), "", linksOf(visible));
+}
+
+/** The same text, all of it one link. This is the only way to make a command link. */
+export function linked(content: StyledText, link: Link): StyledText {
+	return fromRuns(content.runs().map(run => ({ ...run, link })));
+}
+
+/** One line from several pieces, each of which keeps its styles and links. */
+export function joined(pieces: readonly StyledText[]): StyledText {
+	return fromRuns(pieces.flatMap(piece => piece.runs()));
 }
 
 /** The sequence that turns a style on. Colours are `#rrggbb`. */
@@ -27,11 +57,12 @@ export function sgrFor(style: { fg?: string; bg?: string; bold?: boolean }): str
 export function highlight(content: StyledText, start: number, end: number, colour: string): StyledText {
 	const fg = trueColour(FOREGROUND, colour);
 	let offset = 0;
-	return fromRuns(content.runs().flatMap(({ text, style }) => {
+	return fromRuns(content.runs().flatMap(run => {
+		const { text, style } = run;
 		const from = Math.max(0, start - offset);
 		const to = Math.max(from, end - offset);
 		offset += text.length;
-		return [{ text: text.slice(0, from), style }, { text: text.slice(from, to), style: { ...style, fg } }, { text: text.slice(to), style }];
+		return [{ ...run, text: text.slice(0, from) }, { ...run, text: text.slice(from, to), style: { ...style, fg } }, { ...run, text: text.slice(to) }];
 	}));
 }
 
@@ -54,6 +85,6 @@ export function mask(content: StyledText, secret: string): StyledText {
 		}
 		masked += text.slice(position, runEnd);
 		position = Math.max(position, runEnd);
-		return { text: masked, style: run.style };
+		return { ...run, text: masked };
 	}));
 }

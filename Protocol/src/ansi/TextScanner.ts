@@ -1,4 +1,5 @@
 import type { LineBuffer } from "./LineBuffer";
+import { HYPERLINK_START, MAX_HYPERLINK_LENGTH, readHyperlink } from "./Links";
 
 const NUL = 0;
 const TAB = 9;
@@ -16,8 +17,8 @@ const CLEAN_RUN = /[ -~\xa0-\uffff]*(?:\x1b\[[0-;]{0,128}m[ -~\xa0-\uffff]*){0,2
 const SEQUENCE_BODY = /\x1b(?:\[[ -?]*|[\]PX^_][^\x00\x07\n\x18\x1a\x1b\x9c]*|[ -/]*)/y;
 const CONTROL_STRING = /^\x1b[\]PX^_]/;
 
-/** Longer than any SGR sequence that is kept, so the rest of an unfinished sequence can be forgotten. */
-const MAX_HELD_LENGTH = 140;
+/** Longer than any sequence that is read, so the rest of an unfinished sequence can be forgotten. */
+const MAX_HELD_LENGTH = MAX_HYPERLINK_LENGTH;
 
 /** The line-end characters just read. */
 type Ending = "none" | "cr" | "lf" | "lf cr" | "cr nul";
@@ -110,6 +111,9 @@ export class TextScanner {
 		if (end === text.length) {
 			this.held = text.slice(start, start + MAX_HELD_LENGTH);
 			return end;
+		}
+		if (text.startsWith(HYPERLINK_START, start)) {
+			this.lines.setLink(readHyperlink(text.slice(start, end)));
 		}
 		const last = text[end]!;
 		return last >= "0" && last <= "~" ? end + 1 : end;

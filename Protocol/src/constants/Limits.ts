@@ -2,6 +2,8 @@ import { milliseconds } from "../utils/Time";
 
 /** In characters, colour codes included. A longer line is broken here. */
 export const MAX_LINE_LENGTH = 64 * 1024;
+export const MAX_LINKS_PER_LINE = 100;
+export const MAX_URL_LENGTH = 2048;
 export const MAX_SUBNEGOTIATION_BYTES = 1024 * 1024;
 
 /** How deep a server's tables may nest, so that nothing which walks them can overflow the stack. */

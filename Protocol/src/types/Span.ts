@@ -1,3 +1,6 @@
+/** A web address from a server, or a command that the client itself attached to some text. */
+export type Link = { readonly url: string } | { readonly command: string };
+
 /** A run of text in one style. Colours are `#rrggbb`, or null for the default. */
 export interface Span {
 	readonly text: string;
@@ -8,4 +11,5 @@ export interface Span {
 	readonly italic: boolean;
 	readonly inverse: boolean;
 	readonly strikethrough: boolean;
+	readonly link: Link | null;
 }
