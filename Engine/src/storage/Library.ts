@@ -1,3 +1,4 @@
+import { t } from "@mud-client/locales";
 import type { Json } from "@mud-client/protocol/types/Json";
 import type { Clock, Database } from "../types/Platform";
 import type { Alias, GaugeBar, Plugin, Profile, Settings, Timer, Trigger } from "../types/Records";
@@ -7,17 +8,14 @@ import { Collection } from "./Collection";
 import { DEFAULT_SETTINGS, defaultGauges } from "./Defaults";
 import { newId } from "./Ids";
 import { migrate } from "./Migrations";
-import { PROFILE_TABLES, ProfileData, readProfileRows } from "./ProfileData";
-import { readRows } from "./Rows";
+import { Notices } from "./Notices";
+import { ProfileData, readProfileRows } from "./ProfileData";
+import { RowReader } from "./RowReader";
 import { SavedMap } from "./SavedMap";
-import { StorageError } from "./StorageError";
-import { asUnwritten, writeUnwritten, type Unwritten } from "./Unwritten";
+import { asStorageError } from "./StorageError";
+import { PROFILE_TABLES, START_UP_TABLES, type Table } from "./Tables";
+import { asUnwritten, type Unwritten } from "./Unwritten";
 import { WriteQueue } from "./WriteQueue";
-
-/** The tables that are read whole at start-up. */
-const TABLES = ["settings", "preferences", "profiles", "triggers", "aliases", "timers", "plugins", "gauges", "gauged_profiles"] as const;
-
-type Table = typeof TABLES[number];
 
 interface OwnedRecord {
 	readonly id: string;
@@ -25,16 +23,6 @@ interface OwnedRecord {
 }
 
 type OwnedCollection = Pick<Collection<OwnedRecord>, "items" | "saveAll" | "removeWhere">;
-
-function asStorageError(error: unknown): never {
-	throw error instanceof StorageError ? error : new StorageError("damaged", error);
-}
-
-async function readTables(database: Database, unwritten: Unwritten | null): Promise<Map<Table, Map<string, unknown>>> {
-	await migrate(database);
-	await writeUnwritten(database, unwritten);
-	return new Map(await Promise.all(TABLES.map(async table => [table, await readRows(database, { table })] as const)));
-}
 
 /** Everything saved. Reads come from memory; a change applies to memory at once and is queued for the database. */
 export class Library {
@@ -61,7 +49,17 @@ export class Library {
 	/** Fires after each batch that reached the database. */
 	readonly written: Emitter;
 
+	readonly notices = new Notices();
+
 	private readonly queue: WriteQueue;
+
+	private readonly reader: RowReader;
+
+	/** What the maps of the start-up tables hold. `open` fills them before anything reads them. */
+	private readonly rowsByTable = new Map(START_UP_TABLES.map(table => [table, new Map<string, unknown>()]));
+
+	/** The records that go with their profile when it is copied or deleted. */
+	private readonly ownedCollections: OwnedCollection[] = [];
 
 	/** Only the settings that the player has changed. */
 	private readonly chosenSettings: SavedMap<unknown>;
@@ -73,32 +71,39 @@ export class Library {
 
 	private readonly deletedProfiles = new Set<string | null>();
 
-	private constructor(private readonly database: Database | null, clock: Clock, tables?: Map<Table, Map<string, unknown>>) {
+	private constructor(database: Database | null, private readonly clock: Clock) {
 		this.queue = new WriteQueue(database, clock);
+		this.reader = new RowReader(database, this.queue, this.notices);
 		this.writeError = this.queue.error;
 		this.written = this.queue.written;
 
 		const saved = <Value>(table: Table): SavedMap<Value> =>
-			this.queue.follow(new SavedMap(tables?.get(table) as Map<string, Value> | undefined), { table, busy: table === "preferences" });
-		const ownerExists = (item: OwnedRecord): boolean => !this.deletedProfiles.has(item.profileId);
+			this.queue.follow(new SavedMap(this.rowsByTable.get(table) as Map<string, Value>), { table, busy: table === "preferences" });
+		const owned = <Item extends OwnedRecord>(table: Table): Collection<Item> => {
+			const collection = new Collection<Item>(saved(table), item => !this.deletedProfiles.has(item.profileId));
+			this.ownedCollections.push(collection);
+			return collection;
+		};
 
 		this.chosenSettings = saved("settings");
 		this.settings = new Live(() => ({ ...DEFAULT_SETTINGS, ...Object.fromEntries(this.chosenSettings.entries()) }));
 		this.preferences = saved("preferences");
 		this.gaugedProfiles = saved("gauged_profiles");
 		this.profiles = new Collection<Profile>(saved("profiles"), profile => !this.deletedProfiles.has(profile.id));
-		this.triggers = new Collection<Trigger>(saved("triggers"), ownerExists);
-		this.aliases = new Collection<Alias>(saved("aliases"), ownerExists);
-		this.timers = new Collection<Timer>(saved("timers"), ownerExists);
-		this.gauges = new Collection<GaugeBar>(saved("gauges"), ownerExists);
+		this.triggers = owned("triggers");
+		this.aliases = owned("aliases");
+		this.timers = owned("timers");
+		this.gauges = owned("gauges");
 		this.plugins = new Collection<Plugin>(saved("plugins"));
 		this.profiles.removals.on(id => this.eraseProfile(id));
 		this.plugins.removals.on(id => this.erasePlugin(id));
 	}
 
-	/** Throws a `StorageError`, having written nothing, when the database is newer than the app or can't be read. */
+	/** Throws a `StorageError` when the database is newer than the app or can't be read. */
 	static async open(database: Database, clock: Clock, unwritten: Unwritten | null = null): Promise<Library> {
-		return new Library(database, clock, await readTables(database, unwritten).catch(asStorageError));
+		const library = new Library(database, clock);
+		await library.load(database, unwritten).catch(asStorageError);
+		return library;
 	}
 
 	/** A library that stores nothing. */
@@ -133,7 +138,7 @@ export class Library {
 	copyRules(fromProfileId: string, toProfileId: string): void {
 		this.giveDefaultGauges(fromProfileId);
 		this.gaugedProfiles.set(toProfileId, true);
-		for (const collection of this.ownedCollections()) {
+		for (const collection of this.ownedCollections) {
 			const originals = collection.items.get().filter(item => item.profileId === fromProfileId);
 			collection.saveAll(originals.map(item => ({ ...item, id: newId(), profileId: toProfileId })));
 		}
@@ -149,14 +154,19 @@ export class Library {
 		return asUnwritten(this.queue.unwritten());
 	}
 
-	private ownedCollections(): OwnedCollection[] {
-		return [this.triggers, this.aliases, this.timers, this.gauges];
+	private async load(database: Database, unwritten: Unwritten | null): Promise<void> {
+		if (!await migrate(database, unwritten)) {
+			this.notices.add(t("storage:lastChangesLost"));
+		}
+		await Promise.all([...this.rowsByTable].map(async ([table, rows]) => {
+			(await this.reader.read({ table })).forEach((value, key) => rows.set(key, value));
+		}));
 	}
 
 	private async loadProfile(profileId: string): Promise<ProfileData> {
-		const rows = this.database ? await readProfileRows(this.database, profileId) : {};
+		const rows = await readProfileRows(this.reader, profileId);
 		this.giveDefaultGauges(profileId);
-		return new ProfileData(rows, this.queue, {
+		return new ProfileData(rows, { reader: this.reader, queue: this.queue, clock: this.clock }, {
 			profileId,
 			profileExists: () => !this.deletedProfiles.has(profileId),
 			pluginExists: pluginId => this.plugins.get(pluginId) !== undefined
@@ -174,8 +184,8 @@ export class Library {
 		this.deletedProfiles.add(profileId);
 		this.dataByProfile.delete(profileId);
 		this.gaugedProfiles.delete(profileId);
-		this.ownedCollections().forEach(collection => collection.removeWhere(item => item.profileId === profileId));
-		PROFILE_TABLES.forEach(table => this.queue.erase({ table, owner: { profile_id: profileId } }));
+		this.ownedCollections.forEach(collection => collection.removeWhere(item => item.profileId === profileId));
+		[...PROFILE_TABLES, "set_aside"].forEach(table => this.queue.erase({ table, owner: { profile_id: profileId } }));
 	}
 
 	private erasePlugin(pluginId: string): void {

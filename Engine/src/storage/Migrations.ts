@@ -1,10 +1,11 @@
+import { isJsonObject, type Json } from "@mud-client/protocol/types/Json";
 import type { Database } from "../types/Platform";
-import { RECORDS } from "./migrations/001-records";
+import { MIGRATIONS } from "./migrations/All";
+import type { Migration } from "./migrations/Migration";
+import { decode, readPages, updateRows } from "./Rows";
 import { StorageError } from "./StorageError";
-import { inTransaction } from "./Transaction";
-
-/** In order. A database's `user_version` counts those it has had, so a released one is never changed or removed. */
-export const MIGRATIONS = [RECORDS];
+import { inTransaction, runAll, runEach } from "./Transaction";
+import type { Unwritten } from "./Unwritten";
 
 /** Reads the version without writing, and throws unless the database is safe to write to. */
 async function soundVersion(database: Database, newest: number): Promise<number> {
@@ -23,8 +24,46 @@ async function soundVersion(database: Database, newest: number): Promise<number>
 	return version;
 }
 
-export async function migrate(database: Database, migrations: readonly string[] = MIGRATIONS): Promise<void> {
-	for (let version = await soundVersion(database, migrations.length); version < migrations.length; version++) {
-		await inTransaction(database, () => database.exec(`${migrations[version]}; PRAGMA user_version = ${version + 1}`));
+/** A value that is too damaged to reshape stays as it is, for the shape check to refuse. */
+export function reshaped(migration: Migration, table: string, value: Json | undefined): Json | undefined {
+	const reshape = migration.reshape?.[table];
+	try {
+		return reshape && isJsonObject(value) ? reshape(value) : value;
 	}
+	catch {
+		return value;
+	}
+}
+
+async function apply(database: Database, migration: Migration): Promise<void> {
+	if (migration.sql) {
+		await database.exec(migration.sql);
+	}
+	for (const table of Object.keys(migration.reshape ?? {})) {
+		await readPages(database, { table }, rows => {
+			const values = rows.map(row => [row.position, reshaped(migration, table, decode(row.value))] as const);
+			return runEach(database, updateRows(table, values.filter(([, value]) => value !== undefined)));
+		});
+	}
+}
+
+/**
+ * Brings the database up to date. Unwritten changes go in at the version they were made for, so later migrations reshape them too.
+ * Resolves to false when they couldn't be written, which must not keep the app from opening.
+ */
+export async function migrate(database: Database, unwritten: Unwritten | null = null, migrations = MIGRATIONS): Promise<boolean> {
+	let kept = (unwritten?.version ?? 0) <= migrations.length;
+	for (let version = await soundVersion(database, migrations.length); version <= migrations.length; version++) {
+		if (unwritten?.version === version) {
+			kept = await runAll(database, unwritten.statements).then(() => true, () => false);
+		}
+		const next = migrations[version];
+		if (next) {
+			await inTransaction(database, async () => {
+				await apply(database, next);
+				await database.exec(`PRAGMA user_version = ${version + 1}`);
+			});
+		}
+	}
+	return kept;
 }

@@ -1,16 +1,15 @@
 import type { Json } from "@mud-client/protocol/types/Json";
-import type { Database } from "../types/Platform";
+import type { Clock } from "../types/Platform";
 import type { Room } from "../types/Records";
-import { readRows } from "./Rows";
+import { nextTurn, type RowReader } from "./RowReader";
 import { SavedMap } from "./SavedMap";
-import type { WriteQueue } from "./WriteQueue";
-
-export const PROFILE_TABLES = ["variables", "plugin_variables", "rooms"] as const;
+import { asStorageError } from "./StorageError";
+import type { Destination, WriteQueue } from "./WriteQueue";
 
 interface ProfileRows {
-	readonly variables?: Map<string, Json>;
-	readonly rooms?: Map<string, Room>;
-	readonly pluginVariables?: Map<string, Map<string, Json>>;
+	readonly variables: Map<string, Json>;
+	readonly rooms: Map<string, Room>;
+	readonly pluginVariables: Map<string, Map<string, Json>>;
 }
 
 interface Owners {
@@ -19,16 +18,21 @@ interface Owners {
 	pluginExists(pluginId: string): boolean;
 }
 
-export async function readProfileRows(database: Database, profileId: string): Promise<ProfileRows> {
+interface Storage {
+	readonly reader: RowReader;
+	readonly queue: WriteQueue;
+	readonly clock: Clock;
+}
+
+export async function readProfileRows(reader: RowReader, profileId: string): Promise<ProfileRows> {
 	const owner = { profile_id: profileId };
-	const plugins = await database.all<{ plugin_id: string }>("SELECT DISTINCT plugin_id FROM plugin_variables WHERE profile_id = ?", [profileId]);
 	const pluginVariables = new Map<string, Map<string, Json>>();
-	for (const plugin of plugins) {
-		pluginVariables.set(plugin.plugin_id, await readRows(database, { table: "plugin_variables", owner: { ...owner, plugin_id: plugin.plugin_id } }));
+	for (const pluginId of await reader.pluginsOf(profileId)) {
+		pluginVariables.set(pluginId, await reader.read({ table: "plugin_variables", owner: { ...owner, plugin_id: pluginId } }));
 	}
 	return {
-		variables: await readRows(database, { table: "variables", owner }),
-		rooms: await readRows(database, { table: "rooms", owner }),
+		variables: await reader.read({ table: "variables", owner }),
+		rooms: await reader.read({ table: "rooms", owner }),
 		pluginVariables
 	};
 }
@@ -41,10 +45,25 @@ export class ProfileData {
 
 	private readonly variablesByPlugin = new Map<string, SavedMap<Json>>();
 
-	constructor(private readonly rows: ProfileRows, private readonly queue: WriteQueue, private readonly owners: Owners) {
-		const destination = { owner: { profile_id: owners.profileId }, busy: true, wanted: owners.profileExists };
-		this.variables = queue.follow(new SavedMap(rows.variables), { ...destination, table: "variables" });
-		this.rooms = queue.follow(new SavedMap(rows.rooms), { ...destination, table: "rooms" });
+	private loadingRooms: Promise<SavedMap<Room>> | null = null;
+
+	constructor(private readonly rows: ProfileRows, private readonly storage: Storage, private readonly owners: Owners) {
+		this.variables = storage.queue.follow(new SavedMap(rows.variables), this.destination("variables"));
+		this.rooms = storage.queue.follow(new SavedMap(rows.rooms), this.destination("rooms"));
+	}
+
+	/** Reads the map in pages, with a turn for input between them. Always the same map. After a `StorageError`, the next call tries again. */
+	loadRooms(): Promise<SavedMap<Room>> {
+		const { reader, queue, clock } = this.storage;
+		const destination = this.destination("rooms");
+		this.loadingRooms ??= reader.read<Room>({ ...destination, table: "rooms" }, () => nextTurn(clock)).then(
+			rooms => queue.follow(new SavedMap(rooms), destination),
+			(error: unknown) => {
+				this.loadingRooms = null;
+				return asStorageError(error);
+			}
+		);
+		return this.loadingRooms;
 	}
 
 	/** Stored only while the plugin is installed. */
@@ -52,7 +71,7 @@ export class ProfileData {
 		let variables = this.variablesByPlugin.get(pluginId);
 		if (!variables) {
 			const { profileId, profileExists, pluginExists } = this.owners;
-			variables = this.queue.follow(new SavedMap(this.rows.pluginVariables?.get(pluginId)), {
+			variables = this.storage.queue.follow(new SavedMap(this.rows.pluginVariables.get(pluginId)), {
 				table: "plugin_variables",
 				owner: { profile_id: profileId, plugin_id: pluginId },
 				busy: true,
@@ -65,6 +84,10 @@ export class ProfileData {
 
 	forgetPlugin(pluginId: string): void {
 		this.variablesByPlugin.delete(pluginId);
-		this.rows.pluginVariables?.delete(pluginId);
+		this.rows.pluginVariables.delete(pluginId);
+	}
+
+	private destination(table: string): Destination {
+		return { table, owner: { profile_id: this.owners.profileId }, busy: true, wanted: this.owners.profileExists };
 	}
 }

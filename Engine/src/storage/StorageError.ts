@@ -8,3 +8,7 @@ export class StorageError extends Error {
 		this.name = "StorageError";
 	}
 }
+
+export function asStorageError(error: unknown): never {
+	throw error instanceof StorageError ? error : new StorageError("damaged", error);
+}

@@ -14,10 +14,12 @@ export async function inTransaction(database: Database, work: () => Promise<void
 	}
 }
 
+export async function runEach(database: Database, statements: readonly Statement[]): Promise<void> {
+	for (const { sql, parameters } of statements) {
+		await database.run(sql, parameters);
+	}
+}
+
 export function runAll(database: Database, statements: readonly Statement[]): Promise<void> {
-	return inTransaction(database, async () => {
-		for (const { sql, parameters } of statements) {
-			await database.run(sql, parameters);
-		}
-	});
+	return inTransaction(database, () => runEach(database, statements));
 }

@@ -36,8 +36,8 @@ function statementsFor({ map, destination }: Source, changedKeys: ReadonlySet<st
 	];
 }
 
-function batchOf(changed: ReadonlyMap<Source, ReadonlySet<string>>, erased: readonly RowGroup[]): Statement[] {
-	return [...erased.map(deleteGroup), ...[...changed].flatMap(([source, keys]) => statementsFor(source, keys))];
+function batchOf(changed: ReadonlyMap<Source, ReadonlySet<string>>, first: readonly Statement[]): Statement[] {
+	return [...first, ...[...changed].flatMap(([source, keys]) => statementsFor(source, keys))];
 }
 
 /**
@@ -53,7 +53,8 @@ export class WriteQueue {
 
 	private changed = new Map<Source, Set<string>>();
 
-	private erased: RowGroup[] = [];
+	/** Statements that run ahead of the changed rows. */
+	private first: Statement[] = [];
 
 	private writing: readonly Statement[] = [];
 
@@ -85,8 +86,12 @@ export class WriteQueue {
 
 	/** Deletes all of a group's rows, whether or not they were ever loaded. */
 	erase(group: RowGroup): void {
+		this.execute([deleteGroup(group)]);
+	}
+
+	execute(statements: readonly Statement[]): void {
 		if (this.database) {
-			this.erased.push(group);
+			this.first = [...this.first, ...statements];
 			void this.flush();
 		}
 	}
@@ -103,7 +108,7 @@ export class WriteQueue {
 
 	/** The batch that is being written, and then what is queued. */
 	unwritten(): Statement[] {
-		return [...this.writing, ...batchOf(this.changed, this.erased)];
+		return [...this.writing, ...batchOf(this.changed, this.first)];
 	}
 
 	private keysOf(source: Source): Set<string> {
@@ -120,21 +125,21 @@ export class WriteQueue {
 	}
 
 	private async writeBatch(database: Database): Promise<boolean> {
-		const { changed, erased } = this;
+		const { changed, first } = this;
 		this.changed = new Map();
-		this.erased = [];
+		this.first = [];
 		this.batchWaiting = false;
 		this.cancelTimer?.();
 		this.cancelTimer = null;
-		if (changed.size === 0 && erased.length === 0) {
+		if (changed.size === 0 && first.length === 0) {
 			return true;
 		}
 		try {
-			this.writing = batchOf(changed, erased);
+			this.writing = batchOf(changed, first);
 			await runAll(database, this.writing);
 		}
 		catch (error) {
-			this.putBack(changed, erased);
+			this.putBack(changed, first);
 			this.report(t("storage:writeFailed", { reason: describeError(error) }));
 			this.flushAfter(RETRY_DELAY);
 			return false;
@@ -150,11 +155,11 @@ export class WriteQueue {
 	}
 
 	/** The failed batch goes ahead of what has changed since, so that rows keep their order. */
-	private putBack(changed: Map<Source, Set<string>>, erased: readonly RowGroup[]): void {
+	private putBack(changed: Map<Source, Set<string>>, first: readonly Statement[]): void {
 		const newer = this.changed;
 		this.changed = changed;
 		newer.forEach((keys, source) => keys.forEach(key => this.keysOf(source).add(key)));
-		this.erased = [...erased, ...this.erased];
+		this.first = [...first, ...this.first];
 	}
 
 	private report(failure: string | null): void {

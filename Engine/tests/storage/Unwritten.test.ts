@@ -28,8 +28,9 @@ describe("changes that the last run had no time to write", () => {
 		expect(library.unwritten()).toBeNull();
 	});
 
-	test.each([{ version: 999 }, { statements: [{ sql: "nonsense", parameters: [] }] }])("are let go when they have %j", async fault => {
+	test.each([{ version: 999 }, { statements: [{ sql: "nonsense", parameters: [] }] }])("are let go, with a message, when they have %j", async fault => {
 		const library = await Library.open(new SqliteDatabase(), new SimulatedClock(), { ...await endMidWrite(), ...fault });
 		expect(library.preferences.size).toBe(0);
+		expect(library.notices.messages.get()).toEqual([expect.stringContaining("couldn't be saved")]);
 	});
 });

@@ -1,5 +1,6 @@
 import { createStore } from "zustand";
 import { Client } from "@mud-client/engine/client/Client";
+import { reviewRules } from "@mud-client/engine/client/RuleReview";
 import { Library } from "@mud-client/engine/storage/Library";
 import { StorageError } from "@mud-client/engine/storage/StorageError";
 import { openDevice } from "@/platform/Device";
@@ -96,6 +97,7 @@ export class Lifecycle {
 		});
 		device.watchNetwork(online => client.setOnline(online));
 		device.safeguard?.(library, sqlite);
+		void reviewRules(library, device.clock);
 		followForeground(client);
 		keepScreenAwake(client);
 		return client;

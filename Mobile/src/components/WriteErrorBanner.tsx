@@ -4,11 +4,13 @@ import { useClient } from "@/hooks/UseClient";
 import { useLive } from "@/hooks/UseLive";
 import { Banner } from "./Banner";
 
+/** Says that saving fails, or else gives the oldest notice about the saved data. */
 export function WriteErrorBanner(): ReactNode {
 	const { library } = useClient();
 	const reason = useLive(library.writeError);
-	if (reason === null) {
-		return null;
+	const [notice] = useLive(library.notices.messages);
+	if (reason !== null) {
+		return <Banner tone="danger" title={t("app:writeFailed")} message={reason} action={{ label: t("app:retry"), onPress: () => void library.flush() }} />;
 	}
-	return <Banner tone="danger" title={t("app:writeFailed")} message={reason} action={{ label: t("app:retry"), onPress: () => void library.flush() }} />;
+	return notice !== undefined && <Banner tone="warning" message={notice} action={{ label: t("storage:dismiss"), onPress: () => library.notices.dismiss(notice) }} />;
 }

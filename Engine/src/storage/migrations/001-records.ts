@@ -1,5 +1,7 @@
+import type { Migration } from "./Migration";
+
 /** Every `key` and `value` is JSON text, which carries NULs and lone surrogates that SQLite's drivers would cut or replace. */
-export const RECORDS = `
+const sql = `
 	CREATE TABLE settings (key TEXT NOT NULL PRIMARY KEY, value TEXT NOT NULL);
 	CREATE TABLE preferences (key TEXT NOT NULL PRIMARY KEY, value TEXT NOT NULL);
 	CREATE TABLE profiles (key TEXT NOT NULL PRIMARY KEY, value TEXT NOT NULL);
@@ -22,3 +24,5 @@ export const RECORDS = `
 		PRIMARY KEY (profile_id, key)
 	);
 `;
+
+export const RECORDS: Migration = { sql };

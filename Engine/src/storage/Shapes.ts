@@ -1,0 +1,108 @@
+import { z } from "zod";
+import { ENCODINGS } from "@mud-client/protocol/types/Encoding";
+import { milliseconds, seconds } from "@mud-client/protocol/utils/Time";
+import type { FailureEvent, PluginFailure } from "@mud-client/scripting/types/PluginFailure";
+import { TRIGGER_ACTIONS, type Alias, type GaugeBar, type Plugin, type Profile, type Room, type Rule, type Settings, type Timer, type Trigger } from "../types/Records";
+
+// A stored row that doesn't fit its shape is set aside, so a shape asks only for what the code needs to run.
+// What a player may enter is narrower, and is declared in `validation`.
+
+/** A schema for every field, so that the compiler asks for one when a record gains a field. */
+type Fields<Item> = { [Name in keyof Item]-?: z.ZodType<Item[Name]> };
+
+const shapeOf = <Item>(fields: Fields<Item>): z.ZodType<Item> => z.object(fields as z.ZodRawShape) as z.ZodType<Item>;
+
+const text = z.string();
+const flag = z.boolean();
+const number = z.number();
+const duration = number.min(0).transform(seconds);
+
+export const PROFILE = shapeOf<Profile>({
+	id: text,
+	name: text,
+	host: text,
+	port: z.int(),
+	encoding: z.enum(ENCODINGS),
+	characterName: text.nullable(),
+	passwordRef: text.nullable(),
+	keepaliveSec: duration,
+	autoReconnect: flag,
+	maxReconnectAttempts: z.int(),
+	lastConnectedAt: number.transform(milliseconds).nullable()
+});
+
+const RULE: Fields<Rule> = { id: text, profileId: text.nullable(), body: text, priority: number, enabled: flag };
+
+export const TRIGGER = shapeOf<Trigger>({ ...RULE, name: text, pattern: text, isRegex: flag, action: z.enum(TRIGGER_ACTIONS), colour: text.nullable() });
+
+export const ALIAS = shapeOf<Alias>({ ...RULE, pattern: text, isRegex: flag });
+
+export const TIMER = shapeOf<Timer>({ ...RULE, name: text, intervalSec: duration, repeat: flag });
+
+const FAILURE_EVENTS: { [Event in FailureEvent as Event["kind"]]: Fields<Omit<Event, "kind">> } = {
+	load: {},
+	line: { ansi: text, prompt: flag },
+	input: { text },
+	message: { name: text, body: text.nullable() },
+	timer: { seconds: number },
+	tap: { widgetId: text, targetId: text.nullable() },
+	resize: { widgetId: text }
+};
+
+const FAILURE = shapeOf<PluginFailure>({
+	message: text,
+	line: number.nullable(),
+	traceback: text,
+	hint: text.nullable(),
+	event: z.union(Object.entries(FAILURE_EVENTS).map(([kind, fields]) => z.object({ ...fields, kind: z.literal(kind) }))) as z.ZodType<FailureEvent>
+});
+
+export const PLUGIN = shapeOf<Plugin>({
+	id: text,
+	name: text,
+	version: text,
+	source: text,
+	enabled: flag,
+	priority: number,
+
+	// An error report that can't be read is no reason to lose the plugin.
+	lastError: FAILURE.nullable().catch(null)
+});
+
+export const GAUGE = shapeOf<GaugeBar>({
+	id: text,
+	profileId: text,
+	label: text,
+	valueVar: text,
+	maxVar: text,
+	colours: shapeOf<GaugeBar["colours"]>({ normal: text, warn: text, critical: text }),
+	thresholds: shapeOf<GaugeBar["thresholds"]>({ warnPct: number, criticalPct: number }),
+	priority: number
+});
+
+export const ROOM = shapeOf<Room>({
+	id: text,
+	profileId: text,
+	area: text,
+	name: text,
+	x: number,
+	y: number,
+	z: number,
+	exits: z.array(shapeOf<Room["exits"][number]>({ direction: text, toRoomId: text.nullable() })),
+	note: text.nullable(),
+	weight: number.positive()
+});
+
+/** Each setting is a row of its own, stored once the player has changed it. A new one needs no migration. */
+export const SETTINGS: Fields<Settings> = {
+	fontSize: number.positive(),
+	scrollbackLines: z.int().positive(),
+	localEcho: flag,
+	commandSeparator: text.min(1),
+	defaultKeepaliveSec: duration,
+	keepScreenAwake: flag,
+	plainHtmlWidgets: flag,
+	autoMap: flag,
+	mapGridSize: number.positive(),
+	mapLabels: flag
+};

@@ -1,0 +1,55 @@
+import { z } from "zod";
+import { ALIAS, GAUGE, PLUGIN, PROFILE, ROOM, SETTINGS, TIMER, TRIGGER } from "./Shapes";
+
+export type OwnerColumn = "profile_id" | "plugin_id";
+
+interface TableSpec {
+	/** The shape of every value, or of each key's. */
+	readonly shape: z.ZodType | Map<string, z.ZodType>;
+
+	/** The columns that say whose a row is. A table without any is read whole at start-up. */
+	readonly owners?: readonly OwnerColumn[];
+
+	/** Its values are records, each stored under its `id`. */
+	readonly holdsRecords?: true;
+}
+
+const ANY_JSON = z.unknown().nonoptional();
+
+const SPECS = {
+	settings: { shape: new Map(Object.entries<z.ZodType>(SETTINGS)) },
+	preferences: { shape: ANY_JSON },
+	profiles: { shape: PROFILE, holdsRecords: true },
+	triggers: { shape: TRIGGER, holdsRecords: true },
+	aliases: { shape: ALIAS, holdsRecords: true },
+	timers: { shape: TIMER, holdsRecords: true },
+	plugins: { shape: PLUGIN, holdsRecords: true },
+	gauges: { shape: GAUGE, holdsRecords: true },
+	gauged_profiles: { shape: z.literal(true) },
+	variables: { shape: ANY_JSON, owners: ["profile_id"] },
+	plugin_variables: { shape: ANY_JSON, owners: ["profile_id", "plugin_id"] },
+	rooms: { shape: ROOM, owners: ["profile_id"], holdsRecords: true }
+} satisfies Record<string, TableSpec>;
+
+export type Table = keyof typeof SPECS;
+
+/** Everything that a player has saved. Loading, deleting a server, export and import all follow this list. */
+export const TABLES: Readonly<Record<Table, TableSpec>> = SPECS;
+
+export const TABLE_NAMES = Object.keys(TABLES) as Table[];
+
+export const PROFILE_TABLES = TABLE_NAMES.filter(table => TABLES[table].owners);
+
+export const START_UP_TABLES = TABLE_NAMES.filter(table => !TABLES[table].owners);
+
+export type Checked = { readonly value: unknown; readonly fault?: undefined } | { readonly fault: string };
+
+/** Gives the value without unknown fields, or else the path of the first field that doesn't fit. */
+export function checkShape(table: Table, key: string, value: unknown): Checked {
+	const { shape, holdsRecords } = TABLES[table];
+	const result = (shape instanceof Map ? shape.get(key) : shape)?.safeParse(value);
+	if (!result?.success) {
+		return { fault: result?.error.issues[0]!.path.join(".") || key };
+	}
+	return holdsRecords && (result.data as { id: string }).id !== key ? { fault: "id" } : { value: result.data };
+}
