@@ -16,6 +16,15 @@ allowBuilds:
 overrides:
   "@react-native/metro-config": 0.86.3
 
+# These expect Node's own modules, which a phone lacks.
+packageExtensions:
+  iconv-lite@0.7.3:
+    dependencies:
+      string_decoder: 1.4.0
+  safer-buffer:
+    dependencies:
+      buffer: 6.0.3
+
 patchedDependencies:
   "@shopify/flash-list@2.0.2": patches/@shopify__flash-list@2.0.2.patch
   fengari@0.1.5: patches/fengari@0.1.5.patch
