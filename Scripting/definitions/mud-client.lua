@@ -168,9 +168,14 @@ function print(...) end
 ---@field id string
 ---@field kind "canvas"|"html"|"text"
 ---@field title? string
----@field dock? "top"|"side"|"bottom"
+---@field dock? "top"|"side"|"bottom"|"overlay"
 ---@field height? number
+---@field width? number An overlay's width.
+---@field wrap? boolean False keeps a text widget's columns.
+---@field fontSize? number A text widget's, from 6 to 48.
 ---@field onTap? fun(tap: Tap)
+---@field onHold? fun(tap: Tap)
+---@field onSwipe? fun(tap: Tap, direction: "left"|"right"|"up"|"down")
 ---@field onResize? fun(width: number, height: number)
 
 ---@class Shape

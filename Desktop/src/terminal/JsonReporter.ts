@@ -6,7 +6,9 @@ import type { Reporter } from "./Reporter";
 function widgetFields({ pluginName, widget, content }: PlacedWidget): object {
 	const shown = content.get();
 	const body = shown.kind === "text" ? { text: shown.lines.map(line => line.content.text()).join("\n") } : shown;
-	return { plugin: pluginName, id: widget.id, kind: widget.kind, title: widget.title, dock: widget.dock, height: widget.height, ...body };
+	const { id, kind, title, dock, height, width, wrap, fontSize } = widget;
+	const options = { ...dock === "overlay" && { width }, ...!wrap && { wrap }, ...fontSize !== null && { fontSize } };
+	return { plugin: pluginName, id, kind, title, dock, height, ...options, ...body };
 }
 
 /** The `--json` format: one object a line. */

@@ -1,4 +1,5 @@
 import type { Widget } from "@mud-client/scripting/types/Widget";
+import { appearanceOf } from "@mud-client/scripting/widgets/WidgetModel";
 import type { PlacedWidget, ScriptOwner, SessionEvent } from "../types/Session";
 import type { Emitter } from "../utils/Emitter";
 import { Live } from "../utils/Live";
@@ -22,7 +23,7 @@ export class SessionWidgets {
 	constructor(private readonly order: RunOrder, private readonly events: Emitter<SessionEvent>) {}
 
 	changed(owner: ScriptOwner, widget: Widget): void {
-		const layout = [widget.dock, widget.height, widget.tappable, widget.title].join();
+		const layout = appearanceOf(widget);
 		let entry = this.entries.get(widget);
 		if (entry?.layout !== layout) {
 			const content = entry?.placed.content ?? new Live(() => widget.content());

@@ -1,7 +1,8 @@
 import { t } from "@mud-client/locales";
 import { seconds, type Seconds } from "@mud-client/protocol/utils/Time";
-import type { FailureEvent } from "@mud-client/scripting/types/PluginFailure";
+import type { FailureEvent, WidgetGesture } from "@mud-client/scripting/types/PluginFailure";
 import { splitLines } from "../automation/Templates";
+import { gestureFeed, readGesture } from "./Gestures";
 
 const MAX_WAIT = seconds(24 * 60 * 60);
 
@@ -9,7 +10,7 @@ export type FeedStep
 	= | { readonly kind: "line" | "prompt" | "input"; readonly text: string }
 		| { readonly kind: "gmcp"; readonly name: string; readonly body: string | null }
 		| { readonly kind: "wait"; readonly duration: Seconds }
-		| { readonly kind: "tap"; readonly widgetId: string; readonly targetId: string | null }
+		| WidgetGesture
 		| { readonly kind: "disconnect" | "connect" };
 
 export class FeedError extends Error {
@@ -49,7 +50,9 @@ function readStep(line: string): FeedStep | string {
 		case "wait":
 			return subject && !detail && Number(subject) >= 0 ? { kind: word, duration: seconds(Number(subject)) } : t("status:trial.waitUsage");
 		case "tap":
-			return subject ? { kind: word, widgetId: subject, targetId: detail.trim() || null } : t("status:trial.tapUsage");
+		case "hold":
+		case "swipe":
+			return readGesture(word, rest.trim()) ?? t(`status:trial.${word}Usage`);
 		case "disconnect":
 		case "connect":
 			return { kind: word };
@@ -110,7 +113,9 @@ export function feedFor(event: FailureEvent): string {
 		case "timer":
 			return `@wait ${event.seconds}`;
 		case "tap":
-			return `@tap ${event.widgetId} ${event.targetId ?? ""}`.trimEnd();
+		case "hold":
+		case "swipe":
+			return gestureFeed(event);
 		default:
 			return "";
 	}

@@ -3,24 +3,12 @@ import { COMMAND, OPTION } from "@mud-client/protocol/constants/Telnet";
 import { gmcpFrame } from "@mud-client/protocol/gmcp/GmcpCodec";
 import { commandFrame } from "@mud-client/protocol/telnet/Frames";
 import { encodeText } from "@mud-client/protocol/utils/TextCodec";
-import type { Widget } from "@mud-client/scripting/types/Widget";
-import { resolveShape } from "@mud-client/scripting/widgets/Geometry";
-import { DEFAULT_WIDTH } from "@mud-client/scripting/widgets/WidgetModel";
+import type { WidgetGesture } from "@mud-client/scripting/types/PluginFailure";
+import { unmeasuredSize } from "@mud-client/scripting/widgets/WidgetModel";
 import type { Session } from "../session/Session";
 import type { FeedStep } from "./Feed";
+import { performGesture } from "./Gestures";
 import { ScriptedTransport } from "./ScriptedTransport";
-
-/** Where a finger would land on this shape, or else the widget's middle. */
-function tapPoint(widget: Widget, targetId: string | null): { x: number; y: number } {
-	const content = widget.content();
-	const size = { width: DEFAULT_WIDTH, height: widget.height };
-	const target = content.kind === "canvas" ? content.shapes.findLast(shape => shape.id === targetId) : undefined;
-	const shape = target && resolveShape(target, size);
-	if (shape?.shape === "rect") {
-		return { x: shape.x + shape.w / 2, y: shape.y + shape.h / 2 };
-	}
-	return shape && "x" in shape ? { x: shape.x, y: shape.y } : { x: size.width / 2, y: size.height / 2 };
-}
 
 /** Plays the parts of the server, the player and the screen in a trial. */
 export class Stage {
@@ -47,7 +35,7 @@ export class Stage {
 	}
 
 	layOutWidgets(session: Session): void {
-		session.widgets.get().forEach(({ widget }) => widget.resize({ width: DEFAULT_WIDTH, height: widget.height }));
+		session.widgets.get().forEach(({ widget }) => widget.resize(unmeasuredSize(widget)));
 	}
 
 	async perform(step: FeedStep, session: Session): Promise<void> {
@@ -62,7 +50,9 @@ export class Stage {
 			case "input":
 				return session.submit(step.text);
 			case "tap":
-				return this.tap(session, step.widgetId, step.targetId);
+			case "hold":
+			case "swipe":
+				return this.touch(session, step);
 			case "disconnect":
 				return this.transport?.drop();
 			case "connect":
@@ -73,13 +63,9 @@ export class Stage {
 		}
 	}
 
-	private tap(session: Session, widgetId: string, id: string | null): void {
-		const widget = session.widgets.get().find(placed => placed.widget.id === widgetId)?.widget;
-		if (widget) {
-			widget.tap({ id, ...tapPoint(widget, id) });
-		}
-		else {
-			session.notice(t("status:trial.noWidget", { id: widgetId }));
+	private touch(session: Session, gesture: WidgetGesture): void {
+		if (!performGesture(session.widgets.get().map(placed => placed.widget), gesture)) {
+			session.notice(t("status:trial.noWidget", { id: gesture.widgetId }));
 		}
 	}
 }

@@ -1,5 +1,5 @@
 import { Arguments } from "../arguments/Arguments";
-import { aFunction, aLabel, aName, aTable, Complaint, expected, oneOf, quote, type Check } from "../arguments/Checks";
+import { aBoolean, aFunction, aLabel, aName, aNumber, aTable, Complaint, oneOf, quote, type Check } from "../arguments/Checks";
 import { STEP_COSTS } from "../plugin/Costs";
 import type { Runtime } from "../plugin/Runtime";
 import { ScriptError } from "../sandbox/Errors";
@@ -7,30 +7,42 @@ import { LuaFunction } from "../sandbox/values/LuaFunction";
 import { LuaTable } from "../sandbox/values/LuaTable";
 import type { LuaInput, LuaValue } from "../sandbox/values/Values";
 import { DOCKS, WIDGET_KINDS, type WidgetKind } from "../types/Widget";
-import { WidgetModel } from "../widgets/WidgetModel";
+import { WidgetModel, type WidgetOptions } from "../widgets/WidgetModel";
 import type { Call, Method } from "./Call";
 import { draw } from "./Draw";
 import { setHtml } from "./SetHtml";
 import { setText } from "./SetText";
 
-const MAX_HEIGHT = 2000;
+const SIZE_RANGE = { min: 1, max: 2000 };
+const FONT_SIZE_RANGE = { min: 6, max: 48 };
 
-const aHeight: Check<number> = value => {
-	if (typeof value !== "number") {
-		return expected("number", value);
-	}
-	return value > 0 ? Math.min(value, MAX_HEIGHT) : new Complaint("a number above 0 expected");
-};
+/** Sizes are often computed, so a positive one outside its range is brought into it. */
+function aSize({ min, max }: { min: number; max: number }): Check<number> {
+	return (value, sandbox) => {
+		const size = aNumber(value, sandbox);
+		if (size instanceof Complaint) {
+			return size;
+		}
+		return size > 0 ? Math.min(Math.max(size, min), max) : new Complaint("a number above 0 expected");
+	};
+}
 
 export const WIDGET_OPTIONS = {
 	id: aName,
 	kind: oneOf("kind", WIDGET_KINDS),
 	title: aLabel,
 	dock: oneOf("dock", DOCKS),
-	height: aHeight,
+	height: aSize(SIZE_RANGE),
+	width: aSize(SIZE_RANGE),
+	wrap: aBoolean,
+	fontSize: aSize(FONT_SIZE_RANGE),
 	onTap: aFunction,
+	onHold: aFunction,
+	onSwipe: aFunction,
 	onResize: aFunction
 };
+
+const TEXT_ONLY_OPTIONS = ["wrap", "fontSize"] as const;
 
 const CONTENT_METHODS: Readonly<Record<WidgetKind, string>> = { canvas: "draw", text: "setText", html: "setHtml" };
 
@@ -70,6 +82,13 @@ function createHandle(model: WidgetModel, runtime: Runtime): LuaTable {
 	return handle;
 }
 
+function checkOptionsSuit(kind: WidgetKind, options: WidgetOptions, args: Arguments): void {
+	const misplaced = kind === "text" ? undefined : TEXT_ONLY_OPTIONS.find(name => options[name] !== undefined);
+	if (misplaced) {
+		throw args.error(1, `option '${misplaced}' needs a widget of kind 'text', and this one is '${kind}'`);
+	}
+}
+
 export const widget: Call = (args, runtime) => {
 	args.required(1, aTable);
 	const { id, kind, ...options } = args.options(1, WIDGET_OPTIONS);
@@ -82,12 +101,14 @@ export const widget: Call = (args, runtime) => {
 		if (kind !== undefined && kind !== existing.model.kind) {
 			throw args.error(1, `the widget ${quote(id)} is of kind '${existing.model.kind}': remove it first`);
 		}
+		checkOptionsSuit(existing.model.kind, options, args);
 		existing.model.configure(options, false);
 		return [existing.handle];
 	}
 	if (kind === undefined) {
 		throw args.error(1, "option 'kind': string expected, got nil");
 	}
+	checkOptionsSuit(kind, options, args);
 	const model = new WidgetModel(runtime, id, kind);
 	const handle = createHandle(model, runtime);
 	widgets.set(id, { model, handle });

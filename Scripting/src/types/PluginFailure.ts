@@ -1,3 +1,10 @@
+import type { SwipeDirection } from "./Widget";
+
+export type WidgetGesture = { readonly widgetId: string; readonly targetId: string | null } & (
+	| { readonly kind: "tap" | "hold" }
+	| { readonly kind: "swipe"; readonly direction: SwipeDirection }
+);
+
 /** What a plugin was handling when it failed. */
 export type FailureEvent
 	= | { readonly kind: "load" }
@@ -5,7 +12,7 @@ export type FailureEvent
 		| { readonly kind: "input"; readonly text: string }
 		| { readonly kind: "message"; readonly name: string; readonly body: string | null }
 		| { readonly kind: "timer"; readonly seconds: number }
-		| { readonly kind: "tap"; readonly widgetId: string; readonly targetId: string | null }
+		| WidgetGesture
 		| { readonly kind: "resize"; readonly widgetId: string };
 
 export interface PluginFailure {

@@ -1,10 +1,13 @@
 import type { StyledText } from "@mud-client/protocol/ansi/StyledText";
 
 export const WIDGET_KINDS = ["canvas", "html", "text"] as const;
-export const DOCKS = ["top", "side", "bottom"] as const;
+export const DOCKS = ["top", "side", "bottom", "overlay"] as const;
+export const SWIPE_DIRECTIONS = ["left", "right", "up", "down"] as const;
 
 export type WidgetKind = typeof WIDGET_KINDS[number];
 export type Dock = typeof DOCKS[number];
+export type EdgeDock = Exclude<Dock, "overlay">;
+export type SwipeDirection = typeof SWIPE_DIRECTIONS[number];
 
 /** Points, or a share of the widget. */
 export type Length = number | `${number}%`;
@@ -65,12 +68,27 @@ export interface Widget {
 	readonly title: string;
 	readonly dock: Dock;
 	readonly height: number;
+
+	/** Only an overlay has a width of its own. */
+	readonly width: number;
+
+	/** False for text that keeps its columns. */
+	readonly wrap: boolean;
+
+	/** Null where text takes the player's size. */
+	readonly fontSize: number | null;
+
+	/** Whether the plugin has a handler for each gesture. */
 	readonly tappable: boolean;
+	readonly holdable: boolean;
+	readonly swipeable: boolean;
 
 	/** What to show now. It is the same object until the content changes, and its HTML is sanitised. */
 	content(): WidgetContent;
 
-	/** These two run the plugin's handlers, each as an event of its own. */
+	/** These run the plugin's handlers, each as an event of its own. */
 	tap(tap: Tap): void;
+	hold(tap: Tap): void;
+	swipe(start: Tap, direction: SwipeDirection): void;
 	resize(size: WidgetSize): void;
 }

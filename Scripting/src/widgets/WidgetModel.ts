@@ -3,11 +3,13 @@ import { STEP_COSTS } from "../plugin/Costs";
 import { Registration } from "../plugin/Registration";
 import type { Runtime } from "../plugin/Runtime";
 import type { LuaFunction } from "../sandbox/values/LuaFunction";
-import type { Dock, Tap, Widget, WidgetContent, WidgetKind, WidgetSize } from "../types/Widget";
+import type { LuaInput } from "../sandbox/values/Values";
+import type { WidgetGesture } from "../types/PluginFailure";
+import type { Dock, SwipeDirection, Tap, Widget, WidgetContent, WidgetKind, WidgetSize } from "../types/Widget";
 import { TextLog } from "./TextLog";
 
-/** The width of a widget that no screen has measured. */
-export const DEFAULT_WIDTH = 360;
+const DEFAULT_DOCK_WIDTH = 360;
+const DEFAULT_OVERLAY_WIDTH = 160;
 const DEFAULT_HEIGHT = 120;
 
 /** A resize that this many `onResize` handlers in a row brought about calls no further one, so they can't loop. */
@@ -19,21 +21,20 @@ const EMPTY_CONTENT: Readonly<Record<WidgetKind, WidgetContent>> = {
 	text: { kind: "text", lines: [] }
 };
 
-export interface WidgetOptions {
-	readonly title?: string;
-	readonly dock?: Dock;
-	readonly height?: number;
-	readonly onTap?: LuaFunction;
-	readonly onResize?: LuaFunction;
+const HANDLER_NAMES = ["onTap", "onHold", "onSwipe", "onResize"] as const;
+
+type HandlerName = typeof HANDLER_NAMES[number];
+
+export type WidgetOptions = Partial<Pick<Widget, "title" | "dock" | "height" | "width" | "wrap" | "fontSize"> & Record<HandlerName, LuaFunction>>;
+
+/** The size of a widget that no screen has measured. */
+export function unmeasuredSize({ dock, width, height }: Widget): WidgetSize {
+	return { width: dock === "overlay" ? width : DEFAULT_DOCK_WIDTH, height };
 }
 
-function swapHandler(current: LuaFunction | null, next: LuaFunction | undefined): LuaFunction | null {
-	if (!next) {
-		return current;
-	}
-	current?.release();
-	next.hold();
-	return next;
+/** A text that differs whenever an option that the screen depends on does. */
+export function appearanceOf({ dock, height, width, wrap, fontSize, tappable, holdable, swipeable, title }: Widget): string {
+	return [dock, height, width, wrap, fontSize, tappable, holdable, swipeable, title].join();
 }
 
 /** A widget's options, content and handlers. Content is built when it is read, so updates between two paints cost little. */
@@ -48,12 +49,16 @@ export class WidgetModel implements Widget {
 
 	height = DEFAULT_HEIGHT;
 
+	width = DEFAULT_OVERLAY_WIDTH;
+
+	wrap = true;
+
+	fontSize: number | null = null;
+
 	/** The page before sanitising, so that setting the same one again can be skipped. */
 	htmlSource = "";
 
-	private onTap: LuaFunction | null = null;
-
-	private onResize: LuaFunction | null = null;
+	private readonly handlers = new Map<HandlerName, LuaFunction>();
 
 	private measured: WidgetSize | null = null;
 
@@ -73,11 +78,19 @@ export class WidgetModel implements Widget {
 	}
 
 	get tappable(): boolean {
-		return this.onTap !== null;
+		return this.handlers.has("onTap");
+	}
+
+	get holdable(): boolean {
+		return this.handlers.has("onHold");
+	}
+
+	get swipeable(): boolean {
+		return this.handlers.has("onSwipe");
 	}
 
 	size(): WidgetSize {
-		return this.measured ?? { width: DEFAULT_WIDTH, height: this.height };
+		return this.measured ?? unmeasuredSize(this);
 	}
 
 	content(): WidgetContent {
@@ -88,16 +101,21 @@ export class WidgetModel implements Widget {
 	}
 
 	/** Changes the options that are given. */
-	configure({ title = this.title, dock = this.dock, height = this.height, onTap, onResize }: WidgetOptions, isNew: boolean): void {
-		const moves = dock !== this.dock || height !== this.height;
-		const looksDifferent = isNew || moves || title !== this.title || (onTap !== undefined && !this.tappable);
+	configure(options: WidgetOptions, isNew: boolean): void {
+		const { title = this.title, dock = this.dock, height = this.height, width = this.width, wrap = this.wrap, fontSize = this.fontSize } = options;
+		const before = appearanceOf(this);
+		const moves = dock !== this.dock || height !== this.height || width !== this.width;
 		this.resizeDepth = moves ? this.runtime.resizeDepth : this.resizeDepth;
-		this.title = title;
-		this.dock = dock;
-		this.height = height;
-		this.onTap = swapHandler(this.onTap, onTap);
-		this.onResize = swapHandler(this.onResize, onResize);
-		if (looksDifferent) {
+		Object.assign(this, { title, dock, height, width, wrap, fontSize });
+		for (const name of HANDLER_NAMES) {
+			const handler = options[name];
+			if (handler) {
+				this.handlers.get(name)?.release();
+				handler.hold();
+				this.handlers.set(name, handler);
+			}
+		}
+		if (isNew || appearanceOf(this) !== before) {
 			this.announce();
 		}
 	}
@@ -111,11 +129,15 @@ export class WidgetModel implements Widget {
 	}
 
 	tap({ id, x, y }: Tap): void {
-		this.runtime.handle({}, {
-			script: this.registration.script,
-			work: () => void this.onTap?.call([{ id, x, y }]),
-			describe: () => ({ kind: "tap", widgetId: this.id, targetId: id })
-		});
+		this.report({ kind: "tap", widgetId: this.id, targetId: id }, "onTap", [{ id, x, y }]);
+	}
+
+	hold({ id, x, y }: Tap): void {
+		this.report({ kind: "hold", widgetId: this.id, targetId: id }, "onHold", [{ id, x, y }]);
+	}
+
+	swipe({ id, x, y }: Tap, direction: SwipeDirection): void {
+		this.report({ kind: "swipe", widgetId: this.id, targetId: id, direction }, "onSwipe", [{ id, x, y }, direction]);
 	}
 
 	resize({ width, height }: WidgetSize): void {
@@ -125,16 +147,24 @@ export class WidgetModel implements Widget {
 		const depth = this.resizeDepth;
 		this.resizeDepth = 0;
 		this.measured = { width, height };
-		if (this.onResize && depth < MAX_RESIZE_DEPTH) {
+		if (this.handlers.has("onResize") && depth < MAX_RESIZE_DEPTH) {
 			this.runtime.handle({}, {
 				script: this.registration.script,
 				work: () => {
 					this.runtime.resizeDepth = depth + 1;
-					this.onResize?.call([width, height]);
+					this.handlers.get("onResize")?.call([width, height]);
 				},
 				describe: () => ({ kind: "resize", widgetId: this.id })
 			});
 		}
+	}
+
+	private report(gesture: WidgetGesture, name: HandlerName, values: LuaInput[]): void {
+		this.runtime.handle({}, {
+			script: this.registration.script,
+			work: () => void this.handlers.get(name)?.call(values),
+			describe: () => gesture
+		});
 	}
 
 	private announce(): void {
@@ -146,10 +176,8 @@ export class WidgetModel implements Widget {
 
 	private discard(): void {
 		this.registration.script.host.widgetRemoved(this);
-		this.onTap?.release();
-		this.onResize?.release();
-		this.onTap = null;
-		this.onResize = null;
+		this.handlers.forEach(handler => handler.release());
+		this.handlers.clear();
 		this.releaseContent?.();
 		this.log.clear();
 		this.htmlSource = "";

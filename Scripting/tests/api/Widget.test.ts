@@ -28,6 +28,29 @@ describe("widget", () => {
 		expect([host.content("w")?.kind, host.failure]).toEqual(["canvas", undefined]);
 	});
 
+	it("takes an overlay's width and a text's columns and size, within their ranges", () => {
+		const host = start(`print(widget{id = "w", kind = "text", dock = "overlay", width = 1e9, height = 40, wrap = false, fontSize = 2}:size())`);
+		expect(host.widgets.get("w")).toMatchObject({ dock: "overlay", width: 2000, wrap: false, fontSize: 6 });
+		expect(host.printed).toEqual(["2000\t40"]);
+	});
+
+	it.each([
+		[`kind = "canvas", wrap = false`, "option 'wrap' needs a widget of kind 'text', and this one is 'canvas'"],
+		[`kind = "text", fontSize = 0 / 0`, "option 'fontSize': a number above 0 expected"],
+		[`kind = "text", width = "wide"`, "option 'width': number expected, got string"]
+	])("refuses %s", (options, reason) => {
+		expect(start(`widget{id = "w", ${options}}`).failure?.message).toContain(reason);
+	});
+
+	it("reports holds and swipes, and names the one that failed", () => {
+		const host = start(`widget{id = "w", kind = "canvas", onHold = function(tap) print(tap.id, tap.x) end, onSwipe = function(tap, way) error(way .. tap.y) end}`);
+		const widget = host.widgets.get("w")!;
+		widget.hold({ id: "go", x: 1, y: 2 });
+		widget.swipe({ id: null, x: 1, y: 2 }, "up");
+		expect(host.printed).toEqual(["go\t1"]);
+		expect(host.failures).toMatchObject([{ message: "up2", event: { kind: "swipe", widgetId: "w", direction: "up" } }]);
+	});
+
 	it("reports taps and sizes, each as an event", () => {
 		const host = start(`
 			local w

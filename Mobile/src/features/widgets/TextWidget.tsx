@@ -5,12 +5,12 @@ import { LineList } from "@/components/list/LineList";
 import { useClient } from "@/hooks/UseClient";
 import { useLive } from "@/hooks/UseLive";
 import { SPACE } from "@/theme/Tokens";
-import { TapArea } from "./TapArea";
+import { takesTouches, TapArea } from "./TapArea";
 
 export function TextWidget({ widget, lines }: { widget: Widget; lines: readonly WidgetLine[] }): ReactNode {
 	const { fontSize } = useLive(useClient().library.settings);
 	const list = <View style={styles.padded}><LineList label={widget.title} lines={lines} fontSize={fontSize} fromTop /></View>;
-	return widget.tappable ? <TapArea accessible={false} onTap={point => widget.tap({ id: null, ...point })}>{list}</TapArea> : list;
+	return takesTouches(widget) ? <TapArea accessible={false} widget={widget}>{list}</TapArea> : list;
 }
 
 const styles = StyleSheet.create({

@@ -7,6 +7,7 @@ import { shareArea } from "./docks/DockLayout";
 import { DockView } from "./docks/DockView";
 import { useDock } from "./docks/UseDock";
 import { RestrictedBanner } from "./html/RestrictedBanner";
+import { Overlays } from "./overlays/Overlays";
 
 /** Surrounds a session's output with its plugins' widgets. The output keeps its place in the tree as docks come and go. */
 export function WidgetDocks({ session, children }: { session: Session; children: ReactNode }): ReactNode {
@@ -16,6 +17,7 @@ export function WidgetDocks({ session, children }: { session: Session; children:
 	const top = useDock("top", widgets, area);
 	const side = useDock("side", widgets, area);
 	const bottom = useDock("bottom", widgets, area);
+	const floating = widgets.filter(({ widget }) => widget.dock === "overlay");
 	const sizes = shareArea(area, { top: top.wanted, side: side.wanted, bottom: bottom.wanted });
 	return (
 		<View style={styles.fill}>
@@ -23,7 +25,10 @@ export function WidgetDocks({ session, children }: { session: Session; children:
 			<View testID="docks" style={styles.fill} onLayout={event => setArea(event.nativeEvent.layout)}>
 				{sizes.top !== null && <DockView state={top} size={sizes.top} />}
 				<View style={styles.middle}>
-					<View testID="dock-centre" style={styles.fill}>{children}</View>
+					<View testID="dock-centre" style={styles.fill}>
+						{children}
+						{floating.length > 0 && <Overlays widgets={floating} />}
+					</View>
 					{sizes.side !== null && <DockView state={side} size={sizes.side} />}
 				</View>
 				{sizes.bottom !== null && <DockView state={bottom} size={sizes.bottom} />}

@@ -12,7 +12,7 @@ import { WidgetPanel } from "./WidgetPanel";
 export function WidgetView({ placed }: { placed: PlacedWidget }): ReactNode {
 	return (
 		<ThemeProvider dark>
-			<View style={styles.card}>
+			<View style={[styles.card, placed.widget.dock === "overlay" && { width: placed.widget.width, maxWidth: "100%" }]}>
 				{placed.widget.kind === "html" && <RestrictedBanner />}
 				<View style={{ height: CAPTION_HEIGHT + placed.widget.height }}><WidgetPanel placed={placed} captioned /></View>
 			</View>

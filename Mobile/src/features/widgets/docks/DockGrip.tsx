@@ -1,12 +1,12 @@
 import { t } from "@mud-client/locales";
-import type { Dock } from "@mud-client/scripting/types/Widget";
+import type { EdgeDock } from "@mud-client/scripting/types/Widget";
 import { type KeyboardEvent, type ReactNode, useRef } from "react";
 import { Platform, type StyleProp, View, type ViewStyle } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { webStyle } from "@/utils/WebStyle";
 
 interface Props {
-	dock: Dock;
+	dock: EdgeDock;
 	size: number;
 
 	/** `from` is the size when this drag or step began. */

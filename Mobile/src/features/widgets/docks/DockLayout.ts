@@ -1,6 +1,6 @@
-import type { Dock, Widget, WidgetSize } from "@mud-client/scripting/types/Widget";
+import type { EdgeDock, Widget, WidgetSize } from "@mud-client/scripting/types/Widget";
 
-export const BAR_THICKNESS = { top: 24, side: 18, bottom: 24 } as const satisfies Record<Dock, number>;
+export const BAR_THICKNESS = { top: 24, side: 18, bottom: 24 } as const satisfies Record<EdgeDock, number>;
 export const CAPTION_HEIGHT = 22;
 export const DIVIDER = 1;
 
@@ -94,7 +94,7 @@ export function wantedSize(usual: number, { collapsed, extra }: DockPreference):
  * Shares the area between the docks, after the output has had its minimum. `wanted` is null for a dock without widgets.
  * Each result leaves out the dock's bar, and is null where even that is not shown.
  */
-export function shareArea(area: WidgetSize, wanted: Record<Dock, number | null>): Record<Dock, number | null> {
+export function shareArea(area: WidgetSize, wanted: Record<EdgeDock, number | null>): Record<EdgeDock, number | null> {
 	const bars = (wanted.top === null ? 0 : BAR_THICKNESS.top) + (wanted.bottom === null ? 0 : BAR_THICKNESS.bottom);
 	const room = Math.floor(area.height - Math.max(MIN_OUTPUT.height, area.height * MIN_OUTPUT.heightShare) - bars);
 	const share = (own: number | null, other: number | null): number | null => {

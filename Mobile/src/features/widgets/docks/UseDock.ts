@@ -1,11 +1,11 @@
 import type { PlacedWidget } from "@mud-client/engine/types/Session";
-import type { Dock, WidgetSize } from "@mud-client/scripting/types/Widget";
+import type { EdgeDock, WidgetSize } from "@mud-client/scripting/types/Widget";
 import { useWindowShape } from "@/hooks/UseWindowShape";
 import { columnHeight, dealColumns, type DockPreference, usualSideWidth, wantedSize } from "./DockLayout";
 import { useDockPreference } from "./UseDockPreference";
 
 export interface DockState {
-	readonly dock: Dock;
+	readonly dock: EdgeDock;
 	readonly widgets: readonly PlacedWidget[];
 	readonly columns: readonly PlacedWidget[][];
 
@@ -21,7 +21,7 @@ export interface DockState {
 	readonly setPreference: (preference: DockPreference) => void;
 }
 
-export function useDock(dock: Dock, all: readonly PlacedWidget[], area: WidgetSize): DockState {
+export function useDock(dock: EdgeDock, all: readonly PlacedWidget[], area: WidgetSize): DockState {
 	const [preference, setPreference] = useDockPreference(dock);
 	const { wide, short } = useWindowShape();
 	const widgets = all.filter(({ widget }) => widget.dock === dock);

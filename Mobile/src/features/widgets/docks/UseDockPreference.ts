@@ -1,11 +1,11 @@
 import { isJsonObject } from "@mud-client/protocol/types/Json";
-import type { Dock } from "@mud-client/scripting/types/Widget";
+import type { EdgeDock } from "@mud-client/scripting/types/Widget";
 import { useState } from "react";
 import { useClient } from "@/hooks/UseClient";
 import type { DockPreference } from "./DockLayout";
 
 /** How the player left a dock, remembered across sessions and restarts. */
-export function useDockPreference(dock: Dock): [DockPreference, (preference: DockPreference) => void] {
+export function useDockPreference(dock: EdgeDock): [DockPreference, (preference: DockPreference) => void] {
 	const { preferences } = useClient().library;
 	const key = `dock.${dock}`;
 	const [preference, setPreference] = useState<DockPreference>(() => {

@@ -1,10 +1,9 @@
-import type { Tap } from "@mud-client/scripting/types/Widget";
+import type { Widget } from "@mud-client/scripting/types/Widget";
 
 export interface FrameProps {
-	title: string;
+	widget: Widget;
 
 	/** Already sanitised. */
 	html: string;
-	onTap: (tap: Tap) => void;
 	onLoad: () => void;
 }

@@ -1,8 +1,8 @@
-import { actionOf } from "@mud-client/scripting/html/Actions";
 import morphdom from "morphdom";
-import { type ReactNode, type SyntheticEvent, useEffect, useEffectEvent, useLayoutEffect, useState } from "react";
+import { type ReactNode, type SyntheticEvent, useEffect, useLayoutEffect, useState } from "react";
 import type { FrameProps } from "./FrameProps";
 import { pageFor } from "./Page";
+import { watchGestures } from "./PageGestures";
 import { reportFault } from "./WebEngine";
 
 const EMPTY_PAGE = pageFor("");
@@ -24,7 +24,7 @@ function update(page: Document, html: string): void {
 }
 
 /** The frame loads once and runs no script. It shares the app's origin only so that the app can fill it and hear its clicks. */
-export function HtmlFrame({ title, html, onTap, onLoad }: FrameProps): ReactNode {
+export function HtmlFrame({ widget, html, onLoad }: FrameProps): ReactNode {
 	const [page, setPage] = useState<Document | null>(null);
 
 	useLayoutEffect(() => {
@@ -33,22 +33,11 @@ export function HtmlFrame({ title, html, onTap, onLoad }: FrameProps): ReactNode
 		}
 	}, [page, html]);
 
-	const followLink = useEffectEvent((event: MouseEvent) => {
-		const link = (event.target as Element).closest("a");
-		if (link) {
-			event.preventDefault();
-			const id = actionOf(link.getAttribute("href") ?? "");
-			if (id !== null) {
-				onTap({ id, x: event.clientX, y: event.clientY });
-			}
-		}
-	});
+	useEffect(() => page ? watchGestures(page, widget) : undefined, [page, widget]);
 
 	useEffect(() => {
-		const listener = (event: MouseEvent): void => followLink(event);
-		page?.addEventListener("click", listener);
-		return () => page?.removeEventListener("click", listener);
-	}, [page]);
+		page?.documentElement.style.setProperty("touch-action", widget.swipeable ? "pan-y" : "auto");
+	}, [page, widget.swipeable]);
 
 	function open({ currentTarget: { contentDocument } }: SyntheticEvent<HTMLIFrameElement>): void {
 		// A frame that the browser blocked still loads, with an error page that is not ours.
@@ -61,5 +50,5 @@ export function HtmlFrame({ title, html, onTap, onLoad }: FrameProps): ReactNode
 		}
 	}
 
-	return <iframe title={title} sandbox="allow-same-origin" srcDoc={EMPTY_PAGE} onLoad={open} style={FRAME_STYLE} />;
+	return <iframe title={widget.title} sandbox="allow-same-origin" srcDoc={EMPTY_PAGE} onLoad={open} style={FRAME_STYLE} />;
 }

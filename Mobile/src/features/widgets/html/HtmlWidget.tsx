@@ -1,7 +1,8 @@
-import type { Tap, Widget } from "@mud-client/scripting/types/Widget";
+import type { Widget } from "@mud-client/scripting/types/Widget";
 import { type ReactNode, useEffect, useState } from "react";
 import { ErrorBoundary } from "react-error-boundary";
 import { StyleSheet, View } from "react-native";
+import { GestureArea } from "../gestures/GestureArea";
 import type { FrameProps } from "./FrameProps";
 import { HtmlFrame } from "./HtmlFrame";
 import { PlainHtmlView } from "./PlainHtmlView";
@@ -31,16 +32,15 @@ function WatchedFrame(props: Omit<FrameProps, "onLoad">): ReactNode {
 /** A page in the web engine, or its plain text where that is restricted. A slow engine keeps loading, unseen. */
 export function HtmlWidget({ widget, html }: { widget: Widget; html: string }): ReactNode {
 	const restriction = useRestriction();
-	const onTap = (tap: Tap): void => widget.tap(tap);
 	return (
-		<>
+		<GestureArea widget={widget} tapAt={point => ({ id: null, ...point })}>
 			{(restriction === null || restriction === "slow") && (
 				<View collapsable={false} aria-hidden={restriction !== null} style={[StyleSheet.absoluteFill, restriction !== null && styles.unseen]}>
-					<WatchedFrame title={widget.title} html={html} onTap={onTap} />
+					<WatchedFrame widget={widget} html={html} />
 				</View>
 			)}
-			{restriction !== null && <PlainHtmlView html={html} onTap={onTap} />}
-		</>
+			{restriction !== null && <PlainHtmlView html={html} onTap={tap => widget.tap(tap)} />}
+		</GestureArea>
 	);
 }
 

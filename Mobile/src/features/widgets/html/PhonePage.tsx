@@ -23,14 +23,14 @@ function decodeId(id: string): string {
 }
 
 /** One web view, with scripts off and nowhere to go. */
-export function PhonePage({ title, html, onTap, onLoad }: FrameProps): ReactNode {
+export function PhonePage({ widget, html, onLoad }: FrameProps): ReactNode {
 	const [restarts, setRestarts] = useState(0);
 	const source = useMemo(() => ({ html: pageFor(html) }), [html]);
 
 	function mayLoad({ url }: ShouldStartLoadRequest): boolean {
 		const id = actionOf(url);
 		if (id !== null) {
-			onTap({ id: decodeId(id), x: 0, y: 0 });
+			widget.tap({ id: decodeId(id), x: 0, y: 0 });
 		}
 		return url === OWN_ADDRESS;
 	}
@@ -48,7 +48,7 @@ export function PhonePage({ title, html, onTap, onLoad }: FrameProps): ReactNode
 	return (
 		<WebView
 			key={restarts}
-			aria-label={title}
+			aria-label={widget.title}
 			source={source}
 			originWhitelist={EVERY_ORIGIN}
 			onShouldStartLoadWithRequest={mayLoad}
