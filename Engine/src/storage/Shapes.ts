@@ -2,6 +2,7 @@ import { z } from "zod";
 import { ENCODINGS } from "@mud-client/protocol/types/Encoding";
 import { milliseconds, seconds } from "@mud-client/protocol/utils/Time";
 import type { FailureEvent, PluginFailure } from "@mud-client/scripting/types/PluginFailure";
+import { SWIPE_DIRECTIONS } from "@mud-client/scripting/types/Widget";
 import { TRIGGER_ACTIONS, type Alias, type GaugeBar, type Plugin, type Profile, type Room, type Rule, type Settings, type Timer, type Trigger } from "../types/Records";
 
 // A stored row that doesn't fit its shape is set aside, so a shape asks only for what the code needs to run.
@@ -39,13 +40,17 @@ export const ALIAS = shapeOf<Alias>({ ...RULE, pattern: text, isRegex: flag });
 
 export const TIMER = shapeOf<Timer>({ ...RULE, name: text, intervalSec: duration, repeat: flag });
 
+const GESTURE = { widgetId: text, targetId: text.nullable() };
+
 const FAILURE_EVENTS: { [Event in FailureEvent as Event["kind"]]: Fields<Omit<Event, "kind">> } = {
 	load: {},
 	line: { ansi: text, prompt: flag },
 	input: { text },
 	message: { name: text, body: text.nullable() },
 	timer: { seconds: number },
-	tap: { widgetId: text, targetId: text.nullable() },
+	tap: GESTURE,
+	hold: GESTURE,
+	swipe: { ...GESTURE, direction: z.enum(SWIPE_DIRECTIONS) },
 	resize: { widgetId: text }
 };
 

@@ -3,3 +3,9 @@ declare module "*.wasm" {
 	const url: string;
 	export default url;
 }
+
+declare module "*.ttf" {
+	/** Metro's reference to the file. */
+	const asset: number;
+	export default asset;
+}

@@ -1,11 +1,10 @@
-import { JetBrainsMono_400Regular } from "@expo-google-fonts/jetbrains-mono/400Regular";
-import { JetBrainsMono_400Regular_Italic } from "@expo-google-fonts/jetbrains-mono/400Regular_Italic";
-import { JetBrainsMono_700Bold } from "@expo-google-fonts/jetbrains-mono/700Bold";
+import regular from "dejavu-fonts-ttf/ttf/DejaVuSansMono.ttf";
+import bold from "dejavu-fonts-ttf/ttf/DejaVuSansMono-Bold.ttf";
+import italic from "dejavu-fonts-ttf/ttf/DejaVuSansMono-Oblique.ttf";
 import { FONTS } from "./Tokens";
 
-/** Each weight is imported by its own path, because the package's index would bundle all sixteen. */
-export const FONT_FILES = {
-	[FONTS.mono]: JetBrainsMono_400Regular,
-	[FONTS.monoBold]: JetBrainsMono_700Bold,
-	[FONTS.monoItalic]: JetBrainsMono_400Regular_Italic
-};
+/**
+ * A phone can't turn ligatures off, and they would redraw `->` and `##` in maps, so the font is one that has none for Latin text.
+ * Each file carries its licence, Bitstream Vera's, in its name table.
+ */
+export const FONT_FILES = { [FONTS.mono]: regular, [FONTS.monoBold]: bold, [FONTS.monoItalic]: italic };

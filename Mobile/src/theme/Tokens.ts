@@ -5,13 +5,12 @@ export const RADIUS = { row: 8, card: 10, dialog: 12, pill: 999 } as const;
 export const TOUCH_TARGET = 44;
 export const SHADOW = { card: "0 1px 3px rgba(0, 0, 0, 0.14)", raised: "0 4px 16px rgba(0, 0, 0, 0.3)" } as const;
 
-export const FONTS = { mono: "JetBrainsMono", monoBold: "JetBrainsMono-Bold", monoItalic: "JetBrainsMono-Italic" } as const;
+export const FONTS = { mono: "DejaVuSansMono", monoBold: "DejaVuSansMono-Bold", monoItalic: "DejaVuSansMono-Oblique" } as const;
 
-/** Ligatures would redraw `->` and `==` in maps and in code. */
-export const MONOSPACE: TextStyle = { fontFamily: FONTS.mono, fontVariant: ["no-contextual", "no-common-ligatures"] };
+export const MONOSPACE: TextStyle = { fontFamily: FONTS.mono };
 
-/** As shares of the font size: every glyph's width, and how far the baseline lies below the middle of a capital. */
-export const MONO_METRICS = { advance: 0.6, baselineDrop: 0.365 } as const;
+/** As shares of the font size: every glyph's width, how far the baseline lies below the middle of a capital, and a box-drawing glyph's height. */
+export const MONO_METRICS = { advance: 1233 / 2048, baselineDrop: 0.365, boxHeight: 1.188 } as const;
 
 export const TYPE = {
 	title: { fontSize: 24, lineHeight: 30, fontWeight: "700" },

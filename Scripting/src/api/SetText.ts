@@ -15,5 +15,5 @@ export const setText: Method = (widget, args, { sandbox }) => {
 	if (append || text !== "") {
 		widget.log.append(StyledText.parse(text));
 	}
-	widget.show(() => ({ kind: "text", lines: widget.log.lines() }), 0);
+	widget.show(() => ({ kind: "text", lines: widget.log.lines(), edition: widget.log.edition, appended: append }), 0);
 };

@@ -51,7 +51,9 @@ export interface WidgetLine {
 
 export type WidgetContent
 	= | { readonly kind: "canvas"; readonly shapes: readonly Shape[]; readonly label: string | null }
-		| { readonly kind: "text"; readonly lines: readonly WidgetLine[] }
+
+		/** `edition` rises each time the text is replaced, and `appended` tells whether the last change added to it. */
+		| { readonly kind: "text"; readonly lines: readonly WidgetLine[]; readonly edition: number; readonly appended: boolean }
 		| { readonly kind: "html"; readonly html: string };
 
 export interface Tap {

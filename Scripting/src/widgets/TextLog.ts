@@ -8,6 +8,9 @@ const MAX_LINES = 2000;
 
 /** A text widget's last lines, each counted as the plugin's memory while it is kept. */
 export class TextLog {
+	/** How many times it has been cleared. */
+	edition = 0;
+
 	/** By line id, since dropping an array's first item is slow without a JIT. */
 	private readonly entries = new Map<number, { readonly line: WidgetLine; readonly release: Cancel }>();
 
@@ -29,6 +32,7 @@ export class TextLog {
 	}
 
 	clear(): void {
+		this.edition++;
 		this.dropOldest(this.entries.size);
 	}
 

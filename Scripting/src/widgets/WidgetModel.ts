@@ -18,7 +18,7 @@ const MAX_RESIZE_DEPTH = 3;
 const EMPTY_CONTENT: Readonly<Record<WidgetKind, WidgetContent>> = {
 	canvas: { kind: "canvas", shapes: [], label: null },
 	html: { kind: "html", html: "" },
-	text: { kind: "text", lines: [] }
+	text: { kind: "text", lines: [], edition: 0, appended: false }
 };
 
 const HANDLER_NAMES = ["onTap", "onHold", "onSwipe", "onResize"] as const;

@@ -1,6 +1,6 @@
 import { readFileSync } from "node:fs";
 
-const FONT = "node_modules/@expo-google-fonts/jetbrains-mono/400Regular/JetBrainsMono_400Regular.ttf";
+const FONT = "node_modules/dejavu-fonts-ttf/ttf/DejaVuSansMono.ttf";
 const WASM = "node_modules/canvaskit-wasm/bin/full/canvaskit.wasm";
 
 /** Await this before anything imports Skia. */
