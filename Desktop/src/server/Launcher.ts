@@ -42,21 +42,28 @@ export async function startLauncher({ port, webFolder, dataFolder, keychain }: L
 	const services = new PageServices(keychain, new CopyFolder(join(dataFolder, "copies")));
 	const bridges = new WebSocketServer({ noServer: true, maxPayload: MAX_MESSAGE_BYTES });
 
-	server.on("request", (request: IncomingMessage, response: ServerResponse) => {
+	async function answer(request: IncomingMessage, response: ServerResponse): Promise<void> {
 		const url = gate.locate(request);
 		if (url && !url.pathname.startsWith(LAUNCHER_PREFIX)) {
 			files(request, response);
 		}
 		else if (url && gate.admits(request, url)) {
-			services.answer(request, url).then(
-				body => reply(response, 200, body),
-				(error: unknown) => reply(response, error instanceof Refusal ? error.status : 500)
-			);
+			reply(response, 200, await services.answer(request, url));
 		}
 		else {
 			reply(response, 403, t("platform:stopped.noLink.body"));
 		}
-	});
+	}
+
+	// Every game ends with the launcher, so a request that fails must end only itself.
+	server.on("request", (request: IncomingMessage, response: ServerResponse) => void answer(request, response).catch((error: unknown) => {
+		if (response.headersSent) {
+			response.destroy();
+		}
+		else {
+			reply(response, error instanceof Refusal ? error.status : 500, error instanceof Refusal ? error.message : "");
+		}
+	}));
 
 	server.on("upgrade", (request, socket, head) => {
 		const url = gate.locate(request);

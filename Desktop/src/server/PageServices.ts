@@ -13,8 +13,9 @@ const SQLITE_HEADER = Buffer.from("SQLite format 3\0");
 const NAME = /^\w[\w.-]{0,199}$/;
 
 export class Refusal extends Error {
-	constructor(readonly status: number) {
-		super(`HTTP ${status}`);
+	/** The reason is shown to the player. */
+	constructor(readonly status: number, reason = "") {
+		super(reason);
 	}
 }
 

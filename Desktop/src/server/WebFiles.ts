@@ -1,5 +1,5 @@
 import type { RequestListener } from "node:http";
-import sirv from "sirv";
+import serveStatic from "serve-static";
 
 /** Metro puts a hash of the content in the name of each script and asset. */
 const HASHED_FILE = /[.-][0-9a-f]{32}[.@]/;
@@ -14,13 +14,25 @@ export function webFiles(folder: string, address: URL): RequestListener {
 	].join("; ");
 
 	// Assets keep the path of their package, which is under `.pnpm`.
-	return sirv(folder, {
-		dotfiles: true,
+	const serve = serveStatic(folder, {
+		dotfiles: "allow",
+		acceptRanges: false,
+		redirect: false,
 		setHeaders: (response, path) => {
 			response.setHeader("Cache-Control", HASHED_FILE.test(path) ? "max-age=31536000, immutable" : "no-store");
 			response.setHeader("Content-Security-Policy", policy);
 			response.setHeader("Referrer-Policy", "same-origin");
 			response.setHeader("X-Content-Type-Options", "nosniff");
 		}
+	});
+	return (request, response) => serve(request, response, error => {
+		if (response.headersSent) {
+			response.destroy();
+			return;
+		}
+
+		// The file's own headers, such as its length, may already be set.
+		response.getHeaderNames().forEach(name => response.removeHeader(name));
+		response.writeHead(error?.statusCode ?? 404).end();
 	});
 }

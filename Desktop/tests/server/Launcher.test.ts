@@ -1,5 +1,5 @@
 import { once } from "node:events";
-import { readdirSync, statSync } from "node:fs";
+import { readdirSync, rmSync, statSync } from "node:fs";
 import { get } from "node:http";
 import { join } from "node:path";
 import { text } from "node:stream/consumers";
@@ -28,6 +28,26 @@ describe("the launcher's files", () => {
 		const { link } = await launch();
 		expect((await rawGet(link, path)).body).not.toContain("not for the page");
 		expect((await fetch(link)).status).toBe(200);
+	});
+
+	test.each([
+		["/", { Range: "bytes=50-10" }, 200],
+		["/", { Range: "bytes=3-1" }, 200],
+		["/", { Range: "bytes=--,x" }, 200],
+		["/", { "If-Match": "\"other\"" }, 412],
+		["/%00", {}, 404],
+		["/.pnpm", {}, 404],
+		[`/${"a".repeat(5000)}`, {}, 404]
+	])("survive the odd request %#", async (path, headers, status) => {
+		const { link } = await launch();
+		expect((await rawGet(link, path, headers)).status).toBe(status);
+		expect((await fetch(link)).status).toBe(200);
+	});
+
+	test("may go missing while it runs, as in a rebuild", async () => {
+		const { link, webFolder } = await launch();
+		rmSync(join(webFolder, "index.html"));
+		expect((await fetch(link)).status).toBe(404);
 	});
 
 	test("are refused under any other host's name, with what to do", async () => {

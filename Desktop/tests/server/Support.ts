@@ -26,5 +26,5 @@ export async function launch(options: { keychain?: boolean } = {}) {
 		Object.entries(parameters).forEach(([name, value]) => result.searchParams.set(name, String(value)));
 		return result;
 	};
-	return { launcher, link, url };
+	return { launcher, link, url, webFolder };
 }
