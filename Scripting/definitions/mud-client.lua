@@ -10,14 +10,16 @@
 
 ---@class CommandOptions
 ---@field expand? boolean Passes the command through the separator and aliases.
+---@field echo? boolean False leaves the command out of the output.
 
 ---@class ProtocolMessage
 ---@field gmcp? string The GMCP package.
 ---@field msdp? string The MSDP command.
+---@field event? string An event for the session's plugins, which never goes to the server.
 ---@field data? Value
 ---@field raw? string In place of data, a GMCP body that is not JSON.
 
----Sends a command or a protocol message to the game.
+---Sends a command or a protocol message to the game, or an event to the session's plugins.
 ---@param text string
 ---@param options? CommandOptions
 ---@return true|nil sent
@@ -25,15 +27,26 @@
 ---@overload fun(message: ProtocolMessage): true|nil, string?
 function send(text, options) end
 
----@class EchoOptions
+---@class Look
 ---@field fg? string A CSS colour.
 ---@field bg? string A CSS colour.
 ---@field bold? boolean
+---@field underline? boolean
+---@field italic? boolean
+---@field inverse? boolean
+---@field strikethrough? boolean
+---@field command? string Makes the text tappable.
+
+---@class EchoSpan: Look
+---@field text string|number
+
+---@class EchoOptions: Look
+---@field notify? boolean An alert, in place of a line.
 ---@field chat? string Posts to this channel of Chat instead.
 ---@field from? string The speaker, with chat.
 
 ---Shows text to the player, with its ANSI colours.
----@param text string|number
+---@param text string|number|(string|EchoSpan|Span)[]
 ---@param options? EchoOptions
 function echo(text, options) end
 
@@ -67,6 +80,49 @@ function echo(text, options) end
 ---@field area string
 ---@field exits table<string, string|true> From a long direction to a room's id, or to true.
 
+---@class RoomReport
+---@field id? string|number Nil where the room can't be mapped.
+---@field name? string
+---@field area? string
+---@field exits? table<string, string|number|boolean> From a direction to a room's id, or to true.
+
+---@class MappedRoom: Room
+---@field id string
+---@field x integer Eastwards.
+---@field y integer Southwards.
+---@field z integer Upwards.
+---@field note? string
+
+---@class Map
+local map = {}
+
+---@param id string|number
+---@return MappedRoom?
+function map:room(id) end
+
+---The rooms whose name or note holds the text, in any letter case.
+---@param text string
+---@return MappedRoom[]
+function map:find(text) end
+
+---The rooms within that many cells each way, on the room's floor and in its area.
+---@param id string|number
+---@param cells integer
+---@return MappedRoom[]
+function map:near(id, cells) end
+
+---The commands that lead from one room to the other.
+---@param from string|number
+---@param to string|number
+---@return string[]?
+function map:route(from, to) end
+
+---Starts walking to a room.
+---@param id string|number
+---@return true|nil walking
+---@return string? reason
+function map:walk(id) end
+
 ---@class Chat
 ---@field channel string
 ---@field from? string
@@ -82,12 +138,17 @@ function echo(text, options) end
 ---@overload fun(name: "$session"): Session
 ---@overload fun(name: "$vitals"): Vitals?
 ---@overload fun(name: "$room"): Room?
+---@overload fun(name: "$map"): Map
+---@overload fun(name: "$settings"): table<string, any>
 function getVar(name, scope) end
 
 ---Stores a copy of a value; nil deletes.
 ---@param name string
 ---@param value Value?
 ---@param scope? Scope
+---@overload fun(name: "$vitals", value: Vitals)
+---@overload fun(name: "$room", value: RoomReport)
+---@overload fun(name: "$input", value: string?)
 function setVar(name, value, scope) end
 
 ---@class Handle
@@ -107,7 +168,7 @@ function handle:cancel() end
 ---@field strikethrough boolean
 
 ---@class Line
----@field captures string[]
+---@field captures table<integer|string, string> By number, and a regex's named groups by name.
 ---@field ansi string The text with its colours.
 ---@field spans Span[]
 ---@field time number Seconds since 1970.
@@ -117,6 +178,8 @@ function handle:cancel() end
 ---@class LineResult
 ---@field gag? boolean Hides the line, or swallows the command.
 ---@field replace? string Changes it for later handlers and the screen.
+---@field display? string Changes it on the screen alone.
+---@field prefix? string Goes in front of it on the screen.
 
 ---@alias LineHandler fun(text: string, line: Line): LineResult?
 
@@ -124,7 +187,8 @@ function handle:cancel() end
 ---@field pattern? string A Lua pattern.
 ---@field regex? string A regular expression, in place of pattern.
 ---@field once? boolean Cancels the handler at its first match.
----@field source? "server"|"input"
+---@field gag? boolean Hides each matching line, or swallows each matching command.
+---@field source? "server"|"input"|"sent"
 
 ---Calls fn for each server line, or each that matches.
 ---@param pattern string
@@ -143,6 +207,7 @@ function onLine(pattern, fn) end
 ---@overload fun(name: "$chat", fn: fun(data: Chat, package: string, replayed: boolean)): Handle
 ---@overload fun(name: "$connect", fn: fun(data: nil, package: string, replayed: boolean)): Handle
 ---@overload fun(name: "$disconnect", fn: fun(data: nil, package: string, replayed: boolean)): Handle
+---@overload fun(name: "$event", fn: fun(data: any, package: string, replayed: boolean)): Handle
 function onGMCP(name, fn) end
 
 ---@class TimerOptions

@@ -48,7 +48,7 @@ export class Triggers {
 		}
 		else if (!line.deeds?.has(rule)) {
 			line.deeds?.set(rule, { text, gagged: false, replacement: null });
-			this.runBody(rule, line, capturesOf(text, match));
+			this.runBody(rule, line, text, match);
 		}
 	}
 
@@ -65,12 +65,13 @@ export class Triggers {
 		}
 	}
 
-	private runBody(rule: Trigger, line: LineInFlight, captures: readonly string[]): void {
+	private runBody(rule: Trigger, line: LineInFlight, text: string, match: TextMatch): void {
+		const captures = capturesOf(text, match);
 		if (rule.action === "send") {
 			this.host.commands.runBody(rule.body, captures);
 		}
 		else if (rule.action === "script") {
-			this.host.scripts.run(rule, line, captures.slice(1));
+			this.host.scripts.run(rule, line, match.captures);
 		}
 		else {
 			const channel = fillIn(rule.body, captures, name => this.host.variables.get(name))?.trim() || t("status:defaultChannel");

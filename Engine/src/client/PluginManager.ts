@@ -2,6 +2,7 @@ import { milliseconds } from "@mud-client/protocol/utils/Time";
 import { checkSyntax } from "@mud-client/scripting/plugin/PluginSource";
 import { type PluginUsage, RunningPlugin } from "@mud-client/scripting/plugin/RunningPlugin";
 import { PluginConsole } from "../plugins/PluginConsole";
+import { exampleFor } from "../plugins/Examples";
 import { silentHost } from "../plugins/SilentHost";
 import type { Session } from "../session/Session";
 import type { Library } from "../storage/Library";
@@ -36,6 +37,13 @@ export class PluginManager {
 		if (plugin.enabled && sessions.length === 0) {
 			this.rehearse(plugin);
 		}
+	}
+
+	/** Switches a bundled example on for one server. If it is already on for others, it stays on for them. Returns its record. */
+	installExample(name: string, profileId: string): Plugin {
+		const plugin = exampleFor(this.library.plugins, name, profileId);
+		this.library.plugins.save(plugin);
+		return plugin;
 	}
 
 	console(pluginId: string): Live<readonly string[]> {
@@ -93,9 +101,10 @@ export class PluginManager {
 		}
 	}
 
-	private rehearse({ id, name, source }: Plugin): void {
+	private rehearse(plugin: Plugin): void {
+		const { id, name, source } = plugin;
 		const owner = { kind: "plugin", id, name } as const;
-		const host = silentHost(this.clock, failure => this.fail({ ...owner, failure }));
+		const host = silentHost(this.clock, plugin, failure => this.fail({ ...owner, failure }));
 		const running = new RunningPlugin(source, { ...host, print: text => this.print(owner, text) });
 		running.start();
 		this.lastUsage.set(id, running.usage());

@@ -1,4 +1,5 @@
 import { StyledText } from "@mud-client/protocol/ansi/StyledText";
+import { joined } from "@mud-client/protocol/ansi/TextEdits";
 import type { Milliseconds } from "@mud-client/protocol/utils/Time";
 import type { LineEvent, LineSource } from "@mud-client/scripting/types/PluginHost";
 
@@ -9,7 +10,11 @@ export interface Deed {
 	readonly replacement: StyledText | null;
 }
 
-/** A server line or a typed command on its way through triggers and plugins. */
+function oneLine(ansi: string): StyledText {
+	return StyledText.parse(ansi.replace(/[\r\n]+$/, "").replace(/[\r\n]+/g, " "))[0]!;
+}
+
+/** A server line or a command on its way through triggers and plugins. */
 export class LineInFlight implements LineEvent {
 	gagged = false;
 
@@ -18,6 +23,11 @@ export class LineInFlight implements LineEvent {
 
 	/** Who has acted on earlier offers of this line. Null for a line that arrived whole, which is offered only once. */
 	deeds: Map<object, Deed> | null = null;
+
+	/** What handlers have put on the screen in place of the line, and in front of it. */
+	displayed: StyledText | null = null;
+
+	lead: StyledText | null = null;
 
 	private plain: string | null = null;
 
@@ -33,7 +43,22 @@ export class LineInFlight implements LineEvent {
 	}
 
 	replace(ansi: string): void {
-		this.setContent(StyledText.parse(ansi.replace(/[\r\n]+$/, "").replace(/[\r\n]+/g, " "))[0]!);
+		this.setContent(oneLine(ansi));
+		this.displayed = null;
+	}
+
+	display(ansi: string): void {
+		this.displayed = oneLine(ansi);
+	}
+
+	prefix(ansi: string): void {
+		this.lead = this.lead ? joined([this.lead, oneLine(ansi)]) : oneLine(ansi);
+	}
+
+	/** What the screen shows, and the same without its prefix if it has one. */
+	appearance(): { content: StyledText; body?: StyledText } {
+		const body = this.displayed ?? this.content;
+		return this.lead ? { content: joined([this.lead, body]), body } : { content: body };
 	}
 
 	setContent(content: StyledText): void {

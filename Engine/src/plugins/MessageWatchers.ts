@@ -1,5 +1,6 @@
 import type { Cancel } from "@mud-client/protocol/types/Cancel";
 import type { GameMessage } from "@mud-client/protocol/types/GameData";
+import { EVENT_PREFIX } from "@mud-client/scripting/api/Reports";
 import { MAX_NAME_LENGTH } from "@mud-client/scripting/arguments/Checks";
 import type { ScriptOwner } from "../types/Session";
 import { BoundedMap } from "../utils/BoundedMap";
@@ -69,11 +70,16 @@ export class MessageWatchers {
 	}
 
 	publish(message: GameMessage): void {
+		this.prepare(message)();
+	}
+
+	/** Makes the message the last of its package at once, and returns what takes it to the handlers that are watching now. */
+	prepare(message: GameMessage): () => void {
 		const key = message.name.toLowerCase();
 		this.remember(key, message);
 		const interested: Entry[] = [];
 		namesCovering(key).forEach(name => this.entries.get(name)?.forEach(entry => interested.push(entry)));
-		interested.sort(this.order).forEach(entry => entry.handler?.(message));
+		return () => interested.sort(this.order).forEach(entry => entry.handler?.(message));
 	}
 
 	connected(): void {
@@ -88,7 +94,7 @@ export class MessageWatchers {
 	}
 
 	private remember(key: string, message: GameMessage): void {
-		if (NEVER_REPLAYED.has(key)) {
+		if (NEVER_REPLAYED.has(key) || key.startsWith(EVENT_PREFIX)) {
 			return;
 		}
 		if (key.startsWith("$")) {

@@ -1,21 +1,38 @@
 import { t } from "@mud-client/locales";
 import type { StyledText } from "@mud-client/protocol/ansi/StyledText";
 import type { Cancel } from "@mud-client/protocol/types/Cancel";
-import type { ChatReport, GameMessage } from "@mud-client/protocol/types/GameData";
+import type { ChatReport, GameMessage, RoomReport, Vitals } from "@mud-client/protocol/types/GameData";
 import type { Json } from "@mud-client/protocol/types/Json";
 import type { Milliseconds, Seconds } from "@mud-client/protocol/utils/Time";
+import { CALL_LIMITS } from "@mud-client/scripting/api/Limits";
 import type { PluginFailure } from "@mud-client/scripting/types/PluginFailure";
-import type { LineWatcher, PluginHost, Refusal, SessionFacts, VariableScope } from "@mud-client/scripting/types/PluginHost";
+import type { LineWatcher, PluginHost, PluginSettings, Refusal, SendOptions, SessionFacts, VariableScope } from "@mud-client/scripting/types/PluginHost";
+import type { PluginMap } from "@mud-client/scripting/types/PluginMap";
 import type { Widget } from "@mud-client/scripting/types/Widget";
+import { shorten } from "@mud-client/scripting/utils/Shorten";
 import { compileRegex } from "../patterns/Patterns";
-import type { SessionParts } from "../session/SessionParts";
 import type { ScriptOwner } from "../types/Session";
+import { settingsOn } from "./PluginScope";
+import type { ScriptSurroundings } from "./ScriptSurroundings";
+
+const MINUTE = 60_000;
 
 /** One script's way into its session. */
 export class SessionHost implements PluginHost {
 	readonly compileRegex = compileRegex;
 
-	constructor(private readonly owner: ScriptOwner, private readonly parts: SessionParts) {}
+	readonly map: PluginMap;
+
+	/** Read once, since saving them restarts the plugin. */
+	private chosenSettings: PluginSettings | null = null;
+
+	private undelivered = 0;
+
+	private recentAlerts: Milliseconds[] = [];
+
+	constructor(private readonly owner: ScriptOwner, private readonly parts: ScriptSurroundings) {
+		this.map = parts.map;
+	}
 
 	now(): Milliseconds {
 		return this.parts.services.clock.now();
@@ -26,12 +43,23 @@ export class SessionHost implements PluginHost {
 		return { name, host, port, character: characterName, connected: this.parts.connection.conversation !== null };
 	}
 
+	settings(): PluginSettings {
+		const plugin = this.parts.services.library.plugins.get(this.owner.id);
+		this.chosenSettings ??= plugin ? settingsOn(plugin, this.parts.profile().id) : { values: {}, fault: null };
+		return this.chosenSettings;
+	}
+
 	serverEventCount(): number {
 		return this.parts.serverEventCount;
 	}
 
-	sendCommand(text: string, options: { readonly expand: boolean; readonly limit: number }): number | string {
-		return this.parts.commands.sendForScript(text, options);
+	sendCommand(text: string, options: SendOptions): number | string {
+		const before = this.sentCommandCount();
+		const outcome = this.parts.commands.sendForScript(text, options);
+		if (!options.echo && this.sentCommandCount() > before) {
+			this.parts.services.scripts.print(this.owner, t("hints:sentQuietly", { text: shorten(text) }));
+		}
+		return outcome;
 	}
 
 	sendGmcp(name: string, body: string | null): Refusal {
@@ -42,6 +70,42 @@ export class SessionHost implements PluginHost {
 	sendMsdp(command: string, value: Json | undefined): Refusal {
 		const { conversation } = this.parts.connection;
 		return conversation ? conversation.outgoing.sendMsdp(command, value) : t("status:refusal.notConnected");
+	}
+
+	sentCommandCount(): number {
+		return this.parts.sentCommands.count;
+	}
+
+	reportVitals(vitals: Vitals): void {
+		this.parts.messages.report({ vitals }).forEach(message => this.deliver(message));
+	}
+
+	reportRoom(room: RoomReport): void {
+		this.parts.messages.report({ room }).forEach(message => this.deliver(message));
+	}
+
+	reportEvent(message: GameMessage): void {
+		this.parts.events.emit({ type: "event", plugin: this.owner.name, ...message });
+		this.deliver(message);
+	}
+
+	waitingReports(): number {
+		return this.undelivered;
+	}
+
+	fillInput(text: string): void {
+		this.parts.events.emit({ type: "input", plugin: this.owner.name, text });
+	}
+
+	notify(text: string): void {
+		const now = this.now();
+		this.recentAlerts = this.recentAlerts.filter(time => now - time < MINUTE);
+		if (this.recentAlerts.length >= CALL_LIMITS.alertsPerMinute) {
+			this.print(t("hints:alertDropped", { text, limit: CALL_LIMITS.alertsPerMinute }));
+			return;
+		}
+		this.recentAlerts.push(now);
+		this.parts.events.emit({ type: "notify", plugin: this.owner.name, text });
 	}
 
 	echo(line: StyledText): void {
@@ -99,5 +163,14 @@ export class SessionHost implements PluginHost {
 	failed(failure: PluginFailure): void {
 		this.parts.events.emit({ type: "error", plugin: this.owner.name, failure });
 		this.parts.services.scripts.fail({ ...this.owner, failure });
+	}
+
+	private deliver(message: GameMessage): void {
+		const toHandlers = this.parts.messageWatchers.prepare(message);
+		this.undelivered++;
+		this.parts.deliveries.add(() => {
+			this.undelivered--;
+			toHandlers();
+		});
 	}
 }

@@ -5,10 +5,12 @@ import type { PluginHost, VariableScope } from "@mud-client/scripting/types/Plug
 import { compileRegex } from "../patterns/Patterns";
 import { SavedMap } from "../storage/SavedMap";
 import type { Clock } from "../types/Platform";
+import type { Plugin } from "../types/Records";
 import { VariableStore } from "../variables/VariableStore";
+import { settingsOn } from "./PluginScope";
 
 /** Stands in for a session that never connects and keeps nothing, so that a plugin's load errors show with no session open. */
-export function silentHost(clock: Clock, failed: (failure: PluginFailure) => void): PluginHost {
+export function silentHost(clock: Clock, plugin: Plugin, failed: (failure: PluginFailure) => void): PluginHost {
 	const ignore = (): void => undefined;
 	const refuse = (): string => t("status:refusal.notConnected");
 	const variables = new VariableStore(new SavedMap<Json>());
@@ -18,6 +20,15 @@ export function silentHost(clock: Clock, failed: (failure: PluginFailure) => voi
 		compileRegex,
 		now: () => clock.now(),
 		session: () => ({ name: t("status:trial.name"), host: "", port: 0, character: null, connected: false }),
+		settings: () => settingsOn(plugin, ""),
+		map: { size: () => 0, room: () => undefined, find: () => [], near: () => [], route: () => null, walk: refuse },
+		sentCommandCount: () => 0,
+		waitingReports: () => 0,
+		reportVitals: ignore,
+		reportRoom: ignore,
+		reportEvent: ignore,
+		fillInput: ignore,
+		notify: ignore,
 		serverEventCount: () => 0,
 		sendCommand: refuse,
 		sendGmcp: refuse,

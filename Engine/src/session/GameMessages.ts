@@ -1,6 +1,7 @@
 import type { GameFacts } from "@mud-client/protocol/dialect/Dialect";
-import type { GameMessage, RoomReport } from "@mud-client/protocol/types/GameData";
+import type { GameMessage, Vitals } from "@mud-client/protocol/types/GameData";
 import type { Json } from "@mud-client/protocol/types/Json";
+import { roomValue } from "@mud-client/scripting/api/RoomValue";
 import type { ChatLog } from "../chat/ChatLog";
 import type { Mapper } from "../mapper/Mapper";
 import type { MessageWatchers } from "../plugins/MessageWatchers";
@@ -13,32 +14,68 @@ interface Readers {
 	readonly watchers: MessageWatchers;
 }
 
-function roomForPlugins({ id, name, area, exits }: RoomReport): Json {
-	return { id, name, area, exits: Object.fromEntries(exits.map(exit => [exit.direction, exit.toRoomId ?? true])) };
+function messagesOf({ vitals, room, chat }: GameFacts): GameMessage[] {
+	const messages: GameMessage[] = [];
+	if (vitals) {
+		messages.push({ name: "$vitals", data: vitals });
+	}
+	if (room) {
+		messages.push({ name: "$room", data: roomValue(room) });
+	}
+	if (chat) {
+		messages.push({ name: "$chat", data: { ...chat } });
+	}
+	return messages;
 }
 
-/** Hands a server's GMCP and MSDP to variables, the mapper and chat, and only then to plugins, so that handlers read current values. */
+/** Hands what a server or a script reports to variables, the mapper and chat, and only then to plugins, so that handlers read current values. */
 export class GameMessages {
+	/** A game and a script may each know some of the vitals, as when the game sends no maximums. */
+	private vitals: { fromServer: Vitals; fromScripts: Vitals } = { fromServer: {}, fromScripts: {} };
+
 	constructor(private readonly readers: Readers) {}
 
 	readGmcp(message: GameMessage, facts: GameFacts): void {
 		// Names that start with $ are the client's own, so a server can't forge one.
 		if (!message.name.startsWith("$")) {
 			this.readers.variables.readGmcp(message);
-			this.record(facts);
-			this.publish(message);
-			this.publishFacts(facts);
+			[message, ...this.readFacts(facts)].forEach(each => this.publish(each));
 		}
 	}
 
 	readMsdp(values: ReadonlyMap<string, Json>, facts: GameFacts): void {
 		values.forEach((value, name) => this.readers.variables.readValue(name, value));
+		this.readFacts(facts).forEach(message => this.publish(message));
+	}
+
+	/** Takes in what a script reports. Returns the messages that handlers are owed. */
+	report(facts: GameFacts): GameMessage[] {
 		this.record(facts);
-		this.publishFacts(facts);
+		if (!facts.vitals) {
+			return messagesOf(facts);
+		}
+		Object.assign(this.vitals.fromScripts, facts.vitals);
+		return messagesOf({ ...facts, vitals: { ...this.vitals.fromServer, ...this.vitals.fromScripts } });
+	}
+
+	/** A new connection knows nothing yet. */
+	forgetVitals(): void {
+		this.vitals = { fromServer: {}, fromScripts: {} };
 	}
 
 	publish(message: GameMessage): void {
 		this.readers.watchers.publish(message);
+	}
+
+	private readFacts(facts: GameFacts): GameMessage[] {
+		this.record(facts);
+		if (!facts.vitals) {
+			return messagesOf(facts);
+		}
+		const { fromScripts } = this.vitals;
+		this.vitals.fromServer = facts.vitals;
+		Object.keys(facts.vitals).forEach(name => delete fromScripts[name as keyof Vitals]);
+		return messagesOf({ ...facts, vitals: { ...fromScripts, ...facts.vitals } });
 	}
 
 	private record({ vitals, room, chat }: GameFacts): void {
@@ -50,18 +87,6 @@ export class GameMessages {
 		}
 		if (chat) {
 			this.readers.chat.post(chat);
-		}
-	}
-
-	private publishFacts({ vitals, room, chat }: GameFacts): void {
-		if (vitals) {
-			this.publish({ name: "$vitals", data: vitals });
-		}
-		if (room) {
-			this.publish({ name: "$room", data: roomForPlugins(room) });
-		}
-		if (chat) {
-			this.publish({ name: "$chat", data: { ...chat } });
 		}
 	}
 }

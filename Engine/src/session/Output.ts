@@ -34,7 +34,7 @@ export class Output {
 			this.held.push({ content, origin });
 		}
 		else {
-			this.append(content, origin, false, this.clock.now());
+			this.append({ content }, origin, false, this.clock.now());
 		}
 	}
 
@@ -68,13 +68,13 @@ export class Output {
 		}
 		else {
 			this.open = null;
-			this.append(line.content, "server", line.prompt, line.time);
+			this.append(line.appearance(), "server", line.prompt, line.time);
 		}
 		this.release();
 	}
 
-	private append(content: StyledText, origin: LineOrigin, prompt: boolean, time: Milliseconds): void {
-		const line = { id: this.nextId++, content, time, origin, prompt };
+	private append({ content, body }: Pick<Line, "content" | "body">, origin: LineOrigin, prompt: boolean, time: Milliseconds): void {
+		const line = { id: this.nextId++, content, body, time, origin, prompt };
 		this.scrollback.setCapacity(this.settings.get().scrollbackLines);
 		this.scrollback.push(line);
 		this.lines.invalidate();

@@ -137,6 +137,7 @@ export class Session {
 		}
 		const { services, variables, timers, timerRules, messageWatchers, mapper } = this.parts;
 		this.connected = connected;
+		this.parts.deliveries.flush();
 		if (!connected) {
 			timers.pause();
 			mapper.disconnected();
@@ -144,6 +145,7 @@ export class Session {
 			return;
 		}
 		variables.forgetProtocolValues();
+		this.parts.messages.forgetVitals();
 		this.requestMessages();
 		timerRules.restart();
 		timers.resume();
@@ -170,8 +172,7 @@ export class Session {
 
 	private pluginsChanged(): void {
 		const { plugins, lineWatchers, widgets } = this.parts;
-		lineWatchers.server.pluginsReordered();
-		lineWatchers.input.pluginsReordered();
+		Object.values(lineWatchers).forEach(watchers => watchers.pluginsReordered());
 		widgets.placed.invalidate();
 		plugins.followChanges();
 	}

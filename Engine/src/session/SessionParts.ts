@@ -1,3 +1,5 @@
+import type { LineSource } from "@mud-client/scripting/types/PluginHost";
+import type { PluginMap } from "@mud-client/scripting/types/PluginMap";
 import { RuleIndex } from "../automation/RuleIndex";
 import { ScriptTriggers } from "../automation/ScriptTriggers";
 import { TimerRules } from "../automation/TimerRules";
@@ -10,9 +12,13 @@ import { Conversation, type WindowSize } from "../connection/Conversation";
 import type { Socket } from "../connection/Socket";
 import { PasswordPrompt } from "../login/PasswordPrompt";
 import { Mapper } from "../mapper/Mapper";
+import { Deliveries } from "../plugins/Deliveries";
 import { LineWatchers } from "../plugins/LineWatchers";
 import { MessageWatchers } from "../plugins/MessageWatchers";
 import { runOrder } from "../plugins/PluginOrder";
+import { scriptMap } from "../plugins/ScriptMap";
+import type { ScriptSurroundings } from "../plugins/ScriptSurroundings";
+import { SentCommands } from "../plugins/SentCommands";
 import { SessionHost } from "../plugins/SessionHost";
 import { SessionPlugins } from "../plugins/SessionPlugins";
 import { SessionWidgets } from "../plugins/SessionWidgets";
@@ -27,7 +33,7 @@ import { GameMessages } from "./GameMessages";
 import { Output } from "./Output";
 
 /** Makes the parts of one session and joins them up. */
-export class SessionParts {
+export class SessionParts implements ScriptSurroundings {
 	readonly id = newId();
 
 	readonly events = new Emitter<SessionEvent>();
@@ -42,7 +48,15 @@ export class SessionParts {
 
 	readonly timers: ConnectedTimers;
 
-	readonly lineWatchers: { readonly server: LineWatchers; readonly input: LineWatchers };
+	readonly lineWatchers: Readonly<Record<LineSource, LineWatchers>>;
+
+	readonly deliveries: Deliveries;
+
+	readonly sentCommands: SentCommands;
+
+	readonly messages: GameMessages;
+
+	readonly map: PluginMap;
 
 	readonly messageWatchers: MessageWatchers;
 
@@ -77,7 +91,9 @@ export class SessionParts {
 		const variables = this.variables = new SessionVariables(shared.variables);
 		const chat = this.chat = new ChatLog(this.id, clock);
 		const timers = this.timers = new ConnectedTimers(clock);
-		this.lineWatchers = { server: new LineWatchers(order), input: new LineWatchers(order) };
+		this.lineWatchers = { server: new LineWatchers(order), input: new LineWatchers(order), sent: new LineWatchers(order) };
+		this.deliveries = new Deliveries(services.scheduler, clock);
+		this.sentCommands = new SentCommands({ clock, events: this.events, deliveries: this.deliveries, watchers: this.lineWatchers.sent });
 		this.messageWatchers = new MessageWatchers(order);
 		this.widgets = new SessionWidgets(order, this.events);
 		const commands = this.commands = new Commands({
@@ -94,7 +110,9 @@ export class SessionParts {
 			autoMap: () => library.settings.get().autoMap,
 			send: command => commands.sendForScript(command, { expand: false, limit: 1 }) === 1
 		});
-		this.plugins = new SessionPlugins(library.plugins, hostFor);
+		this.map = scriptMap(this.mapper);
+		this.messages = new GameMessages({ variables, mapper: this.mapper, chat, watchers: this.messageWatchers });
+		this.plugins = new SessionPlugins(library.plugins, profileId, hostFor);
 		const scripts = this.scriptTriggers = new ScriptTriggers(library.triggers, hostFor);
 		this.triggers = new Triggers({ index: new RuleIndex(library.triggers, { profileId, scope: "line", notice }), commands, scripts, chat, variables });
 		this.timerRules = new TimerRules({ profileId, saved: library.timers, timers, commands });
@@ -114,7 +132,7 @@ export class SessionParts {
 
 	private converse(socket: Socket): Conversation {
 		const { clock, secrets, library } = this.services;
-		const { events, output, variables, mapper, chat, size } = this;
+		const { events, output, messages, size } = this;
 		return new Conversation(socket, {
 			clock,
 			secrets,
@@ -124,7 +142,7 @@ export class SessionParts {
 			profile: this.profile(),
 			logsIn: this.services.logsIn(),
 			prompt: this.passwordPrompt,
-			messages: new GameMessages({ variables, mapper, chat, watchers: this.messageWatchers }),
+			messages,
 			rules: {
 				apply: line => {
 					this.triggers.apply(line);
@@ -132,7 +150,10 @@ export class SessionParts {
 				}
 			},
 			localEcho: () => library.settings.get().localEcho,
-			heard: () => void this.serverEventCount++
+			heard: () => {
+				this.deliveries.flush();
+				this.serverEventCount++;
+			}
 		});
 	}
 }

@@ -71,7 +71,10 @@ export const PLUGIN = shapeOf<Plugin>({
 	priority: number,
 
 	// An error report that can't be read is no reason to lose the plugin.
-	lastError: FAILURE.nullable().catch(null)
+	lastError: FAILURE.nullable().catch(null),
+	profileIds: z.array(text).optional(),
+	settings: z.record(text, z.record(text, z.union([text, number, flag, z.array(text)]))).optional(),
+	example: text.optional()
 });
 
 export const GAUGE = shapeOf<GaugeBar>({

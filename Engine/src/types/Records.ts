@@ -1,6 +1,7 @@
 import type { Encoding } from "@mud-client/protocol/types/Encoding";
 import type { Milliseconds, Seconds } from "@mud-client/protocol/utils/Time";
 import type { PluginFailure } from "@mud-client/scripting/types/PluginFailure";
+import type { SettingValues } from "@mud-client/scripting/types/Settings";
 
 export interface Profile {
 	readonly id: string;
@@ -63,6 +64,15 @@ export interface Plugin {
 	readonly enabled: boolean;
 	readonly priority: number;
 	readonly lastError: PluginFailure | null;
+
+	/** The servers that it runs on. Without the list, it runs on all. */
+	readonly profileIds?: readonly string[];
+
+	/** By profile id, the settings that the player has changed from their defaults. */
+	readonly settings?: Readonly<Record<string, SettingValues>>;
+
+	/** The bundled example that it was installed from. Its own name proves nothing, since any file can have that. */
+	readonly example?: string;
 }
 
 export interface GaugeBar {

@@ -1,5 +1,6 @@
 import type { StyledText } from "@mud-client/protocol/ansi/StyledText";
 import type { ChatReport } from "@mud-client/protocol/types/GameData";
+import type { Json } from "@mud-client/protocol/types/Json";
 import type { Milliseconds } from "@mud-client/protocol/utils/Time";
 import type { PluginFailure } from "@mud-client/scripting/types/PluginFailure";
 import type { Widget, WidgetContent } from "@mud-client/scripting/types/Widget";
@@ -24,6 +25,9 @@ export interface Line {
 	/** Ids rise by one from line to line. */
 	readonly id: number;
 	readonly content: StyledText;
+
+	/** The line without the prefix that a plugin put in front of it, if one did. */
+	readonly body?: StyledText;
 	readonly time: Milliseconds;
 	readonly origin: LineOrigin;
 	readonly prompt: boolean;
@@ -63,6 +67,9 @@ export type SessionEvent
 		| { readonly type: "sent"; readonly msdp: string; readonly body: string }
 		| { readonly type: "password"; readonly open: boolean }
 		| { readonly type: "print"; readonly plugin: string; readonly text: string }
+		| { readonly type: "notify"; readonly plugin: string; readonly text: string }
+		| { readonly type: "input"; readonly plugin: string; readonly text: string }
+		| { readonly type: "event"; readonly plugin: string; readonly name: string; readonly data: Json | undefined }
 		| { readonly type: "widget"; readonly placed: PlacedWidget }
 		| { readonly type: "error"; readonly plugin: string; readonly failure: PluginFailure }
 		| { readonly type: "state"; readonly state: SessionState; readonly reason: string | null };

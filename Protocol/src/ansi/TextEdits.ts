@@ -1,7 +1,7 @@
 import type { Link } from "../types/Span";
 import { NO_LINKS, type LinkRange } from "./Links";
 import { RESET } from "./Sgr";
-import { BACKGROUND, DEFAULT_STYLE, FOREGROUND, RGB, styleToSgr } from "./Style";
+import { BACKGROUND, DEFAULT_STYLE, FOREGROUND, RGB, styleToSgr, type Style } from "./Style";
 import { StyledText, type StyledRun } from "./StyledText";
 
 const MASK = "********";
@@ -49,8 +49,8 @@ export function joined(pieces: readonly StyledText[]): StyledText {
 }
 
 /** The sequence that turns a style on. Colours are `#rrggbb`. */
-export function sgrFor(style: { fg?: string; bg?: string; bold?: boolean }): string {
-	return styleToSgr({ ...DEFAULT_STYLE, fg: trueColour(FOREGROUND, style.fg), bg: trueColour(BACKGROUND, style.bg), bold: style.bold ?? false });
+export function sgrFor(style: { fg?: string; bg?: string } & Partial<Omit<Style, "fg" | "bg">>): string {
+	return styleToSgr({ ...DEFAULT_STYLE, ...style, fg: trueColour(FOREGROUND, style.fg), bg: trueColour(BACKGROUND, style.bg) });
 }
 
 /** Gives the text between two offsets of `text()` a `#rrggbb` foreground. */

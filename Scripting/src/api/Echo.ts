@@ -1,25 +1,26 @@
-import { StyledText } from "@mud-client/protocol/ansi/StyledText";
-import { sgrFor } from "@mud-client/protocol/ansi/TextEdits";
-import { aBoolean, aColour, aLabel, aText } from "../arguments/Checks";
-import { stepsToParse } from "../plugin/Costs";
-import { toHex } from "../utils/Colour";
+import { aBoolean, aLabel } from "../arguments/Checks";
 import { shorten } from "../utils/Shorten";
 import type { Call } from "./Call";
+import { linesOf, LOOK_OPTIONS, someSpans } from "./EchoSpans";
+import { CALL_LIMITS } from "./Limits";
 
-export const ECHO_OPTIONS = { fg: aColour, bg: aColour, bold: aBoolean, chat: aLabel, from: aLabel };
-
-const opaque = (colour: string | undefined): string | undefined => colour && toHex(colour)!;
+export const ECHO_OPTIONS = { ...LOOK_OPTIONS, chat: aLabel, from: aLabel, notify: aBoolean };
 
 export const echo: Call = (args, { script, sandbox }) => {
-	const text = args.required(1, aText);
-	const { fg, bg, bold, chat, from } = args.options(2, ECHO_OPTIONS);
-	const ansi = sgrFor({ fg: opaque(fg), bg: opaque(bg), bold }) + (chat === undefined ? text : shorten(text));
-	sandbox.spend(stepsToParse(ansi));
-	const lines = StyledText.parse(ansi);
+	const spans = args.required(1, someSpans);
+	const { chat, from, notify = false, ...look } = args.options(2, ECHO_OPTIONS);
+	const isLine = chat === undefined && !notify;
+	const lines = linesOf(spans.map(span => ({ ...look, ...span, text: isLine ? span.text : shorten(span.text) })), sandbox);
 	script.use("echoesPerEvent", lines.length);
-	if (chat === undefined) {
+	if (isLine) {
 		lines.forEach(line => script.host.echo(line));
 		return;
 	}
-	script.host.postChat({ channel: chat, from: from ?? null, text: lines.map(line => line.text()).join("\n"), ansi: lines.map(line => line.ansi()).join("\n") });
+	const texts = lines.map(line => line.text());
+	if (notify) {
+		script.host.notify(shorten(texts.join(" "), CALL_LIMITS.alertCharacters));
+	}
+	if (chat !== undefined) {
+		script.host.postChat({ channel: chat, from: from ?? null, text: texts.join("\n"), ansi: lines.map(line => line.ansi()).join("\n") });
+	}
 };

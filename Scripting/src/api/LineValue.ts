@@ -23,7 +23,7 @@ interface LineView {
 export const LINE_FIELDS: Record<string, (line: LineView) => LuaInput> = {
 	captures: line => line.captures,
 	ansi: line => line.content.ansi(),
-	spans: line => line.content.spans().map(span => ({ ...span })),
+	spans: line => line.content.spans().map(span => ({ ...span, link: undefined })),
 	time: line => toSeconds(line.time),
 	prompt: line => line.prompt,
 	gagged: line => line.gagged
@@ -35,16 +35,22 @@ export function lineValue({ content, time, prompt, gagged }: LineEvent, captures
 	return new LazyTable(LINE_FIELDS, { captures, content, time, prompt, gagged }, retainedBytes);
 }
 
+/** The fields of a handler's result that change a line's text, in the order in which they take effect. */
+const TEXT_RESULTS = ["replace", "display", "prefix"] as const;
+
 /** Carries out what a handler returned. */
 export function applyResult(result: LuaValue, event: LineEvent, sandbox: Sandbox): void {
 	if (!(result instanceof LuaTable)) {
 		return;
 	}
-	const replacement = result.get("replace");
-	if (typeof replacement === "string" || typeof replacement === "number") {
-		const ansi = shorten(sandbox.toText(replacement));
-		sandbox.spend(stepsToParse(ansi));
-		event.replace(ansi);
+	for (let index = 0; index < TEXT_RESULTS.length; index++) {
+		const change = TEXT_RESULTS[index]!;
+		const text = result.get(change);
+		if (typeof text === "string" || typeof text === "number") {
+			const ansi = shorten(sandbox.toText(text));
+			sandbox.spend(stepsToParse(ansi));
+			event[change](ansi);
+		}
 	}
 	if (result.get("gag") === true) {
 		event.gag();
@@ -52,5 +58,5 @@ export function applyResult(result: LuaValue, event: LineEvent, sandbox: Sandbox
 }
 
 export function describeLine(event: LineEvent): FailureEvent {
-	return event.source === "input" ? { kind: "input", text: event.text } : { kind: "line", ansi: event.content.ansi(), prompt: event.prompt };
+	return event.source !== "server" ? { kind: "input", text: event.text } : { kind: "line", ansi: event.content.ansi(), prompt: event.prompt };
 }

@@ -6,10 +6,11 @@ import type { Job } from "../plugin/Runtime";
 import type { FailureEvent } from "../types/PluginFailure";
 import type { Call } from "./Call";
 import { CLIENT_MESSAGES, CLIENT_PREFIX } from "./ClientValues";
+import { EVENT_PREFIX } from "./Reports";
 
 const aPackageName: Check<string> = (value, sandbox) => {
 	const name = aName(value, sandbox);
-	if (typeof name !== "string" || !name.startsWith(CLIENT_PREFIX)) {
+	if (typeof name !== "string" || !name.startsWith(CLIENT_PREFIX) || name.toLowerCase().startsWith(`${EVENT_PREFIX}.`)) {
 		return name;
 	}
 	return CLIENT_MESSAGES.find(known => known === name.toLowerCase()) ?? unknownName("name", name, CLIENT_MESSAGES, sandbox);

@@ -10,7 +10,7 @@ import type { LineEvent, LineSource } from "../types/PluginHost";
 import type { Call } from "./Call";
 import { applyResult, describeLine, lineValue, type Captures } from "./LineValue";
 
-export const LINE_OPTIONS = { pattern: aString, regex: aString, once: aBoolean, source: oneOf<LineSource>("source", ["server", "input"]) };
+export const LINE_OPTIONS = { pattern: aString, regex: aString, once: aBoolean, gag: aBoolean, source: oneOf<LineSource>("source", ["server", "input", "sent"]) };
 
 type LineOptions = FieldsOf<typeof LINE_OPTIONS>;
 
@@ -67,6 +67,9 @@ export const onLine: Call = (args, runtime) => {
 	if (handlerComesFirst && args.at(2) !== undefined) {
 		throw args.error(2, "the handler comes last, after the pattern or the options");
 	}
+	if (options.gag && options.source === "sent") {
+		throw args.error(1, "a command that has been sent can't be gagged: use source = 'input'");
+	}
 	const matcher = compileMatcher(options, runtime);
 	if (typeof matcher === "string") {
 		throw args.error(1, matcher);
@@ -86,6 +89,9 @@ export const onLine: Call = (args, runtime) => {
 				const captures = registration.active ? matcher.match(text) : null;
 				matched = captures !== null;
 				if (captures && runHandler) {
+					if (options.gag) {
+						event.gag();
+					}
 					applyResult(registration.call([text, lineValue(event, captures)], isLast), event, runtime.sandbox);
 				}
 			},

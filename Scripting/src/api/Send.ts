@@ -1,4 +1,5 @@
 import type { Json } from "@mud-client/protocol/types/Json";
+import { entriesOf } from "@mud-client/protocol/utils/Untrusted";
 import type { Arguments } from "../arguments/Arguments";
 import { aBoolean, aJsonValue, aName, aText, Complaint, quote, type Check } from "../arguments/Checks";
 import { STEP_COSTS, stepsToCopy } from "../plugin/Costs";
@@ -6,7 +7,7 @@ import type { Runtime } from "../plugin/Runtime";
 import { LuaTable } from "../sandbox/values/LuaTable";
 import type { Refusal } from "../types/PluginHost";
 import type { Call } from "./Call";
-import { entriesOf } from "@mud-client/protocol/utils/Untrusted";
+import { reportEvent } from "./Reports";
 
 const LINE_BREAK = /[\r\n]/;
 const LINE_BREAK_REFUSAL = "the text holds a line break";
@@ -17,8 +18,8 @@ const aProtocolName: Check<string> = (value, sandbox) => {
 	return typeof name !== "string" || PROTOCOL_NAME.test(name) ? name : new Complaint(`a name without spaces or control characters expected, got ${quote(name)}`);
 };
 
-export const COMMAND_OPTIONS = { expand: aBoolean };
-export const MESSAGE_OPTIONS = { gmcp: aProtocolName, msdp: aProtocolName, data: aJsonValue, raw: aText };
+export const COMMAND_OPTIONS = { expand: aBoolean, echo: aBoolean };
+export const MESSAGE_OPTIONS = { gmcp: aProtocolName, msdp: aProtocolName, event: aProtocolName, data: aJsonValue, raw: aText };
 
 /** MSDP has no escapes, so its text goes on the wire as it is. */
 function holdsLineBreak(value: Json | undefined): boolean {
@@ -30,13 +31,13 @@ function holdsLineBreak(value: Json | undefined): boolean {
 
 function sendCommand(args: Arguments, { script, sandbox }: Runtime): Refusal {
 	const text = args.required(1, aText);
-	const { expand = false } = args.options(2, COMMAND_OPTIONS);
+	const { expand = false, echo = true } = args.options(2, COMMAND_OPTIONS);
 	sandbox.spend(expand ? STEP_COSTS.expandedSend + text.length * STEP_COSTS.expandedCharacter : STEP_COSTS.send + stepsToCopy(text));
 	if (LINE_BREAK.test(text)) {
 		return LINE_BREAK_REFUSAL;
 	}
 	script.require("sendsPerEvent", 1);
-	const sent = script.host.sendCommand(text, { expand, limit: script.remaining("sendsPerEvent") });
+	const sent = script.host.sendCommand(text, { expand, echo, limit: script.remaining("sendsPerEvent") });
 	if (typeof sent === "string") {
 		return sent;
 	}
@@ -44,13 +45,19 @@ function sendCommand(args: Arguments, { script, sandbox }: Runtime): Refusal {
 	return null;
 }
 
-function sendMessage(args: Arguments, { script, sandbox }: Runtime): Refusal {
-	const { gmcp, msdp, data, raw } = args.options(1, MESSAGE_OPTIONS);
-	if ((gmcp === undefined) === (msdp === undefined)) {
-		throw args.error(1, gmcp === undefined ? "string expected, got table with neither 'gmcp' nor 'msdp'" : "give 'gmcp' or 'msdp', not both");
+function sendMessage(args: Arguments, runtime: Runtime): Refusal {
+	const { script, sandbox } = runtime;
+	const { gmcp, msdp, event, data, raw } = args.options(1, MESSAGE_OPTIONS);
+	const destinations = [gmcp, msdp, event].filter(name => name !== undefined).length;
+	if (destinations !== 1) {
+		throw args.error(1, destinations === 0 ? "string expected, got table with none of 'gmcp', 'msdp' and 'event'" : "give only one of 'gmcp', 'msdp' and 'event'");
 	}
-	if (raw !== undefined && (data !== undefined || msdp !== undefined)) {
+	if (raw !== undefined && (data !== undefined || gmcp === undefined)) {
 		throw args.error(1, "'raw' goes with 'gmcp', in place of 'data'");
+	}
+	if (event !== undefined) {
+		reportEvent({ name: event, data }, args, runtime);
+		return null;
 	}
 	const body = raw ?? (data === undefined ? null : JSON.stringify(data));
 	sandbox.spend(STEP_COSTS.send + stepsToCopy(body ?? ""));

@@ -1,14 +1,30 @@
-import { aJsonValue, aName, aScope, quote } from "../arguments/Checks";
+import { aCommand, aJsonValue, aName, aScope, quote } from "../arguments/Checks";
 import { STEP_COSTS } from "../plugin/Costs";
 import { LimitError } from "../sandbox/Errors";
 import { LIMITS } from "../sandbox/Limits";
 import type { Call } from "./Call";
 import { CLIENT_PREFIX } from "./ClientValues";
+import { reportRoom, reportVitals } from "./Reports";
 
-export const setVar: Call = (args, { script, sandbox }) => {
+const fillInput: Call = (args, { script, sandbox }) => {
+	const text = args.optional(2, aCommand) ?? "";
+	sandbox.spend(STEP_COSTS.report);
+	script.host.fillInput(text);
+};
+
+/** What `setVar` can tell the client itself. */
+export const CLIENT_SETTERS = new Map<string, Call>([["$vitals", reportVitals], ["$room", reportRoom], ["$input", fillInput]]);
+
+export const setVar: Call = (args, runtime) => {
+	const { script, sandbox } = runtime;
 	const name = args.required(1, aName);
+	const tellClient = CLIENT_SETTERS.get(name);
+	if (tellClient) {
+		tellClient(args, runtime);
+		return;
+	}
 	if (name.startsWith(CLIENT_PREFIX)) {
-		throw args.error(1, `${quote(name)} is read-only, like every name that starts with ${CLIENT_PREFIX}`);
+		throw args.error(1, `${quote(name)} is read-only: of the names that start with ${CLIENT_PREFIX}, only ${[...CLIENT_SETTERS.keys()].join(", ")} can be set`);
 	}
 	const scope = args.optional(3, aScope) ?? "profile";
 	const value = args.optional(2, aJsonValue);

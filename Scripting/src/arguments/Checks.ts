@@ -1,4 +1,5 @@
 import type { Json } from "@mud-client/protocol/types/Json";
+import { CALL_LIMITS } from "../api/Limits";
 import { STEP_COSTS, stepsToCopyTables } from "../plugin/Costs";
 import { ScriptError } from "../sandbox/Errors";
 import type { Sandbox } from "../sandbox/Sandbox";
@@ -56,6 +57,15 @@ export const aName: Check<string> = value => {
 		return expected("string", value);
 	}
 	return value.length > 0 && value.length <= MAX_NAME_LENGTH ? value : new Complaint(`a name of 1 to ${MAX_NAME_LENGTH} characters expected`);
+};
+
+/** A command that is not sent at once, so that there is no result in which to refuse it. */
+export const aCommand: Check<string> = (value, sandbox) => {
+	const text = aText(value, sandbox);
+	if (typeof text !== "string" || (text.length <= CALL_LIMITS.inputCharacters && !/[\r\n]/.test(text))) {
+		return text;
+	}
+	return new Complaint(`one line of up to ${CALL_LIMITS.inputCharacters} characters expected`);
 };
 
 export const aColour: Check<string> = (value, sandbox) => {

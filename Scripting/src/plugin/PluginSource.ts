@@ -45,17 +45,22 @@ export function checkSyntax(source: string): { message: string; line: number | n
 	return failure && { message: failure.message, line: failure.line };
 }
 
-/** Reads the comments before the first line of code. */
+/** The `-- key: value` comments before the first line of code. Keys are in lower case. */
+export function headerLines(source: string): { line: number; key: string; value: string }[] {
+	const lines = source.split("\n").map(text => text.trim());
+	const end = lines.findIndex(text => text !== "" && !text.startsWith("--"));
+	return lines.slice(0, end < 0 ? undefined : end).flatMap((text, index) => {
+		const [, key, value] = HEADER_LINE.exec(text) ?? [];
+		return key === undefined ? [] : [{ line: index + 1, key: key.toLowerCase(), value: value!.trim() }];
+	});
+}
+
 export function readHeader(source: string): PluginHeader {
 	const header: PluginHeader = { name: null, version: null, description: null };
-	for (const line of source.split("\n").map(text => text.trim())) {
-		if (line !== "" && !line.startsWith("--")) {
-			break;
-		}
-		const [, key, value] = HEADER_LINE.exec(line) ?? [];
-		const field = HEADER_FIELDS.find(name => name === key?.toLowerCase());
+	for (const { key, value } of headerLines(source)) {
+		const field = HEADER_FIELDS.find(name => name === key);
 		if (field) {
-			header[field] ??= shorten(value!.trim(), MAX_HEADER_FIELD_LENGTH) || null;
+			header[field] ??= shorten(value, MAX_HEADER_FIELD_LENGTH) || null;
 		}
 	}
 	return header;

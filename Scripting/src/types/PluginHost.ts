@@ -1,19 +1,21 @@
 import type { StyledText } from "@mud-client/protocol/ansi/StyledText";
 import type { Cancel } from "@mud-client/protocol/types/Cancel";
-import type { ChatReport, GameMessage } from "@mud-client/protocol/types/GameData";
+import type { ChatReport, GameMessage, RoomReport, Vitals } from "@mud-client/protocol/types/GameData";
 import type { Json } from "@mud-client/protocol/types/Json";
 import type { Milliseconds, Seconds } from "@mud-client/protocol/utils/Time";
 import type { PluginFailure } from "./PluginFailure";
+import type { PluginMap } from "./PluginMap";
+import type { DeclaredSettings, SettingValues } from "./Settings";
 import type { Widget } from "./Widget";
 
 export type VariableScope = "profile" | "session" | "plugin";
 
-export type LineSource = "server" | "input";
+export type LineSource = "server" | "input" | "sent";
 
 /** Why a call did nothing, in words for the plugin's author, or null when it worked. */
 export type Refusal = string | null;
 
-/** A server line or a typed command. Every handler that sees it gets the same object, which is what makes it one event. */
+/** A server line, or a command that was typed or sent. Every handler that sees it gets the same object, which is what makes it one event. */
 export interface LineEvent {
 	readonly source: LineSource;
 	readonly time: Milliseconds;
@@ -26,6 +28,10 @@ export interface LineEvent {
 
 	gag(): void;
 	replace(ansi: string): void;
+
+	/** These two change a server's line on the screen alone. A later `replace` undoes `display`, and prefixes add up. */
+	display(ansi: string): void;
+	prefix(ansi: string): void;
 }
 
 export interface LineWatcher {
@@ -44,10 +50,13 @@ export interface LineWatcher {
 	matches(event: LineEvent): boolean;
 }
 
+/** A match's groups in order, and those that have a name under it as well. */
+export type MatchCaptures = readonly string[] & { readonly groups?: Readonly<Record<string, string>> };
+
 export interface TextMatch {
 	readonly start: number;
 	readonly end: number;
-	readonly captures: readonly string[];
+	readonly captures: MatchCaptures;
 }
 
 /** A compiled pattern whose matching time is bounded on any text. */
@@ -69,22 +78,49 @@ export interface SessionFacts {
 	readonly connected: boolean;
 }
 
+export interface PluginSettings {
+	readonly values: SettingValues;
+	readonly fault: DeclaredSettings["fault"];
+}
+
+export interface SendOptions {
+	readonly expand: boolean;
+	readonly echo: boolean;
+	readonly limit: number;
+}
+
 /**
  * All that a plugin can reach. The host never runs a handler from inside one of these calls, so Lua is not re-entered.
  * What the client makes itself (`$vitals`, `$room`, `$chat`, `$connect`, `$disconnect`) arrives as messages, already in the manual's shapes.
  */
 export interface PluginHost {
+	readonly map: PluginMap;
+
 	now(): Milliseconds;
 	session(): SessionFacts;
+	settings(): PluginSettings;
 
 	/** How many lines and messages the server has sent, for the sustained-work allowance. */
 	serverEventCount(): number;
 
 	/** Returns how many commands were sent, which is more than one when aliases expand, or why none was. At most `limit` are sent. */
-	sendCommand(text: string, options: { readonly expand: boolean; readonly limit: number }): number | string;
+	sendCommand(text: string, options: SendOptions): number | string;
 	sendGmcp(name: string, body: string | null): Refusal;
 	sendMsdp(command: string, value: Json | undefined): Refusal;
 
+	/** How many commands the session has sent, whoever sent them. */
+	sentCommandCount(): number;
+
+	/** Gauges and the map follow a report at once. Handlers get it once the running code has returned. */
+	reportVitals(vitals: Vitals): void;
+	reportRoom(room: RoomReport): void;
+	reportEvent(message: GameMessage): void;
+
+	/** How many of this script's reports have yet to reach their handlers. */
+	waitingReports(): number;
+
+	fillInput(text: string): void;
+	notify(text: string): void;
 	echo(line: StyledText): void;
 	postChat(message: ChatReport): void;
 	print(text: string): void;

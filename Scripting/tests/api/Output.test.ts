@@ -26,7 +26,7 @@ describe("echo", () => {
 	});
 
 	it.each([
-		["echo({})", "bad argument #1 to 'echo' (string expected, got table)"],
+		["echo(true)", "bad argument #1 to 'echo' (string expected, got boolean)"],
 		["echo('x', {color = 'red'})", "bad argument #2 to 'echo' (unknown option 'color', did you mean 'fg'?)"],
 		["echo('x', {blod = true})", "bad argument #2 to 'echo' (unknown option 'blod', did you mean 'bold'?)"],
 		["echo('x', {fg = 'reddish'})", "bad argument #2 to 'echo' (option 'fg': CSS colour expected, got 'reddish')"]

@@ -50,9 +50,9 @@ describe("send", () => {
 		["send('x', true)", "bad argument #2 to 'send' (table expected, got boolean)"],
 		["send('x', {expnd = true})", "bad argument #2 to 'send' (unknown option 'expnd', did you mean 'expand'?)"],
 		["send('x', {expand = 1})", "bad argument #2 to 'send' (option 'expand': boolean expected, got number)"],
-		["send{}", "bad argument #1 to 'send' (string expected, got table with neither 'gmcp' nor 'msdp')"],
+		["send{}", "bad argument #1 to 'send' (string expected, got table with none of 'gmcp', 'msdp' and 'event')"],
 		["send{'look'}", "bad argument #1 to 'send' (option name expected, got a number key)"],
-		["send{gmcp = 'A', msdp = 'B'}", "bad argument #1 to 'send' (give 'gmcp' or 'msdp', not both)"],
+		["send{gmcp = 'A', msdp = 'B'}", "bad argument #1 to 'send' (give only one of 'gmcp', 'msdp' and 'event')"],
 		["send{gmcp = 'A', raw = 'x', data = 1}", "bad argument #1 to 'send' ('raw' goes with 'gmcp', in place of 'data')"],
 		["send{gmcp = 'A B'}", "bad argument #1 to 'send' (option 'gmcp': a name without spaces or control characters expected, got 'A B')"]
 	])("%s raises", (source, message) => {

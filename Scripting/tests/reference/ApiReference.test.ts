@@ -3,9 +3,11 @@ import { describe, expect, it } from "vitest";
 import { CLIENT_MESSAGES, CLIENT_VARIABLES } from "../../src/api/ClientValues";
 import { DRAW_OPTIONS } from "../../src/api/Draw";
 import { ECHO_OPTIONS } from "../../src/api/Echo";
+import { CALL_LIMITS } from "../../src/api/Limits";
 import { LINE_FIELDS } from "../../src/api/LineValue";
 import { LINE_OPTIONS } from "../../src/api/OnLine";
 import { COMMAND_OPTIONS, MESSAGE_OPTIONS } from "../../src/api/Send";
+import { CLIENT_SETTERS } from "../../src/api/SetVar";
 import { TEXT_OPTIONS } from "../../src/api/SetText";
 import { TIMER_OPTIONS } from "../../src/api/Timer";
 import { WIDGET_OPTIONS } from "../../src/api/Widget";
@@ -41,7 +43,7 @@ describe("the manual, the definitions and the API", () => {
 
 	it("have the same functions and methods", () => {
 		const { printed } = start(`
-			for prefix, names in pairs{[""] = _G, ["handle:"] = timer(1, print), ["w:"] = widget{id = "w", kind = "text"}} do
+			for prefix, names in pairs{[""] = _G, ["handle:"] = timer(1, print), ["map:"] = getVar("$map"), ["w:"] = widget{id = "w", kind = "text"}} do
 				for name in pairs(names) do print(prefix .. name) end
 			end`);
 		const own = luaOwnGlobals();
@@ -52,7 +54,7 @@ describe("the manual, the definitions and the API", () => {
 
 	it.each([
 		["send", "Option", ["CommandOptions", "ProtocolMessage"], { ...COMMAND_OPTIONS, ...MESSAGE_OPTIONS }],
-		["echo", "Option", ["EchoOptions"], ECHO_OPTIONS],
+		["echo", "Option", ["Look", "EchoOptions: Look"], ECHO_OPTIONS],
 		["onLine", "Option", ["LineOptions"], LINE_OPTIONS],
 		["onLine", "Field of line", ["Line"], LINE_FIELDS],
 		["timer", "Option", ["TimerOptions"], TIMER_OPTIONS],
@@ -75,21 +77,22 @@ describe("the manual, the definitions and the API", () => {
 
 	it.each([
 		["getVar", [...CLIENT_VARIABLES.keys()], /fun\(name: "(\$\w+)"\)/g],
+		["setVar", [...CLIENT_SETTERS.keys()], /fun\(name: "(\$\w+)", value/g],
 		["onGMCP", CLIENT_MESSAGES, /fun\(name: "(\$\w+)", fn/g]
 	])("agree on the $ names of %s", (entry, names, overload) => {
 		expect(documented(entry, "Name")).toEqual(new Set(names));
 		expect(captured(DEFINITIONS, overload)).toEqual(names);
 	});
 
-	it("agree on the limits", () => {
+	it.each([["Limits", "Limit", LIMITS], ["Limits of these calls", "What", CALL_LIMITS]])("agree on %s", (entry, heading, limits) => {
 		const units: Record<string, number> = { KiB: 1024, MiB: 1024 * 1024 };
-		const figures = rowsOf("Limits", "Limit").flatMap(row => [...row[1]!.matchAll(/(\d[\d,]*)(?: (\wiB))?/g)]);
-		expect(figures.map(([, digits, unit]) => Number(digits!.replaceAll(",", "")) * (units[unit!] ?? 1))).toEqual(Object.values(LIMITS));
+		const figures = rowsOf(entry, heading).flatMap(row => [...row[1]!.matchAll(/(\d[\d,]*)(?: (\wiB))?/g)]);
+		expect(figures.map(([, digits, unit]) => Number(digits!.replaceAll(",", "")) * (units[unit!] ?? 1))).toEqual(Object.values(limits));
 	});
 });
 
 describe("the manual's examples", () => {
-	const LINES = ["You are thirsty.", "You are hungry.", "Ann tells you 'hi'", "The rat is dead!", "The gate opens.", "You get a sword."];
+	const LINES = ["You are thirsty.", "You are hungry.", "Ann tells you 'hi'", "The rat is dead!", "The gate opens.", "You get a sword.", "Ann has arrived.", "<3/10hp>", "[7] Hall"];
 
 	it.each(ENTRIES.filter(entry => entry.example !== null))("$name runs", ({ example }) => {
 		const host = start(example!);
@@ -98,7 +101,9 @@ describe("the manual's examples", () => {
 		host.message("$room", { id: "1", name: "Hall", area: "Keep", exits: { down: "2" } });
 		host.message("Char.Status", {});
 		LINES.forEach(line => host.line(line));
-		host.line("hunt rat", "input");
+		["hunt rat", "where hall", "goto hall"].forEach(command => host.line(command, "input"));
+		host.line("look", "sent");
+		host.message("$event.loot", { item: "a sword" });
 		host.widgets.forEach(widget => widget.resize({ width: 320, height: 40 }));
 		host.widgets.forEach(widget => widget.tap({ id: "look", x: 1, y: 1 }));
 		host.wait(301);

@@ -18,5 +18,5 @@ export function playExamples() {
 		}
 		return content.kind === "html" ? [content.html, toPlainHtml(content.html)] : content;
 	});
-	return { widgets, stamped: host.line("A line.").text, failures: host.failures };
+	return { widgets, stamped: host.line("A line.").shown, failures: host.failures };
 }

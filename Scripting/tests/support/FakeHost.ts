@@ -3,6 +3,7 @@ import type { ChatReport, GameMessage } from "@mud-client/protocol/types/GameDat
 import type { Json } from "@mud-client/protocol/types/Json";
 import { milliseconds } from "@mud-client/protocol/utils/Time";
 import { RunningPlugin } from "../../src/plugin/RunningPlugin";
+import { readSettings, settingValues } from "../../src/settings/Settings";
 import type { PluginFailure } from "../../src/types/PluginFailure";
 import type { LineEvent, LineSource, LineWatcher, PluginHost, VariableScope } from "../../src/types/PluginHost";
 import type { Widget } from "../../src/types/Widget";
@@ -12,6 +13,8 @@ export const START_TIME = new Date(2030, 4, 6, 7, 8, 9, 250).getTime();
 export class FakeLine implements LineEvent {
 	content: StyledText;
 	gagged = false;
+	displayed: string | null = null;
+	lead = "";
 
 	constructor(ansi: string, readonly source: LineSource = "server", readonly prompt = false, readonly time = milliseconds(START_TIME)) {
 		this.content = StyledText.parse(ansi)[0]!;
@@ -27,6 +30,18 @@ export class FakeLine implements LineEvent {
 
 	replace(ansi: string) {
 		this.content = StyledText.parse(ansi)[0]!;
+	}
+
+	get shown() {
+		return StyledText.plain(this.lead + (this.displayed ?? this.text)).text();
+	}
+
+	display(ansi: string) {
+		this.displayed = ansi;
+	}
+
+	prefix(ansi: string) {
+		this.lead += ansi;
 	}
 }
 
@@ -54,7 +69,12 @@ export class FakeHost implements PluginHost {
 	readonly lineWatchers = new Set<LineWatcher>();
 	readonly messageWatchers = new Set<{ name: string; handler(message: GameMessage): void }>();
 	readonly timers = new Set<{ due: number; interval: number; repeating: boolean; tick(): void }>();
+	readonly reports: unknown[] = [];
+	readonly alerts: string[] = [];
+	readonly map = { size: () => 0, room: () => undefined, find: () => [], near: () => [], route: () => null, walk: () => "no way" };
+	input = "";
 	widgetChanges = 0;
+	private source = "";
 	private readonly last = new Map<string, GameMessage>();
 	private serverEvents = 0;
 
@@ -67,6 +87,7 @@ export class FakeHost implements PluginHost {
 	}
 
 	run(source: string) {
+		this.source = source;
 		const plugin = new RunningPlugin(source, this);
 		plugin.start();
 		return plugin;
@@ -113,6 +134,39 @@ export class FakeHost implements PluginHost {
 
 	session() {
 		return { name: "Test", host: "localhost", port: 4000, character: null, connected: this.connected };
+	}
+
+	settings() {
+		const { settings, fault } = readSettings(this.source);
+		return { values: settingValues(settings), fault };
+	}
+
+	sentCommandCount() {
+		return this.sent.length;
+	}
+
+	reportVitals(vitals: unknown) {
+		this.reports.push(vitals);
+	}
+
+	reportRoom(room: unknown) {
+		this.reports.push(room);
+	}
+
+	reportEvent(message: GameMessage) {
+		this.reports.push(message);
+	}
+
+	waitingReports() {
+		return 0;
+	}
+
+	fillInput(text: string) {
+		this.input = text;
+	}
+
+	notify(text: string) {
+		this.alerts.push(text);
 	}
 
 	serverEventCount() {

@@ -51,6 +51,21 @@ export class RegexPattern implements TextPattern {
 	}
 
 	match(text: string): TextMatch | null {
+		const found = this.matchSafely(text);
+		const { groupNames } = this.tree;
+		if (found && groupNames.length > 0) {
+			Object.assign(found.captures, { groups: Object.fromEntries(groupNames.map(([name, index]) => [name, found.captures[index]])) });
+		}
+		return found;
+	}
+
+	steps(textLength: number): number {
+		const nativeSteps = valueAt(this.bound, textLength);
+		const steps = nativeSteps <= SMALL_MATCH_STEPS ? nativeSteps : Math.min(nativeSteps, this.linearSteps(textLength), MAX_MATCH_STEPS);
+		return Math.ceil(steps / STEPS_PER_PLUGIN_STEP);
+	}
+
+	private matchSafely(text: string): TextMatch | null {
 		if (valueAt(this.bound, text.length) <= SMALL_MATCH_STEPS) {
 			return this.matchNatively(text);
 		}
@@ -64,12 +79,6 @@ export class RegexPattern implements TextPattern {
 		}
 		this.linear ??= new LinearRegex(this.linearProgram()!, this.tree.captureCount);
 		return this.linear.match(text);
-	}
-
-	steps(textLength: number): number {
-		const nativeSteps = valueAt(this.bound, textLength);
-		const steps = nativeSteps <= SMALL_MATCH_STEPS ? nativeSteps : Math.min(nativeSteps, this.linearSteps(textLength), MAX_MATCH_STEPS);
-		return Math.ceil(steps / STEPS_PER_PLUGIN_STEP);
 	}
 
 	private linearProgram(): LinearNode | null {

@@ -19,7 +19,8 @@ export function readRegex(source: string, ignoreCase: boolean): RegexTree {
 	refuseDeepNesting(source);
 	const pattern = new RegExpParser({ ecmaVersion: ECMA_VERSION }).parsePattern(source, 0, source.length, { unicode: false });
 	const reader = new RegexReader(ignoreCase);
-	return { root: reader.choice(pattern.alternatives), captureCount: reader.captureCount, needsBacktracking: reader.needsBacktracking };
+	const root = reader.choice(pattern.alternatives);
+	return { root, captureCount: reader.captureCount, groupNames: reader.groupNames, needsBacktracking: reader.needsBacktracking };
 }
 
 /** The parser recurses, so this comes before it. */
@@ -35,6 +36,8 @@ function refuseDeepNesting(source: string): void {
 
 class RegexReader {
 	captureCount = 0;
+
+	readonly groupNames: [string, number][] = [];
 
 	needsBacktracking = false;
 
@@ -111,6 +114,9 @@ class RegexReader {
 
 	private capture(group: AST.CapturingGroup): RegexNode {
 		const index = this.captureCount++;
+		if (group.name !== null) {
+			this.groupNames.push([group.name, index]);
+		}
 		const { backreferenceCount, weight } = this;
 		const body = this.choice(group.alternatives);
 		if (!this.backwards && this.backreferenceCount === backreferenceCount) {

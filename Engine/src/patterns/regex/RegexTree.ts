@@ -27,6 +27,9 @@ export interface RegexTree {
 	readonly root: RegexNode;
 	readonly captureCount: number;
 
+	/** The name of each group that has one, with its index. */
+	readonly groupNames: readonly (readonly [string, number])[];
+
 	/** Whether it has a backreference or a lookaround. */
 	readonly needsBacktracking: boolean;
 }

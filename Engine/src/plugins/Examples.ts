@@ -1,0 +1,46 @@
+import { readHeader } from "@mud-client/scripting/plugin/PluginSource";
+import { EXAMPLE_PLUGINS, type ExamplePlugin } from "@mud-client/scripting/reference/ExamplePlugins";
+import type { Collection } from "../storage/Collection";
+import { newId } from "../storage/Ids";
+import type { Plugin } from "../types/Records";
+
+export function findByName(plugins: readonly Plugin[], name: string): Plugin | undefined {
+	return plugins.find(plugin => plugin.name.toLowerCase() === name.toLowerCase());
+}
+
+/** The plugin that was installed from this bundled example, whatever the player has called it since. */
+export function installedExample(plugins: readonly Plugin[], name: string): Plugin | undefined {
+	return plugins.find(plugin => plugin.example === name);
+}
+
+function freeName(plugins: readonly Plugin[], wanted: string): string {
+	let name = wanted;
+	for (let number = 2; findByName(plugins, name); number++) {
+		name = `${wanted} ${number}`;
+	}
+	return name;
+}
+
+/** The record of an example that is being installed, for all servers. Another plugin that has its name is left alone. */
+export function newExample(saved: Collection<Plugin>, { name, source }: ExamplePlugin): Plugin {
+	return {
+		id: newId(),
+		name: freeName(saved.items.get(), name),
+		version: readHeader(source).version ?? "",
+		source,
+		enabled: true,
+		priority: saved.nextPriority(),
+		lastError: null,
+		example: name
+	};
+}
+
+/** The record that has an example running on one server, and on no other where it isn't running now. */
+export function exampleFor(saved: Collection<Plugin>, name: string, profileId: string): Plugin {
+	const installed = installedExample(saved.items.get(), name);
+	if (installed?.enabled) {
+		return { ...installed, profileIds: installed.profileIds && [...new Set([...installed.profileIds, profileId])] };
+	}
+	const plugin = installed ?? newExample(saved, EXAMPLE_PLUGINS.find(example => example.name === name)!);
+	return { ...plugin, enabled: true, lastError: null, profileIds: [profileId] };
+}

@@ -1,0 +1,40 @@
+import type { StyledText } from "@mud-client/protocol/ansi/StyledText";
+import type { GameFacts } from "@mud-client/protocol/dialect/Dialect";
+import type { GameMessage } from "@mud-client/protocol/types/GameData";
+import type { LineSource, PluginHost } from "@mud-client/scripting/types/PluginHost";
+import type { PluginMap } from "@mud-client/scripting/types/PluginMap";
+import type { ChatLog } from "../chat/ChatLog";
+import type { ConnectedTimers } from "../clock/ConnectedTimers";
+import type { Conversation } from "../connection/Conversation";
+import type { Profile } from "../types/Records";
+import type { SessionServices } from "../types/Services";
+import type { SessionEvent } from "../types/Session";
+import type { Emitter } from "../utils/Emitter";
+import type { SessionVariables } from "../variables/SessionVariables";
+import type { VariableStore } from "../variables/VariableStore";
+import type { Deliveries } from "./Deliveries";
+import type { LineWatchers } from "./LineWatchers";
+import type { MessageWatchers } from "./MessageWatchers";
+import type { SessionWidgets } from "./SessionWidgets";
+
+/** All that a script's host needs of its session. */
+export interface ScriptSurroundings {
+	readonly services: Pick<SessionServices, "clock" | "library" | "scripts">;
+	readonly events: Emitter<SessionEvent>;
+	readonly output: { show(line: StyledText, origin: "plugin"): void };
+	readonly commands: { readonly sendForScript: PluginHost["sendCommand"] };
+	readonly sentCommands: { readonly count: number };
+	readonly connection: { readonly conversation: Pick<Conversation, "outgoing" | "request"> | null };
+	readonly chat: ChatLog;
+	readonly variables: SessionVariables;
+	readonly shared: { pluginVariables(pluginId: string): VariableStore };
+	readonly timers: ConnectedTimers;
+	readonly widgets: SessionWidgets;
+	readonly map: PluginMap;
+	readonly messages: { report(facts: GameFacts): GameMessage[] };
+	readonly deliveries: Deliveries;
+	readonly lineWatchers: Readonly<Record<LineSource, LineWatchers>>;
+	readonly messageWatchers: MessageWatchers;
+	readonly serverEventCount: number;
+	profile(): Profile;
+}

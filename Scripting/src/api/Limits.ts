@@ -1,0 +1,16 @@
+/** The bounds on what single calls may ask of the client. */
+export const CALL_LIMITS = {
+	eventBytes: 64 * 1024,
+
+	/** Events, vitals and rooms that one script has reported, and that handlers have yet to get. */
+	waitingReports: 1_000,
+	exits: 100,
+	inputCharacters: 4_096,
+	spans: 200,
+	alertCharacters: 256,
+	alertsPerMinute: 10,
+	foundRooms: 100,
+	nearCells: 20,
+	settings: 50,
+	settingCharacters: 2_000
+} as const;

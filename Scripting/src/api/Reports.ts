@@ -1,0 +1,48 @@
+import type { Json } from "@mud-client/protocol/types/Json";
+import { encodeText } from "@mud-client/protocol/utils/TextCodec";
+import type { Arguments } from "../arguments/Arguments";
+import { aRoomReport, aVitalsReport } from "../arguments/GameReports";
+import { STEP_COSTS, stepsToCopy } from "../plugin/Costs";
+import type { Runtime } from "../plugin/Runtime";
+import { LimitError } from "../sandbox/Errors";
+import { CALL_LIMITS } from "./Limits";
+
+export const EVENT_PREFIX = "$event";
+
+/** For calls that move a walk on. Its commands count as the script's own, or a walk would be a way round the limit on sending. */
+export function chargeSends<Result>({ script }: Runtime, act: () => Result): Result {
+	const before = script.host.sentCommandCount();
+	const result = act();
+	script.use("sendsPerEvent", script.host.sentCommandCount() - before);
+	return result;
+}
+
+/** Each report runs handlers, which may report again. Its cost makes such a loop pass the limit on sustained work. */
+function chargeReport({ script, sandbox }: Runtime): void {
+	sandbox.spend(STEP_COSTS.report);
+	if (script.host.waitingReports() >= CALL_LIMITS.waitingReports) {
+		throw new LimitError(`report limit passed: more than ${CALL_LIMITS.waitingReports} events, vitals and rooms are waiting for their handlers`);
+	}
+}
+
+export function reportVitals(args: Arguments, runtime: Runtime): void {
+	const vitals = args.required(2, aVitalsReport);
+	chargeReport(runtime);
+	runtime.script.host.reportVitals(vitals);
+}
+
+export function reportRoom(args: Arguments, runtime: Runtime): void {
+	const room = args.required(2, aRoomReport);
+	chargeReport(runtime);
+	chargeSends(runtime, () => runtime.script.host.reportRoom(room));
+}
+
+export function reportEvent(event: { name: string; data: Json | undefined }, args: Arguments, runtime: Runtime): void {
+	const body = JSON.stringify(event.data ?? null);
+	runtime.sandbox.spend(stepsToCopy(body));
+	if (body.length > CALL_LIMITS.eventBytes || encodeText(body, "utf-8").length > CALL_LIMITS.eventBytes) {
+		throw args.error(1, `an event's data may be ${CALL_LIMITS.eventBytes / 1024} KiB as JSON`);
+	}
+	chargeReport(runtime);
+	runtime.script.host.reportEvent({ name: `${EVENT_PREFIX}.${event.name}`, data: event.data });
+}

@@ -1,0 +1,64 @@
+import { longDirection } from "@mud-client/protocol/dialect/Directions";
+import { labelOf } from "@mud-client/protocol/dialect/Fields";
+import type { RoomReport, Vitals } from "@mud-client/protocol/types/GameData";
+import { CALL_LIMITS } from "../api/Limits";
+import { LuaTable } from "../sandbox/values/LuaTable";
+import { readFields } from "./Arguments";
+import { aLabel, aName, aNumber, aText, Complaint, expected, quote, type Check } from "./Checks";
+
+/** A capture is text, so a number may be given as text. */
+const aVital: Check<number> = (value, sandbox) => {
+	const amount = typeof value === "string" && value.trim() !== "" ? Number(value) : aNumber(value, sandbox);
+	return typeof amount !== "number" || Number.isFinite(amount) ? amount : new Complaint(`finite number expected, got ${quote(sandbox.toText(value))}`);
+};
+
+/** Without colours, as a game's own labels are. */
+const aPlainLabel: Check<string> = (value, sandbox) => {
+	const label = aLabel(value, sandbox);
+	return typeof label === "string" ? labelOf(label) : label;
+};
+
+/** It is refused rather than cut when it is too long, since two rooms could then get one id. */
+const aRoomId: Check<string> = (value, sandbox) => {
+	const id = aText(value, sandbox);
+	return typeof id === "string" ? aName(id, sandbox) : id;
+};
+
+const anExitTable: Check<RoomReport["exits"]> = (value, sandbox) => {
+	if (!(value instanceof LuaTable)) {
+		return expected("table", value);
+	}
+	const entries = value.entries().filter(([, target]) => target !== false);
+	if (entries.length > CALL_LIMITS.exits) {
+		return new Complaint(`a room may have ${CALL_LIMITS.exits} exits`);
+	}
+	const targets = new Map<string, string | null>();
+	for (const [key, target] of entries) {
+		const direction = typeof key === "string" ? aPlainLabel(key, sandbox) : "";
+		if (typeof direction !== "string" || direction === "") {
+			return new Complaint("directions expected as keys, as in {north = true}");
+		}
+		const toRoomId = target === true ? null : aRoomId(target, sandbox);
+		if (toRoomId instanceof Complaint) {
+			return new Complaint(`exit ${quote(direction)}: a room's id or true expected`);
+		}
+		targets.set(longDirection(direction), toRoomId);
+	}
+	return Array.from(targets, ([direction, toRoomId]) => ({ direction, toRoomId }));
+};
+
+const VITALS_FIELDS = { hp: aVital, maxhp: aVital, mana: aVital, maxmana: aVital, moves: aVital, maxmoves: aVital };
+
+/** The last four are the map's to decide. They are allowed so that a room read from the map can be reported as it is. */
+const ROOM_FIELDS = { id: aRoomId, name: aPlainLabel, area: aPlainLabel, exits: anExitTable, x: aNumber, y: aNumber, z: aNumber, note: aText };
+
+export const aVitalsReport: Check<Vitals> = (value, sandbox) => value instanceof LuaTable ? readFields(value, VITALS_FIELDS, "field", sandbox) : expected("table", value);
+
+export const aRoomReport: Check<RoomReport> = (value, sandbox) => {
+	const fields = value instanceof LuaTable ? readFields(value, ROOM_FIELDS, "field", sandbox) : expected("table", value);
+	if (fields instanceof Complaint) {
+		return fields;
+	}
+	const { id = null, name = "", area = "", exits } = fields;
+	return exits ? { id, name, area, exits } : { id, name, area, exits: [], omitsExits: true };
+};

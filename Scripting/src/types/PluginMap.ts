@@ -1,0 +1,24 @@
+import type { RoomReport } from "@mud-client/protocol/types/GameData";
+
+export interface MappedRoom extends Pick<RoomReport, "name" | "area" | "exits"> {
+	readonly id: string;
+	readonly x: number;
+	readonly y: number;
+	readonly z: number;
+	readonly note: string | null;
+}
+
+/** The map of a plugin's server. */
+export interface PluginMap {
+	/** How many rooms it has, which is what a search costs. */
+	size(): number;
+	room(id: string): MappedRoom | undefined;
+	find(text: string, limit: number): readonly MappedRoom[];
+	near(id: string, cells: number): readonly MappedRoom[];
+
+	/** The commands that lead from one room to the other, or null if none do. */
+	route(fromId: string, toId: string): readonly string[] | null;
+
+	/** Returns why the player is not on the way, or null. */
+	walk(id: string): string | null;
+}
