@@ -18,7 +18,7 @@ overrides:
 
 # These expect Node's own modules, which a phone lacks.
 packageExtensions:
-  iconv-lite@0.7.3:
+  iconv-lite@0.7.4:
     dependencies:
       string_decoder: 1.4.0
   safer-buffer:
