@@ -12,6 +12,7 @@ import platform from "../en/platform.json";
 import plugins from "../en/plugins.json";
 import practice from "../en/practice.json";
 import profiles from "../en/profiles.json";
+import reading from "../en/reading.json";
 import session from "../en/session.json";
 import settings from "../en/settings.json";
 import status from "../en/status.json";
@@ -33,6 +34,7 @@ const english = {
 	plugins,
 	practice,
 	profiles,
+	reading,
 	session,
 	settings,
 	status,

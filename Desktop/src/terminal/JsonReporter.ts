@@ -1,3 +1,4 @@
+import { type LaidLine, layLine } from "@mud-client/engine/layout/Layout";
 import type { Session } from "@mud-client/engine/session/Session";
 import type { PlacedWidget, SessionEvent } from "@mud-client/engine/types/Session";
 import { BatchedWriter } from "./BatchedWriter";
@@ -16,6 +17,8 @@ export class JsonReporter implements Reporter {
 	private readonly out = new BatchedWriter(text => process.stdout.write(text));
 
 	private partial = "";
+
+	private lastLine: LaidLine | null = null;
 
 	report(event: SessionEvent): void {
 		this.print(event.type, this.fieldsOf(event));
@@ -39,7 +42,8 @@ export class JsonReporter implements Reporter {
 			case "line": {
 				const { content, prompt, origin } = event.line;
 				this.partial = origin === "server" ? "" : this.partial;
-				return { text: content.text(), spans: content.spans(), prompt, origin };
+				this.lastLine = layLine(event.line, this.lastLine);
+				return { text: content.text(), spans: content.spans(), prompt, origin, layout: this.lastLine.layout };
 			}
 			case "partial": {
 				const before = this.partial;

@@ -1,3 +1,4 @@
+import { t } from "@mud-client/locales";
 import type { Cancel } from "@mud-client/protocol/types/Cancel";
 import type { Json } from "@mud-client/protocol/types/Json";
 import { type GaugeReading, messageCarrying, readGauge } from "../gauges/GaugeReading";
@@ -88,6 +89,14 @@ export class Session {
 	/** Takes what the player typed. At a password prompt, that is the password. */
 	submit(typed: string): void {
 		this.parts.commands.submit(typed);
+	}
+
+	/** Sends a tapped link's command as a plugin's would be sent, through aliases and never as a password. */
+	sendLink(command: string): void {
+		const sent = this.parts.commands.sendForScript(command, { expand: true, limit: Infinity });
+		if (typeof sent === "string") {
+			this.notice(t("status:notSent", { reason: sent }));
+		}
 	}
 
 	/** Whether the next thing typed is a password. */

@@ -5,6 +5,7 @@ import { newId } from "./Ids";
 
 export const DEFAULT_SETTINGS: Settings = {
 	fontSize: 14,
+	fitText: true,
 	scrollbackLines: 5000,
 	localEcho: true,
 	commandSeparator: ";",

@@ -109,6 +109,7 @@ export const SETTINGS: Fields<Settings> = {
 	commandSeparator: text.min(1),
 	defaultKeepaliveSec: duration,
 	keepScreenAwake: flag,
+	fitText: flag,
 	plainHtmlWidgets: flag,
 	autoMap: flag,
 	mapGridSize: number.positive(),

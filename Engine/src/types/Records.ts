@@ -101,6 +101,9 @@ export interface Room {
 
 export interface Settings {
 	readonly fontSize: number;
+
+	/** Joins the lines that a game wrapped, and shrinks its tables and maps to the width. */
+	readonly fitText: boolean;
 	readonly scrollbackLines: number;
 	readonly localEcho: boolean;
 	readonly commandSeparator: string;

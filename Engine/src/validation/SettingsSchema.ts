@@ -12,6 +12,7 @@ const SEPARATOR = /^[^\w\s\\%$#{}]{1,3}$/;
 export const settingsSchema = z.object({
 	fontSize: wholeNumberField(FONT_SIZES.min, FONT_SIZES.max),
 	scrollbackLines: wholeNumberField(SCROLLBACK_LINES.min, SCROLLBACK_LINES.max),
+	fitText: switchField,
 	localEcho: switchField,
 	commandSeparator: textField.trim().regex(SEPARATOR, t("validation:separator")),
 	defaultKeepaliveSec: keepaliveField,

@@ -44,6 +44,7 @@ export const ICONS = {
 	restart: "refresh",
 	right: "chevron-right",
 	room: "meeting-room",
+	search: "search",
 	send: "send",
 	servers: "dns",
 	session: "terminal",

@@ -50,7 +50,13 @@ export const DARK_COLOURS: Colours = {
 };
 
 /** Servers choose their colours for a black screen, so game text has one in both themes. */
-export const GAME_COLOURS = { background: "#000000", text: "#d0d0d0" } as const;
+export const GAME_COLOURS = { background: "#000000", text: "#d0d0d0", link: DARK_COLOURS.accent } as const;
+
+/** Search matches, and the one that the player has stepped to. */
+export const MARK_COLOURS = {
+	match: { color: "#ffffff", backgroundColor: "#6b5400" },
+	current: { color: GAME_COLOURS.background, backgroundColor: DARK_COLOURS.warning }
+} as const;
 
 /** Sets the player's commands and the app's notices apart from what the game says. */
 export const ORIGIN_COLOURS = { server: GAME_COLOURS.text, plugin: GAME_COLOURS.text, input: "#e3c770", client: "#86a3c3" } as const;

@@ -18,7 +18,7 @@ import { TextSetting } from "./TextSetting";
 
 const SAMPLE = StyledText.parse(t("settings:sample"));
 
-function SwitchSetting({ name }: { name: "localEcho" | "keepScreenAwake" | "plainHtmlWidgets" }): ReactNode {
+function SwitchSetting({ name }: { name: "fitText" | "localEcho" | "keepScreenAwake" | "plainHtmlWidgets" }): ReactNode {
 	const { library } = useClient();
 	const value = useLive(library.settings)[name];
 	return <SwitchRow label={t(`settings:${name}.label`)} hint={t(`settings:${name}.hint`)} value={value} onChange={on => library.saveSettings({ [name]: on })} />;
@@ -34,6 +34,7 @@ export function SettingsScreen(): ReactNode {
 					<Stepper label={t("settings:fontSize")} value={fontSize} {...FONT_SIZES} onChange={size => library.saveSettings({ fontSize: size })} />
 				</SettingsRow>
 				<View aria-hidden style={styles.sample}>{SAMPLE.map((line, index) => <StyledLine key={index} content={line} fontSize={fontSize} />)}</View>
+				<SwitchSetting name="fitText" />
 				<TextSetting name="scrollbackLines" inputMode="numeric" />
 			</Section>
 			<Section title={t("settings:sections.commands")}>
