@@ -85,6 +85,7 @@ function echo(text, options) end
 ---@field name? string
 ---@field area? string
 ---@field exits? table<string, string|number|boolean> From a direction to a room's id, or to true.
+---@field via? string|false The direction that led here, or false if no exit did.
 
 ---@class MappedRoom: Room
 ---@field id string

@@ -1,3 +1,4 @@
+import { t } from "@mud-client/locales";
 import type { Json } from "@mud-client/protocol/types/Json";
 import { Scheduler } from "../clock/Scheduler";
 import { PRACTICE_PROFILE } from "../practice/PracticeProfile";
@@ -73,6 +74,7 @@ export class Client {
 		}, profile, shared));
 		this.setSessions([...this.open, session]);
 		prepare?.(session);
+		shared.loadMap(clock).catch(() => session.notice(t("map:unreadable")));
 		session.plugins.followChanges();
 		session.connect();
 		return session;

@@ -4,20 +4,24 @@ import type { Cell } from "./AreaGrid";
 
 /** Where a neighbour says that a new room should be, and the step from the neighbour to there. */
 export interface Anchor {
+	readonly neighbour: Room;
 	readonly cell: Cell;
 	readonly step: Step;
 }
 
 /** An exit such as `enter portal` only says that two rooms are close. */
-const NO_STEP: Step = { x: 0, y: 0, z: 0 };
+export const NO_STEP: Step = { x: 0, y: 0, z: 0 };
 
 function anchorAt(neighbour: Room, direction: string, sign: 1 | -1): Anchor {
 	const forward = DIRECTION_STEPS.get(direction);
 	const step = forward ? { x: forward.x * sign, y: forward.y * sign, z: forward.z * sign } : NO_STEP;
-	return { cell: { x: neighbour.x + step.x, y: neighbour.y + step.y, z: neighbour.z + step.z }, step };
+	return { neighbour, cell: { x: neighbour.x + step.x, y: neighbour.y + step.y, z: neighbour.z + step.z }, step };
 }
 
-/** The best kind that there is, best first: by the room's own exits, by the previous room's exits to it, or by exits that have no direction. */
+/**
+ * The places where a new room could go, best first. They come from the room's own compass exits.
+ * Failing those, they come from the previous room's compass exits to it, and last from exits such as `portal`.
+ */
 export function anchorsOf(room: Pick<Room, "id" | "area" | "exits">, previous: Room | undefined, find: (id: string) => Room | undefined): Anchor[] {
 	const closeness = (neighbour: Room): number => Number(neighbour.area === room.area) * 2 + Number(neighbour.id === previous?.id);
 	const own = room.exits

@@ -18,9 +18,10 @@ const keyOf = (cell: Cell): string => `${cell.x} ${cell.y} ${cell.z}`;
 
 /** Which room is in each cell of one area. Finding a free cell looks at a fixed number of cells, however many rooms there are. */
 export class AreaGrid {
-	private readonly roomIdsByCell = new Map<string, string>();
+	/** No room has been further east than this. */
+	eastEdge = -Infinity;
 
-	private eastEdge = -Infinity;
+	private readonly roomIdsByCell = new Map<string, string>();
 
 	private lastIsland: Cell | null = null;
 
@@ -30,6 +31,24 @@ export class AreaGrid {
 
 	roomIds(): IterableIterator<string> {
 		return this.roomIdsByCell.values();
+	}
+
+	/** The ids in a square on the centre's level, row by row. */
+	around(centre: Cell, cells: number): string[] {
+		const ids: string[] = [];
+		for (let y = centre.y - cells; y <= centre.y + cells; y++) {
+			for (let x = centre.x - cells; x <= centre.x + cells; x++) {
+				const id = this.roomIdAt({ x, y, z: centre.z });
+				if (id !== undefined) {
+					ids.push(id);
+				}
+			}
+		}
+		return ids;
+	}
+
+	roomIdAt(cell: Cell): string | undefined {
+		return this.roomIdsByCell.get(keyOf(cell));
 	}
 
 	isFree(cell: Cell): boolean {
@@ -45,7 +64,7 @@ export class AreaGrid {
 		this.roomIdsByCell.delete(keyOf(cell));
 	}
 
-	/** A free cell beside or beyond a taken one that `step` led to. Never straight on, where the link would seem to end at the room in between. */
+	/** A free cell near a taken one that `step` led to. It is never straight ahead, because the link would then seem to end at the taken cell. */
 	offset(taken: Cell, step: Step): Cell {
 		const isLevel = step.x !== 0 || step.y !== 0;
 		for (const { x, y } of NEAREST_FIRST) {

@@ -1,14 +1,13 @@
+import { DIRECTION_STEPS, oppositeDirection } from "@mud-client/protocol/dialect/Directions";
 import type { RoomReport } from "@mud-client/protocol/types/GameData";
-import type { SavedMap } from "../storage/SavedMap";
+import { SavedMap } from "../storage/SavedMap";
 import type { Room } from "../types/Records";
+import { Emitter } from "../utils/Emitter";
 import { Live } from "../utils/Live";
-import { anchorsOf } from "./Anchors";
-import { AreaGrid, ISLAND_GAP, type Cell } from "./AreaGrid";
-import { MAX_EXITS, MAX_FIELD_LENGTH, MAX_MAP_CHARACTERS, MAX_ROOMS, MIN_WEIGHT } from "./Limits";
+import { MAX_MAP_CHARACTERS, MAX_ROOMS, MIN_WEIGHT, ROOMS_PER_SLICE } from "./Limits";
+import { MapLayout } from "./MapLayout";
+import { charactersOf, exitOf, factsAfter, isWellFormed, type RoomFacts, saysTheSame, withLink } from "./RoomFacts";
 import { RouteFinder, type RouteStep } from "./RouteFinder";
-
-/** What the server says of a room. The rest is the map's or the player's. */
-type RoomFacts = Pick<Room, "id" | "name" | "area" | "exits">;
 
 export interface MapOverview {
 	/** In no order. A game that names no areas has one, called "". */
@@ -16,46 +15,61 @@ export interface MapOverview {
 
 	/** Whether a room was left out because the map is at its limit. */
 	readonly isFull: boolean;
+	readonly isLoading: boolean;
 }
 
-/** What an exit is counted as beyond its text, so that many short ones can't outgrow the limit. */
-const EXIT_CHARACTERS = 16;
-
-function charactersOf({ id, name, area, exits }: RoomFacts): number {
-	return exits.reduce((total, exit) => total + EXIT_CHARACTERS + exit.direction.length + (exit.toRoomId?.length ?? 0), id.length + name.length + area.length);
+/** What the player may say of a room. `commands` holds, by direction, what a walk sends in place of the direction. */
+export interface RoomEdits extends Pick<Room, "note" | "weight"> {
+	readonly commands?: ReadonlyMap<string, readonly string[]>;
 }
 
-function isWellFormed({ id, name, area, exits }: RoomFacts): boolean {
-	return exits.length <= MAX_EXITS
-		&& Math.max(id.length, name.length, area.length) <= MAX_FIELD_LENGTH
-		&& exits.every(exit => Math.max(exit.direction.length, exit.toRoomId?.length ?? 0) <= MAX_FIELD_LENGTH);
-}
-
-function saysTheSame(a: RoomFacts, b: RoomFacts): boolean {
-	return a.name === b.name && a.area === b.area && a.exits.length === b.exits.length
-		&& a.exits.every((exit, index) => exit.direction === b.exits[index]!.direction && exit.toRoomId === b.exits[index]!.toRoomId);
-}
-
-/** One profile's rooms, shared by its sessions. No two rooms of an area are in one cell. */
+/** One profile's rooms, shared by its sessions. It reads as empty, and records nothing, until `load` has finished. */
 export class GameMap {
 	/** A new object after every change to any room. */
-	readonly overview = new Live<MapOverview>(() => ({ areas: [...this.grids.keys()], isFull: this.isFull }));
+	readonly overview = new Live<MapOverview>(() => ({ areas: this.layout.areas(), isFull: this.isFull, isLoading: this.isLoading }));
 
-	private readonly grids = new Map<string, AreaGrid>();
+	readonly loaded = new Emitter();
 
-	private readonly routes = new RouteFinder();
+	/** Fires after the player has deleted rooms. */
+	readonly roomsDeleted = new Emitter();
 
-	private eastEdge = -ISLAND_GAP;
+	isLoading = true;
+
+	private saved = new SavedMap<Room>();
+
+	private layout = this.layoutOver(this.saved);
+
+	private routes = new RouteFinder();
 
 	private characters = 0;
 
 	private isFull = false;
 
-	constructor(private readonly profileId: string, private readonly saved: SavedMap<Room>) {
+	constructor(private readonly profileId: string) {}
+
+	/** Indexes the stored rooms, and yields after each slice of them so that the caller can let input through. */
+	* load(saved: SavedMap<Room>): Generator<void, void> {
+		const layout = this.layoutOver(saved);
+		const routes = new RouteFinder();
+		let count = 0;
 		for (const room of saved.values()) {
-			this.index(room);
-			this.routes.set(room);
+			layout.restore(room);
+			routes.set(room);
+			this.characters += charactersOf(room);
+			if (++count % ROOMS_PER_SLICE === 0) {
+				yield;
+			}
 		}
+		this.saved = saved;
+		this.layout = layout;
+		this.routes = routes;
+		this.isLoading = false;
+		this.overview.invalidate();
+		this.loaded.emit();
+	}
+
+	get size(): number {
+		return this.saved.size;
 	}
 
 	room(id: string): Room | undefined {
@@ -67,47 +81,136 @@ export class GameMap {
 	}
 
 	roomsIn(area: string): Room[] {
-		return Array.from(this.grids.get(area)?.roomIds() ?? [], id => this.saved.get(id)!);
+		return Array.from(this.layout.grid(area)?.roomIds() ?? [], id => this.saved.get(id)!);
+	}
+
+	/** The first rooms whose name or note holds the text, in any letter case. */
+	find(text: string, limit: number): Room[] {
+		const wanted = text.toLowerCase();
+		const found: Room[] = [];
+		for (const room of this.saved.values()) {
+			if (found.length >= limit) {
+				break;
+			}
+			if (room.name.toLowerCase().includes(wanted) || room.note?.toLowerCase().includes(wanted)) {
+				found.push(room);
+			}
+		}
+		return found;
+	}
+
+	/** The rooms of the same area and level that are at most `cells` away along each axis, the room itself included. */
+	near(id: string, cells: number): Room[] {
+		const centre = this.saved.get(id);
+		return centre ? this.layout.grid(centre.area)!.around(centre, cells).map(other => this.saved.get(other)!) : [];
 	}
 
 	route(fromId: string, toId: string): RouteStep[] | null {
 		return this.routes.find(fromId, toId);
 	}
 
-	/** Adds or updates a room. What a report leaves out stays as it was, and a malformed report changes nothing. */
-	record(report: RoomReport, previousId: string | null): void {
-		if (report.id === null) {
+	/**
+	 * Adds or updates a room. A malformed report changes nothing.
+	 * @param step The direction that led here from the previous room, where the game doesn't say where exits lead.
+	 */
+	record(report: RoomReport, previousId: string | null, step: string | null = null): void {
+		const { id } = report;
+		if (id === null || this.isLoading) {
 			return;
 		}
-		const known = this.saved.get(report.id);
-		const facts: RoomFacts = {
-			id: report.id,
-			name: report.name || (known?.name ?? ""),
-			area: report.area || (known?.area ?? ""),
-			exits: report.omitsExits && known ? known.exits : report.exits
-		};
+		const known = this.saved.get(id);
+		const previous = previousId === null || previousId === id ? undefined : this.saved.get(previousId);
+		let facts = factsAfter(id, report, known);
+		if (!isWellFormed(facts)) {
+			return;
+		}
+		if (previous && step !== null) {
+			const back = oppositeDirection(step);
+			facts = back !== undefined && exitOf(facts, back)?.toRoomId === null ? withLink(facts, back, previous.id) : facts;
+			this.update(withLink(previous, step, id), previous, null);
+		}
+		this.update(facts, known, previousId);
+		this.joinParts(id);
+		if (previous) {
+			this.joinParts(previous.id);
+		}
+	}
+
+	edit(id: string, { note, weight, commands }: RoomEdits): void {
+		const room = this.saved.get(id);
+		if (room) {
+			const exits = room.exits.map(({ commands: before, ...exit }) => {
+				const after = commands?.get(exit.direction) ?? before;
+				return after?.length ? { ...exit, commands: after } : exit;
+			});
+			this.save({ ...room, note, weight, exits });
+		}
+	}
+
+	/** Moves a room to the next free cell in a compass direction. The map never moves it again by itself. */
+	move(id: string, direction: string): void {
+		const room = this.saved.get(id);
+		const step = DIRECTION_STEPS.get(direction);
+		if (!room || !step) {
+			return;
+		}
+		let moved: Room = { ...room, isPinned: true };
+		while (!this.layout.isFree(room.area, moved)) {
+			moved = { ...moved, x: moved.x + step.x, y: moved.y + step.y, z: moved.z + step.z };
+		}
+		this.layout.occupy(moved);
+		this.layout.vacate(room);
+		this.save(moved);
+	}
+
+	/** Exits that led to these rooms count as unexplored, until the rooms are visited again. */
+	delete(rooms: readonly Pick<Room, "id">[]): void {
+		for (const room of rooms.flatMap(({ id }) => this.saved.get(id) ?? [])) {
+			this.layout.remove(room);
+			this.routes.delete(room.id);
+			this.saved.delete(room.id);
+			this.characters -= charactersOf(room);
+		}
+		this.isFull = false;
+		this.overview.invalidate();
+		this.roomsDeleted.emit();
+	}
+
+	private layoutOver(saved: SavedMap<Room>): MapLayout {
+		return new MapLayout({ find: id => saved.get(id), save: room => this.save(room) });
+	}
+
+	private update(facts: RoomFacts, known: Room | undefined, previousId: string | null): void {
 		if (!isWellFormed(facts) || (known && saysTheSame(known, facts))) {
 			return;
 		}
-		if ((!known && this.saved.size >= MAX_ROOMS) || this.characters + charactersOf(facts) - (known ? charactersOf(known) : 0) > MAX_MAP_CHARACTERS) {
+		const characters = this.characters + charactersOf(facts) - (known ? charactersOf(known) : 0);
+		if ((!known && this.saved.size >= MAX_ROOMS) || characters > MAX_MAP_CHARACTERS) {
 			this.isFull = true;
 			this.overview.invalidate();
 			return;
 		}
-		if (known) {
-			this.unindex(known);
-		}
-		const { x, y, z } = known && this.isFree(facts.area, known) ? known : this.place(facts, previousId);
+		this.characters = characters;
 		const { id, name, area, exits } = facts;
-		const room: Room = { id, profileId: this.profileId, area, name, exits, x, y, z, note: known?.note ?? null, weight: known?.weight ?? MIN_WEIGHT };
-		this.index(room);
+		if (known?.area === area) {
+			this.save({ ...known, name, exits });
+			return;
+		}
+		if (known) {
+			this.layout.remove(known);
+		}
+		const { x, y, z } = known && this.layout.isFree(area, known) ? known : this.layout.place(facts, previousId);
+		const room: Room = known
+			? { ...known, area, name, exits, x, y, z }
+			: { id, profileId: this.profileId, area, name, exits, x, y, z, note: null, weight: MIN_WEIGHT };
+		this.layout.occupy(room);
 		this.save(room);
 	}
 
-	annotate(id: string, { note, weight }: Pick<Room, "note" | "weight">): void {
-		const room = this.saved.get(id);
-		if (room) {
-			this.save({ ...room, note, weight });
+	private joinParts(id: string): void {
+		// The room is read again for each exit, since the exit before may have moved it.
+		for (const exit of this.saved.get(id)?.exits ?? []) {
+			this.layout.join(this.saved.get(id)!, exit);
 		}
 	}
 
@@ -115,37 +218,5 @@ export class GameMap {
 		this.routes.set(room);
 		this.saved.set(room.id, room);
 		this.overview.invalidate();
-	}
-
-	private isFree(area: string, cell: Cell): boolean {
-		return this.grids.get(area)?.isFree(cell) ?? true;
-	}
-
-	private place(facts: RoomFacts, previousId: string | null): Cell {
-		const find = (id: string | null): Room | undefined => id === null || id === facts.id ? undefined : this.saved.get(id);
-		const anchors = anchorsOf(facts, find(previousId), find);
-		const [best] = anchors;
-		const grid = this.grids.get(facts.area);
-		if (!grid) {
-			return best?.cell ?? { x: this.eastEdge + ISLAND_GAP, y: 0, z: 0 };
-		}
-		return best ? anchors.find(anchor => grid.isFree(anchor.cell))?.cell ?? grid.offset(best.cell, best.step) : grid.island(0);
-	}
-
-	private index(room: Room): void {
-		const grid = this.grids.get(room.area) ?? new AreaGrid();
-		this.grids.set(room.area, grid);
-		grid.occupy(room, room.id);
-		this.eastEdge = Math.max(this.eastEdge, room.x);
-		this.characters += charactersOf(room);
-	}
-
-	private unindex(room: Room): void {
-		const grid = this.grids.get(room.area)!;
-		grid.vacate(room);
-		if (grid.size === 0) {
-			this.grids.delete(room.area);
-		}
-		this.characters -= charactersOf(room);
 	}
 }

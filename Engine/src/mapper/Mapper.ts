@@ -1,22 +1,14 @@
+import type { Cancel } from "@mud-client/protocol/types/Cancel";
 import type { RoomReport } from "@mud-client/protocol/types/GameData";
-import { Alarm } from "../clock/Alarm";
-import type { Clock } from "../types/Platform";
-import { Emitter } from "../utils/Emitter";
 import { Live } from "../utils/Live";
 import type { GameMap } from "./GameMap";
-import { STEP_TIMEOUT } from "./Limits";
-import type { RouteStep } from "./RouteFinder";
+import { MAX_WAITING_REPORTS } from "./Limits";
+import { StepTracker } from "./StepTracker";
+import { Walker, type WalkerHost } from "./Walker";
 
-export interface MapperHost {
+export interface MapperHost extends WalkerHost {
 	autoMap(): boolean;
-
-	/** Sends the command as it is. False if it could not be sent. */
-	send(command: string): boolean;
-	readonly clock: Clock;
 }
-
-export type WalkStart = "walking" | "alreadyThere" | "noPath" | "positionUnknown";
-export type WalkEnd = "arrived" | "cancelled" | "strayed" | "stuck" | "disconnected" | "refused";
 
 export interface Position {
 	/** The last room on the map that the player was seen in. */
@@ -26,120 +18,111 @@ export interface Position {
 	readonly isCurrent: boolean;
 }
 
-export interface WalkProgress {
-	readonly destinationId: string;
-	readonly stepsLeft: number;
+interface Arrival {
+	readonly report: RoomReport;
+
+	/** The direction that led to the room, where the game leaves it unsaid. */
+	readonly step: string | null;
 }
 
-interface Walk {
-	readonly steps: readonly RouteStep[];
-
-	/** The step that was sent, and whose room is awaited. */
-	index: number;
-}
-
-/** Where one session's player is on the map, and the walk that they are on. */
+/** Follows one session's player across the map, and records the rooms on the way. */
 export class Mapper {
 	readonly position = new Live<Position>(() => ({ roomId: this.roomId, isCurrent: this.isCurrent }));
 
-	readonly progress = new Live<WalkProgress | null>(() => this.walk && {
-		destinationId: this.walk.steps[this.walk.steps.length - 1]!.toRoomId,
-		stepsLeft: this.walk.steps.length - this.walk.index
-	});
+	/** The room as the game last reported it, whether or not it is on the map. Null while disconnected. */
+	readonly lastReport = new Live<RoomReport | null>(() => this.report);
 
-	readonly walkEnded = new Emitter<WalkEnd>();
+	/** Whether the game or a plugin has reported any room in this session. */
+	readonly hasRoomData = new Live(() => this.hasReported);
+
+	readonly walker: Walker;
 
 	private roomId: string | null = null;
 
 	private isCurrent = false;
 
-	private walk: Walk | null = null;
+	private hasReported = false;
 
-	private readonly timeout: Alarm;
+	private report: RoomReport | null = null;
+
+	private readonly steps: StepTracker;
+
+	/** What came while the map was loading. Null marks a disconnection. */
+	private waiting: (Arrival | null)[] = [];
+
+	private readonly subscriptions: Cancel[];
 
 	constructor(readonly map: GameMap, private readonly host: MapperHost) {
-		this.timeout = new Alarm(host.clock);
+		this.walker = new Walker(map, () => this.hereId(), host);
+		this.steps = new StepTracker(host.clock, () => host.heard());
+		this.subscriptions = [
+			map.loaded.on(() => this.waiting.splice(0).forEach(arrival => this.arrive(arrival))),
+			map.roomsDeleted.on(() => this.followDeletion())
+		];
+	}
+
+	commandSent(command: string): void {
+		this.steps.commandSent(command);
+		this.walker.commandSent();
 	}
 
 	enter(report: RoomReport): void {
-		const previousId = this.isCurrent ? this.roomId : null;
-		if (this.host.autoMap()) {
-			this.map.record(report, previousId);
-		}
-		this.moveTo(report.id !== null && this.map.room(report.id) ? report.id : null);
-		if (!this.walk) {
-			return;
-		}
-		if (report.id === this.walk.steps[this.walk.index]!.toRoomId) {
-			this.walk.index++;
-			this.takeStep(this.walk);
-		}
-
 		// Looking around reports the same room again.
-		else if (report.id !== previousId) {
-			this.endWalk("strayed");
+		const hasMoved = report.id === null || report.id !== this.report?.id;
+		const inferred = hasMoved ? this.steps.take(this.report, report) : null;
+		this.setReport(report);
+		this.arrive({ report, step: report.via === undefined ? inferred : report.via });
+		if (hasMoved) {
+			this.walker.moved(report.id);
 		}
 	}
 
 	disconnected(): void {
-		this.moveTo(null);
-		this.endWalk("disconnected");
+		this.steps.clear();
+		this.setReport(null);
+		this.arrive(null);
+		this.walker.disconnected();
 	}
 
-	/** Sends each step once the one before has arrived, so that nothing is left queued at the server when a walk goes wrong. */
-	walkTo(destinationId: string): WalkStart {
-		if (!this.isCurrent || this.roomId === null) {
-			return "positionUnknown";
-		}
-		const underWay = this.walk?.steps[this.walk.index];
-		const steps = this.map.route(underWay?.toRoomId ?? this.roomId, destinationId);
-		if (!steps) {
-			return "noPath";
-		}
-		if (underWay) {
-			this.walk = { steps: [underWay, ...steps], index: 0 };
-			this.progress.invalidate();
-			return "walking";
-		}
-		if (steps.length === 0) {
-			return "alreadyThere";
-		}
-		this.walk = { steps, index: 0 };
-		this.takeStep(this.walk);
-		return "walking";
+	close(): void {
+		this.subscriptions.forEach(cancel => cancel());
 	}
 
-	cancelWalk(): void {
-		this.endWalk("cancelled");
+	private hereId(): string | null {
+		return this.isCurrent ? this.roomId : null;
+	}
+
+	private setReport(report: RoomReport | null): void {
+		this.report = report;
+		this.hasReported ||= report !== null && report.id !== null;
+		this.lastReport.invalidate();
+		this.hasRoomData.invalidate();
+	}
+
+	private arrive(arrival: Arrival | null): void {
+		if (this.map.isLoading) {
+			this.waiting = [...this.waiting.slice(1 - MAX_WAITING_REPORTS), arrival];
+			return;
+		}
+		if (arrival && this.host.autoMap()) {
+			this.map.record(arrival.report, this.hereId(), arrival.step);
+		}
+		const id = arrival?.report.id ?? null;
+		this.moveTo(id !== null && this.map.room(id) ? id : null);
 	}
 
 	private moveTo(roomId: string | null): void {
-		if (roomId !== (this.isCurrent ? this.roomId : null)) {
+		if (roomId !== this.hereId()) {
 			this.roomId = roomId ?? this.roomId;
 			this.isCurrent = roomId !== null;
 			this.position.invalidate();
 		}
 	}
 
-	private takeStep(walk: Walk): void {
-		const step = walk.steps[walk.index];
-		if (!step) {
-			this.endWalk("arrived");
-			return;
-		}
-		this.timeout.set(STEP_TIMEOUT, () => this.endWalk("stuck"));
-		this.progress.invalidate();
-		if (!this.host.send(step.direction)) {
-			this.endWalk("refused");
-		}
-	}
-
-	private endWalk(end: WalkEnd): void {
-		if (this.walk) {
-			this.walk = null;
-			this.timeout.clear();
-			this.progress.invalidate();
-			this.walkEnded.emit(end);
+	private followDeletion(): void {
+		this.walker.cancel();
+		if (this.roomId !== null && !this.map.room(this.roomId)) {
+			this.moveTo(null);
 		}
 	}
 }

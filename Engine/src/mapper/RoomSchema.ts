@@ -1,10 +1,13 @@
 import { z } from "zod";
 import { t } from "@mud-client/locales";
 import { textField, wholeNumberField } from "../validation/Fields";
-import { MAX_NOTE_LENGTH, MAX_WEIGHT, MIN_WEIGHT } from "./Limits";
+import { MAX_COMMANDS_LENGTH, MAX_NOTE_LENGTH, MAX_WEIGHT, MIN_WEIGHT } from "./Limits";
 
-/** What the player may say of a room. */
+const textOfAtMost = (max: number): z.ZodString => textField.trim().max(max, t("validation:tooLong", { max }));
+
+/** What the player may say of a room. `commands` has one entry for each exit. */
 export const roomSchema = z.object({
-	note: textField.trim().max(MAX_NOTE_LENGTH, t("validation:tooLong", { max: MAX_NOTE_LENGTH })).transform(note => note || null),
-	weight: wholeNumberField(MIN_WEIGHT, MAX_WEIGHT)
+	note: textOfAtMost(MAX_NOTE_LENGTH).transform(note => note || null),
+	weight: wholeNumberField(MIN_WEIGHT, MAX_WEIGHT),
+	commands: z.array(textOfAtMost(MAX_COMMANDS_LENGTH))
 });

@@ -4,15 +4,21 @@ import type { Room } from "../types/Records";
 export interface RouteStep {
 	readonly direction: string;
 	readonly toRoomId: string;
+
+	/** What to send: the exit's own commands, or else its direction. */
+	readonly commands: readonly string[];
 }
 
 interface Place {
 	room: Room;
 
+	/** Other places may still point to a deleted one. */
+	isDeleted: boolean;
+
 	/** Where each exit leads, once it has been looked up and found. */
 	neighbours: (Place | undefined)[];
 
-	/** The latest search to have reached it, and from where. */
+	/** The number of the last search that reached this place, and the place that it came from. */
 	search: number;
 	cameFrom: Place | null;
 }
@@ -25,7 +31,7 @@ export class RouteFinder {
 
 	/** Adds the room, or replaces the one with its id. */
 	set(room: Room): void {
-		const place = this.places.get(room.id) ?? { room, neighbours: [], search: 0, cameFrom: null };
+		const place = this.places.get(room.id) ?? { room, isDeleted: false, neighbours: [], search: 0, cameFrom: null };
 		this.places.set(room.id, place);
 		place.room = room;
 		place.neighbours = room.exits.map(exit => this.places.get(exit.toRoomId));
@@ -39,6 +45,13 @@ export class RouteFinder {
 		}
 	}
 
+	delete(id: string): void {
+		const place = this.places.get(id)!;
+		place.isDeleted = true;
+		place.neighbours = [];
+		this.places.delete(id);
+	}
+
 	/** Null if there is no way. */
 	find(fromId: string, toId: string): RouteStep[] | null {
 		const start = this.places.get(fromId);
@@ -46,7 +59,8 @@ export class RouteFinder {
 		if (!start || !goal) {
 			return null;
 		}
-		const search = start.search = ++this.search;
+		const search = ++this.search;
+		start.search = search;
 		const frontier = new FlatQueue<Place>();
 		frontier.push(start, 0);
 
@@ -55,7 +69,11 @@ export class RouteFinder {
 			const cost = frontier.peekValue()!;
 			const place = frontier.pop()!;
 			for (let index = 0; index < place.neighbours.length; index++) {
-				const next = place.neighbours[index] ??= this.places.get(place.room.exits[index]!.toRoomId);
+				let next = place.neighbours[index];
+				if (!next || next.isDeleted) {
+					next = this.places.get(place.room.exits[index]!.toRoomId);
+					place.neighbours[index] = next;
+				}
 				if (next && next.search !== search) {
 					next.search = search;
 					next.cameFrom = place;
@@ -71,7 +89,8 @@ function traceBack(start: Place, goal: Place): RouteStep[] {
 	const steps: RouteStep[] = [];
 	for (let place = goal; place !== start; place = place.cameFrom!) {
 		const { room, neighbours } = place.cameFrom!;
-		steps.push({ direction: room.exits[neighbours.indexOf(place)]!.direction, toRoomId: place.room.id });
+		const { direction, commands = [direction] } = room.exits[neighbours.indexOf(place)]!;
+		steps.push({ direction, toRoomId: place.room.id, commands });
 	}
 	return steps.reverse();
 }

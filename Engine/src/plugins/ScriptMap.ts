@@ -3,20 +3,16 @@ import type { PluginMap } from "@mud-client/scripting/types/PluginMap";
 import type { Mapper } from "../mapper/Mapper";
 
 /** What scripts may do with a session's map: read it, and walk it. */
-export function scriptMap(mapper: Pick<Mapper, "map" | "walkTo">): PluginMap {
+export function scriptMap({ map, walker }: Mapper): PluginMap {
 	return {
-		size: () => mapper.map.rooms().length,
-		room: id => mapper.map.room(id),
-		find: (text, limit) => mapper.map.rooms().filter(room => `${room.name}\n${room.note ?? ""}`.toLowerCase().includes(text.toLowerCase())).slice(0, limit),
-		near(id, cells) {
-			const centre = mapper.map.room(id);
-			return centre
-				? mapper.map.roomsIn(centre.area).filter(({ x, y, z }) => z === centre.z && Math.max(Math.abs(x - centre.x), Math.abs(y - centre.y)) <= cells)
-				: [];
-		},
-		route: (fromId, toId) => mapper.map.route(fromId, toId)?.map(step => step.direction) ?? null,
+		isLoading: () => map.isLoading,
+		size: () => map.size,
+		room: id => map.room(id),
+		find: (text, limit) => map.find(text, limit),
+		near: (id, cells) => map.near(id, cells),
+		route: (fromId, toId) => map.route(fromId, toId)?.flatMap(step => step.commands) ?? null,
 		walk(id) {
-			const start = mapper.walkTo(id);
+			const start = walker.walkTo(id);
 			return start === "walking" || start === "alreadyThere" ? null : t(`hints:walk.${start}`);
 		}
 	};

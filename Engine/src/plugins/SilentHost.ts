@@ -21,7 +21,7 @@ export function silentHost(clock: Clock, plugin: Plugin, failed: (failure: Plugi
 		now: () => clock.now(),
 		session: () => ({ name: t("status:trial.name"), host: "", port: 0, character: null, connected: false }),
 		settings: () => settingsOn(plugin, ""),
-		map: { size: () => 0, room: () => undefined, find: () => [], near: () => [], route: () => null, walk: refuse },
+		map: { isLoading: () => false, size: () => 0, room: () => undefined, find: () => [], near: () => [], route: () => null, walk: refuse },
 		sentCommandCount: () => 0,
 		waitingReports: () => 0,
 		reportVitals: ignore,

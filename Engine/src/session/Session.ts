@@ -136,6 +136,7 @@ export class Session {
 		this.closed = true;
 		this.disconnect();
 		this.subscriptions.forEach(cancel => cancel());
+		this.parts.mapper.close();
 		this.parts.plugins.stopAll();
 		this.parts.scriptTriggers.stop();
 	}

@@ -107,9 +107,12 @@ export class SessionParts implements ScriptSurroundings {
 		});
 		this.mapper = new Mapper(shared.map, {
 			clock,
+			notice,
+			heard: () => this.serverEventCount,
 			autoMap: () => library.settings.get().autoMap,
 			send: command => commands.sendForScript(command, { expand: false, limit: 1 }) === 1
 		});
+		this.events.on(event => event.type === "sent" && "text" in event && this.mapper.commandSent(event.text));
 		this.map = scriptMap(this.mapper);
 		this.messages = new GameMessages({ variables, mapper: this.mapper, chat, watchers: this.messageWatchers });
 		this.plugins = new SessionPlugins(library.plugins, profileId, hostFor);

@@ -8,7 +8,6 @@ import type { Destination, WriteQueue } from "./WriteQueue";
 
 interface ProfileRows {
 	readonly variables: Map<string, Json>;
-	readonly rooms: Map<string, Room>;
 	readonly pluginVariables: Map<string, Map<string, Json>>;
 }
 
@@ -32,7 +31,6 @@ export async function readProfileRows(reader: RowReader, profileId: string): Pro
 	}
 	return {
 		variables: await reader.read({ table: "variables", owner }),
-		rooms: await reader.read({ table: "rooms", owner }),
 		pluginVariables
 	};
 }
@@ -41,15 +39,12 @@ export async function readProfileRows(reader: RowReader, profileId: string): Pro
 export class ProfileData {
 	readonly variables: SavedMap<Json>;
 
-	readonly rooms: SavedMap<Room>;
-
 	private readonly variablesByPlugin = new Map<string, SavedMap<Json>>();
 
 	private loadingRooms: Promise<SavedMap<Room>> | null = null;
 
 	constructor(private readonly rows: ProfileRows, private readonly storage: Storage, private readonly owners: Owners) {
 		this.variables = storage.queue.follow(new SavedMap(rows.variables), this.destination("variables"));
-		this.rooms = storage.queue.follow(new SavedMap(rows.rooms), this.destination("rooms"));
 	}
 
 	/** Reads the map in pages, with a turn for input between them. Always the same map. After a `StorageError`, the next call tries again. */

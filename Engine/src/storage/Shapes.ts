@@ -3,7 +3,7 @@ import { ENCODINGS } from "@mud-client/protocol/types/Encoding";
 import { milliseconds, seconds } from "@mud-client/protocol/utils/Time";
 import type { FailureEvent, PluginFailure } from "@mud-client/scripting/types/PluginFailure";
 import { SWIPE_DIRECTIONS } from "@mud-client/scripting/types/Widget";
-import { TRIGGER_ACTIONS, type Alias, type GaugeBar, type Plugin, type Profile, type Room, type Rule, type Settings, type Timer, type Trigger } from "../types/Records";
+import { TRIGGER_ACTIONS, type Alias, type Exit, type GaugeBar, type Plugin, type Profile, type Room, type Rule, type Settings, type Timer, type Trigger } from "../types/Records";
 
 // A stored row that doesn't fit its shape is set aside, so a shape asks only for what the code needs to run.
 // What a player may enter is narrower, and is declared in `validation`.
@@ -96,9 +96,10 @@ export const ROOM = shapeOf<Room>({
 	x: number,
 	y: number,
 	z: number,
-	exits: z.array(shapeOf<Room["exits"][number]>({ direction: text, toRoomId: text.nullable() })),
+	exits: z.array(shapeOf<Exit>({ direction: text, toRoomId: text.nullable(), commands: z.array(text).optional() })),
 	note: text.nullable(),
-	weight: number.positive()
+	weight: number.positive(),
+	isPinned: flag.optional()
 });
 
 /** Each setting is a row of its own, stored once the player has changed it. A new one needs no migration. */

@@ -86,6 +86,14 @@ export interface GaugeBar {
 	readonly priority: number;
 }
 
+export interface Exit {
+	readonly direction: string;
+	readonly toRoomId: string | null;
+
+	/** What a walk sends in place of the direction, such as `open door` and then `south`. */
+	readonly commands?: readonly string[];
+}
+
 export interface Room {
 	readonly id: string;
 	readonly profileId: string;
@@ -94,9 +102,12 @@ export interface Room {
 	readonly x: number;
 	readonly y: number;
 	readonly z: number;
-	readonly exits: readonly { readonly direction: string; readonly toRoomId: string | null }[];
+	readonly exits: readonly Exit[];
 	readonly note: string | null;
 	readonly weight: number;
+
+	/** The player has moved the room, so the map never moves it. */
+	readonly isPinned?: boolean;
 }
 
 export interface Settings {

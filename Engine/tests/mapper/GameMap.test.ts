@@ -72,10 +72,10 @@ describe("a new room", () => {
 describe("a known room", () => {
 	it("takes the latest exits and name, and keeps its cell, note and weight", () => {
 		const map = mapOf([report("1", { east: "2" }), report("2"), report("3")]);
-		map.annotate("1", { note: "Shop", weight: 4 });
+		map.edit("1", { note: "Shop", weight: 4 });
 		map.record(report("1", { east: "3" }, { name: "Forge" }), "3");
 		expect(map.room("1")).toMatchObject({ name: "Forge", x: 0, y: 0, note: "Shop", weight: 4 });
-		expect([map.route("1", "3"), map.route("1", "2")]).toEqual([[{ direction: "east", toRoomId: "3" }], null]);
+		expect([map.route("1", "3"), map.route("1", "2")]).toEqual([[{ direction: "east", toRoomId: "3", commands: ["east"] }], null]);
 	});
 
 	it.each([
@@ -113,14 +113,14 @@ describe("a route", () => {
 	it("goes round a heavy room", () => {
 		const map = mapOf([report("1", { east: "2", north: "3" }), report("2", { east: "5" }), report("3", { east: "4" }), report("4", { southeast: "5" }), report("5")]);
 		expect(map.route("1", "5").map(step => step.direction)).toEqual(["east", "east"]);
-		map.annotate("2", { note: null, weight: 3 });
+		map.edit("2", { note: null, weight: 3 });
 		expect(map.route("1", "5").map(step => step.direction)).toEqual(["north", "east", "southeast"]);
 	});
 
 	it("follows real exits, and costs what relaxing every exit finds", () => {
 		fc.assert(fc.property(fc.array(fc.tuple(reports, fc.integer({ min: 1, max: 9 })), { minLength: 30, maxLength: 60 }), rooms => {
 			const map = mapOf(rooms.map(([room]) => room));
-			rooms.forEach(([room, weight]) => map.annotate(room.id, { note: null, weight }));
+			rooms.forEach(([room, weight]) => map.edit(room.id, { note: null, weight }));
 			const [start] = map.rooms();
 			const costs = new Map([[start.id, 0]]);
 			for (const room of map.rooms().flatMap(() => map.rooms())) {
@@ -131,7 +131,7 @@ describe("a route", () => {
 			for (const { id } of map.rooms()) {
 				const route = map.route(start.id, id);
 				expect(route?.reduce((cost, step) => cost + map.room(step.toRoomId).weight, 0) ?? Infinity).toBe(costs.get(id) ?? Infinity);
-				route?.forEach((step, index) => expect(map.room(route[index - 1]?.toRoomId ?? start.id).exits).toContainEqual(step));
+				route?.forEach(({ commands, ...exit }, index) => expect(map.room(route[index - 1]?.toRoomId ?? start.id).exits).toContainEqual(exit));
 			}
 		}), { seed: 1, numRuns: 60 });
 	});

@@ -46,7 +46,9 @@ describe("saving", () => {
 
 	it("writes busy changes within a second, many rows to a statement", async () => {
 		const { library, database, clock, count } = await open();
-		const { variables, rooms } = await library.profileData("cellar");
+		const data = await library.profileData("cellar");
+		const { variables } = data;
+		const rooms = await data.loadRooms();
 		await library.flush();
 		const run = vi.spyOn(database, "run");
 		for (let step = 0; step < 1000; step++) {
@@ -179,7 +181,7 @@ describe("deleting", () => {
 		const data = await library.profileData(profileId);
 		data.variables.set("target", "rat");
 		data.pluginVariables("plugin").set("kills", 3);
-		data.rooms.set("1", aRoom({ profileId }));
+		(await data.loadRooms()).set("1", aRoom({ profileId }));
 		return data;
 	}
 
@@ -197,7 +199,7 @@ describe("deleting", () => {
 		await library.flush();
 		database.failure = null;
 		await library.flush();
-		data.rooms.set("2", aRoom());
+		(await data.loadRooms()).set("2", aRoom());
 		await fill(library, "cellar");
 		await library.flush();
 

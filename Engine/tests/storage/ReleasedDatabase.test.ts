@@ -18,7 +18,7 @@ it("a database written by release 0.1.0 opens whole", async () => {
 			...Object.fromEntries(["profiles", "triggers", "aliases", "timers", "plugins", "gauges"].map(name => [name, library[name].items.get()])),
 			variables: [...data.variables.entries()],
 			pluginVariables: [...data.pluginVariables("plugin").entries()],
-			rooms: [...data.rooms.values()]
+			rooms: [...(await data.loadRooms()).values()]
 		}).toMatchObject(EXPECTED);
 		expect(await library.flush()).toBe(true);
 	});

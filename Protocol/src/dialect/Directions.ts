@@ -26,3 +26,10 @@ const LONG_NAMES = new Map(DIRECTIONS.flatMap(({ long, short }) => [[short, long
 export function longDirection(word: string): string {
 	return LONG_NAMES.get(word.toLowerCase()) ?? word;
 }
+
+const OPPOSITES = new Map(DIRECTIONS.map(({ long, x, y, z }) => [long, DIRECTIONS.find(other => other.x === -x && other.y === -y && other.z === -z)!.long]));
+
+/** Undefined for an exit such as `portal`. */
+export function oppositeDirection(direction: string): string | undefined {
+	return OPPOSITES.get(direction);
+}

@@ -31,7 +31,7 @@ function chargeSearch(map: PluginMap, { sandbox }: Runtime): void {
 export const MAP_METHODS: Readonly<Record<string, MapMethod>> = {
 	room(map, args) {
 		const room = map.room(args.required(1, aText));
-		return [room && mappedRoomValue(room)];
+		return map.isLoading() ? [undefined, "loading"] : [room && mappedRoomValue(room)];
 	},
 	find(map, args, runtime) {
 		const text = args.required(1, aText);

@@ -47,10 +47,16 @@ const anExitTable: Check<RoomReport["exits"]> = (value, sandbox) => {
 	return Array.from(targets, ([direction, toRoomId]) => ({ direction, toRoomId }));
 };
 
+/** False says that no exit was taken. */
+const aWayIn: Check<string | null> = (value, sandbox) => {
+	const direction = value === false ? null : aPlainLabel(value, sandbox);
+	return typeof direction === "string" ? longDirection(direction) || null : direction;
+};
+
 const VITALS_FIELDS = { hp: aVital, maxhp: aVital, mana: aVital, maxmana: aVital, moves: aVital, maxmoves: aVital };
 
 /** The last four are the map's to decide. They are allowed so that a room read from the map can be reported as it is. */
-const ROOM_FIELDS = { id: aRoomId, name: aPlainLabel, area: aPlainLabel, exits: anExitTable, x: aNumber, y: aNumber, z: aNumber, note: aText };
+const ROOM_FIELDS = { id: aRoomId, name: aPlainLabel, area: aPlainLabel, exits: anExitTable, via: aWayIn, x: aNumber, y: aNumber, z: aNumber, note: aText };
 
 export const aVitalsReport: Check<Vitals> = (value, sandbox) => value instanceof LuaTable ? readFields(value, VITALS_FIELDS, "field", sandbox) : expected("table", value);
 
@@ -59,6 +65,6 @@ export const aRoomReport: Check<RoomReport> = (value, sandbox) => {
 	if (fields instanceof Complaint) {
 		return fields;
 	}
-	const { id = null, name = "", area = "", exits } = fields;
-	return exits ? { id, name, area, exits } : { id, name, area, exits: [], omitsExits: true };
+	const { id = null, name = "", area = "", exits, via } = fields;
+	return exits ? { id, name, area, via, exits } : { id, name, area, via, exits: [], omitsExits: true };
 };

@@ -10,6 +10,9 @@ export interface MappedRoom extends Pick<RoomReport, "name" | "area" | "exits"> 
 
 /** The map of a plugin's server. */
 export interface PluginMap {
+	/** A large map reads as empty for the first moments of a session. */
+	isLoading(): boolean;
+
 	/** How many rooms it has, which is what a search costs. */
 	size(): number;
 	room(id: string): MappedRoom | undefined;

@@ -71,7 +71,7 @@ export class FakeHost implements PluginHost {
 	readonly timers = new Set<{ due: number; interval: number; repeating: boolean; tick(): void }>();
 	readonly reports: unknown[] = [];
 	readonly alerts: string[] = [];
-	readonly map = { size: () => 0, room: () => undefined, find: () => [], near: () => [], route: () => null, walk: () => "no way" };
+	readonly map = { isLoading: () => false, size: () => 0, room: () => undefined, find: () => [], near: () => [], route: () => null, walk: () => "no way" };
 	input = "";
 	widgetChanges = 0;
 	private source = "";

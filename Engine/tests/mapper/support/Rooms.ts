@@ -3,13 +3,14 @@ import { GameMap } from "../../../src/mapper/GameMap";
 import { SavedMap } from "../../../src/storage/SavedMap";
 import type { Room } from "../../../src/types/Records";
 
-export function report(id: string | null, exits: Record<string, string> = {}, rest: Partial<RoomReport> = {}): RoomReport {
+export function report(id: string | null, exits: Record<string, string | null> = {}, rest: Partial<RoomReport> = {}): RoomReport {
 	return { id, name: `Room ${id}`, area: "Town", exits: Object.entries(exits).map(([direction, toRoomId]) => ({ direction, toRoomId })), ...rest };
 }
 
 /** The map after a walk through these rooms. */
 export function mapOf(reports: readonly RoomReport[], saved = new SavedMap<Room>()) {
-	const map = new GameMap("profile", saved);
+	const map = new GameMap("profile");
+	Array.from(map.load(saved));
 	reports.forEach((next, index) => map.record(next, reports[index - 1]?.id ?? null));
 	return map;
 }

@@ -1,4 +1,4 @@
-import type { Mapper } from "@mud-client/engine/mapper/Mapper";
+import type { Session } from "@mud-client/engine/session/Session";
 import { t } from "@mud-client/locales";
 import { type RouteProp, useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
@@ -6,39 +6,55 @@ import { Banner } from "@/components/Banner";
 import { EmptyState } from "@/components/EmptyState";
 import { IconButton } from "@/components/IconButton";
 import { Screen } from "@/components/Screen";
-import { useClient } from "@/hooks/UseClient";
 import { useLive } from "@/hooks/UseLive";
 import { useSession } from "@/hooks/UseSession";
 import { FloorView } from "./FloorView";
 import { MapSettings } from "./MapSettings";
+import { MoveBar } from "./MoveBar";
 import { placeName } from "./Names";
+import { NoRooms } from "./NoRooms";
 import { RoomDialog } from "./RoomDialog";
+import { RoomSearch } from "./RoomSearch";
 import type { MapRoutes } from "./Routes";
 import { useFloor } from "./UseFloor";
 import { WalkBanner } from "./WalkBanner";
+
+type MapView = "picture" | "list" | "search";
 
 export function MapScreen({ route }: { route: RouteProp<MapRoutes, "Map"> }): ReactNode {
 	const { goBack } = useNavigation();
 	const session = useSession(route.params.sessionId);
 	return session
-		? <SessionMap mapper={session.mapper} onBack={goBack} />
-		: <Screen title={t("map:title")} onBack={goBack}><NoRooms /></Screen>;
+		? <SessionMap session={session} onBack={goBack} />
+		: <Screen title={t("map:title")} onBack={goBack}><EmptyState icon="map" title={t("map:empty.title")} /></Screen>;
 }
 
-function NoRooms(): ReactNode {
-	const { autoMap } = useLive(useClient().library.settings);
-	return <EmptyState icon="map" title={t("map:empty.title")} message={t(autoMap ? "map:empty.message" : "map:empty.autoMapOff")} />;
-}
-
-function SessionMap({ mapper, onBack }: { mapper: Mapper; onBack: () => void }): ReactNode {
-	const { areas, isFull } = useLive(mapper.map.overview);
+function SessionMap({ session, onBack }: { session: Session; onBack: () => void }): ReactNode {
+	const { mapper } = session;
+	const { map } = mapper;
+	const { isFull } = useLive(map.overview);
 	const position = useLive(mapper.position);
-	const [floor, chooseFloor] = useFloor(mapper);
-	const [asList, setAsList] = useState(false);
+	const [view, setView] = useState<MapView>("picture");
 	const [settingsOpen, setSettingsOpen] = useState(false);
-	const [openRoomId, setOpenRoomId] = useState<string | null>(null);
+	const [chosen, setChosen] = useState<{ readonly roomId: string; readonly isMoving: boolean } | null>(null);
+	const room = chosen && map.room(chosen.roomId);
+	const movingRoom = chosen?.isMoving ? room ?? undefined : undefined;
+	const [floor, chooseFloor] = useFloor(mapper, movingRoom);
 	const hereId = position.isCurrent ? position.roomId : null;
-	const openRoom = openRoomId === null ? undefined : mapper.map.room(openRoomId);
+	const openRoom = (roomId: string): void => setChosen({ roomId, isMoving: false });
+	const closeRoom = (): void => setChosen(null);
+	const toggle = (other: MapView) => (): void => setView(view === other ? "picture" : other);
+
+	function startMoving(roomId: string): void {
+		setChosen({ roomId, isMoving: true });
+		setView("picture");
+	}
+
+	function followWalk(): void {
+		closeRoom();
+		chooseFloor(null);
+		setView(view === "search" ? "picture" : view);
+	}
 
 	return (
 		<Screen
@@ -49,17 +65,22 @@ function SessionMap({ mapper, onBack }: { mapper: Mapper; onBack: () => void }):
 			banner={isFull && <Banner tone="warning" message={t("map:full")} />}
 			actions={(
 				<>
-					{floor && <IconButton icon={asList ? "map" : "list"} label={t(asList ? "map:showMap" : "map:showList")} onPress={() => setAsList(!asList)} />}
+					{floor && <IconButton icon={view === "search" ? "close" : "room"} label={t(view === "search" ? "map:search.close" : "map:search.open")} onPress={toggle("search")} />}
+					{floor && <IconButton icon={view === "list" ? "map" : "list"} label={t(view === "list" ? "map:showMap" : "map:showList")} onPress={toggle("list")} />}
 					<IconButton icon="tune" label={t("map:settings.title")} onPress={() => setSettingsOpen(true)} />
 				</>
 			)}
 		>
-			{floor
-				? <FloorView map={mapper.map} floor={floor} hereId={hereId} asList={asList} onChoose={chooseFloor} onOpenRoom={setOpenRoomId} />
-				: <NoRooms />}
-			<WalkBanner mapper={mapper} />
-			{settingsOpen && <MapSettings areas={areas} area={floor?.area} onChoose={chooseFloor} onClose={() => setSettingsOpen(false)} />}
-			{openRoom && <RoomDialog mapper={mapper} room={openRoom} isHere={openRoom.id === hereId} onClose={() => setOpenRoomId(null)} />}
+			{!floor && <NoRooms session={session} />}
+			{floor && (view === "search"
+				? <RoomSearch map={map} onOpenRoom={openRoom} />
+				: <FloorView map={map} floor={floor} hereId={hereId} asList={view === "list"} onChoose={chooseFloor} onOpenRoom={openRoom} />)}
+			<WalkBanner session={session} showsLastLine />
+			{movingRoom && <MoveBar map={map} room={movingRoom} onDone={closeRoom} />}
+			{settingsOpen && <MapSettings map={map} area={floor?.area} onChoose={chooseFloor} onClose={() => setSettingsOpen(false)} />}
+			{room && !movingRoom && (
+				<RoomDialog mapper={mapper} room={room} isHere={room.id === hereId} onMove={() => startMoving(room.id)} onGo={followWalk} onClose={closeRoom} />
+			)}
 		</Screen>
 	);
 }

@@ -1,6 +1,9 @@
+import type { GameMap } from "@mud-client/engine/mapper/GameMap";
+import type { Room } from "@mud-client/engine/types/Records";
 import { t } from "@mud-client/locales";
 import { type ReactNode, useState } from "react";
 import { AppText } from "@/components/AppText";
+import { Button } from "@/components/Button";
 import { Choice } from "@/components/Choice";
 import { Input } from "@/components/Input";
 import { Dialog } from "@/components/overlay/Dialog";
@@ -10,6 +13,7 @@ import { Stepper } from "@/components/Stepper";
 import { SwitchRow } from "@/components/SwitchRow";
 import { useClient } from "@/hooks/UseClient";
 import { useLive } from "@/hooks/UseLive";
+import { confirm } from "@/stores/Prompts";
 import { areaName } from "./Names";
 import type { FloorChoice } from "./UseFloor";
 
@@ -22,9 +26,19 @@ interface AreaProps {
 	onChoose: (choice: FloorChoice) => void;
 }
 
-export function MapSettings({ onClose, ...areaProps }: AreaProps & { onClose: () => void }): ReactNode {
+export function MapSettings({ map, area, onChoose, onClose }: Omit<AreaProps, "areas"> & { map: GameMap; onClose: () => void }): ReactNode {
 	const { library } = useClient();
 	const settings = useLive(library.settings);
+	const { areas } = useLive(map.overview);
+
+	/** The rooms are listed again after the question, since a walk may have added some. */
+	async function clear(title: string, rooms: () => readonly Room[]): Promise<void> {
+		if (await confirm({ title, message: t("map:clear.message", { count: rooms().length }), confirmLabel: t("map:clear.confirm"), destructive: true })) {
+			map.delete(rooms());
+			onClose();
+		}
+	}
+
 	return (
 		<Dialog title={t("map:settings.title")} onClose={onClose}>
 			<SettingsRow label={t("map:settings.gridSize")}>
@@ -32,7 +46,13 @@ export function MapSettings({ onClose, ...areaProps }: AreaProps & { onClose: ()
 			</SettingsRow>
 			<SwitchRow label={t("map:settings.labels")} hint={t("map:settings.labelsHint")} value={settings.mapLabels} onChange={mapLabels => library.saveSettings({ mapLabels })} />
 			<SwitchRow label={t("map:settings.autoMap")} hint={t("map:settings.autoMapHint")} value={settings.autoMap} onChange={autoMap => library.saveSettings({ autoMap })} />
-			{areaProps.areas.length > 0 && <AreaChoice {...areaProps} />}
+			{area !== undefined && (
+				<>
+					<AreaChoice areas={areas} area={area} onChoose={onChoose} />
+					<Button kind="secondary" icon="delete" label={t("map:clear.area")} onPress={() => void clear(t("map:clear.areaQuestion", { area: areaName(area) }), () => map.roomsIn(area))} />
+					<Button kind="secondary" icon="delete" label={t("map:clear.all")} onPress={() => void clear(t("map:clear.allQuestion"), () => map.rooms())} />
+				</>
+			)}
 		</Dialog>
 	);
 }

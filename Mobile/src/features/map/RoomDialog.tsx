@@ -1,37 +1,53 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { splitCommands } from "@mud-client/engine/automation/Templates";
 import type { Mapper } from "@mud-client/engine/mapper/Mapper";
 import { roomSchema } from "@mud-client/engine/mapper/RoomSchema";
 import type { Room } from "@mud-client/engine/types/Records";
 import { t } from "@mud-client/locales";
 import { type ReactNode, useState } from "react";
 import { useForm } from "react-hook-form";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
 import { TextField } from "@/components/form/TextField";
 import { Dialog } from "@/components/overlay/Dialog";
 import { useClient } from "@/hooks/UseClient";
-import { confirmDiscard } from "@/stores/Prompts";
+import { confirmDelete, confirmDiscard } from "@/stores/Prompts";
+import { SPACE } from "@/theme/Tokens";
 import { describeExits, placeName, roomName } from "./Names";
 
 interface Props {
 	mapper: Mapper;
 	room: Room;
 	isHere: boolean;
+	onMove: () => void;
+
+	/** A walk to the room has started. */
+	onGo: () => void;
 	onClose: () => void;
 }
 
-export function RoomDialog({ mapper, room, isHere, onClose }: Props): ReactNode {
+export function RoomDialog({ mapper, room, isHere, onMove, onGo, onClose }: Props): ReactNode {
+	const { library } = useClient();
+	const separator = library.settings.get().commandSeparator;
+
+	// The game may report other exits while the form is open, and each field must stay with its own.
+	const [exits] = useState(room.exits);
+	const [showsCommands, setShowsCommands] = useState(exits.some(exit => exit.commands));
+	const [refusal, setRefusal] = useState<string | null>(null);
 	const { control, formState: { isDirty }, handleSubmit, getValues, reset } = useForm({
 		resolver: zodResolver(roomSchema),
-		defaultValues: { note: room.note ?? "", weight: String(room.weight) }
+		defaultValues: {
+			note: room.note ?? "",
+			weight: String(room.weight),
+			commands: exits.map(({ commands = [] }) => commands.map(command => command.replaceAll(separator, `\\${separator}`)).join(separator))
+		}
 	});
-	const { library } = useClient();
-	const [refusal, setRefusal] = useState<string | null>(null);
 
-	const saveThen = (next: () => void) => () => void handleSubmit(async values => {
+	const saveThen = (next: () => void) => () => void handleSubmit(async ({ commands, ...values }) => {
 		if (isDirty) {
-			mapper.map.annotate(room.id, values);
+			const byDirection = new Map(exits.map(({ direction }, index) => [direction, splitCommands(commands[index]!, separator).filter(Boolean)]));
+			mapper.map.edit(room.id, { ...values, commands: byDirection });
 			reset(getValues());
 
 			// Rooms are stored in batches, and what the player typed should not wait for one.
@@ -41,12 +57,19 @@ export function RoomDialog({ mapper, room, isHere, onClose }: Props): ReactNode 
 	})();
 
 	function go(): void {
-		const start = mapper.walkTo(room.id);
+		const start = mapper.walker.walkTo(room.id);
 		if (start === "walking") {
-			onClose();
+			onGo();
 		}
 		else {
 			setRefusal(t(`map:walk.${start}`));
+		}
+	}
+
+	async function remove(): Promise<void> {
+		if (await confirmDelete(roomName(room), t("map:room.deleteMessage"))) {
+			mapper.map.delete([room]);
+			onClose();
 		}
 	}
 
@@ -65,7 +88,7 @@ export function RoomDialog({ mapper, room, isHere, onClose }: Props): ReactNode 
 					{refusal && <AppText role="alert" variant="label" colour="danger" style={styles.refusal}>{refusal}</AppText>}
 					<Button kind="plain" label={t("app:cancel")} onPress={() => void cancel()} />
 					<Button kind="secondary" label={t("app:save")} onPress={saveThen(onClose)} />
-					<Button label={t("map:room.go")} onPress={saveThen(go)} style={styles.go} />
+					<Button label={t("map:room.go")} onPress={saveThen(go)} style={styles.grows} />
 				</>
 			)}
 		>
@@ -74,6 +97,22 @@ export function RoomDialog({ mapper, room, isHere, onClose }: Props): ReactNode 
 			<AppText variant="secondary" colour="text">{describeExits(room, mapper.map)}</AppText>
 			<TextField control={control} name="note" label={t("map:room.note")} autoCapitalize="sentences" />
 			<TextField control={control} name="weight" label={t("map:room.weight")} hint={t("map:room.weightHint")} inputMode="numeric" />
+			{showsCommands && exits.map(({ direction }, index) => (
+				<TextField
+					key={direction}
+					code
+					control={control}
+					name={`commands.${index}`}
+					label={t("map:room.commandsFor", { direction })}
+					placeholder={direction}
+					hint={index === 0 ? t("map:room.commandsHint", { example: `open door${separator}${direction}` }) : undefined}
+				/>
+			))}
+			{!showsCommands && exits.length > 0 && <Button kind="secondary" icon="room" label={t("map:room.commands")} onPress={() => setShowsCommands(true)} />}
+			<View style={styles.row}>
+				<Button kind="secondary" icon="drag" label={t("map:room.move")} onPress={saveThen(onMove)} style={styles.grows} />
+				<Button kind="secondary" icon="delete" label={t("app:delete")} onPress={() => void remove()} style={styles.grows} />
+			</View>
 		</Dialog>
 	);
 }
@@ -81,5 +120,6 @@ export function RoomDialog({ mapper, room, isHere, onClose }: Props): ReactNode 
 const styles = StyleSheet.create({
 	// It stays with the buttons, where scrolling can't hide it.
 	refusal: { width: "100%" },
-	go: { flexGrow: 1 }
+	row: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.item },
+	grows: { flexGrow: 1 }
 });

@@ -46,13 +46,16 @@ function floorOf(roomsByLevel: ReadonlyMap<number, readonly Room[]>, chosenLevel
 	return { area: first.area, level, rooms, focus, above: levels[levels.indexOf(level) + 1], below: levels[levels.indexOf(level) - 1] };
 }
 
-/** The floor on show, which is null while the map is empty. It is the player's until another is chosen, and again after null is. */
-export function useFloor({ map, position }: Mapper): [Floor | null, (choice: FloorChoice | null) => void] {
+/**
+ * The floor on show, which is null while the map is empty, and a function that chooses another.
+ * Choosing null follows the player again. While `movingRoom` is given, the view follows that room instead.
+ */
+export function useFloor({ map, position }: Mapper, movingRoom: Room | undefined): [Floor | null, (choice: FloorChoice | null) => void] {
 	const { areas } = useLive(map.overview);
 	const { roomId } = useLive(position);
 	const [choice, choose] = useState<FloorChoice | null>(null);
-	const lastRoom = roomId === null ? undefined : map.room(roomId);
-	const chosen = choice && areas.includes(choice.area) ? choice : null;
+	const lastRoom = movingRoom ?? (roomId === null ? undefined : map.room(roomId));
+	const chosen = !movingRoom && choice && areas.includes(choice.area) ? choice : null;
 	const area = chosen?.area ?? lastRoom?.area ?? areas[0] ?? "";
 
 	// `areas` is a new list after every change to the map, and a step between known rooms changes nothing.

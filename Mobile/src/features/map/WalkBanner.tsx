@@ -1,4 +1,5 @@
-import type { Mapper } from "@mud-client/engine/mapper/Mapper";
+import type { WalkProgress } from "@mud-client/engine/mapper/Walker";
+import type { Session } from "@mud-client/engine/session/Session";
 import { t } from "@mud-client/locales";
 import { type ReactNode, useEffect } from "react";
 import { Banner } from "@/components/Banner";
@@ -6,19 +7,38 @@ import { useLive } from "@/hooks/UseLive";
 import { showToast } from "@/stores/Toasts";
 import { roomName } from "./Names";
 
-/** Shows a walk while it lasts, and says how it ended. */
-export function WalkBanner({ mapper }: { mapper: Mapper }): ReactNode {
-	const progress = useLive(mapper.progress);
-	useEffect(() => mapper.walkEnded.on(end => {
-		if (end !== "cancelled") {
+/** How far back to look for a line that says something. */
+const LINES_SEARCHED = 20;
+
+interface Props {
+	session: Session;
+
+	/** For a screen that hides the game's text, where the player would otherwise miss "The door is closed". */
+	showsLastLine?: boolean;
+}
+
+/** Shows a walk while it lasts. A screen that hides the game's text also says how the walk ended. */
+export function WalkBanner({ session, showsLastLine = false }: Props): ReactNode {
+	const { walker } = session.mapper;
+	const progress = useLive(walker.progress);
+	useEffect(() => walker.ended.on(end => {
+		if (end === "arrived" || (showsLastLine && end !== "cancelled")) {
 			showToast({ message: t(`map:walk.${end}`), tone: end === "arrived" ? "info" : "danger" });
 		}
-	}), [mapper]);
-	return progress && (
-		<Banner
-			icon="walk"
-			message={t("map:walk.progress", { room: roomName(mapper.map.room(progress.destinationId)!), count: progress.stepsLeft })}
-			action={{ label: t("map:walk.stop"), onPress: () => mapper.cancelWalk() }}
-		/>
+	}), [walker, showsLastLine]);
+	const Shown = showsLastLine ? ProgressWithLastLine : Progress;
+	return progress && <Shown session={session} progress={progress} />;
+}
+
+function ProgressWithLastLine({ session, progress }: { session: Session; progress: WalkProgress }): ReactNode {
+	const recent = useLive(session.output).slice(-LINES_SEARCHED).filter(line => line.origin === "server" && !line.prompt);
+	return <Progress session={session} progress={progress} lastLine={recent.map(line => line.content.text().trim()).filter(Boolean).pop()} />;
+}
+
+function Progress({ session: { mapper }, progress, lastLine }: { session: Session; progress: WalkProgress; lastLine?: string }): ReactNode {
+	const destination = mapper.map.room(progress.destinationId);
+	const words = destination && t("map:walk.progress", { room: roomName(destination), count: progress.stepsLeft });
+	return words && (
+		<Banner icon="walk" title={lastLine && words} message={lastLine ?? words} action={{ label: t("map:walk.stop"), onPress: () => mapper.walker.cancel() }} />
 	);
 }

@@ -60,7 +60,7 @@ export function SessionView({ session }: { session: Session }): ReactNode {
 				<StatusBanner session={session} />
 				{session.profileId === PRACTICE_PROFILE.id && <PracticeHint />}
 				<WidgetDocks session={session}><Output ref={output} session={session} /></WidgetDocks>
-				<WalkBanner mapper={session.mapper} />
+				<WalkBanner session={session} />
 				<GaugeStrip session={session} />
 				<View style={oneRow && styles.row}>
 					<View style={oneRow && styles.fill}><CommandField session={session} field={field} onSent={() => output.current?.follow()} /></View>

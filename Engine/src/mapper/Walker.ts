@@ -1,0 +1,164 @@
+import { t } from "@mud-client/locales";
+import { Alarm } from "../clock/Alarm";
+import type { Clock } from "../types/Platform";
+import { Emitter } from "../utils/Emitter";
+import { Live } from "../utils/Live";
+import type { GameMap } from "./GameMap";
+import { STEP_TIMEOUT } from "./Limits";
+import type { RouteStep } from "./RouteFinder";
+
+export interface WalkerHost {
+	readonly clock: Clock;
+
+	/** Sends the command as it is. False if it could not be sent. */
+	send(command: string): boolean;
+
+	/** Writes a line in the session. */
+	notice(text: string): void;
+
+	/** Counts the lines and messages that the server has sent. */
+	heard(): number;
+}
+
+export type WalkStart = "walking" | "alreadyThere" | "noPath" | "positionUnknown";
+export type WalkEnd = "arrived" | "cancelled" | "strayed" | "stuck" | "disconnected" | "refused" | "noPath";
+
+export interface WalkProgress {
+	readonly destinationId: string;
+	readonly stepsLeft: number;
+}
+
+interface Walk {
+	readonly destinationId: string;
+
+	/** The steps not yet sent, last first. */
+	readonly ahead: RouteStep[];
+}
+
+/** A step that was sent, and whose room has not come. It outlives its walk, since the server will still take it. */
+interface StepInFlight {
+	readonly step: RouteStep;
+	readonly sentBy: Walk;
+
+	/** How much the server had said when a later command was sent. Null until one is. */
+	heardAtLaterCommand: number | null;
+}
+
+/** Walks a route one step at a time, so that nothing is left queued at the server when a walk goes wrong. */
+export class Walker {
+	readonly progress = new Live<WalkProgress | null>(() => this.walk && {
+		destinationId: this.walk.destinationId,
+		stepsLeft: this.walk.ahead.length + (this.inFlight ? 1 : 0)
+	});
+
+	readonly ended = new Emitter<WalkEnd>();
+
+	private walk: Walk | null = null;
+
+	private inFlight: StepInFlight | null = null;
+
+	private readonly timeout: Alarm;
+
+	/** @param here The player's room, or null while it is not known. */
+	constructor(private readonly map: GameMap, private readonly here: () => string | null, private readonly host: WalkerHost) {
+		this.timeout = new Alarm(host.clock);
+	}
+
+	walkTo(destinationId: string): WalkStart {
+		const hereId = this.here();
+		if (hereId === null) {
+			return "positionUnknown";
+		}
+
+		// The server answers in order, so a step has failed if a later command was answered first.
+		if (this.host.heard() > (this.inFlight?.heardAtLaterCommand ?? Infinity)) {
+			this.land();
+		}
+		const steps = this.map.route(this.inFlight?.step.toRoomId ?? hereId, destinationId);
+		if (!steps) {
+			return "noPath";
+		}
+		if (steps.length === 0 && !this.inFlight) {
+			this.cancel();
+			return "alreadyThere";
+		}
+		this.walk = { destinationId, ahead: steps.reverse() };
+		this.progress.invalidate();
+		if (!this.inFlight) {
+			this.takeStep(this.walk);
+		}
+		return "walking";
+	}
+
+	cancel(): void {
+		this.end("cancelled");
+	}
+
+	commandSent(): void {
+		if (this.inFlight) {
+			this.inFlight.heardAtLaterCommand ??= this.host.heard();
+		}
+	}
+
+	/** The player is in a different room than before. Null is a room that can't be mapped. */
+	moved(roomId: string | null): void {
+		const expectedId = this.inFlight?.step.toRoomId;
+		this.land();
+		if (this.walk && roomId === expectedId) {
+			this.takeStep(this.walk);
+		}
+		else {
+			this.end("strayed");
+		}
+	}
+
+	disconnected(): void {
+		this.land();
+		this.end("disconnected");
+	}
+
+	private takeStep(walk: Walk): void {
+		const step = walk.ahead.pop();
+		if (!step) {
+			this.end("arrived");
+		}
+		else if (step.commands.every(command => this.host.send(command))) {
+			this.inFlight = { step, sentBy: walk, heardAtLaterCommand: null };
+			this.timeout.set(STEP_TIMEOUT, () => this.giveUpStep());
+			this.progress.invalidate();
+		}
+		else {
+			this.end("refused");
+		}
+	}
+
+	/** A walk that was only waiting for an earlier walk's step starts over from where the player still is. */
+	private giveUpStep(): void {
+		const { walk } = this;
+		const wasWaiting = walk && this.inFlight?.sentBy !== walk;
+		this.land();
+		if (!wasWaiting) {
+			this.end("stuck");
+		}
+		else if (this.walkTo(walk.destinationId) !== "walking") {
+			this.end("noPath");
+		}
+	}
+
+	private land(): void {
+		this.inFlight = null;
+		this.timeout.clear();
+	}
+
+	private end(end: WalkEnd): void {
+		if (!this.walk) {
+			return;
+		}
+		this.walk = null;
+		this.progress.invalidate();
+		if (end !== "arrived" && end !== "cancelled") {
+			this.host.notice(t(`map:walk.${end}`));
+		}
+		this.ended.emit(end);
+	}
+}
