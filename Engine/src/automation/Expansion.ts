@@ -1,5 +1,6 @@
 import { t } from "@mud-client/locales";
 import type { Json } from "@mud-client/protocol/types/Json";
+import type { Refusal } from "@mud-client/scripting/types/PluginHost";
 import type { Alias } from "../types/Records";
 import { capturesOf, type RuleIndex } from "./RuleIndex";
 import { fillIn, MAX_COMMAND_LENGTH, splitCommands, splitLines } from "./Templates";
@@ -10,6 +11,15 @@ const SET_COMMAND = /^\s*#set(?:\s+|$)(\S*)\s*/i;
 
 /** A command to send, or a variable to save. */
 export type Action = string | { readonly name: string; readonly value: string };
+
+/** What a command stands for. A refused one has no actions. */
+export interface Plan {
+	readonly actions: readonly Action[];
+	readonly refusal: Refusal;
+
+	/** The values that were inserted. The plan holds for as long as they do. */
+	readonly variables: ReadonlyMap<string, Json | undefined>;
+}
 
 export interface ExpansionRules {
 	readonly aliases: RuleIndex<Alias>;
@@ -28,7 +38,7 @@ const OUTERMOST: Scope = { captures: null, alias: null, depth: 0 };
 class ExpansionRefused extends Error {}
 
 /**
- * Works out what one line stands for, without doing any of it. Each `of…` method gives the actions, or the reason why there are none.
+ * Works out what one line stands for, without doing any of it. The limits are shared by all of the line's commands.
  * Only what the player wrote is read for separators, `#set` and placeholders. Inserted text goes on as text.
  */
 export class Expansion {
@@ -42,34 +52,34 @@ export class Expansion {
 
 	private charactersMade = 0;
 
+	private variables = new Map<string, Json | undefined>();
+
 	constructor(private readonly rules: ExpansionRules) {}
 
-	ofTyped(line: string): readonly Action[] | string {
-		return this.collect(() => splitCommands(line, this.rules.separator()).forEach(command => this.addTemplate(command, OUTERMOST)));
-	}
-
-	ofBody(body: string, captures: readonly string[] | null): readonly Action[] | string {
+	ofBody(body: string, captures: readonly string[] | null): Plan {
 		return this.collect(() => this.addBody(body, { ...OUTERMOST, captures }));
 	}
 
 	/** One command that has already been split off. */
-	ofCommand(template: string): readonly Action[] | string {
+	ofCommand(template: string): Plan {
 		return this.collect(() => this.addTemplate(template, OUTERMOST));
 	}
 
 	/** Text that only aliases may change. */
-	ofText(text: string): readonly Action[] | string {
+	ofText(text: string): Plan {
 		return this.collect(() => this.addText(text, OUTERMOST));
 	}
 
-	private collect(expand: () => void): readonly Action[] | string {
+	private collect(expand: () => void): Plan {
+		const first = this.actions.length;
+		this.variables = new Map();
 		try {
 			expand();
-			return this.actions;
+			return { actions: this.actions.slice(first), refusal: null, variables: this.variables };
 		}
 		catch (error) {
 			if (error instanceof ExpansionRefused) {
-				return error.message;
+				return { actions: [], refusal: error.message, variables: this.variables };
 			}
 			throw error;
 		}
@@ -119,7 +129,11 @@ export class Expansion {
 	}
 
 	private fill(template: string, { captures }: Scope): string {
-		const text = fillIn(template, captures, name => this.assigned.get(name) ?? this.rules.variable(name));
+		const text = fillIn(template, captures, name => {
+			const value = this.assigned.get(name) ?? this.rules.variable(name);
+			this.variables.set(name, value);
+			return value;
+		});
 		this.charactersMade += text?.length ?? Infinity;
 		if (text === null || this.charactersMade > MAX_COMMAND_LENGTH) {
 			throw new ExpansionRefused(t("status:refusal.tooLong", { limit: MAX_COMMAND_LENGTH }));

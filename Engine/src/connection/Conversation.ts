@@ -5,7 +5,8 @@ import { GameStream } from "@mud-client/protocol/GameStream";
 import type { GameMessage } from "@mud-client/protocol/types/GameData";
 import type { Json } from "@mud-client/protocol/types/Json";
 import type { StreamListener } from "@mud-client/protocol/types/StreamListener";
-import { type LineRules, ServerLines } from "../lines/ServerLines";
+import type { LineRules } from "../lines/LineRules";
+import { ServerLines } from "../lines/ServerLines";
 import { Login, type LoginHost } from "../login/Login";
 import type { GameMessages } from "../session/GameMessages";
 import type { Output } from "../session/Output";
@@ -18,6 +19,13 @@ const FAREWELL_WINDOW = 5000;
 export interface WindowSize {
 	readonly columns: number;
 	readonly rows: number;
+}
+
+export interface Sending {
+	readonly sender: "player" | "automation";
+
+	/** False keeps the command out of the output even when local echo is on. */
+	readonly echo: boolean;
 }
 
 interface ConversationHost extends Omit<LoginHost, "sendCommand" | "sendPassword"> {
@@ -49,11 +57,19 @@ export class Conversation {
 		const { clock, output, rules } = host;
 		this.stream = new GameStream({ encoding: host.profile.encoding, ...host.size, now: () => clock.now() }, this.streamListener());
 		this.outgoing = new OutgoingMessages(this.stream, host.events);
-		this.login = new Login({ ...host, sendCommand: text => this.writeCommand(text), sendPassword: password => this.write(password) });
-		this.lines = new ServerLines({ stream: this.stream, login: this.login, clock, output, rules });
+		this.login = new Login({ ...host, sendCommand: text => this.writeCommand(text, true), sendPassword: password => this.write(password) });
+		this.lines = new ServerLines({
+			clock,
+			output,
+			rules,
+			login: this.login,
+			cutOpenLine: () => void this.stream.finishOpenLine(),
+			setWaiting: isWaiting => socket.inbox.setWaiting(isWaiting)
+		});
 		socket.inbox.open({
 			parse: bytes => {
 				this.stream.receive(bytes);
+				this.lines.setParsed(this.stream.openLine());
 				this.outgoing.followOffers();
 			},
 			line: (content, time) => {
@@ -62,7 +78,7 @@ export class Conversation {
 			},
 			caughtUp: () => {
 				this.outgoing.followOffers();
-				this.lines.showOpenLine();
+				this.lines.catchUp();
 			}
 		});
 	}
@@ -70,13 +86,13 @@ export class Conversation {
 	/** The player is answering whatever is on screen. Returns whether the answer is a password. */
 	takeTurn(): boolean {
 		const wanted = this.login.wantsPassword();
-		this.lines.answerOpenLine();
+		this.lines.playerAnswers();
 		return wanted || this.login.wantsPassword();
 	}
 
-	sendCommand(text: string, sender: "player" | "automation"): void {
+	sendCommand(text: string, { sender, echo }: Sending): void {
 		this.login.commandSent(text, sender);
-		this.writeCommand(text);
+		this.writeCommand(text, echo);
 	}
 
 	/** Asks the server for the messages that a plugin or a gauge is waiting for. */
@@ -99,19 +115,19 @@ export class Conversation {
 		this.lines.end();
 	}
 
-	private writeCommand(text: string): void {
+	private writeCommand(text: string, echo: boolean): void {
 		if (FAREWELL.test(text)) {
 			this.farewellAt = this.host.clock.now();
 		}
 		this.write(text);
 		this.host.events.emit({ type: "sent", text });
-		if (this.host.localEcho()) {
+		if (echo && this.host.localEcho()) {
 			this.host.output.show(StyledText.plain(text), "input");
 		}
 	}
 
 	private write(text: string): void {
-		this.lines.closeOfferedPrompt();
+		this.lines.commandSent();
 		this.stream.sendLine(text);
 	}
 

@@ -34,6 +34,8 @@ export class Inbox implements Worker {
 
 	private paused = false;
 
+	private isWaiting = false;
+
 	constructor(private readonly transport: MudTransport, private readonly scheduler: Scheduler, private readonly clock: Clock) {}
 
 	receive(bytes: Uint8Array): void {
@@ -61,6 +63,14 @@ export class Inbox implements Worker {
 		this.scheduler.wake(this);
 	}
 
+	/** Holds every later event back while the current one waits for a plugin. */
+	setWaiting(isWaiting: boolean): void {
+		this.isWaiting = isWaiting;
+		if (!isWaiting && this.reader) {
+			this.scheduler.wake(this);
+		}
+	}
+
 	/** Drops whatever is waiting. */
 	close(): void {
 		this.reader = null;
@@ -69,7 +79,7 @@ export class Inbox implements Worker {
 	work(deadline: number): boolean {
 		let now = this.clock.now();
 		do {
-			if (!this.reader) {
+			if (!this.reader || this.isWaiting) {
 				return false;
 			}
 			const event = this.events[this.nextEvent];
@@ -112,7 +122,7 @@ export class Inbox implements Worker {
 
 	private finish(reader: InboxReader): void {
 		reader.caughtUp();
-		if (this.reader) {
+		if (this.reader && !this.isWaiting) {
 			this.ending?.();
 		}
 	}

@@ -1,146 +1,200 @@
 import type { StyledText } from "@mud-client/protocol/ansi/StyledText";
-import type { GameStream } from "@mud-client/protocol/GameStream";
-import { milliseconds, type Milliseconds } from "@mud-client/protocol/utils/Time";
-import { Alarm } from "../clock/Alarm";
+import type { Milliseconds } from "@mud-client/protocol/utils/Time";
 import type { Login } from "../login/Login";
 import type { Output } from "../session/Output";
 import type { Clock } from "../types/Platform";
 import { type Deed, LineInFlight } from "./LineInFlight";
-
-const PROMPT_ENDINGS = ">:?]";
-const SILENCE_AFTER_PROMPT_ENDING = milliseconds(300);
-const FURTHER_SILENCE_OTHERWISE = milliseconds(1700);
-
-export interface LineRules {
-	/** Runs the triggers and then the plugins. */
-	apply(line: LineInFlight): void;
-}
+import type { LineRules } from "./LineRules";
+import { OpenLine } from "./OpenLine";
+import { PromptShapes } from "./PromptShapes";
 
 interface ServerLinesHost {
-	readonly stream: GameStream;
 	readonly login: Login;
 	readonly clock: Clock;
 	readonly output: Output;
 	readonly rules: LineRules;
+
+	/** Ends the parser's unfinished line. */
+	cutOpenLine(): void;
+
+	/** While a line waits for a plugin, no later event from the server may be handled. */
+	setWaiting(isWaiting: boolean): void;
 }
 
-/** Takes a server's lines through login, triggers and plugins to the screen, and decides when an unfinished one is a prompt. */
+/** Takes a server's lines, one at a time, through login, triggers and plugins to the screen. */
 export class ServerLines {
 	/** Counts finished lines, so an unfinished line already has the number that it will finish with. */
 	private number = 0;
 
-	/** The stream's unfinished line, as of when it was last shown. */
-	private open: StyledText | null = null;
+	/** The parser's unfinished line. It is ahead of `open` while parsed events wait to be handled. */
+	private parsed: StyledText | null = null;
 
-	/** What became of `open` when it was offered as a prompt. Null until then, and again once it grows. */
-	private offered: LineInFlight | null = null;
+	private open: OpenLine | null = null;
 
-	private deeds: Map<object, Deed> | null = null;
+	/** The line that is with the rules. */
+	private current: LineInFlight | null = null;
 
-	private offering: "no" | "yes" | "answered" = "no";
+	/** What followed a learnt prompt on the current line. */
+	private remainder: { readonly content: StyledText; readonly isPrompt: boolean } | null = null;
 
-	private readonly silence: Alarm;
+	private readonly shapes = new PromptShapes();
 
-	constructor(private readonly host: ServerLinesHost) {
-		this.silence = new Alarm(host.clock);
+	constructor(private readonly host: ServerLinesHost) {}
+
+	/** Takes the parser's unfinished line each time that bytes have been parsed. */
+	setParsed(content: StyledText | null): void {
+		this.parsed = content;
 	}
 
-	finish(content: StyledText, prompt: boolean, time: Milliseconds): void {
-		const line = new LineInFlight(this.host.login.mask.hideInLine(content), "server", prompt, time);
-		line.deeds = this.deeds;
+	finish(content: StyledText, isPrompt: boolean, time: Milliseconds): void {
+		const deeds = this.open?.deeds ?? null;
 		this.forgetOpenLine();
-		this.host.output.hold();
-		this.host.login.read(line, this.number);
-		this.host.rules.apply(line);
-		this.commit(line);
+		this.start(content, isPrompt, time, deeds);
+		this.startRemainder(time, deeds);
 	}
 
-	showOpenLine(): void {
-		const { stream, login, output, clock } = this.host;
-		const open = stream.openLine();
-		if (open && open !== this.open) {
-			const content = login.mask.hideInOpenLine(open);
-			this.open = open;
-			this.offered = null;
-			output.showOpen(content);
-			login.readOpenLine(new LineInFlight(content, "server", false, clock.now()), this.number);
-			this.silence.set(SILENCE_AFTER_PROMPT_ENDING, () => this.fellSilent(open));
+	/** Every parsed event has been handled, so the parser's unfinished line is the next thing to show. */
+	catchUp(): void {
+		const { parsed } = this;
+		if (parsed !== (this.open?.content ?? null)) {
+			if (parsed && this.shapes.isOnlyPrompts(parsed)) {
+				this.cut();
+				this.finish(parsed, true, this.host.clock.now());
+			}
+			else {
+				this.showOpenLine(parsed);
+			}
 		}
-		login.caughtUp();
+		this.host.login.caughtUp();
 	}
 
 	/** What the player types ends the line on screen, whether or not it has been taken for a prompt yet. */
-	answerOpenLine(): void {
-		if (this.openLineIsCurrent() && !this.offered) {
+	playerAnswers(): void {
+		const { open } = this;
+		if (open && open.content === this.parsed && !open.isAnswered) {
+			this.shapes.answered(open.content);
 			this.offer();
-		}
-		this.closeOfferedPrompt();
-	}
-
-	/** A command ends a prompt. It must not cut a line that is merely split between packets. */
-	closeOfferedPrompt(): void {
-		if (this.offering !== "no") {
-			this.offering = "answered";
-		}
-		else if (this.offered && this.openLineIsCurrent()) {
-			const line = this.offered;
-			this.host.stream.finishOpenLine();
-			this.forgetOpenLine();
-			this.commit(line);
+			this.commandSent();
 		}
 	}
 
+	/** A command ends a prompt, but not a line that may only be split between packets. A prompt that is with the rules ends when they are done. */
+	commandSent(): void {
+		const { open } = this;
+		if (open?.offered) {
+			open.isAnswered = true;
+			if (!this.current) {
+				this.endAnsweredPrompt(open, open.offered);
+			}
+		}
+	}
+
+	/** Nothing waits for a plugin once the connection is over. */
 	end(): void {
-		this.closeOfferedPrompt();
+		this.commandSent();
+		this.stopWaiting();
 		if (this.open) {
-			this.finish(this.open, false, this.host.clock.now());
+			this.finish(this.open.content, false, this.host.clock.now());
+			this.stopWaiting();
 		}
 	}
 
-	/** False while bytes that extend or end the line have been parsed but not handled. */
-	private openLineIsCurrent(): boolean {
-		return this.open !== null && this.open === this.host.stream.openLine();
+	private readonly resume = (): void => {
+		const line = this.current;
+		if (line) {
+			this.host.setWaiting(false);
+			this.conclude(line);
+			this.startRemainder(line.time, line.deeds);
+		}
+	};
+
+	private stopWaiting(): void {
+		while (this.current) {
+			this.resume();
+		}
 	}
 
-	private fellSilent(open: StyledText): void {
-		const ending = open.text().trimEnd().slice(-1);
-		if (ending && PROMPT_ENDINGS.includes(ending)) {
-			this.offer();
+	private start(content: StyledText, isPrompt: boolean, time: Milliseconds, deeds: Map<object, Deed> | null): void {
+		const parts = this.shapes.split(content);
+		this.remainder = parts?.rest ? { content: parts.rest, isPrompt } : null;
+		const line = new LineInFlight(this.host.login.mask.hideInLine(parts?.prompt ?? content), "server", isPrompt || parts !== null, time);
+		line.deeds = deeds;
+		this.apply(line);
+	}
+
+	private startRemainder(time: Milliseconds, deeds: Map<object, Deed> | null): void {
+		while (this.remainder && !this.current) {
+			this.start(this.remainder.content, this.remainder.isPrompt, time, deeds);
 		}
-		else {
-			this.silence.set(FURTHER_SILENCE_OTHERWISE, () => this.offer());
+	}
+
+	private showOpenLine(content: StyledText | null): void {
+		const { login, output, clock } = this.host;
+		if (!content) {
+			this.forgetOpenLine();
+			output.showOpen(null);
+			return;
 		}
+		this.open?.change(content);
+		this.open ??= new OpenLine(content, clock, () => this.offer());
+		const shown = login.mask.hideInOpenLine(content);
+		output.showOpen(shown);
+		login.readOpenLine(new LineInFlight(shown, "server", false, clock.now()), this.number);
 	}
 
 	private offer(): void {
-		const { login, output, rules, clock } = this.host;
-		if (!this.open || !this.openLineIsCurrent()) {
-			return;
+		const { open, host } = this;
+		if (open && open.content === this.parsed && !open.offered) {
+			const line = new LineInFlight(host.login.mask.hideInOpenLine(open.content), "server", true, host.clock.now());
+			open.offerAs(line);
+			this.apply(line);
 		}
-		const line = new LineInFlight(login.mask.hideInOpenLine(this.open), "server", true, clock.now());
-		line.deeds = this.deeds ??= new Map();
-		this.silence.clear();
-		this.offered = line;
-		this.offering = "yes" as typeof this.offering;
+	}
+
+	private apply(line: LineInFlight): void {
+		const { login, output, rules } = this.host;
+		this.current = line;
 		output.hold();
 		login.read(line, this.number);
-		rules.apply(line);
-		const answered = this.offering === "answered";
-		this.offering = "no";
-		if (answered) {
-			this.closeOfferedPrompt();
+		if (rules.apply(line, this.resume) === "done") {
+			this.conclude(line);
 		}
 		else {
-			output.showOpen(line.gagged ? null : line.content, true);
+			this.host.setWaiting(true);
 		}
-		output.release();
+	}
+
+	private conclude(line: LineInFlight): void {
+		const { open } = this;
+		this.current = null;
+		if (open?.offered !== line) {
+			this.commit(line);
+		}
+		else if (!open.isAnswered || !this.endAnsweredPrompt(open, line)) {
+			this.host.output.showOpen(line.gagged ? null : line.content, true);
+			this.host.output.release();
+		}
+	}
+
+	/** Returns false if bytes that extend or end the line have been parsed since it was shown. */
+	private endAnsweredPrompt(open: OpenLine, line: LineInFlight): boolean {
+		if (open.content !== this.parsed) {
+			return false;
+		}
+		this.cut();
+		this.forgetOpenLine();
+		this.commit(line);
+		return true;
+	}
+
+	private cut(): void {
+		this.parsed = null;
+		this.host.cutOpenLine();
 	}
 
 	private forgetOpenLine(): void {
-		if (this.open) {
-			this.open = this.offered = this.deeds = null;
-			this.silence.clear();
-		}
+		this.open?.close();
+		this.open = null;
 	}
 
 	private commit(line: LineInFlight): void {

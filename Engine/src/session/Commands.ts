@@ -1,90 +1,51 @@
 import { t } from "@mud-client/locales";
-import { StyledText } from "@mud-client/protocol/ansi/StyledText";
-import type { Refusal } from "@mud-client/scripting/types/PluginHost";
+import type { Refusal, SendResult } from "@mud-client/scripting/types/PluginHost";
 import { type Action, Expansion, type ExpansionRules } from "../automation/Expansion";
-import { fillIn, splitCommands, splitLines } from "../automation/Templates";
-import type { Conversation } from "../connection/Conversation";
-import { LineInFlight } from "../lines/LineInFlight";
-import type { LineWatchers } from "../plugins/LineWatchers";
+import type { Conversation, Sending } from "../connection/Conversation";
+import type { LineRules } from "../lines/LineRules";
 import type { Clock } from "../types/Platform";
 import type { SessionVariables } from "../variables/SessionVariables";
-import { History } from "./History";
 import type { Output } from "./Output";
-import { straighten } from "./PhonePunctuation";
+import { TypedCommands } from "./TypedCommands";
+
+const BY_PLAYER: Sending = { sender: "player", echo: true };
+const BY_RULE: Sending = { sender: "automation", echo: true };
 
 interface CommandsHost extends Omit<ExpansionRules, "variable"> {
 	readonly clock: Clock;
 	readonly output: Output;
 	readonly variables: SessionVariables;
-	readonly watchers: LineWatchers;
+	readonly watchers: LineRules;
 	conversation(): Conversation | null;
 }
 
 /** Every way that a command reaches the server: typed, from a rule's body, or from a plugin. */
 export class Commands {
-	readonly history = new History();
+	readonly typed: TypedCommands;
 
 	private readonly rules: ExpansionRules;
 
 	constructor(private readonly host: CommandsHost) {
 		this.rules = { aliases: host.aliases, separator: host.separator, variable: name => host.variables.get(name) };
-	}
-
-	submit(typed: string): void {
-		const conversation = this.host.conversation();
-		if (conversation && (conversation.takeTurn() || conversation.login.isRetype(typed))) {
-			conversation.login.sendTyped(typed);
-			return;
-		}
-		const text = straighten(typed);
-		this.history.add(text);
-		splitLines(text).forEach(line => this.explain(this.runTyped(line)));
+		this.typed = new TypedCommands({ ...host, rules: this.rules, perform: actions => this.perform(actions, BY_PLAYER), explain: refusal => this.explain(refusal) });
 	}
 
 	/** Runs a trigger's or a timer's commands. */
 	runBody(body: string, captures: readonly string[] | null): void {
-		const actions = new Expansion(this.rules).ofBody(body, captures);
-		const refusal = typeof actions === "string" ? actions : this.perform(actions, "automation");
+		const plan = new Expansion(this.rules).ofBody(body, captures);
+		const refusal = plan.refusal ?? this.perform(plan.actions, BY_RULE);
 
 		// A timer would repeat its complaint for as long as the player took over the password.
-		this.explain(refusal && refusal !== this.refusal("automation") ? refusal : null);
+		this.explain(refusal && refusal !== this.refusal(BY_RULE) ? refusal : null);
 	}
 
-	/** Returns how many commands were sent, or why none was. Past the limit, it sends nothing and returns how many there are. */
-	sendForScript(text: string, { expand, limit }: { readonly expand: boolean; readonly limit: number }): number | string {
-		const actions = expand ? new Expansion(this.rules).ofBody(text, null) : [text];
-		if (typeof actions === "string") {
-			return actions;
-		}
-		return actions.length > limit ? actions.length : this.perform(actions, "automation") ?? actions.length;
+	/** Past the limit, it sends nothing and only counts the commands. */
+	sendForScript(text: string, { expand, limit, echo = true }: { readonly expand: boolean; readonly limit: number; readonly echo?: boolean }): SendResult {
+		const { actions, refusal } = expand ? new Expansion(this.rules).ofBody(text, null) : { actions: [text], refusal: null };
+		return { count: actions.length, refusal: refusal ?? (actions.length > limit ? null : this.perform(actions, { sender: "automation", echo })) };
 	}
 
-	private runTyped(line: string): Refusal {
-		// The whole line is tried first, so that a fault anywhere in it sends nothing.
-		const whole = new Expansion(this.rules).ofTyped(line);
-		if (typeof whole === "string") {
-			return whole;
-		}
-		let refusal: Refusal = null;
-		for (const command of splitCommands(line, this.host.separator())) {
-			const actions = this.offerToPlugins(command);
-			refusal = (typeof actions === "string" ? actions : this.perform(actions, "player")) ?? refusal;
-		}
-		return refusal;
-	}
-
-	private offerToPlugins(command: string): readonly Action[] | string {
-		const content = StyledText.plain(fillIn(command, null, this.rules.variable) ?? command);
-		const input = new LineInFlight(content, "input", false, this.host.clock.now());
-		this.host.watchers.apply(input);
-		if (input.gagged) {
-			return [];
-		}
-		const expansion = new Expansion(this.rules);
-		return input.content === content ? expansion.ofCommand(command) : expansion.ofText(input.text);
-	}
-
-	private perform(actions: readonly Action[], sender: "player" | "automation"): Refusal {
+	private perform(actions: readonly Action[], sending: Sending): Refusal {
 		let refusal: Refusal = null;
 		for (const action of actions) {
 			if (typeof action !== "string") {
@@ -93,15 +54,15 @@ export class Commands {
 				}
 				continue;
 			}
-			refusal = this.refusal(sender);
+			refusal = this.refusal(sending);
 			if (!refusal) {
-				this.host.conversation()?.sendCommand(action, sender);
+				this.host.conversation()?.sendCommand(action, sending);
 			}
 		}
 		return refusal;
 	}
 
-	private refusal(sender: "player" | "automation"): Refusal {
+	private refusal({ sender }: Sending): Refusal {
 		const conversation = this.host.conversation();
 		if (!conversation) {
 			return t("status:refusal.notConnected");
