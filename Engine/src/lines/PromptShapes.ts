@@ -1,7 +1,9 @@
-import { StyledText } from "@mud-client/protocol/ansi/StyledText";
+import type { StyledText } from "@mud-client/protocol/ansi/StyledText";
+import { slice } from "@mud-client/protocol/ansi/TextEdits";
 
 const ANSWERS_TO_LEARN = 2;
 const MAX_SHAPES = 16;
+const MAX_PROMPTS_PER_LINE = 16;
 const MAX_PROMPT_LENGTH = 200;
 
 /** Lines are matched with their colour codes in, which spares building the plain text of each. */
@@ -21,6 +23,11 @@ function shapeOf(prompt: string): string {
 		const isPadding = token[0] === " " && offset < prompt.trimEnd().length;
 		return COLOURS + (isPadding ? " {1,12}" : token.replace(/[\\^$.*+?()[\]{}|]/, "\\$&"));
 	});
+}
+
+export interface LinePart {
+	readonly content: StyledText;
+	readonly isPrompt: boolean;
 }
 
 /** Learns the prompts of a server that marks none, so that a reply which follows one starts a line of its own. */
@@ -48,21 +55,19 @@ export class PromptShapes {
 		}
 	}
 
-	/** Whether the text is one or more learnt prompts, and nothing else. */
-	isOnlyPrompts(content: StyledText): boolean {
-		let parts = this.split(content);
-		while (parts?.rest) {
-			parts = this.split(parts.rest);
-		}
-		return parts !== null;
-	}
-
-	/** The learnt prompt that a line starts with, and the text after it if there is any. */
-	split(content: StyledText): { readonly prompt: StyledText; readonly rest: StyledText | null } | null {
+	/** The learnt prompts that a line starts with, and then the rest of it. Null if it starts with none. */
+	split(content: StyledText, endsInPrompt: boolean): LinePart[] | null {
 		if (!this.learnt?.test(content.clean)) {
 			return null;
 		}
-		const [prompt, rest] = StyledText.parse(content.ansi().replace(this.learnt, "$&\n"));
-		return { prompt: prompt!, rest: rest ?? null };
+		const text = content.text();
+		const parts: LinePart[] = [];
+		for (let start = 0; start < text.length;) {
+			const length = parts.length < MAX_PROMPTS_PER_LINE ? this.learnt.exec(text.slice(start))?.[0].length : undefined;
+			const end = length === undefined ? text.length : start + length;
+			parts.push({ content: slice(content, start, end), isPrompt: length !== undefined || endsInPrompt });
+			start = end;
+		}
+		return parts;
 	}
 }

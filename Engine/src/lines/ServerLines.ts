@@ -6,7 +6,7 @@ import type { Clock } from "../types/Platform";
 import { type Deed, LineInFlight } from "./LineInFlight";
 import type { LineRules } from "./LineRules";
 import { OpenLine } from "./OpenLine";
-import { PromptShapes } from "./PromptShapes";
+import { type LinePart, PromptShapes } from "./PromptShapes";
 
 interface ServerLinesHost {
 	readonly login: Login;
@@ -34,8 +34,8 @@ export class ServerLines {
 	/** The line that is with the rules. */
 	private current: LineInFlight | null = null;
 
-	/** What followed a learnt prompt on the current line. */
-	private remainder: { readonly content: StyledText; readonly isPrompt: boolean } | null = null;
+	/** The parts still to come of a line that started with a learnt prompt. */
+	private parts: LinePart[] = [];
 
 	private readonly shapes = new PromptShapes();
 
@@ -49,15 +49,21 @@ export class ServerLines {
 	finish(content: StyledText, isPrompt: boolean, time: Milliseconds): void {
 		const deeds = this.open?.deeds ?? null;
 		this.forgetOpenLine();
-		this.start(content, isPrompt, time, deeds);
-		this.startRemainder(time, deeds);
+		const parts = this.shapes.split(content, isPrompt);
+		if (parts) {
+			this.parts = parts;
+			this.startParts(time, deeds);
+		}
+		else {
+			this.start(content, isPrompt, time, deeds);
+		}
 	}
 
 	/** Every parsed event has been handled, so the parser's unfinished line is the next thing to show. */
 	catchUp(): void {
 		const { parsed } = this;
 		if (parsed !== (this.open?.content ?? null)) {
-			if (parsed && this.shapes.isOnlyPrompts(parsed)) {
+			if (parsed && this.shapes.split(parsed, false)?.at(-1)?.isPrompt) {
 				this.cut();
 				this.finish(parsed, true, this.host.clock.now());
 			}
@@ -104,7 +110,7 @@ export class ServerLines {
 		if (line) {
 			this.host.setWaiting(false);
 			this.conclude(line);
-			this.startRemainder(line.time, line.deeds);
+			this.startParts(line.time, line.deeds);
 		}
 	};
 
@@ -115,16 +121,15 @@ export class ServerLines {
 	}
 
 	private start(content: StyledText, isPrompt: boolean, time: Milliseconds, deeds: Map<object, Deed> | null): void {
-		const parts = this.shapes.split(content);
-		this.remainder = parts?.rest ? { content: parts.rest, isPrompt } : null;
-		const line = new LineInFlight(this.host.login.mask.hideInLine(parts?.prompt ?? content), "server", isPrompt || parts !== null, time);
+		const line = new LineInFlight(this.host.login.mask.hideInLine(content), "server", isPrompt, time);
 		line.deeds = deeds;
 		this.apply(line);
 	}
 
-	private startRemainder(time: Milliseconds, deeds: Map<object, Deed> | null): void {
-		while (this.remainder && !this.current) {
-			this.start(this.remainder.content, this.remainder.isPrompt, time, deeds);
+	private startParts(time: Milliseconds, deeds: Map<object, Deed> | null): void {
+		while (this.parts.length > 0 && !this.current) {
+			const { content, isPrompt } = this.parts.shift()!;
+			this.start(content, isPrompt, time, deeds);
 		}
 	}
 

@@ -5,6 +5,9 @@ import { BACKGROUND, DEFAULT_STYLE, FOREGROUND, RGB, styleToSgr, type Style } fr
 import { StyledText, type StyledRun } from "./StyledText";
 
 const MASK = "********";
+
+/** Letters and digits of the scripts that put spaces between words. */
+const WORD_CHARACTERS = /^[\dA-Za-zÀ-ÖØ-öø-ɏͰ-ԯ]{2}$/;
 const HEX_COLOUR = /^#([\da-f]{2})([\da-f]{2})([\da-f]{2})$/i;
 
 function trueColour(layer: number, colour: string | undefined): string | null {
@@ -66,10 +69,30 @@ export function highlight(content: StyledText, start: number, end: number, colou
 	}));
 }
 
-/** Hides every occurrence of a secret, even one that has colour codes inside it. */
+/** The text between two offsets of `text()`, with its styles and links. */
+export function slice(content: StyledText, start: number, end: number): StyledText {
+	let offset = 0;
+	return fromRuns(content.runs().map(run => {
+		const text = run.text.slice(Math.max(0, start - offset), Math.max(0, end - offset));
+		offset += run.text.length;
+		return { ...run, text };
+	}));
+}
+
+/** Where the word next occurs other than as part of a longer one, or -1. */
+export function indexOfWord(text: string, word: string, from = 0): number {
+	const isInsideWord = (offset: number): boolean => WORD_CHARACTERS.test(text.charAt(offset - 1) + text.charAt(offset));
+	let found = word === "" ? -1 : text.indexOf(word, from);
+	while (found !== -1 && (isInsideWord(found) || isInsideWord(found + word.length))) {
+		found = text.indexOf(word, found + 1);
+	}
+	return found;
+}
+
+/** Hides a secret wherever it is a whole word, even with colour codes inside it. */
 export function mask(content: StyledText, secret: string): StyledText {
 	const text = content.text();
-	let found = secret === "" ? -1 : text.indexOf(secret);
+	let found = indexOfWord(text, secret);
 	if (found === -1) {
 		return content;
 	}
@@ -81,7 +104,7 @@ export function mask(content: StyledText, secret: string): StyledText {
 		while (found !== -1 && found < runEnd) {
 			masked += text.slice(position, found) + MASK;
 			position = found + secret.length;
-			found = text.indexOf(secret, position);
+			found = indexOfWord(text, secret, position);
 		}
 		masked += text.slice(position, runEnd);
 		position = Math.max(position, runEnd);

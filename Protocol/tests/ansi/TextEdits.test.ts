@@ -21,13 +21,17 @@ it("masks a secret that has colour codes inside it, and keeps the colours around
 	]);
 });
 
-it("masks exactly what a plain replacement would", () => {
-	const pieces = fc.array(fc.constantFrom("a", "b", "m", "\x1b[31m", "\x1b[0m"), { size: "medium" });
+it("masks exactly what a replacement of whole words would", () => {
+	const pieces = fc.array(fc.constantFrom("a", "b", "m", " ", " ", "\x1b[31m", "\x1b[0m"), { size: "medium" });
 	fc.assert(fc.property(pieces, fc.constantFrom("a", "ab", "aba", "31m"), (parts, secret) => {
 		const line = parse(parts.join(""));
-		expect(mask(line, secret).text()).toBe(line.text().replaceAll(secret, "********"));
+		expect(mask(line, secret).text()).toBe(line.text().replaceAll(new RegExp(`\\b${secret}\\b`, "g"), "********"));
 	}), { seed: 3, numRuns: 300 });
 });
+
+it.each([["12 coins, 1 gem", "1", "12 coins, ******** gem"], ["密码是abc。", "abc", "密码是********。"], ["x!y", "!", "x********y"], ["café", "caf", "café"]])(
+	"masks %j with the secret %j as %j", (text, secret, masked) => expect(mask(parse(text), secret).text()).toBe(masked)
+);
 
 it("leaves a line alone when the secret is absent or empty", () => {
 	const line = parse("hello");
