@@ -8,5 +8,5 @@ export interface LineRules {
 	 * "done" means that the line is ready, and `resume` is never called.
 	 * "pending" means that it waits for a plugin. `resume` is then called once, after `apply` has returned and outside any handler.
 	 */
-	apply(line: LineInFlight, resume: () => void): Progress;
+	apply(line: LineInFlight, resume: () => void): Progress | void;
 }

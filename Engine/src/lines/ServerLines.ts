@@ -161,11 +161,11 @@ export class ServerLines {
 		this.current = line;
 		output.hold();
 		login.read(line, this.number);
-		if (rules.apply(line, this.resume) === "done") {
-			this.conclude(line);
+		if (rules.apply(line, this.resume) === "pending") {
+			this.host.setWaiting(true);
 		}
 		else {
-			this.host.setWaiting(true);
+			this.conclude(line);
 		}
 	}
 
@@ -176,7 +176,7 @@ export class ServerLines {
 			this.commit(line);
 		}
 		else if (!open.isAnswered || !this.endAnsweredPrompt(open, line)) {
-			this.host.output.showOpen(line.gagged ? null : line.content, true);
+			this.host.output.showOpen(line.gagged ? null : line.appearance().content, true);
 			this.host.output.release();
 		}
 	}

@@ -1,10 +1,11 @@
 import { t } from "@mud-client/locales";
-import type { Refusal, SendResult } from "@mud-client/scripting/types/PluginHost";
+import type { Refusal, SendOptions } from "@mud-client/scripting/types/PluginHost";
 import { type Action, Expansion, type ExpansionRules } from "../automation/Expansion";
 import type { Conversation, Sending } from "../connection/Conversation";
 import type { LineRules } from "../lines/LineRules";
 import type { Clock } from "../types/Platform";
 import type { SessionVariables } from "../variables/SessionVariables";
+import { History } from "./History";
 import type { Output } from "./Output";
 import { TypedCommands } from "./TypedCommands";
 
@@ -21,13 +22,25 @@ interface CommandsHost extends Omit<ExpansionRules, "variable"> {
 
 /** Every way that a command reaches the server: typed, from a rule's body, or from a plugin. */
 export class Commands {
-	readonly typed: TypedCommands;
+	readonly history = new History();
+
+	private readonly typed: TypedCommands;
 
 	private readonly rules: ExpansionRules;
 
 	constructor(private readonly host: CommandsHost) {
 		this.rules = { aliases: host.aliases, separator: host.separator, variable: name => host.variables.get(name) };
-		this.typed = new TypedCommands({ ...host, rules: this.rules, perform: actions => this.perform(actions, BY_PLAYER), explain: refusal => this.explain(refusal) });
+		this.typed = new TypedCommands({
+			...host,
+			rules: this.rules,
+			history: this.history,
+			perform: actions => this.perform(actions, BY_PLAYER),
+			explain: refusal => this.explain(refusal)
+		});
+	}
+
+	submit(typed: string): void {
+		this.typed.submit(typed);
 	}
 
 	/** Runs a trigger's or a timer's commands. */
@@ -40,9 +53,9 @@ export class Commands {
 	}
 
 	/** Past the limit, it sends nothing and only counts the commands. */
-	sendForScript(text: string, { expand, limit, echo = true }: { readonly expand: boolean; readonly limit: number; readonly echo?: boolean }): SendResult {
+	sendForScript(text: string, { expand, limit, echo = true }: SendOptions): number | string {
 		const { actions, refusal } = expand ? new Expansion(this.rules).ofBody(text, null) : { actions: [text], refusal: null };
-		return { count: actions.length, refusal: refusal ?? (actions.length > limit ? null : this.perform(actions, { sender: "automation", echo })) };
+		return refusal ?? (actions.length > limit ? null : this.perform(actions, { sender: "automation", echo })) ?? actions.length;
 	}
 
 	private perform(actions: readonly Action[], sending: Sending): Refusal {

@@ -6,13 +6,14 @@ import type { Conversation } from "../connection/Conversation";
 import { LineInFlight } from "../lines/LineInFlight";
 import type { LineRules } from "../lines/LineRules";
 import type { Clock } from "../types/Platform";
-import { History } from "./History";
+import type { History } from "./History";
 import { straighten } from "./PhonePunctuation";
 
 interface TypedCommandsHost {
 	readonly clock: Clock;
 	readonly rules: ExpansionRules;
 	readonly watchers: LineRules;
+	readonly history: History;
 	conversation(): Conversation | null;
 	perform(actions: readonly Action[]): Refusal;
 	explain(refusal: Refusal): void;
@@ -20,8 +21,6 @@ interface TypedCommandsHost {
 
 /** Takes what the player types through plugins and aliases, in order. Later commands queue behind one that waits for a plugin. */
 export class TypedCommands {
-	readonly history = new History();
-
 	private readonly queue: string[] = [];
 
 	/** The text that is being worked through. It yields whenever a command has to wait. */
@@ -57,7 +56,7 @@ export class TypedCommands {
 			return;
 		}
 		const text = straighten(typed);
-		this.history.add(text);
+		this.host.history.add(text);
 		for (const line of splitLines(text)) {
 			this.host.explain(yield* this.runCommands(splitCommands(line, this.host.rules.separator())));
 		}
