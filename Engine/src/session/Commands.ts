@@ -53,7 +53,7 @@ export class Commands {
 	}
 
 	/** Past the limit, it sends nothing and only counts the commands. */
-	sendForScript(text: string, { expand, limit, echo = true }: SendOptions): number | string {
+	sendForScript(text: string, { expand, limit, echo = true }: Omit<SendOptions, "echo"> & { readonly echo?: boolean }): number | string {
 		const { actions, refusal } = expand ? new Expansion(this.rules).ofBody(text, null) : { actions: [text], refusal: null };
 		return refusal ?? (actions.length > limit ? null : this.perform(actions, { sender: "automation", echo })) ?? actions.length;
 	}
