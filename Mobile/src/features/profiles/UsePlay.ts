@@ -1,6 +1,7 @@
 import type { Profile } from "@mud-client/engine/types/Records";
 import { useNavigation } from "@react-navigation/native";
 import { useRef } from "react";
+import { followPluginRequests } from "@/features/plugins/PluginRequests";
 import { useClient } from "@/hooks/UseClient";
 import { selectSession } from "@/stores/SessionViews";
 import { showFailure } from "@/stores/Toasts";
@@ -15,7 +16,7 @@ export function usePlay(): (profile: Profile) => void {
 	async function play(profile: Profile): Promise<void> {
 		const idle = client.sessions.get().find(session => session.profileId === profile.id && isIdle(session.status.get().state));
 		idle?.connect();
-		selectSession(idle ?? await client.openSession(profile));
+		selectSession(idle ?? await client.openSession(profile, followPluginRequests));
 		navigation.navigate("Session");
 	}
 

@@ -21,10 +21,18 @@ function nearbyNames(text: string, caret: number, prefix: string): string[] {
 }
 
 function wordsInString(lead: string): readonly string[] {
-	if (/\b(?:onGMCP|getVar)\s*\(?\s*["']$/.test(lead)) {
-		return VOCABULARY.clientNames;
+	const clientNames = VOCABULARY.clientNames.get(/(\w+)\s*\(?\s*["']$/.exec(lead)?.[1] ?? "");
+	if (clientNames) {
+		return clientNames;
 	}
 	return /\b(?:shape|kind|dock|align|source)\s*=\s*["']$/.test(lead) ? VOCABULARY.optionValues : [];
+}
+
+function wordsInComment(lead: string, prefix: string): readonly string[] {
+	if (/^--\s*setting:\s*\w+\s+$/.test(lead)) {
+		return VOCABULARY.settingTypes;
+	}
+	return /^--\s*$/.test(lead) && prefix.length > 1 ? VOCABULARY.headerKeys : [];
 }
 
 function wordsInCode(lead: string, prefix: string): readonly string[] {
@@ -49,18 +57,18 @@ export function completionsAt(document: LuaDocument, { start, end }: Selection):
 	const before = document.lineBefore(end).slice(-CONTEXT);
 	const prefix = /\$?\w*$/.exec(before)![0];
 	const { kind } = document.tokenAt(end);
-	if (start !== end || kind === "comment" || /^\d/.test(prefix) || /\w/.test(document.text.charAt(end))) {
+	if (start !== end || /^\d/.test(prefix) || /\w/.test(document.text.charAt(end))) {
 		return [];
 	}
 	const lead = before.slice(0, before.length - prefix.length);
-	const words = kind === "string"
-		? wordsInString(lead)
+	const words = kind === "string" || kind === "comment"
+		? (kind === "string" ? wordsInString : wordsInComment)(lead, prefix)
 		: [...wordsInCode(lead, prefix), ...(/^\w/.test(prefix) ? nearbyNames(document.text, end, prefix) : [])];
 
 	const found = new Map<string, Completion>();
 	const typed = prefix.toLowerCase();
 	for (const word of words.filter(text => text !== prefix && text.toLowerCase().startsWith(typed))) {
-		const label = word.replace(/[ =(.]+$/, "");
+		const label = word.replace(/[ =(.:]+$/, "");
 		if (!found.has(label) && found.size < MAX_COMPLETIONS) {
 			const alreadyFollowed = /^\s*[=({.]/.test(document.text.slice(end, end + 2));
 			found.set(label, { label, start: end - prefix.length, end, text: alreadyFollowed ? label : word });

@@ -82,14 +82,6 @@ export function goToLine(state: EditorState, line: number): EditorState {
 	return place(state, caretAt(document.endOf(index) - document.lines[index]!.text.trimStart().length));
 }
 
-/** Puts whole lines below the caret's line, or on it if it is empty. */
-export function insertLines(state: EditorState, lines: string): EditorState {
-	const { document, selection } = state;
-	const line = document.lineAt(selection.end);
-	const end = document.endOf(line);
-	return change(state, { start: end, end, text: document.lines[line]!.text === "" ? `${lines}\n` : `\n${lines}` });
-}
-
 export function indent(state: EditorState, direction: "in" | "out"): EditorState {
 	const { document, selection } = state;
 	const edit = shiftLines(document, selection, direction);

@@ -1,4 +1,5 @@
 import { API_REFERENCE } from "@mud-client/scripting/reference/ApiReference";
+import { SETTING_TYPES } from "@mud-client/scripting/types/Settings";
 import { CONSTANTS, KEYWORDS } from "./LuaTokens";
 
 const LUA_FUNCTIONS = "assert error getmetatable ipairs load next pairs pcall rawequal rawget rawlen rawset select setmetatable tonumber tostring type unpack xpcall";
@@ -12,21 +13,25 @@ const LUA_LIBRARIES = {
 };
 const LUA_VALUES = ["huge", "pi"];
 
+/** Keys of results and reports, which the manual gives in prose. */
+const UNLISTED_KEYS = "shape replace display prefix hp maxhp mana maxmana moves maxmoves name area exits".split(" ");
+
 const entries = API_REFERENCE.flatMap(section => section.entries);
 const callNames = entries.filter(entry => entry.signatures.length > 0).map(entry => entry.name);
 const tables = entries.flatMap(entry => entry.tables);
 
-function rowsUnder(heading: RegExp): (readonly string[])[] {
-	return tables.filter(table => heading.test(table.headings[0]!)).flatMap(table => table.rows);
+function rowsUnder(heading: RegExp, call?: string): (readonly string[])[] {
+	return (entries.find(entry => entry.name === call)?.tables ?? tables).filter(table => heading.test(table.headings[0]!)).flatMap(table => table.rows);
 }
 
-function namesUnder(heading: RegExp): string[] {
-	return rowsUnder(heading).map(row => row[0]!.replace(/[`"]/g, ""));
+function namesUnder(heading: RegExp, call?: string): string[] {
+	return rowsUnder(heading, call).map(row => row[0]!.replace(/[`"]/g, ""));
 }
 
 /** The names in a cell such as "x, y (its middle), size". */
-function listedFields(heading: RegExp): string[] {
-	return rowsUnder(heading).flatMap(row => row[1]!.replace(/\s*\(.*?\)/g, "").match(/\b\w+(?=[,:]|$)/g) ?? []).filter(word => word === word.toLowerCase());
+function listedFields(heading: RegExp, call?: string): string[] {
+	const lists = rowsUnder(heading, call).filter(row => call === undefined || row[1]!.split(",").length > 2);
+	return lists.flatMap(row => row[1]!.replace(/\s*\(.*?\)/g, "").match(/\b\w+(?=[,:]|$)/g) ?? []).filter(word => word === word.toLowerCase());
 }
 
 function calls(names: readonly string[]): string[] {
@@ -44,14 +49,16 @@ export const VOCABULARY = {
 	],
 	members: new Map(Object.entries(LUA_LIBRARIES).map(([library, members]) => [library, calls(members.split(" "))])),
 	methods: calls([...callNames.flatMap(name => name.split(":").slice(1)), ...LUA_LIBRARIES.string.split(" ")]),
-	fields: [...namesUnder(/^Field of line/), ...listedFields(/^Name$/)],
-	keys: ["shape", "gag", "replace", ...namesUnder(/^(?:Option|Field of any)/), ...listedFields(/^Shape$/)].map(key => `${key} = `),
-	clientNames: namesUnder(/^Name$/),
+	fields: [...namesUnder(/^Field of line/), ...listedFields(/^Name$/, "getVar"), ...listedFields(/^Name$/, "onGMCP"), "note"],
+	keys: [...UNLISTED_KEYS, ...namesUnder(/^(?:Option|Field of any)/), ...listedFields(/^Shape$/)].map(key => `${key} = `),
+	clientNames: new Map(["getVar", "setVar", "onGMCP"].map(call => [call, namesUnder(/^Name$/, call)])),
+	headerKeys: ["name: ", "version: ", "description: ", "setting: "],
+	settingTypes: SETTING_TYPES.map(type => `${type} `),
 	optionValues: [...namesUnder(/^Shape$/), ...tables.flatMap(table => table.rows).flat().flatMap(cell => cell.match(/`"\w+"`/g) ?? []).map(text => text.slice(2, -2))]
 } as const;
 
 /** The manual's entry for the last API call in a piece of code. */
 export function topicOf(code: string): string | null {
-	const words = code.match(/\w+/g) ?? [];
-	return words.flatMap(word => callNames.filter(name => name.split(":").at(-1) === word)).at(-1) ?? null;
+	const words = code.match(/:?\w+/g) ?? [];
+	return words.flatMap(word => callNames.filter(name => name.replace(/^\w+:/, ":") === word)).at(-1) ?? null;
 }

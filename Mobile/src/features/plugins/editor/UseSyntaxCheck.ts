@@ -1,4 +1,5 @@
 import { checkSyntax } from "@mud-client/scripting/plugin/PluginSource";
+import { readSettings } from "@mud-client/scripting/settings/Settings";
 import { useEffect, useState } from "react";
 import type { EditorStore } from "./EditorStore";
 
@@ -7,7 +8,9 @@ export type SyntaxProblem = NonNullable<ReturnType<typeof checkSyntax>>;
 /** Compiling holds a phone up for longer the longer the file, so a long one waits for a longer pause in typing. */
 const PAUSE_MS = { least: 400, perCharacter: 0.015, most: 3000 };
 
-/** The source's first syntax error as of the last pause in typing, null if it has none, and undefined before the first check. */
+const problemIn = (source: string): SyntaxProblem | null => checkSyntax(source) ?? readSettings(source).fault;
+
+/** The source's first syntax error or faulty setting as of the last pause in typing, null if it has none, and undefined before the first check. */
 export function useSyntaxCheck(store: EditorStore): SyntaxProblem | null | undefined {
 	const [problem, setProblem] = useState<SyntaxProblem | null>();
 	useEffect(() => {
@@ -15,7 +18,7 @@ export function useSyntaxCheck(store: EditorStore): SyntaxProblem | null | undef
 		function checkSoon(): void {
 			const { text } = store.getState().document;
 			clearTimeout(timer);
-			timer = setTimeout(() => setProblem(checkSyntax(text)), Math.min(PAUSE_MS.most, PAUSE_MS.least + text.length * PAUSE_MS.perCharacter));
+			timer = setTimeout(() => setProblem(problemIn(text)), Math.min(PAUSE_MS.most, PAUSE_MS.least + text.length * PAUSE_MS.perCharacter));
 		}
 		checkSoon();
 		const unsubscribe = store.subscribe((state, previous) => {

@@ -6,7 +6,8 @@ import { TopTabs } from "@/components/TopTabs";
 import { useClient } from "@/hooks/UseClient";
 import { themedStyles } from "@/theme/Theme";
 import { webStyle } from "@/utils/WebStyle";
-import { type EditorState, goToLine, insertLines } from "../code/EditorState";
+import { type EditorState, goToLine } from "../code/EditorState";
+import { insertExample } from "../code/InsertExample";
 import { topicOf } from "../code/Vocabulary";
 import { ReferencePane } from "../reference/ReferencePane";
 import { TrialPane } from "../trial/TrialPane";
@@ -44,7 +45,7 @@ export function Workbench({ pluginId, store, replay, nameRow, needsName }: Props
 	const keyboardOpen = useKeyboardState(state => state.isVisible);
 	const [plugin] = useState(() => pluginId === null ? undefined : library.plugins.get(pluginId));
 	const lastError = plugin?.lastError ?? null;
-	const trial = useTrial({ pluginId, store, lastError, replay });
+	const trial = useTrial({ pluginId, store, lastError, savedSource: plugin?.source, replay });
 	const [pane, setPane] = useState<Pane>(replay ? "trial" : "code");
 	const [topic, setTopic] = useState<string | null>(null);
 	const [writing, setWriting] = useState(false);
@@ -86,7 +87,7 @@ export function Workbench({ pluginId, store, replay, nameRow, needsName }: Props
 						{sideBySide && tabs}
 						{shown === "trial"
 							? <TrialPane trial={trial} onJump={line => returnToCode(state => goToLine(state, line))} />
-							: <ReferencePane topic={topic} onOpen={setTopic} onInsert={example => returnToCode(state => insertLines(state, example))} />}
+							: <ReferencePane topic={topic} onOpen={setTopic} onInsert={example => returnToCode(state => insertExample(state, example))} />}
 					</View>
 				)}
 			</View>

@@ -1,3 +1,4 @@
+import { findByName } from "@mud-client/engine/plugins/Examples";
 import { newId } from "@mud-client/engine/storage/Ids";
 import type { Library } from "@mud-client/engine/storage/Library";
 import type { Plugin } from "@mud-client/engine/types/Records";
@@ -12,10 +13,6 @@ export function tidyName(name: string): string {
 	return name.replace(/\s+/g, " ").trim();
 }
 
-export function findByName(plugins: readonly Plugin[], name: string): Plugin | undefined {
-	return plugins.find(plugin => plugin.name.toLowerCase() === name.toLowerCase());
-}
-
 /** Names are unique, because an import finds the plugin that it replaces by name. */
 export function pluginNameField(library: Library, ownId: string | null): z.ZodType<string, string> {
 	const others = library.plugins.items.get().filter(plugin => plugin.id !== ownId);
@@ -25,6 +22,7 @@ export function pluginNameField(library: Library, ownId: string | null): z.ZodTy
 /** The record to save for some text. A new plugin goes last and starts off, and an error is kept only with the source that it describes. */
 export function pluginFrom(library: Library, { name, source }: Draft, existing?: Plugin): Plugin {
 	return {
+		...existing,
 		id: existing?.id ?? newId(),
 		name,
 		version: readHeader(source).version ?? "",

@@ -1,3 +1,4 @@
+import { installedExample, newExample } from "@mud-client/engine/plugins/Examples";
 import type { Plugin } from "@mud-client/engine/types/Records";
 import { t } from "@mud-client/locales";
 import type { ExamplePlugin } from "@mud-client/scripting/reference/ExamplePlugins";
@@ -7,15 +8,19 @@ import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { Switch } from "@/components/Switch";
 import { useClient } from "@/hooks/UseClient";
-import { findByName, pluginFrom } from "../library/PluginRecords";
+import { updateExample } from "../library/PluginActions";
 
 /** An example ships with the app, so unlike an import it is switched on as it is installed. */
 export function ExampleCard({ example, installed }: { example: ExamplePlugin; installed: Plugin | undefined }): ReactNode {
-	const { library, plugins } = useClient();
+	const client = useClient();
+	const { library, plugins } = client;
 	const { name, description } = example;
 
 	// The plugin is looked up again, so that a double tap installs it once.
-	const setEnabled = (enabled: boolean): void => plugins.save({ ...findByName(library.plugins.items.get(), name) ?? pluginFrom(library, example), enabled });
+	function setEnabled(enabled: boolean): void {
+		plugins.save({ ...installedExample(library.plugins.items.get(), name) ?? newExample(library.plugins, example), enabled });
+	}
+
 	return (
 		<Card
 			title={name}
@@ -25,6 +30,18 @@ export function ExampleCard({ example, installed }: { example: ExamplePlugin; in
 				: <Button kind="secondary" label={t("plugins:examples.install")} aria-label={t("plugins:examples.installNamed", { name })} onPress={() => setEnabled(true)} />}
 		>
 			<AppText variant="secondary">{description}</AppText>
+			{installed && installed.source !== example.source && (
+				<>
+					<AppText variant="caption">{t("plugins:examples.differs")}</AppText>
+					<Button
+						kind="secondary"
+						icon="restart"
+						label={t("plugins:examples.update")}
+						aria-label={t("plugins:examples.updateNamed", { name })}
+						onPress={() => void updateExample(client, installed, example)}
+					/>
+				</>
+			)}
 		</Card>
 	);
 }

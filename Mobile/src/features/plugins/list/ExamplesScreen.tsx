@@ -1,3 +1,4 @@
+import { installedExample } from "@mud-client/engine/plugins/Examples";
 import { PRACTICE_PROFILE } from "@mud-client/engine/practice/PracticeProfile";
 import { t } from "@mud-client/locales";
 import { EXAMPLE_PLUGINS } from "@mud-client/scripting/reference/ExamplePlugins";
@@ -12,7 +13,6 @@ import { useClient } from "@/hooks/UseClient";
 import { useLive } from "@/hooks/UseLive";
 import { themedStyles } from "@/theme/Theme";
 import { COLUMN, SPACE } from "@/theme/Tokens";
-import { findByName } from "../library/PluginRecords";
 import { ExampleCard } from "./ExampleCard";
 
 export function ExamplesScreen(): ReactNode {
@@ -22,7 +22,7 @@ export function ExamplesScreen(): ReactNode {
 	const play = usePlay();
 	const plugins = useLive(client.library.plugins.items);
 	const inGame = useLive(client.sessions).length > 0;
-	const examples = EXAMPLE_PLUGINS.map(example => ({ example, installed: findByName(plugins, example.name) }));
+	const examples = EXAMPLE_PLUGINS.map(example => ({ example, installed: installedExample(plugins, example.name) }));
 	return (
 		<Screen title={t("plugins:examples.title")} subtitle={t("plugins:examples.subtitle")} onBack={() => navigation.goBack()}>
 			<CardList items={examples} keyOf={({ example }) => example.name} renderItem={item => <ExampleCard {...item} />} />

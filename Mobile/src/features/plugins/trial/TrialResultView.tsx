@@ -12,7 +12,14 @@ import { FailureSummary } from "../parts/FailureSummary";
 import { Transcript } from "../parts/Transcript";
 import type { TrialResult } from "./UseTrial";
 
-export function TrialResultView({ result: { source, session, log, failure }, onJump }: { result: TrialResult; onJump: (line: number) => void }): ReactNode {
+const VERDICTS = {
+	passed: { icon: "check", colour: "success", words: t("editor:trial.passed") },
+	notReached: { icon: "info", colour: "text", words: t("editor:trial.notReached") }
+} as const;
+
+export function TrialResultView({ result, onJump }: { result: TrialResult; onJump: (line: number) => void }): ReactNode {
+	const { source, session, log, failure, expectedFailure } = result;
+	const verdict = expectedFailure ? VERDICTS.notReached : VERDICTS.passed;
 	const widgets = useLive(session.widgets);
 	const lines = useLive(log.lines);
 	const line = failure?.line ?? null;
@@ -27,8 +34,8 @@ export function TrialResultView({ result: { source, session, log, failure }, onJ
 					)
 				: (
 						<View role="status" style={styles.verdict}>
-							<Icon name="check" size={20} colour="success" />
-							<AppText variant="label" colour="success">{t("editor:trial.passed")}</AppText>
+							<Icon name={verdict.icon} size={20} colour={verdict.colour} />
+							<AppText variant="label" colour={verdict.colour} style={styles.words}>{verdict.words}</AppText>
 						</View>
 					)}
 			{widgets.length > 0 && <Section title={t("editor:trial.widgets")}>{widgets.map(placed => <WidgetView key={placed.key} placed={placed} />)}</Section>}
@@ -38,5 +45,6 @@ export function TrialResultView({ result: { source, session, log, failure }, onJ
 }
 
 const styles = StyleSheet.create({
-	verdict: { flexDirection: "row", alignItems: "center", gap: SPACE.small }
+	verdict: { flexDirection: "row", alignItems: "center", gap: SPACE.small },
+	words: { flex: 1 }
 });

@@ -16,6 +16,9 @@ export interface TrialResult {
 	readonly session: Session;
 	readonly log: TrialLog;
 	readonly failure: PluginFailure | null;
+
+	/** It was meant to repeat a failure of this very source, so a run without one proves nothing. */
+	readonly expectedFailure: boolean;
 }
 
 export interface TrialControls {
@@ -36,15 +39,18 @@ interface Options {
 	store: EditorStore;
 	lastError: PluginFailure | null;
 
+	/** The source that failed. */
+	savedSource: string | undefined;
+
 	/** Starts with the failure's event. */
 	replay: boolean;
 }
 
 /** Runs the draft on a pretend server, in a client of its own that stores nothing. */
-export function useTrial({ pluginId, store, lastError, replay }: Options): TrialControls {
+export function useTrial({ pluginId, store, lastError, savedSource, replay }: Options): TrialControls {
 	const { library, clock } = useClient();
 	const [feed, showFeed] = useState(() => readFeed(library, pluginId) ?? t("editor:trial.sampleFeed"));
-	const [request, setRequest] = useState<{ source: string; feed: string } | null>(null);
+	const [request, setRequest] = useState<{ source: string; feed: string; expectedFailure: boolean } | null>(null);
 	const [outcome, setOutcome] = useState<{ result: TrialResult | null; feedError: string | null } | null>(null);
 
 	useEffect(() => {
@@ -57,7 +63,7 @@ export function useTrial({ pluginId, store, lastError, replay }: Options): Trial
 		running.then(({ session, failure }) => {
 			if (!cancelled) {
 				session.events.on(event => log.add(event));
-				setOutcome({ result: { source: request.source, session, log, failure }, feedError: null });
+				setOutcome({ result: { ...request, session, log, failure }, feedError: null });
 			}
 		}, error => setOutcome({ result: null, feedError: describeError(error) }));
 		return () => {
@@ -69,7 +75,8 @@ export function useTrial({ pluginId, store, lastError, replay }: Options): Trial
 	function start(text: string): void {
 		showFeed(text);
 		setOutcome(null);
-		setRequest({ source: store.getState().document.text, feed: text });
+		const source = store.getState().document.text;
+		setRequest({ source, feed: text, expectedFailure: lastError !== null && source === savedSource && text === feedFor(lastError.event) });
 	}
 
 	// A replayed event is not kept as the plugin's feed unless it is edited, so the author's own feed survives.

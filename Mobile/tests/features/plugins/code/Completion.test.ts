@@ -22,6 +22,15 @@ test.each([
 	['onGMCP("$v|', ["$vitals"]],
 	['widget{ kind = "ca|"', ["canvas"]],
 	["local victim = 1\nsend(vic|)", ["victim"]],
+	['setVar("$|', ["$vitals", "$room", "$input"]],
+	['getVar("$se|', ["$session", "$settings"]],
+	['onGMCP("$e|', ["$event"]],
+	['onLine{ source = "sen|', ["sent"]],
+	["map:ro|", ["room", "route"]],
+	["echo(x, { noti|", ["notify"]],
+	["return { pref|", ["prefix"]],
+	["-- set|", ["setting"]],
+	["-- setting: ink c|", ["colour"]],
 	["-- on|", []],
 	['echo("on|")', []],
 	["x = 1|", []],
@@ -53,5 +62,5 @@ test("every library function on offer exists in the sandbox", () => {
 });
 
 test("a line leads to the manual's entry for its last call", () => {
-	expect(["bar:draw{", 'if x then send(getVar("a")) end', "sender = 1"].map(topicOf)).toEqual(["w:draw", "getVar", null]);
+	expect(["bar:draw{", 'if x then send(getVar("a")) end', "sender = room"].map(topicOf)).toEqual(["w:draw", "getVar", null]);
 });

@@ -1,6 +1,7 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
-import { change, type EditorState, goToLine, indent, insertLines, redo, selectionChanged, undo } from "@/features/plugins/code/EditorState";
+import { change, type EditorState, goToLine, indent, redo, selectionChanged, undo } from "@/features/plugins/code/EditorState";
+import { insertExample } from "@/features/plugins/code/InsertExample";
 import { findEdit } from "@/features/plugins/code/TextEdit";
 import { typeSymbol } from "@/features/plugins/code/Typing";
 import { editing, enter, shown, type } from "../support/Keyboard";
@@ -78,8 +79,18 @@ test("going to a line lands on its first word, or on the last line when the file
 	expect(shown(goToLine(editing("|a\nb"), 9))).toBe("a\n|b");
 });
 
-test("an example never splits a line", () => {
-	expect(insertLines(editing("a|b\nc"), "x").document.text).toBe("ab\nx\nc");
+test.each([
+	["a|b\nc", "x", "ab\nx\nc"],
+	["|-- name: A\n-- version: 1\nc\n", "x", "-- name: A\n-- version: 1\nc\nx\n"],
+	["-- name: A|\n-- version: 1", "x", "-- name: A\n-- version: 1\nx"],
+	["|if a then\nend", "x", "if a then\nend\nx"],
+	["-- name: A\n\nb|\nc", "-- name: B\n-- setting: n number 1\nx", "-- name: A\n-- setting: n number 1\n\nb\nx\nc"],
+	["b|", "-- setting: n number 1\nx", "-- setting: n number 1\nb\nx"],
+	["|", "-- name: B\nx", "-- name: B\nx\n"]
+])("an example put into %j splits neither a line nor the header", (before, example, after) => {
+	const inserted = insertExample(editing(before), example);
+	expect(inserted.document.text).toBe(after);
+	expect(undo(inserted).document.text).toBe(before.replace("|", ""));
 });
 
 test("undo takes back a word at a time", () => {

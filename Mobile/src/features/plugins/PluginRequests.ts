@@ -1,0 +1,32 @@
+import type { Session } from "@mud-client/engine/session/Session";
+import { t } from "@mud-client/locales";
+import { viewOf } from "@/stores/SessionViews";
+import { showToast } from "@/stores/Toasts";
+
+/** Carries out what a session's plugins ask of the screen: alerts, and filling the command field. Call it before they start. */
+export function followPluginRequests(session: Session): void {
+	let lastFilled = "";
+
+	function fill(plugin: string, text: string): void {
+		// The field hides its text while it takes a password, and whatever it holds then is sent as one.
+		if (session.wantsPassword()) {
+			return;
+		}
+		const { draft } = viewOf(session);
+		const typed = draft.getState();
+		if (typed !== "" && typed !== lastFilled && typed !== text) {
+			showToast({ message: t("plugins:inputReplaced", { plugin }), action: { label: t("plugins:undo"), onPress: () => draft.setState(typed) } });
+		}
+		lastFilled = text;
+		draft.setState(text);
+	}
+
+	session.events.on(event => {
+		if (event.type === "notify") {
+			showToast({ message: t("plugins:alert", { plugin: event.plugin, text: event.text }) });
+		}
+		else if (event.type === "input") {
+			fill(event.plugin, event.text);
+		}
+	});
+}
