@@ -4,7 +4,7 @@ import { MEMORY_COSTS, stepsToParse } from "../plugin/Costs";
 import type { Sandbox } from "../sandbox/Sandbox";
 import { LazyTable } from "../sandbox/values/LazyTable";
 import { LuaTable } from "../sandbox/values/LuaTable";
-import type { LuaInput, LuaValue } from "../sandbox/values/Values";
+import { isNumber, type LuaInput, type LuaValue } from "../sandbox/values/Values";
 import type { FailureEvent } from "../types/PluginFailure";
 import type { LineEvent } from "../types/PluginHost";
 import { shorten } from "../utils/Shorten";
@@ -46,7 +46,7 @@ export function applyResult(result: LuaValue, event: LineEvent, sandbox: Sandbox
 	for (let index = 0; index < TEXT_RESULTS.length; index++) {
 		const change = TEXT_RESULTS[index]!;
 		const text = result.get(change);
-		if (typeof text === "string" || typeof text === "number") {
+		if (typeof text === "string" || isNumber(text)) {
 			const ansi = shorten(sandbox.toText(text));
 			sandbox.spend(stepsToParse(ansi));
 			event[change](ansi);

@@ -6,7 +6,7 @@ import type { Sandbox } from "../sandbox/Sandbox";
 import { LuaFunction } from "../sandbox/values/LuaFunction";
 import { LuaTable } from "../sandbox/values/LuaTable";
 import { toJson } from "../sandbox/values/ToJson";
-import { typeName, type LuaValue } from "../sandbox/values/Values";
+import { isNumber, typeName, type LuaValue } from "../sandbox/values/Values";
 import type { VariableScope } from "../types/PluginHost";
 import { toHexWithAlpha } from "../utils/Colour";
 import { nearest } from "../utils/Nearest";
@@ -38,13 +38,13 @@ export function unknownName(noun: string, name: string, valid: readonly string[]
 }
 
 export const aString: Check<string> = value => typeof value === "string" ? value : expected("string", value);
-export const aNumber: Check<number> = value => typeof value === "number" ? value : expected("number", value);
+export const aNumber: Check<number> = value => isNumber(value) ? Number(value) : expected("number", value);
 export const aBoolean: Check<boolean> = value => typeof value === "boolean" ? value : expected("boolean", value);
 export const aTable: Check<LuaTable> = value => value instanceof LuaTable ? value : expected("table", value);
 export const aFunction: Check<LuaFunction> = value => value instanceof LuaFunction ? value : expected("function", value);
 
 /** As in Lua's own library, a number will do where text is shown or sent. */
-export const aText: Check<string> = (value, sandbox) => typeof value === "number" ? sandbox.toText(value) : aString(value, sandbox);
+export const aText: Check<string> = (value, sandbox) => isNumber(value) ? sandbox.toText(value) : aString(value, sandbox);
 
 /** Text that labels something. It may come from the game, so too much of it is cut rather than refused. */
 export const aLabel: Check<string> = (value, sandbox) => {

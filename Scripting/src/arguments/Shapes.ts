@@ -3,6 +3,7 @@ import { LuaTable } from "../sandbox/values/LuaTable";
 import type { LuaValue } from "../sandbox/values/Values";
 import type { Length, Shape } from "../types/Widget";
 import { readFields, type Schema } from "./Arguments";
+import { isNumber } from "../sandbox/values/Values";
 import { aBoolean, aColour, aLabel, aNumber, aString, Complaint, expected, oneOf, quote, type Check } from "./Checks";
 
 /** As Lua prints a number, with a percent sign or without. */
@@ -12,7 +13,7 @@ const NOT_FINITE_IN_PATH = /nan|inf/i;
 
 const aLength: Check<Length> = value => {
 	if (typeof value !== "string") {
-		return typeof value === "number" ? value : expected("number or percentage", value);
+		return isNumber(value) ? Number(value) : expected("number or percentage", value);
 	}
 	const parts = value.length <= MAX_LENGTH_TEXT ? LENGTH.exec(value) : null;
 	if (!parts) {

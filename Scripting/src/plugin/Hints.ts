@@ -1,7 +1,7 @@
 import { t } from "@mud-client/locales";
 import { likelyMeant } from "../utils/Nearest";
 
-const UNDEFINED_NAME = /a nil value \((global|method) '(\w+)'\)/;
+const UNDEFINED_NAME = /a nil value \((global|method|field) '(\w+)'\)/;
 
 const KNOWN_NAMES = {
 	global: ["send", "echo", "getVar", "setVar", "onLine", "onGMCP", "timer", "widget", "print", "string", "table", "math", "tonumber", "tostring", "pairs", "ipairs"],
@@ -21,6 +21,29 @@ const OTHER_CLIENTS = new Map([
 	["Geyser WindowCreate", "widget"]
 ].flatMap(([names, call]) => names!.split(" ").map(name => [name, call!] as const)));
 
+/** Names of Lua 5.1 and 5.2 that are gone, each with the code to write instead. */
+const OLDER_LUA = new Map(Object.entries({
+	"global setfenv": "local _ENV = env",
+	"global getfenv": "_ENV",
+	"global module": "local M = {}",
+	"global newproxy": "setmetatable({}, {})",
+	"global gcinfo": "collectgarbage(\"count\")",
+	"global bit": "bit32",
+	"global arg": "table.pack(...)",
+	"field gfind": "string.gmatch",
+	"method gfind": "text:gmatch(pattern)",
+	"field foreach": "for key, value in pairs(t) do",
+	"field foreachi": "for index, value in ipairs(t) do",
+	"field setn": "t.n = n",
+	"field log10": "math.log(x, 10)",
+	"field atan2": "math.atan(y, x)",
+	"field ldexp": "x * 2 ^ n",
+	"field frexp": "math.floor(math.log(x, 2)) + 1",
+	"field cosh": "(math.exp(x) + math.exp(-x)) / 2",
+	"field sinh": "(math.exp(x) - math.exp(-x)) / 2",
+	"field tanh": "1 - 2 / (math.exp(2 * x) + 1)"
+}));
+
 const SPECIFIC_SLIPS = [
 	[/\(global 'os'\)/, "clock"],
 	[/\(global 'io'\)/, "files"],
@@ -32,6 +55,7 @@ const GENERAL_SLIPS = [
 	[/^attempt to compare (?:string with number|number with string)|number expected, got string/, "tonumber"],
 	[/^attempt to perform arithmetic on a string/, "joinText"],
 	[/^attempt to (?:compare (?:nil with|\w+ with nil|two nil)|(?:concatenate|perform arithmetic on|index) a nil)/, "missingValue"],
+	[/has no integer representation/, "wholeNumber"],
 	[/near '!'/, "notEqual"],
 	[/^unexpected symbol near '[&|]'/, "logic"],
 	[/^syntax error near '[-+*]'/, "compoundAssignment"],
@@ -60,9 +84,14 @@ function hintForName(kind: keyof typeof KNOWN_NAMES, name: string): string | nul
 export function hintFor(message: string): string | null {
 	const start = message.slice(0, EXAMINED_LENGTH);
 	const [, kind, name] = UNDEFINED_NAME.exec(start) ?? [];
-	const slip = (name === undefined ? GENERAL_SLIPS : SPECIFIC_SLIPS).find(([pattern]) => pattern.test(start));
+	const code = OLDER_LUA.get(`${kind} ${name}`);
+	if (code !== undefined) {
+		return t("hints:olderLua", { name, code });
+	}
+	const isNamed = name !== undefined && kind !== "field";
+	const slip = (isNamed ? SPECIFIC_SLIPS : GENERAL_SLIPS).find(([pattern]) => pattern.test(start));
 	if (slip) {
 		return t(`hints:${slip[1]}`);
 	}
-	return name === undefined ? null : hintForName(kind as keyof typeof KNOWN_NAMES, name);
+	return isNamed ? hintForName(kind as keyof typeof KNOWN_NAMES, name) : null;
 }

@@ -65,3 +65,17 @@ describe("copying a large table", () => {
 		expect(errorOf(`local t = {} for i = 1, 5000 do t[i] = {} end setVar("t", t) for _ = 1, 120 do ${call} end`)).toMatch(/^step limit/);
 	});
 });
+
+describe("an integer that JSON can't hold", () => {
+	it.each(["setVar('n', 1 << 53)", "setVar('n', { { math.mininteger } })", "send{ gmcp = 'A.B', data = { id = 1 << 60 } }"])("is refused by %s", call => {
+		expect(start(call).failure?.message).toMatch(/the integer -?\d+ is too large to be stored or sent exactly/);
+	});
+
+	it("keeps its digits as text and as a key, and the largest safe one stays an integer", () => {
+		expect(start(`
+			setVar("t", { [math.maxinteger] = (1 << 53) - 1, float = 2 ^ 53 })
+			local t = getVar("t")
+			print(math.maxinteger, t["9223372036854775807"], math.type(t["9223372036854775807"]), math.type(t.float))`).printed)
+			.toEqual(["9223372036854775807\t9007199254740991\tinteger\tfloat"]);
+	});
+});

@@ -7,7 +7,7 @@ import { REFERENCE_CASES } from "../support/ReferenceCases";
 const REPORT = String.raw`
 local function show(value)
 	if type(value) == "number" then
-		return value ~= value and "nan" or math.type(value) .. " " .. ("%.17g"):format(value)
+		return value ~= value and "nan" or (math.type(value) == "float" and "float %.17g" or "integer %d"):format(value)
 	elseif type(value) == "string" then
 		return '"' .. value:gsub("[^ -~]", function(c) return "\\" .. c:byte() end) .. '"'
 	end

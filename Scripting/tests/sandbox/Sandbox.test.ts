@@ -181,7 +181,7 @@ describe("memory", () => {
 describe("isolation", () => {
 	it("has these globals and no others", () => {
 		expect(valueOf("local names = {} for name in pairs(_G) do names[#names + 1] = name end table.sort(names) return table.concat(names, ' ')")).toBe(
-			"_G _VERSION assert collectgarbage coroutine error getmetatable ipairs load loadstring math next pairs pcall rawequal rawget rawlen rawset "
+			"_G _VERSION assert bit32 collectgarbage coroutine error getmetatable ipairs load loadstring math next pairs pcall rawequal rawget rawlen rawset "
 			+ "select setmetatable string table tonumber tostring type unpack utf8 xpcall"
 		);
 		expect(valueOf("return string.dump")).toBeUndefined();

@@ -98,6 +98,34 @@ return string.unpack("<i6>j", string.pack("<i6>j", -2 ^ 40, 2 ^ 53))
 return string.unpack("s z", string.pack("s z", "ab", "c"))
 return string.pack("i4", 3e9)
 return string.pack("I2", -1)
+return string.pack("<J>jL<i16>I16", -1, math.mininteger, 1 << 60, math.mininteger + 1, -2), string.packsize("LJ")
+return string.unpack("<j>J<I7>i16", string.pack("<j>J<I7>i16", math.maxinteger, -2, (1 << 56) - 1, math.mininteger))
+return string.unpack("<i9", "\0\0\0\0\0\0\0\x80\0")
+return string.unpack("<s", "\xff\xff\xff\xff\xff\xff\xff\x7f")
+return string.pack("i7", 1 << 55)
+local h = 0x811c9dc5 for _, byte in ipairs({ ("hello"):byte(1, -1) }) do h = (h ~ byte) * 16777619 % (1 << 32) end return ("%08x"):format(h)
+local h = 0xcbf29ce484222325 for _, byte in ipairs({ ("hello"):byte(1, -1) }) do h = (h ~ byte) * 0x100000001b3 end return h, ("%x %o %q"):format(h, h, h)
+return ~0, 1 << 63, 1 << 64, -1 >> 1, math.maxinteger + 1, math.mininteger // -1, math.mininteger % -1, math.abs(math.mininteger), ("%q"):format(math.mininteger)
+return 9223372036854775807, 9223372036854775808, -9223372036854775808, 0x1ffffffffffffffff, 00000000000000000000009007199254740993
+return tonumber("-9223372036854775808"), tonumber("-9223372036854775809"), tonumber("zzzzzzzzzzzzzzzzzzzzzzz", 36), tonumber("-" .. ("1"):rep(64), 2), "9007199254740993" | 0
+return 2 ^ 63 | 0
+return math.tointeger(-2 ^ 63), math.tointeger(2 ^ 63), math.floor(2 ^ 62), math.ceil(2 ^ 63), math.floor(math.maxinteger), math.modf(math.mininteger)
+local t = { [1 << 60] = "a", [(1 << 60) + 1] = "b", [2 ^ 63] = "c" } return t[2 ^ 60], t[(1 << 60) + 1], t[math.maxinteger], t[math.mininteger], next({ [2 ^ 60] = 1 })
+local t = {} for i = 0, 300 do t[(1 << 60) + i] = i end return t[2 ^ 60], t[2 ^ 60 + 256], t[(1 << 60) + 299], t[(1 << 60) + 301]
+local t = {} for i = (1 << 53) - 2, (1 << 53) + 1 do t[#t + 1] = i end for i = math.mininteger, 1e30, 1 << 62 do t[#t + 1] = i if #t == 9 then break end end return table.unpack(t)
+local t = {} for i = 1 - (1 << 53), (1 << 53) - 1, (1 << 53) - 1 do t[#t + 1] = i end for i = 1, math.huge do if i == 3 then break end t[#t + 1] = i end return table.unpack(t)
+local top = math.maxinteger local t = table.move({ "a", "b" }, 1, 2, top - 1) return table.concat(t, ",", top - 1, top), table.unpack(t, top - 1, top)
+return table.move({}, 1, math.maxinteger, 2)
+return table.move({}, 0, math.maxinteger, 0)
+return table.unpack({}, math.mininteger, math.maxinteger)
+return ("abc"):sub(math.mininteger, math.maxinteger), ("abc"):byte(math.maxinteger), ("abc"):find("b", math.mininteger), select(math.maxinteger, 1)
+return math.random(math.mininteger, 0)
+return bit32.band(), bit32.bor(), bit32.btest(), bit32.bnot(-1), bit32.extract(-1, 0, 32), bit32.replace(0, -1, 28, 4), bit32.band("7", 3.0)
+return bit32.extract(1, 30, 3)
+return bit32.replace(1, 1, -1)
+return bit32.band(0.5)
+return #{ 1, nil, 3 }, #{ nil, nil, 3 }, #table.pack(nil, 2), #{ [2] = "a", [1] = "b" }, ({ [2] = "a", nil, "b" })[2], ({ [3] = "a", nil, nil, "b" })[3]
+local t, seen = { x = 1 }, "" t[1] = "a" for k in pairs(t) do t[k] = nil seen = seen .. k end return seen, next(t), pcall(next, { 1, 2 }, 3)
 return load("return 1 +")
 return load("x = 'unfinished")
 return load("goto nowhere")
@@ -146,7 +174,16 @@ const searches = fc.tuple(subjects.map(literal), patterns.map(literal), fc.integ
 	`local t = {} for a, b in string.gmatch(${subject}, ${pattern}) do t[#t + 1] = a .. "," .. tostring(b) end return table.concat(t, ";")`
 ));
 
-const wholes = fc.oneof(fc.integer({ min: -20, max: 20 }), fc.integer(), fc.maxSafeInteger());
+/** As hexadecimal literals, which can spell the smallest integer too. Many lie beside a power of two, where the representation changes. */
+const wholes = fc.oneof(
+	fc.bigInt(-70n, 70n),
+	fc.integer().map(BigInt),
+	fc.maxSafeInteger().map(BigInt),
+	fc.bigInt(-(2n ** 63n), 2n ** 63n - 1n),
+	fc.tuple(fc.constantFrom(1n, -1n), fc.constantFrom(31n, 32n, 52n, 53n, 54n, 62n, 63n), fc.bigInt(-2n, 2n))
+		.map(([sign, power, offset]) => sign * 2n ** power + offset)
+).map(value => `0x${BigInt.asUintN(64, value).toString(16)}`);
+
 const floats = fc.oneof(
 	fc.double({ noNaN: true, noDefaultInfinity: true }),
 	fc.integer({ min: -99_999, max: 99_999 }).map(value => value / 16),
@@ -161,16 +198,22 @@ const formats = fc.oneof(
 	fc.tuple(modifiers, fc.constantFrom(..."eEfgGaA"), floats)
 ).map(([modifier, conversion, value]) => `return string.format("%${modifier}${conversion}", ${value})`);
 
-const factors = fc.integer({ min: -90_000_000, max: 90_000_000 });
-const halves = wholes.map(value => Math.trunc(value / 2));
+const numbers = fc.oneof({ arbitrary: wholes, weight: 4 }, wholes.map(whole => `${whole} + 0.0`), floats);
 
 // Through locals for the VM's arithmetic, and as literals for the compiler's.
 const sums = fc.oneof(
-	fc.tuple(halves, fc.constantFrom("+", "-", "//", "%", "<", "=="), halves),
-	fc.tuple(factors, fc.constant("*"), factors),
-	fc.tuple(fc.nat(), fc.constantFrom("&", "|", "~", ">>"), fc.nat(40)),
+	{ arbitrary: fc.tuple(numbers, fc.constantFrom("+", "-", "*", "/", "//", "%", "<", "<=", "==", "&", "|", "~", "+ -", "& ~"), numbers), weight: 5 },
+	fc.tuple(wholes, fc.constantFrom("<<", ">>"), fc.oneof(fc.integer({ min: -66, max: 66 }), wholes)),
 	fc.tuple(floats, fc.constantFrom("+", "*", "/", "//", "%"), floats)
 ).map(([left, operator, right]) => `local a, b = ${left}, ${right} return a ${operator} b, (${left}) ${operator} (${right})`);
+
+const integerCalls = fc.tuple(wholes, wholes, fc.integer({ min: -40, max: 40 })).chain(([left, right, places]) => fc.constantFrom(
+	`return math.fmod(${left}, ${right}), math.ult(${left}, ${right}), math.max(${left}, ${right} + 0.0), math.abs(${left}), math.floor(${left} + 0.0)`,
+	`return tonumber(tostring(${left})), string.pack(">j", ${left}), string.unpack("<j", string.pack(">j", ${right}))`,
+	`return bit32.band(${left}, ${right}), bit32.bor(${left}, ${right}), bit32.bxor(${left}, ${right}), bit32.btest(${left}, ${right}), bit32.bnot(${left})`,
+	`local a, n = ${left}, ${places} return bit32.lshift(a, n), bit32.rshift(a, n), bit32.arshift(a, n), bit32.lrotate(a, n), bit32.rrotate(a, n)`,
+	`return bit32.extract(${left}, ${places}, 7), bit32.replace(${left}, ${right}, ${places}, 7)`
+));
 
 const printed = floats.filter(text => Number(text) % 1 !== 0 && !/^-?\d+$/.test(String(Number(Number(text).toPrecision(14))))).map(text => `return tostring(${text})`);
 
@@ -178,6 +221,7 @@ export const REFERENCE_CASES: readonly string[] = [
 	...WRITTEN,
 	...fc.sample(searches, { seed: 1, numRuns: 2_500 }),
 	...fc.sample(formats, { seed: 2, numRuns: 1_500 }),
-	...fc.sample(sums, { seed: 3, numRuns: 600 }),
+	...fc.sample(sums, { seed: 3, numRuns: 2_500 }),
+	...fc.sample(integerCalls, { seed: 5, numRuns: 700 }),
 	...fc.sample(printed, { seed: 4, numRuns: 200 })
 ];
