@@ -17,6 +17,7 @@ import session from "../en/session.json";
 import settings from "../en/settings.json";
 import status from "../en/status.json";
 import storage from "../en/storage.json";
+import transfer from "../en/transfer.json";
 import validation from "../en/validation.json";
 import widgets from "../en/widgets.json";
 
@@ -39,6 +40,7 @@ const english = {
 	settings,
 	status,
 	storage,
+	transfer,
 	validation,
 	widgets
 };

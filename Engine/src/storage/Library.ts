@@ -149,6 +149,27 @@ export class Library {
 		return this.queue.flush();
 	}
 
+	/** The rows of the tables that are held in memory. */
+	startUpRows(): { readonly table: Table; readonly key: string; readonly value: unknown }[] {
+		return [...this.rowsByTable].flatMap(([table, rows]) => Array.from(rows, ([key, value]) => ({ table, key, value })));
+	}
+
+	/** For reading the database as it is at one moment. */
+	whileWritesWait<Result>(read: (database: Database) => Promise<Result>): Promise<Result> {
+		return this.queue.exclusively(read);
+	}
+
+	/** For an import or a restore. Once it has worked, memory is out of date: the library writes no more, and must be opened again. */
+	replaceData(write: (database: Database) => Promise<void>): Promise<void> {
+		return this.queue.exclusively(async (database, isFlushed) => {
+			if (!isFlushed) {
+				throw new Error(this.writeError.get()!);
+			}
+			await write(database);
+			this.queue.close();
+		});
+	}
+
 	/** For an app that is ending with no time to flush: what to hand to the next `open`. */
 	unwritten(): Unwritten | null {
 		return asUnwritten(this.queue.unwritten());

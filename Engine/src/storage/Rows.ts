@@ -2,7 +2,7 @@ import type { Json } from "@mud-client/protocol/types/Json";
 import type { Database, SqlValue } from "../types/Platform";
 
 /** Each call to the database is a round trip to a worker on the web, so a statement carries many rows. */
-const ROWS_PER_STATEMENT = 200;
+export const ROWS_PER_STATEMENT = 200;
 
 /** Few enough that a phone parses and checks a page of rooms within a frame or two. */
 const ROWS_PER_PAGE = 500;
@@ -27,7 +27,7 @@ export interface Statement {
 }
 
 /** Not every Hermes escapes a lone surrogate, which UTF-8 can't hold. Escaping them all also gives a key one spelling on every engine. */
-export const encode = (value: unknown): string => JSON.stringify(value).replace(/[\ud800-\udfff]/g, unit => `\\u${unit.charCodeAt(0).toString(16)}`);
+const encode = (value: unknown): string => JSON.stringify(value).replace(/[\ud800-\udfff]/g, unit => `\\u${unit.charCodeAt(0).toString(16)}`);
 
 /** Undefined for text that is not JSON. */
 export function decode(text: string): Json | undefined {
@@ -62,6 +62,12 @@ export async function readPages(database: Database, group: RowGroup, visit: (row
 		after = rows.at(-1)?.position ?? after;
 		await visit(rows, isLast);
 	}
+}
+
+export async function countRows(database: Database, group: RowGroup): Promise<number> {
+	const { sql, parameters } = select(group);
+	const [row] = await database.all<{ count: number }>(`SELECT count(*) AS count ${sql}`, parameters);
+	return row!.count;
 }
 
 /** Changes the values of the rows at these positions. */

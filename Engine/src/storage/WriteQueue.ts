@@ -64,6 +64,8 @@ export class WriteQueue {
 
 	private batchWaiting = false;
 
+	private isClosed = false;
+
 	/** Without a database, nothing is queued. */
 	constructor(private readonly database: Database | null, private readonly clock: Clock) {}
 
@@ -106,9 +108,26 @@ export class WriteQueue {
 		return this.latestBatch;
 	}
 
+	/** Runs work on the database once what is queued has been tried. Later changes wait for it. */
+	exclusively<Result>(work: (database: Database, isFlushed: boolean) => Promise<Result>): Promise<Result> {
+		const { database } = this;
+		if (!database) {
+			throw new Error("A library in memory has no database.");
+		}
+		const flushed = this.flush();
+		const result = flushed.then(isFlushed => work(database, isFlushed));
+		this.latestBatch = result.then(() => flushed, () => flushed);
+		return result;
+	}
+
+	/** Writes nothing from now on. */
+	close(): void {
+		this.isClosed = true;
+	}
+
 	/** The batch that is being written, and then what is queued. */
 	unwritten(): Statement[] {
-		return [...this.writing, ...batchOf(this.changed, this.first)];
+		return this.isClosed ? [] : [...this.writing, ...batchOf(this.changed, this.first)];
 	}
 
 	private keysOf(source: Source): Set<string> {
@@ -131,7 +150,7 @@ export class WriteQueue {
 		this.batchWaiting = false;
 		this.cancelTimer?.();
 		this.cancelTimer = null;
-		if (changed.size === 0 && first.length === 0) {
+		if (this.isClosed || (changed.size === 0 && first.length === 0)) {
 			return true;
 		}
 		try {

@@ -1,0 +1,48 @@
+import type { z } from "zod";
+import type { Library } from "../storage/Library";
+import type { Table } from "../storage/Tables";
+import type { Plugin, Profile } from "../types/Records";
+import { settingsSchema } from "../validation/SettingsSchema";
+import { NO_CREDENTIALS, serverOf, type ExportedData, type ExportRow } from "./ExportFormat";
+
+/** The fields that decide where a password goes, and what is sent with it. */
+const DESTINATION = ["host", "port"] as const satisfies (keyof Profile)[];
+
+const SETTING_CHECKS = new Map(Object.entries<z.ZodType>(settingsSchema.shape));
+
+export function recordsIn<Item>({ rows }: Pick<ExportedData, "rows">, table: Table): Item[] {
+	return rows.filter(row => row.table === table).map(row => row.value as Item);
+}
+
+export function hasSameDestination(a: Profile, b: Profile): boolean {
+	return DESTINATION.every(field => JSON.stringify(a[field]) === JSON.stringify(b[field]));
+}
+
+/** A profile from a file gets this device's password and trusted certificate only if it leads to the same place. */
+export function withOwnCredentials(library: Library, profile: Profile): Profile {
+	const own = library.profiles.get(profile.id);
+	const source = own && hasSameDestination(own, profile) ? own : NO_CREDENTIALS;
+	return { ...profile, ...Object.fromEntries(Object.keys(NO_CREDENTIALS).map(field => [field, source[field as keyof typeof NO_CREDENTIALS]])) };
+}
+
+/** A server in the file takes the place of the same server on this device, with all that it owns. */
+export function serversIn({ rows }: ExportedData): Set<string> {
+	const ids = new Set<string | null>();
+	rows.forEach(row => ids.add(serverOf(row)));
+	ids.delete(null);
+	return ids as Set<string>;
+}
+
+/** Each plugin on this device that has the id or the name of one in the file, with the one that takes its place. */
+export function replacedPlugins(library: Library, data: ExportedData): { readonly own: Plugin; readonly incoming: Plugin }[] {
+	const plugins = recordsIn<Plugin>(data, "plugins");
+	return library.plugins.items.get().flatMap(own => {
+		const incoming = plugins.find(({ id }) => id === own.id) ?? plugins.find(({ name }) => name.toLowerCase() === own.name.toLowerCase());
+		return incoming ? [{ own, incoming }] : [];
+	});
+}
+
+/** A value that the Settings screen would refuse is not imported. */
+export function isRefusedSetting({ table, key, value }: ExportRow): boolean {
+	return table === "settings" && SETTING_CHECKS.get(key)?.safeParse(value).success === false;
+}
