@@ -1,46 +1,68 @@
 import { randomUUID } from "node:crypto";
-import { mkdir, readdir, rename, rm, stat, writeFile } from "node:fs/promises";
-import { join } from "node:path";
-import { milliseconds, type Milliseconds } from "@mud-client/protocol/utils/Time";
+import { mkdir, readdir, readFile, rename, rm, stat, writeFile } from "node:fs/promises";
+import { basename, dirname, join } from "node:path";
+import type { CopyName, SavedCopy } from "@mud-client/engine/launcher/LauncherApi";
+import { milliseconds } from "@mud-client/protocol/utils/Time";
 
 const COPIES_KEPT = 5;
 const EXTENSION = ".sqlite";
 
-interface Copy {
-	readonly path: string;
-	readonly savedAt: Milliseconds;
-}
-
-/** The last few copies of the browser's database: one for each visit to the app, so that a busy hour doesn't push out the rest. */
+/**
+ * Copies of the browsers' databases. Each database has a folder of its own, so that its copies never push out another's,
+ * with one copy for each of its last few visits, so that a busy hour doesn't push out the rest.
+ */
 export class CopyFolder {
 	constructor(private readonly folder: string) {}
 
-	async newest(): Promise<Copy | null> {
-		return (await this.list())[0] ?? null;
+	/** Newest first. */
+	async list(): Promise<SavedCopy[]> {
+		const entries = await readdir(this.folder, { withFileTypes: true }).catch(() => []);
+		const copies = await Promise.all([null, ...entries.filter(entry => entry.isDirectory()).map(entry => entry.name)].map(database => this.copiesOf(database)));
+		return copies.flat().sort(newestFirst);
 	}
 
-	async save(visit: string, database: Uint8Array): Promise<void> {
-		await mkdir(this.folder, { recursive: true, mode: 0o700 });
+	read(name: CopyName): Promise<Buffer> {
+		return readFile(this.pathOf(name));
+	}
+
+	remove(name: CopyName): Promise<void> {
+		return rm(this.pathOf(name), { force: true });
+	}
+
+	async save(name: CopyName & { readonly database: string }, content: Uint8Array): Promise<void> {
+		const path = this.pathOf(name);
+		await mkdir(dirname(path), { recursive: true, mode: 0o700 });
 
 		// Renamed into place, so that a full disk or a power cut leaves the last copy whole.
-		const unfinished = join(this.folder, `${randomUUID()}.part`);
+		const unfinished = join(dirname(path), `${randomUUID()}.part`);
 		try {
-			await writeFile(unfinished, database, { mode: 0o600, flush: true });
-			await rename(unfinished, join(this.folder, visit + EXTENSION));
+			await writeFile(unfinished, content, { mode: 0o600, flush: true });
+			await rename(unfinished, path);
 		}
 		finally {
 			await rm(unfinished, { force: true });
 		}
-		await Promise.all((await this.list()).slice(COPIES_KEPT).map(copy => rm(copy.path, { force: true })));
+
+		// The new copy stays even if the clock has been set back.
+		const others = (await this.copiesOf(name.database)).filter(copy => copy.visit !== name.visit).sort(newestFirst);
+		await Promise.all(others.slice(COPIES_KEPT - 1).map(copy => this.remove(copy)));
 	}
 
-	/** Newest first. */
-	private async list(): Promise<Copy[]> {
-		const names = await readdir(this.folder).catch(() => []);
-		const copies = await Promise.all(names.filter(name => name.endsWith(EXTENSION)).map(async name => {
-			const path = join(this.folder, name);
-			return { path, savedAt: milliseconds((await stat(path)).mtimeMs) };
-		}));
-		return copies.sort((a, b) => b.savedAt - a.savedAt || b.path.localeCompare(a.path));
+	private pathOf({ database, visit }: CopyName): string {
+		return join(this.folder, database ?? "", visit + EXTENSION);
 	}
+
+	private async copiesOf(database: string | null): Promise<SavedCopy[]> {
+		const files = await readdir(join(this.folder, database ?? "")).catch(() => []);
+		const copies = await Promise.all(files.filter(file => file.endsWith(EXTENSION)).map(async file => {
+			const name = { database, visit: basename(file, EXTENSION) };
+			const status = await stat(this.pathOf(name)).catch(() => null);
+			return status?.isFile() ? [{ ...name, savedAt: milliseconds(status.mtimeMs) }] : [];
+		}));
+		return copies.flat();
+	}
+}
+
+function newestFirst(a: SavedCopy, b: SavedCopy): number {
+	return b.savedAt - a.savedAt || b.visit.localeCompare(a.visit);
 }

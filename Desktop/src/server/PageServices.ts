@@ -1,8 +1,8 @@
-import { readFile } from "node:fs/promises";
 import type { IncomingMessage } from "node:http";
 import { buffer } from "node:stream/consumers";
-import { LAUNCHER_PATHS, type LauncherStatus } from "@mud-client/engine/launcher/LauncherApi";
+import { LAUNCHER_PATHS, type CopyName, type LauncherStatus } from "@mud-client/engine/launcher/LauncherApi";
 import type { SecretStore } from "@mud-client/engine/types/Platform";
+import { t } from "@mud-client/locales";
 import type { CopyFolder } from "./CopyFolder";
 
 const MAX_PASSWORD_BYTES = 16 * 1024;
@@ -27,6 +27,10 @@ function nameIn(url: URL, parameter: string): string {
 	return name;
 }
 
+function asDiskRefusal(error: NodeJS.ErrnoException): never {
+	throw new Refusal(507, t("transfer:copies.diskError", { code: error.code }));
+}
+
 function bodyOf(request: IncomingMessage, maxBytes: number): Promise<Buffer> {
 	if (!(Number(request.headers["content-length"]) <= maxBytes)) {
 		throw new Refusal(413);
@@ -49,17 +53,21 @@ export class PageServices {
 				return (await this.passwords()).write(nameIn(url, "key"), (await bodyOf(request, MAX_PASSWORD_BYTES)).toString());
 			case `DELETE ${LAUNCHER_PATHS.password}`:
 				return (await this.passwords()).remove(nameIn(url, "key"));
+			case `GET ${LAUNCHER_PATHS.copies}`:
+				return JSON.stringify(await this.copies.list());
 			case `GET ${LAUNCHER_PATHS.copy}`:
-				return this.readCopy();
+				return this.copies.read(await this.listedCopy(url)).catch(asDiskRefusal);
+			case `DELETE ${LAUNCHER_PATHS.copy}`:
+				return this.copies.remove(await this.listedCopy(url)).catch(asDiskRefusal);
 			case `PUT ${LAUNCHER_PATHS.copy}`:
-				return this.saveCopy(nameIn(url, "visit"), await bodyOf(request, MAX_COPY_BYTES));
+				return this.saveCopy(url, await bodyOf(request, MAX_COPY_BYTES));
 			default:
 				throw new Refusal(404);
 		}
 	}
 
 	private async status(): Promise<LauncherStatus> {
-		return { keychain: await this.keychain !== null, newestCopyAt: (await this.copies.newest())?.savedAt ?? null };
+		return { keychain: await this.keychain !== null };
 	}
 
 	private async passwords(): Promise<SecretStore> {
@@ -70,18 +78,19 @@ export class PageServices {
 		return keychain;
 	}
 
-	private async readCopy(): Promise<Buffer> {
-		const copy = await this.copies.newest();
+	/** Found in the list, since a copy that the player has put in the folder may have any name. */
+	private async listedCopy({ searchParams }: URL): Promise<CopyName> {
+		const copy = (await this.copies.list()).find(({ database, visit }) => database === searchParams.get("database") && visit === searchParams.get("visit"));
 		if (!copy) {
-			throw new Refusal(404);
+			throw new Refusal(404, t("transfer:copies.gone"));
 		}
-		return readFile(copy.path);
+		return copy;
 	}
 
-	private saveCopy(visit: string, database: Buffer): Promise<void> {
-		if (!database.subarray(0, SQLITE_HEADER.length).equals(SQLITE_HEADER)) {
+	private saveCopy(url: URL, content: Buffer): Promise<void> {
+		if (!content.subarray(0, SQLITE_HEADER.length).equals(SQLITE_HEADER)) {
 			throw new Refusal(400);
 		}
-		return this.copies.save(visit, database);
+		return this.copies.save({ database: nameIn(url, "database"), visit: nameIn(url, "visit") }, content).catch(asDiskRefusal);
 	}
 }

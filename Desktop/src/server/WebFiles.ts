@@ -1,4 +1,5 @@
 import type { RequestListener } from "node:http";
+import { basename } from "node:path";
 import serveStatic from "serve-static";
 
 /** Metro puts a hash of the content in the name of each script and asset. */
@@ -19,7 +20,7 @@ export function webFiles(folder: string, address: URL): RequestListener {
 		acceptRanges: false,
 		redirect: false,
 		setHeaders: (response, path) => {
-			response.setHeader("Cache-Control", HASHED_FILE.test(path) ? "max-age=31536000, immutable" : "no-store");
+			response.setHeader("Cache-Control", HASHED_FILE.test(basename(path)) ? "max-age=31536000, immutable" : "no-store");
 			response.setHeader("Content-Security-Policy", policy);
 			response.setHeader("Referrer-Policy", "same-origin");
 			response.setHeader("X-Content-Type-Options", "nosniff");

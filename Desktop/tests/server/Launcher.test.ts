@@ -1,5 +1,5 @@
 import { once } from "node:events";
-import { readdirSync, rmSync, statSync } from "node:fs";
+import { mkdirSync, readdirSync, rmSync, statSync, writeFileSync } from "node:fs";
 import { get } from "node:http";
 import { join } from "node:path";
 import { text } from "node:stream/consumers";
@@ -57,7 +57,7 @@ describe("the launcher's files", () => {
 });
 
 describe("the launcher's services", () => {
-	test.each([LAUNCHER_PATHS.status, LAUNCHER_PATHS.password, LAUNCHER_PATHS.copy])("refuse %s without the secret, and to another origin", async path => {
+	test.each([LAUNCHER_PATHS.status, LAUNCHER_PATHS.password, LAUNCHER_PATHS.copies, LAUNCHER_PATHS.copy])("refuse %s without the secret, and to another origin", async path => {
 		const { link, url } = await launch();
 		expect((await fetch(new URL(`${path}?key=a`, link))).status).toBe(403);
 		expect((await fetch(url(path, { key: "a", secret: "é".repeat(48) }))).status).toBe(403);
@@ -86,24 +86,39 @@ describe("the launcher's services", () => {
 
 	test("say when there is no keychain, and take no password", async () => {
 		const { url } = await launch({ keychain: false });
-		expect(await (await fetch(url(LAUNCHER_PATHS.status))).json()).toEqual({ keychain: false, newestCopyAt: null });
+		expect(await (await fetch(url(LAUNCHER_PATHS.status))).json()).toEqual({ keychain: false });
 		expect((await fetch(url(LAUNCHER_PATHS.password, { key: "a" }), { method: "PUT", body: "x" })).status).toBe(501);
 	});
 
-	test("keep one copy for each of the last five visits, readable only by the player", async () => {
+	test("keep one copy for each of a database's last five visits, and never push out another's", async () => {
 		const { launcher, url } = await launch();
-		for (const [visit, content] of ["1a", "2b", "3c", "4d", "5e", "6f", "6g", "6h"]) {
-			await fetch(url(LAUNCHER_PATHS.copy, { visit: visit! }), { method: "PUT", body: database(content!) });
-		}
 		const folder = join(launcher.dataFolder, "copies");
-		expect(readdirSync(folder).sort()).toEqual(["2.sqlite", "3.sqlite", "4.sqlite", "5.sqlite", "6.sqlite"]);
-		expect(statSync(join(folder, "6.sqlite")).mode & 0o077).toBe(0);
-		expect(await (await fetch(url(LAUNCHER_PATHS.copy))).text()).toBe(database("h"));
+		mkdirSync(folder);
+		writeFileSync(join(folder, "from 0.1.0.sqlite"), database("z"));
+		for (const [name, visit, content] of ["A1a", "B1a", "B2b", "B3c", "B4d", "B5e", "B6f", "B6g", "B6h"]) {
+			await fetch(url(LAUNCHER_PATHS.copy, { database: name!, visit: visit! }), { method: "PUT", body: database(content!) });
+		}
+		const copies = await (await fetch(url(LAUNCHER_PATHS.copies))).json();
+		expect(copies.map(copy => `${copy.database} ${copy.visit}`).sort()).toEqual(["A 1", "B 2", "B 3", "B 4", "B 5", "B 6", "null from 0.1.0"]);
+		expect(statSync(join(folder, "B/6.sqlite")).mode & 0o077).toBe(0);
+		expect(await (await fetch(url(LAUNCHER_PATHS.copy, { database: "B", visit: 6 }))).text()).toBe(database("h"));
+		expect(await (await fetch(url(LAUNCHER_PATHS.copy, { visit: "from 0.1.0" }))).text()).toBe(database("z"));
+
+		await fetch(url(LAUNCHER_PATHS.copy, { database: "A", visit: 1 }), { method: "DELETE" });
+		expect(readdirSync(join(folder, "A"))).toEqual([]);
+		expect((await fetch(url(LAUNCHER_PATHS.copy, { database: "A", visit: "../B/6" }))).status).toBe(404);
 	});
 
-	test.each([["1", "not a database"], ["../1", database("")], ["", database("")]])("refuse the copy %j of %j", async (visit, body) => {
+	test("say why a copy can't be written", async () => {
 		const { launcher, url } = await launch();
-		expect((await fetch(url(LAUNCHER_PATHS.copy, { visit }), { method: "PUT", body })).status).toBe(400);
+		writeFileSync(join(launcher.dataFolder, "copies"), "in the way");
+		const response = await fetch(url(LAUNCHER_PATHS.copy, { database: "A", visit: 1 }), { method: "PUT", body: database("") });
+		expect([response.status, await response.text()]).toEqual([507, expect.stringContaining("ENOTDIR")]);
+	});
+
+	test.each([["A", "1", "not a database"], ["A", "../1", database("")], ["..", "1", database("")], ["", "1", database("")]])("refuse the copy %j %j of %j", async (name, visit, body) => {
+		const { launcher, url } = await launch();
+		expect((await fetch(url(LAUNCHER_PATHS.copy, { database: name, visit }), { method: "PUT", body })).status).toBe(400);
 		expect(readdirSync(launcher.dataFolder)).toEqual([]);
 	});
 });

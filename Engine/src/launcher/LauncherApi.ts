@@ -14,7 +14,10 @@ export const LAUNCHER_PATHS = {
 	/** GET, PUT or DELETE the password under the `key` parameter. */
 	password: `${LAUNCHER_PREFIX}password`,
 
-	/** GET gives the newest copy of the database. PUT replaces the copy of the `visit` parameter. */
+	/** GET gives every SavedCopy, newest first. */
+	copies: `${LAUNCHER_PREFIX}copies`,
+
+	/** GET, PUT or DELETE the copy that the `database` and `visit` parameters name. */
 	copy: `${LAUNCHER_PREFIX}copy`,
 
 	/** A WebSocket to the `host` and `port` parameters. Binary messages are the game's traffic. */
@@ -23,7 +26,16 @@ export const LAUNCHER_PATHS = {
 
 export interface LauncherStatus {
 	readonly keychain: boolean;
-	readonly newestCopyAt: Milliseconds | null;
+}
+
+export interface CopyName {
+	/** Null for a copy that lies directly in the copies folder, as those of 0.1.0 do. Nothing pushes these out. */
+	readonly database: string | null;
+	readonly visit: string;
+}
+
+export interface SavedCopy extends CopyName {
+	readonly savedAt: Milliseconds;
 }
 
 /** The launcher's text messages on the bridge. */

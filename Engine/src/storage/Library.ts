@@ -111,6 +111,11 @@ export class Library {
 		return new Library(null, clock);
 	}
 
+	/** Whether `replaceData` has worked. */
+	get isReplaced(): boolean {
+		return this.queue.isClosed;
+	}
+
 	saveSettings(changes: Partial<Settings>): void {
 		const current = this.settings.get();
 		for (const [name, value] of Object.entries(changes)) {
@@ -166,7 +171,7 @@ export class Library {
 				throw new Error(this.writeError.get()!);
 			}
 			await write(database);
-			this.queue.close();
+			this.queue.isClosed = true;
 		});
 	}
 

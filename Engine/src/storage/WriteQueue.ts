@@ -49,6 +49,9 @@ export class WriteQueue {
 
 	readonly written = new Emitter();
 
+	/** Once set, nothing more is written. */
+	isClosed = false;
+
 	private failure: string | null = null;
 
 	private changed = new Map<Source, Set<string>>();
@@ -63,8 +66,6 @@ export class WriteQueue {
 	private latestBatch = Promise.resolve(true);
 
 	private batchWaiting = false;
-
-	private isClosed = false;
 
 	/** Without a database, nothing is queued. */
 	constructor(private readonly database: Database | null, private readonly clock: Clock) {}
@@ -118,11 +119,6 @@ export class WriteQueue {
 		const result = flushed.then(isFlushed => work(database, isFlushed));
 		this.latestBatch = result.then(() => flushed, () => flushed);
 		return result;
-	}
-
-	/** Writes nothing from now on. */
-	close(): void {
-		this.isClosed = true;
 	}
 
 	/** The batch that is being written, and then what is queued. */

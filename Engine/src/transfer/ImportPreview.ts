@@ -2,8 +2,9 @@ import { t } from "@mud-client/locales";
 import { PRACTICE_PROFILE } from "../practice/PracticeProfile";
 import type { Library } from "../storage/Library";
 import { countRows } from "../storage/Rows";
-import { PROFILE_TABLES, TABLE_NAMES, TABLES, type Table } from "../storage/Tables";
+import { PROFILE_TABLES, TABLES, type Table } from "../storage/Tables";
 import type { Plugin, Profile } from "../types/Records";
+import { describeCounts, type Counts } from "./Contents";
 import { serverOf, type ExportedData, type ExportRow } from "./ExportFormat";
 import { hasSameDestination, isRefusedSetting, recordsIn, replacedPlugins, serversIn } from "./Replacements";
 
@@ -17,20 +18,12 @@ export interface ImportPreview {
 	readonly replaces: readonly string[];
 }
 
-type Counts = Partial<Record<Table, number>>;
-
-const COUNTED_TABLES = TABLE_NAMES.filter(table => table !== "gauged_profiles");
 const MAX_NAME_SHOWN = 100;
 
 /** A name from a file stays on one short line, so that it can't push others out of sight. */
 const shown = (name: string): string => name.slice(0, MAX_NAME_SHOWN).replace(/[\s\u202a-\u202e\u2066-\u2069]+/g, " ");
 
 const addressOf = ({ host, port }: Profile): string => `${shown(host)}:${port}`;
-
-/** Such as "2 servers, 14 triggers". Empty when there is nothing. */
-export function describeCounts(counts: Counts): string {
-	return COUNTED_TABLES.flatMap(table => counts[table] ? [t(`storage:rows.${table}`, { count: counts[table] })] : []).join(", ");
-}
 
 function count(rows: readonly { readonly table: Table }[]): Counts {
 	const counts: Counts = {};

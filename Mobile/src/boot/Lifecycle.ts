@@ -1,12 +1,18 @@
+import type { SQLiteDatabase } from "expo-sqlite";
 import { createStore } from "zustand";
 import { Client } from "@mud-client/engine/client/Client";
 import { reviewRules } from "@mud-client/engine/client/RuleReview";
+import { takeRestartNote } from "@mud-client/engine/storage/DevicePreferences";
 import { Library } from "@mud-client/engine/storage/Library";
 import { StorageError } from "@mud-client/engine/storage/StorageError";
+import { settleSettingDrafts } from "@/features/settings/SettingDrafts";
+import { setDatabaseAside } from "@/platform/DatabaseFile";
 import { openDevice } from "@/platform/Device";
 import { asDatabase, openSqlite } from "@/platform/Sqlite";
 import { StartError } from "@/platform/StartError";
+import type { Device } from "@/platform/Types";
 import { watchUncaught } from "@/platform/Uncaught";
+import { showToast } from "@/stores/Toasts";
 import { errorDetails } from "./ErrorDetails";
 import { followForeground } from "./Foreground";
 import { keepScreenAwake } from "./ScreenAwake";
@@ -16,10 +22,18 @@ const LONGEST_SAVE_MS = 5000;
 
 export type StopReason = "crashed" | "crashedUnsaved" | "otherTab" | StorageError["kind"] | StartError["kind"];
 
+/** What can be done about a damaged database. */
+export interface Recovery {
+	readonly copies: Device["copies"];
+
+	/** Sets the database aside and runs the app on a new one. Null when that stops too. */
+	startAgain(): Promise<Client | null>;
+}
+
 export type Phase
 	= | { readonly name: "starting" | "saving" }
 		| { readonly name: "running"; readonly client: Client }
-		| { readonly name: "stopped"; readonly reason: StopReason; readonly details: string | null };
+		| { readonly name: "stopped"; readonly reason: StopReason; readonly details: string | null; readonly recovery?: Recovery };
 
 /** Ends every session, so that nothing plays on unseen, and tells whether all data was saved. */
 async function shutDown(client: Client): Promise<boolean> {
@@ -39,6 +53,18 @@ async function shutDown(client: Client): Promise<boolean> {
 	return saved;
 }
 
+/** Tells the player what became of the last run's import, restore and half-typed settings. */
+function reportLastRun(library: Library): void {
+	const note = takeRestartNote(library.preferences);
+	if (note?.isWarning) {
+		library.notices.add(note.message);
+	}
+	else if (note) {
+		showToast({ message: note.message });
+	}
+	settleSettingDrafts(library).forEach(message => library.notices.add(message));
+}
+
 /** Takes the app from start-up to running, and to the screen that explains why it can't go on. */
 export class Lifecycle {
 	readonly phase = createStore<Phase>(() => ({ name: "starting" }));
@@ -47,17 +73,11 @@ export class Lifecycle {
 
 	private hasPlayed = false;
 
+	private recovery: Recovery | undefined;
+
 	async start(): Promise<void> {
 		watchUncaught(error => void this.fail(error));
-		try {
-			const client = await this.openClient();
-			if (!this.failed) {
-				this.enter({ name: "running", client });
-			}
-		}
-		catch (error) {
-			await this.fail(error);
-		}
+		await this.run(openDevice(() => this.enter({ name: "stopped", reason: "otherTab", details: null })));
 	}
 
 	/** Saves first, and then shows the stop screen. Errors that follow the first are its echoes. */
@@ -75,16 +95,41 @@ export class Lifecycle {
 			await new Promise(resolve => setTimeout(resolve));
 			reason = await shutDown(before.client).catch(() => false) ? reason : "crashedUnsaved";
 		}
-		this.enter({ name: "stopped", reason, details: reason === "noLink" ? null : errorDetails(error, { withMessage: !this.hasPlayed }) });
+		const details = reason === "noLink" ? null : errorDetails(error, { withMessage: !this.hasPlayed });
+		this.enter({ name: "stopped", reason, details, recovery: reason === "damaged" && before.name !== "running" ? this.recovery : undefined });
 	}
 
 	private enter(phase: Phase): void {
 		this.phase.setState(phase, true);
 	}
 
-	private async openClient(): Promise<Client> {
-		const device = await openDevice(() => this.enter({ name: "stopped", reason: "otherTab", details: null }));
+	private async run(device: Promise<Device> | Device): Promise<Client | null> {
+		try {
+			const client = await this.openClient(await device);
+			if (!this.failed) {
+				this.enter({ name: "running", client });
+				return client;
+			}
+		}
+		catch (error) {
+			await this.fail(error);
+		}
+		return null;
+	}
+
+	private async startAgain(device: Device, damaged: SQLiteDatabase): Promise<Client | null> {
+		// It is already closed if an earlier try failed to move it.
+		await damaged.closeAsync().catch(() => undefined);
+		await setDatabaseAside();
+		this.failed = false;
+
+		// The last run's pending changes make no sense without the database that they were for.
+		return this.run({ ...device, unwritten: null });
+	}
+
+	private async openClient(device: Device): Promise<Client> {
 		const sqlite = await openSqlite();
+		this.recovery = { copies: device.copies, startAgain: () => this.startAgain(device, sqlite) };
 		const library = await Library.open(asDatabase(sqlite), device.clock, device.unwritten);
 		const client = new Client({
 			clock: device.clock,
@@ -97,6 +142,7 @@ export class Lifecycle {
 		});
 		device.watchNetwork(online => client.setOnline(online));
 		device.safeguard?.(library, sqlite);
+		reportLastRun(library);
 		void reviewRules(library, device.clock);
 		followForeground(client);
 		keepScreenAwake(client);

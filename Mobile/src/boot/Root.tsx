@@ -15,7 +15,7 @@ export function Root({ lifecycle }: { lifecycle: Lifecycle }): ReactNode {
 				</ErrorBoundary>
 			);
 		case "stopped":
-			return <StopScreen reason={phase.reason} details={phase.details} />;
+			return <StopScreen reason={phase.reason} details={phase.details} recovery={phase.recovery} />;
 		default:
 			return null;
 	}

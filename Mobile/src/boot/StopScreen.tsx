@@ -9,7 +9,8 @@ import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 import type { IconName } from "@/constants/Icons";
 import { themedStyles, ThemeProvider } from "@/theme/Theme";
-import type { StopReason } from "./Lifecycle";
+import type { Recovery, StopReason } from "./Lifecycle";
+import { RecoveryButtons } from "./RecoveryButtons";
 
 const ICON_BY_REASON: Record<StopReason, IconName> = {
 	crashed: "error",
@@ -26,27 +27,29 @@ interface Props {
 
 	/** Null where nothing is wrong that a restart or a report could mend. */
 	details: string | null;
+	recovery?: Recovery;
 }
 
-function Remedies({ details }: { details: string }): ReactNode {
+function Remedies({ details, recovery }: { details: string; recovery?: Recovery }): ReactNode {
 	const styles = useStyles();
 	const [copied, setCopied] = useState<boolean | null>(null);
 	return (
 		<>
-			<Button icon="restart" label={t("platform:stopped.restart")} onPress={() => void reloadAppAsync()} />
-			<Button kind="secondary" icon="copy" label={t("platform:stopped.copyDetails")} onPress={() => void setStringAsync(details).then(setCopied, () => setCopied(false))} />
+			{recovery && <RecoveryButtons recovery={recovery} />}
+			<Button kind={recovery ? "plain" : "primary"} icon="restart" label={t("platform:stopped.restart")} onPress={() => void reloadAppAsync()} />
+			<Button kind={recovery ? "plain" : "secondary"} icon="copy" label={t("platform:stopped.copyDetails")} onPress={() => void setStringAsync(details).then(setCopied, () => setCopied(false))} />
 			<AppText role="status" variant="secondary" style={styles.note}>{t(copied ? "platform:stopped.copied" : "platform:stopped.detailsStay")}</AppText>
 			{copied === false && <AppText selectable variant="caption">{details}</AppText>}
 		</>
 	);
 }
 
-function Explanation({ reason, details }: Props): ReactNode {
+function Explanation({ reason, details, recovery }: Props): ReactNode {
 	const styles = useStyles();
 	return (
 		<SafeAreaView role="alert" style={styles.page}>
 			<EmptyState icon={ICON_BY_REASON[reason]} title={t(`platform:stopped.${reason}.title`)} message={t(`platform:stopped.${reason}.body`)}>
-				{details !== null && <Remedies details={details} />}
+				{details !== null && <Remedies details={details} recovery={recovery} />}
 			</EmptyState>
 		</SafeAreaView>
 	);

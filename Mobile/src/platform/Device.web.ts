@@ -1,11 +1,12 @@
 import MaterialIcons from "@expo/vector-icons/MaterialIcons";
 import { BridgeTransport } from "./desktop/BridgeTransport";
 import { createBrowserClock } from "./desktop/BrowserClock";
-import { keepCopies } from "./desktop/Copies";
+import { keepCopies, listCopies } from "./desktop/Copies";
 import { keepLastChanges, readLastChanges } from "./desktop/LastChanges";
 import { greetLauncher } from "./desktop/LauncherLink";
 import { launcherSecrets } from "./desktop/LauncherSecrets";
 import { becomeOnlyTab } from "./desktop/OnlyTab";
+import { restoreNewestCopy } from "./desktop/Restore";
 import type { Device } from "./Types";
 
 /** netinfo listens to `navigator.connection` where there is one, which can miss going offline. */
@@ -29,6 +30,7 @@ export async function openDevice(onWaiting: () => void): Promise<Device> {
 		openTransport: () => new BridgeTransport(),
 		watchNetwork,
 		unwritten: readLastChanges(),
+		copies: { exist: async () => (await listCopies()).length > 0, restoreNewest: restoreNewestCopy },
 		safeguard(library, database) {
 			keepLastChanges(library);
 			keepCopies(library, database);

@@ -1,41 +1,29 @@
-import { reloadAppAsync } from "expo";
 import { useEffect, useState, type ReactNode } from "react";
+import type { SavedCopy } from "@mud-client/engine/launcher/LauncherApi";
 import { t } from "@mud-client/locales";
 import { Banner } from "@/components/Banner";
+import { restoreAndRestart } from "@/features/transfer/Replacing";
 import { useClient } from "@/hooks/UseClient";
-import { describeError } from "@mud-client/engine/utils/Errors";
-import { isEmpty, restoreNewestCopy } from "./desktop/Copies";
-import { launcherStatus } from "./desktop/LauncherLink";
+import { dateAndTime } from "@/utils/Dates";
+import { isEmpty, listCopies } from "./desktop/Copies";
+import { restoreNewestCopy } from "./desktop/Restore";
 
 /** Offers the launcher's newest copy while the app is empty, as it is after the browser's data was cleared. */
 export function RestoreOffer(): ReactNode {
-	const { library, clock } = useClient();
-	const [copiedAt, setCopiedAt] = useState<number | null>(null);
+	const client = useClient();
+	const { library } = client;
+	const [copies, setCopies] = useState<readonly SavedCopy[]>([]);
 	const [empty, setEmpty] = useState(() => isEmpty(library));
-	const [restoring, setRestoring] = useState(false);
-	const [failure, setFailure] = useState<string | null>(null);
 
 	useEffect(() => library.written.on(() => setEmpty(isEmpty(library))), [library]);
-	useEffect(() => void launcherStatus().then(status => setCopiedAt(status.newestCopyAt), () => undefined), []);
+	useEffect(() => void listCopies().then(setCopies, () => undefined), []);
 
-	if (copiedAt === null || !empty) {
-		return null;
-	}
-
-	const restore = (): void => {
-		setRestoring(true);
-		restoreNewestCopy(library, clock).then(() => reloadAppAsync(), (error: unknown) => {
-			setFailure(t("platform:restore.failed", { reason: describeError(error) }));
-			setRestoring(false);
-		});
-	};
-	const date = new Date(copiedAt).toLocaleString(undefined, { dateStyle: "medium", timeStyle: "short" });
-	return (
+	const [newest] = copies;
+	return newest && empty && (
 		<Banner
-			tone={failure ? "danger" : "info"}
 			icon="history"
-			message={failure ?? t("platform:restore.offer", { date })}
-			action={restoring ? undefined : { label: t("platform:restore.action"), onPress: restore }}
+			message={t(copies.length > 1 ? "transfer:copies.offerMore" : "transfer:copies.offer", { date: dateAndTime(newest.savedAt) })}
+			action={{ label: t("transfer:copies.restore"), onPress: () => void restoreAndRestart(client, restoreNewestCopy) }}
 		/>
 	);
 }

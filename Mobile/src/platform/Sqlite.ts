@@ -1,12 +1,11 @@
 import { openDatabaseAsync, type SQLiteDatabase } from "expo-sqlite";
 import type { Database } from "@mud-client/engine/types/Platform";
+import { databaseName } from "./DatabaseFile";
 import { StartError } from "./StartError";
-
-const DATABASE_FILE = "mud-client.db";
 
 /** Every call gives the same connection. */
 export function openSqlite(): Promise<SQLiteDatabase> {
-	return openDatabaseAsync(DATABASE_FILE).catch((error: unknown) => {
+	return openDatabaseAsync(databaseName()).catch((error: unknown) => {
 		throw new StartError("noStorage", error);
 	});
 }

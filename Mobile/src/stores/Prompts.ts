@@ -1,4 +1,5 @@
 import { t } from "@mud-client/locales";
+import type { ReactNode } from "react";
 import { create } from "zustand";
 import type { Action } from "@/types/Action";
 
@@ -15,7 +16,18 @@ interface Menu {
 	readonly actions: readonly Action[];
 }
 
-type Prompt = Question & { readonly kind: "question"; readonly answer: (confirmed: boolean) => void } | Menu & { readonly kind: "menu" };
+/** A dialog with content of its own. Without `actions` it has a Close button. */
+interface Panel {
+	readonly kind: "panel";
+	readonly title: string;
+	readonly content: ReactNode;
+	readonly actions?: ReactNode;
+
+	/** Takes the place of closing, for a tap outside, Escape and the back button. */
+	readonly onClose?: () => void;
+}
+
+type Prompt = Panel | Question & { readonly kind: "question"; readonly answer: (confirmed: boolean) => void } | Menu & { readonly kind: "menu" };
 
 export const usePrompt = create<Prompt | null>(() => null);
 

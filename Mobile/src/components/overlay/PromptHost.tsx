@@ -25,11 +25,14 @@ function MenuItem({ action }: { action: Action }): ReactNode {
 	);
 }
 
-/** Menus and questions share one dialog, because iOS can't present a modal while another is leaving. */
+/** Menus, questions and panels share one dialog, because iOS can't present a modal while another is leaving. */
 export function PromptHost(): ReactNode {
 	const prompt = usePrompt();
 	if (!prompt) {
 		return null;
+	}
+	if (prompt.kind === "panel") {
+		return <Dialog title={prompt.title} onClose={prompt.onClose ?? close} actions={prompt.actions}>{prompt.content}</Dialog>;
 	}
 	if (prompt.kind === "menu") {
 		return (

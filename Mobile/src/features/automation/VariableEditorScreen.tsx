@@ -40,7 +40,13 @@ function VariableEditor({ profileId, name, saved }: AutomationRoutes["VariableEd
 	}
 
 	async function save(variable: { name: string; value: Json }): Promise<void> {
-		await store(variable.name, variable.value);
+		// The game may have changed the variable since the form opened, and a value that the player didn't edit must not undo that.
+		const opened = form.formState.defaultValues;
+		const isEdited = form.getValues("type") !== opened?.type || form.getValues("value") !== opened.value;
+		const latest = name === undefined || isEdited ? undefined : saved.get(name);
+		if (latest === undefined || name !== variable.name) {
+			await store(variable.name, latest === undefined ? variable.value : latest);
+		}
 		if (name !== undefined && name !== variable.name) {
 			await store(name, undefined);
 		}

@@ -5,6 +5,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { Card } from "@/components/Card";
 import { IconButton } from "@/components/IconButton";
+import { exportToFile } from "@/features/transfer/Exporting";
 import { useClient } from "@/hooks/UseClient";
 import { useLive } from "@/hooks/UseLive";
 import { confirmDelete, showMenu } from "@/stores/Prompts";
@@ -42,6 +43,7 @@ export function ProfileCard({ profile, onPlay }: { profile: Profile; onPlay: (pr
 			actions: [
 				{ label: t("app:edit"), icon: "edit", onPress: () => navigation.navigate("ProfileEditor", { profileId: id }) },
 				{ label: t("profiles:duplicate"), icon: "copy", onPress: () => void duplicateProfile(client, profile).catch(showFailure) },
+				{ label: t("transfer:export.server"), icon: "export", onPress: () => void exportToFile(client, profile) },
 				{ label: t("app:delete"), icon: "delete", destructive: true, onPress: () => void remove().catch(showFailure) }
 			]
 		});

@@ -1,8 +1,10 @@
-import { backupDatabaseAsync, deserializeDatabaseAsync, type SQLiteDatabase } from "expo-sqlite";
-import { LAUNCHER_PATHS } from "@mud-client/engine/launcher/LauncherApi";
-import { Library } from "@mud-client/engine/storage/Library";
-import type { Clock } from "@mud-client/engine/types/Platform";
-import { asDatabase, openSqlite } from "../Sqlite";
+import type { SQLiteDatabase } from "expo-sqlite";
+import { LAUNCHER_PATHS, type CopyName, type SavedCopy } from "@mud-client/engine/launcher/LauncherApi";
+import { deviceKey } from "@mud-client/engine/storage/DevicePreferences";
+import { newId } from "@mud-client/engine/storage/Ids";
+import type { Library } from "@mud-client/engine/storage/Library";
+import { describeError } from "@mud-client/engine/utils/Errors";
+import { t } from "@mud-client/locales";
 import { askLauncher, launcherUrl } from "./LauncherLink";
 
 const SHORTEST_WAIT_MS = 1000;
@@ -11,16 +13,48 @@ const RETRY_WAIT_MS = 15_000;
 /** A larger database is copied less often, so that copying averages no more than this. */
 const BYTES_PER_MS = 100;
 
+const VISIT = new Date().toISOString().replace(/\D/g, "");
+
+/** The preference that names a database's copies. A restored database drops it, since the original may still be in use elsewhere. */
+export const DATABASE_ID = deviceKey("databaseId");
+
+export function copyUrl({ database, visit }: CopyName): URL {
+	return launcherUrl(LAUNCHER_PATHS.copy, database === null ? { visit } : { database, visit });
+}
+
+/** Newest first. */
+export async function listCopies(): Promise<SavedCopy[]> {
+	return (await askLauncher(launcherUrl(LAUNCHER_PATHS.copies))).json();
+}
+
 /** Whether the player has made nothing that a restore would replace. */
 export function isEmpty({ profiles, triggers, aliases, timers, plugins }: Library): boolean {
 	return [profiles, triggers, aliases, timers, plugins].every(collection => collection.items.get().length === 0);
 }
 
-/** Sends the launcher a copy of the database soon after each change. An empty app sends none, so it never pushes out a good one. */
+/** Renews this visit's copy, and resolves to its size. An empty app sends none, so it is never the one on offer. */
+export async function sendCopy(library: Library, sqlite: SQLiteDatabase): Promise<number> {
+	if (isEmpty(library)) {
+		return 0;
+	}
+	if (library.preferences.get(DATABASE_ID) === undefined) {
+		library.preferences.set(DATABASE_ID, newId());
+	}
+
+	// After an import or a restore, this visit's copy is the way back, and must stay as it is.
+	const bytes = await library.whileWritesWait(async () => library.isReplaced ? null : sqlite.serializeAsync());
+	if (bytes) {
+		const url = copyUrl({ database: String(library.preferences.get(DATABASE_ID)), visit: VISIT });
+		await askLauncher(url, { method: "PUT", body: new Blob([bytes as Uint8Array<ArrayBuffer>]) });
+	}
+	return bytes?.length ?? 0;
+}
+
+/** Sends the launcher a copy of the database soon after each change. While that fails, it is retried, and the player is told once. */
 export function keepCopies(library: Library, sqlite: SQLiteDatabase): void {
-	const visit = new Date().toISOString().replace(/\D/g, "");
 	let wait = SHORTEST_WAIT_MS;
 	let timer: ReturnType<typeof setTimeout> | null = null;
+	let notice: string | null = null;
 
 	const schedule = (): void => {
 		timer ??= setTimeout(() => void copy(), wait);
@@ -28,21 +62,18 @@ export function keepCopies(library: Library, sqlite: SQLiteDatabase): void {
 
 	async function copy(): Promise<void> {
 		timer = null;
-		if (isEmpty(library)) {
-			return;
-		}
 		try {
-			// Asked together, so that no write comes between the two answers.
-			const [midWrite, bytes] = await Promise.all([sqlite.isInTransactionAsync(), sqlite.serializeAsync()]);
-			wait = Math.max(SHORTEST_WAIT_MS, bytes.length / BYTES_PER_MS);
-			if (midWrite) {
-				schedule();
-				return;
+			wait = Math.max(SHORTEST_WAIT_MS, await sendCopy(library, sqlite) / BYTES_PER_MS);
+			if (notice !== null) {
+				library.notices.dismiss(notice);
+				notice = null;
 			}
-			await askLauncher(launcherUrl(LAUNCHER_PATHS.copy, { visit }), { method: "PUT", body: new Blob([bytes as Uint8Array<ArrayBuffer>]) });
 		}
-		catch {
-			// The data itself is saved, and the launcher may only be restarting.
+		catch (error) {
+			if (notice === null) {
+				notice = t("transfer:copies.notWritten", { reason: describeError(error) });
+				library.notices.add(notice);
+			}
 			wait = RETRY_WAIT_MS;
 			schedule();
 		}
@@ -55,19 +86,4 @@ export function keepCopies(library: Library, sqlite: SQLiteDatabase): void {
 			void copy();
 		}
 	});
-}
-
-/** Replaces the database with the launcher's newest copy. The app must restart to read it. */
-export async function restoreNewestCopy(library: Library, clock: Clock): Promise<void> {
-	const response = await askLauncher(launcherUrl(LAUNCHER_PATHS.copy));
-	const copy = await deserializeDatabaseAsync(new Uint8Array(await response.arrayBuffer()));
-	try {
-		// A copy that is damaged, or from a newer version, is refused here while the app still works.
-		await Library.open(asDatabase(copy), clock);
-		await library.flush();
-		await backupDatabaseAsync({ sourceDatabase: copy, destDatabase: await openSqlite() });
-	}
-	finally {
-		await copy.closeAsync();
-	}
 }

@@ -20,12 +20,12 @@ export async function askLauncher(url: URL, request?: RequestInit): Promise<Resp
 		throw new Error(t("platform:launcher.unreachable"));
 	}
 	if (!response.ok) {
-		throw new Error(t("platform:launcher.refused", { status: response.status }));
+		throw new Error(await response.text() || t("platform:launcher.refused", { status: response.status }));
 	}
 	return response;
 }
 
-export async function launcherStatus(parameters?: Record<string, string>): Promise<LauncherStatus> {
+async function launcherStatus(parameters: Record<string, string>): Promise<LauncherStatus> {
 	return (await askLauncher(launcherUrl(LAUNCHER_PATHS.status, parameters))).json();
 }
 

@@ -1,17 +1,14 @@
 import { nameField } from "@mud-client/engine/validation/Fields";
 import { t } from "@mud-client/locales";
 import { readHeader, readPluginFile } from "@mud-client/scripting/plugin/PluginSource";
+import { fileStem } from "@/utils/FileNames";
 import type { Draft } from "./Drafts";
 import { tidyName } from "./PluginRecords";
 
-const UNSAFE_IN_FILE_NAME = /[\s\0-\x1f\x7f-\x9f/\\:*?"<>|#%.\u200b-\u200f\u202a-\u202e\u2066-\u2069]+/g;
 const WINDOWS_DEVICE = /^(?:con|prn|aux|nul|com\d|lpt\d)$/i;
 
-/** At four bytes each, these stay under the 255 bytes that file systems allow a name. */
-const MAX_FILE_NAME_CHARACTERS = 60;
-
 function fileNameFor(name: string): string {
-	const stem = [...name.replace(UNSAFE_IN_FILE_NAME, " ").trim()].slice(0, MAX_FILE_NAME_CHARACTERS).join("").trim();
+	const stem = fileStem(name);
 	return `${stem === "" || WINDOWS_DEVICE.test(stem) ? `plugin ${stem}`.trim() : stem}.lua`;
 }
 

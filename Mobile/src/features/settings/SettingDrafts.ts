@@ -1,0 +1,41 @@
+import { deviceKey } from "@mud-client/engine/storage/DevicePreferences";
+import type { Library } from "@mud-client/engine/storage/Library";
+import { settingsSchema } from "@mud-client/engine/validation/SettingsSchema";
+import { t } from "@mud-client/locales";
+
+// A typed setting takes effect when the player is done with it: on the way to 50000 lines, 500 would trim the scrollback.
+// Until then its text is stored as a draft, so that it outlasts an app that is closed in the middle.
+
+const TYPED_SETTINGS = ["scrollbackLines", "commandSeparator", "defaultKeepaliveSec"] as const;
+
+export type TypedSetting = typeof TYPED_SETTINGS[number];
+
+const draftKey = (name: TypedSetting): string => deviceKey(`settingDraft:${name}`);
+
+export function keepSettingDraft(library: Library, name: TypedSetting, text: string): void {
+	library.preferences.set(draftKey(name), text);
+}
+
+/** Saves the draft if it is valid. Otherwise keeps it, and returns why it is not. */
+export function saveSettingDraft(library: Library, name: TypedSetting): string | null {
+	const draft = library.preferences.get(draftKey(name));
+	if (draft === undefined) {
+		return null;
+	}
+	const { data, error } = settingsSchema.shape[name].safeParse(draft);
+	if (error) {
+		return error.issues[0]!.message;
+	}
+	library.saveSettings({ [name]: data });
+	library.preferences.delete(draftKey(name));
+	return null;
+}
+
+/** Saves or drops the drafts of fields that are no longer shown, and returns a message for each that it dropped. */
+export function settleSettingDrafts(library: Library, names: readonly TypedSetting[] = TYPED_SETTINGS): string[] {
+	return names.flatMap(name => {
+		const reason = saveSettingDraft(library, name);
+		library.preferences.delete(draftKey(name));
+		return reason === null ? [] : [t("transfer:settingNotSaved", { label: t(`settings:${name}.label`), value: library.settings.get()[name], reason })];
+	});
+}

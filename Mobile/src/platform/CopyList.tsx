@@ -1,0 +1,4 @@
+/** Only a desktop keeps copies. */
+export function CopyList(): null {
+	return null;
+}

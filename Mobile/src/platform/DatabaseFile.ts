@@ -1,0 +1,16 @@
+import { File, Paths } from "expo-file-system";
+
+export const databaseName = (): string => "mud-client.db";
+
+/** Renames the closed database's files, so that the next one to be opened is new. */
+export async function setDatabaseAside(): Promise<void> {
+	const newName = `mud-client-damaged-${Date.now()}.db`;
+
+	// The journal goes first: left beside a new database, it would be played into it.
+	for (const suffix of ["-journal", ""]) {
+		const file = new File(Paths.document, "SQLite", databaseName() + suffix);
+		if (file.exists) {
+			file.rename(newName + suffix);
+		}
+	}
+}
