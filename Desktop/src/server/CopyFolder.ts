@@ -17,7 +17,8 @@ export class CopyFolder {
 	/** Newest first. */
 	async list(): Promise<SavedCopy[]> {
 		const entries = await readdir(this.folder, { withFileTypes: true }).catch(() => []);
-		const copies = await Promise.all([null, ...entries.filter(entry => entry.isDirectory()).map(entry => entry.name)].map(database => this.copiesOf(database)));
+		const databases = entries.filter(entry => entry.isDirectory()).map(entry => entry.name);
+		const copies = await Promise.all([null, ...databases].map(database => this.copiesOf(database)));
 		return copies.flat().sort(newestFirst);
 	}
 

@@ -1,25 +1,22 @@
-import { copyFileSync } from "node:fs";
+import { copyFileSync, readdirSync, readFileSync } from "node:fs";
+import { basename } from "node:path";
 import { expect, it } from "vitest";
 import { SimulatedClock } from "../../src/clock/SimulatedClock";
 import { Library } from "../../src/storage/Library";
 import { scratchFile, usingDatabase } from "./DatabaseFiles";
-import EXPECTED from "./fixtures/release-0.1.0.json";
+import { snapshotOf } from "./Snapshot";
 
-// The file stands for players' data and is never rewritten. When it stops opening whole, a migration is missing.
-it("a database written by release 0.1.0 opens whole", async () => {
+const FIXTURES = new URL("fixtures/", import.meta.url);
+const RELEASES = readdirSync(FIXTURES).filter(name => name.endsWith(".sqlite")).map(name => basename(name, ".sqlite"));
+
+// The files stand for players' data and are never rewritten. When one stops opening whole, a migration is missing.
+it.each(RELEASES)("the database of %s opens whole", async release => {
 	const file = scratchFile();
-	copyFileSync(new URL("fixtures/release-0.1.0.sqlite", import.meta.url), file);
+	copyFileSync(new URL(`${release}.sqlite`, FIXTURES), file);
 	await usingDatabase(file, async database => {
 		const library = await Library.open(database, new SimulatedClock());
-		const data = await library.profileData("cellar");
-		expect({
-			settings: library.settings.get(),
-			preferences: [...library.preferences.entries()],
-			...Object.fromEntries(["profiles", "triggers", "aliases", "timers", "plugins", "gauges"].map(name => [name, library[name].items.get()])),
-			variables: [...data.variables.entries()],
-			pluginVariables: [...data.pluginVariables("plugin").entries()],
-			rooms: [...(await data.loadRooms()).values()]
-		}).toMatchObject(EXPECTED);
+		expect(await snapshotOf(library)).toMatchObject(JSON.parse(readFileSync(new URL(`${release}.json`, FIXTURES), "utf8")));
+		expect(library.notices.messages.get()).toEqual([]);
 		expect(await library.flush()).toBe(true);
 	});
 });

@@ -7,7 +7,7 @@ import { runAll } from "../../src/storage/Transaction";
 import { NO_CREDENTIALS } from "../../src/transfer/ExportFormat";
 import { importData } from "../../src/transfer/Import";
 import { isRefusedSetting } from "../../src/transfer/Replacements";
-import { arbitraryOf, text } from "./Arbitraries";
+import { arbitraryOf, text } from "../support/Arbitraries";
 import { openDevice, readExport } from "./Support";
 
 const SERVERS = ["cellar", "tower"];

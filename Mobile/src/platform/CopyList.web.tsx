@@ -98,7 +98,9 @@ export function CopyList(): ReactNode {
 			<AppText variant="caption" colour={failure ? "danger" : undefined}>
 				{failure ?? t(listing?.copies.length === 0 ? "transfer:copies.none" : "transfer:copies.hint")}
 			</AppText>
-			{listing?.copies.map(copy => <CopyCard key={keyOf(copy)} copy={copy} contents={listing.contents.get(keyOf(copy))} onDeleted={() => setDeletions(deletions + 1)} />)}
+			{listing?.copies.map(copy => (
+				<CopyCard key={keyOf(copy)} copy={copy} contents={listing.contents.get(keyOf(copy))} onDeleted={() => setDeletions(deletions + 1)} />
+			))}
 		</Section>
 	);
 }

@@ -1,7 +1,17 @@
-import { File, FileMode, Paths } from "expo-file-system";
+import { File, FileMode, Paths, type FileHandle } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { chooseDocument } from "./DocumentChoice";
 import type { LargeFile, PickedFile } from "./Types";
+
+function withHandle<Result>(file: File, mode: FileMode, work: (handle: FileHandle) => Result): Result {
+	const handle = file.open(mode);
+	try {
+		return work(handle);
+	}
+	finally {
+		handle.close();
+	}
+}
 
 export async function pickFile(maxBytes: number): Promise<PickedFile | null> {
 	const document = await chooseDocument(maxBytes);
@@ -17,16 +27,10 @@ export async function pickLargeFile(maxBytes: number): Promise<LargeFile | null>
 	return {
 		name: document.name,
 		size: file.size,
-		async read(start, end) {
-			const handle = file.open(FileMode.ReadOnly);
-			try {
-				handle.offset = start;
-				return handle.readBytes(end - start);
-			}
-			finally {
-				handle.close();
-			}
-		}
+		read: async (start, end) => withHandle(file, FileMode.ReadOnly, handle => {
+			handle.offset = start;
+			return handle.readBytes(end - start);
+		})
 	};
 }
 
@@ -34,6 +38,6 @@ export async function pickLargeFile(maxBytes: number): Promise<LargeFile | null>
 export async function shareFile(name: string, text: string | readonly string[]): Promise<void> {
 	const file = new File(Paths.cache, name.replace(/[/\\:*?"<>|#%]/g, "_"));
 	file.create({ overwrite: true });
-	[text].flat().forEach(part => file.write(part, { append: true }));
+	withHandle(file, FileMode.WriteOnly, handle => [text].flat().forEach(part => handle.writeBytes(new TextEncoder().encode(part))));
 	await shareAsync(file.uri, { mimeType: "text/plain", UTI: "public.plain-text", dialogTitle: name });
 }

@@ -1,10 +1,14 @@
-import { readdirSync, readFileSync, writeFileSync } from "node:fs";
+import { copyFileSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { describe, expect, test } from "vitest";
 import type { DrivenApp } from "./support/DrivenApp";
 import { openApp } from "./support/Harness";
 
 const USER_VERSION_OFFSET = 60;
+const OLD_DATABASE = new URL("../../../Engine/tests/storage/fixtures/release-0.1.0.sqlite", import.meta.url);
+
+const openTab = (app: DrivenApp, name: string) => app.page.getByRole("tab", { name }).click();
+const restartBy = (app: DrivenApp, button: string) => Promise.all([app.page.waitForEvent("load"), app.button(button).click()]);
 
 function copies(app: DrivenApp) {
 	return readdirSync(app.launcher.dataFolder, { recursive: true, encoding: "utf8" })
@@ -54,6 +58,40 @@ describe("a database that can't be used", () => {
 		expect(await editDatabase(app, 0, []) === before).toBe(true);
 		expect(copies(app).map(path => readFileSync(path).equals(copy))).toEqual([true]);
 	});
+
+	test("is set aside from its screen, and the newest copy takes its place", async () => {
+		const app = await openApp();
+		await saveProfileAndCopy(app, "Discworld");
+		const before = await editDatabase(app, 0, [1, 2, 3, 4]);
+		await app.page.goto(app.launcher.link);
+		await restartBy(app, "Set aside and restore the newest copy");
+		await app.text("Discworld").waitFor();
+		expect(await editDatabase(app, 0, []) === before).toBe(true);
+	});
+});
+
+test("an export moves everything to another browser, once its preview is accepted", async () => {
+	const app = await openApp();
+	await app.addProfile({ name: "Discworld", port: 4000, password: "hunter2" });
+	await openTab(app, "Settings");
+	const [download] = await Promise.all([app.page.waitForEvent("download"), app.button("Export everything").click()]);
+	const buffer = readFileSync(await download.path());
+	expect(buffer.includes("hunter2")).toBe(false);
+
+	await app.clearBrowser();
+	await openTab(app, "Settings");
+	const choose = async (content: Buffer) => {
+		const [chooser] = await Promise.all([app.page.waitForEvent("filechooser"), app.button("Import a file").click()]);
+		await chooser.setFiles({ name: "mine.jsonl", mimeType: "text/plain", buffer: content });
+	};
+	await choose(Buffer.of(0x50, 0x4b, 0xff, 0xfe));
+	await app.text("not UTF-8 text").waitFor();
+	await app.button("Close").click();
+	await choose(Buffer.concat([Buffer.from("\ufeff"), buffer]));
+	await app.text("Discworld (127.0.0.1:4000)").waitFor();
+	await restartBy(app, "Import");
+	await app.text("Imported mine.jsonl").waitFor();
+	await app.button("Discworld").waitFor();
 });
 
 describe("the launcher's copies", () => {
@@ -82,6 +120,41 @@ describe("the launcher's copies", () => {
 		expect(copies(app)).toEqual(good);
 	});
 
+	test("are listed in Settings, which restores any and keeps what it replaces", async () => {
+		const app = await openApp();
+		await saveProfileAndCopy(app, "Discworld");
+		await app.clearBrowser();
+		await saveProfileAndCopy(app, "Aardwolf");
+		await openTab(app, "Settings");
+		await app.text("Discworld").waitFor();
+		await app.page.getByRole("button", { name: /^Restore the copy of/ }).last().click();
+		await restartBy(app, "Restore");
+		await app.button("Discworld").waitFor();
+		expect(await app.button("Aardwolf").count()).toBe(0);
+		await openTab(app, "Settings");
+		await app.text("Aardwolf").waitFor();
+	});
+
+	test("lead from a damaged one to the next, even one from 0.1.0", async () => {
+		const app = await openApp();
+		const folder = join(app.launcher.dataFolder, "copies");
+		mkdirSync(folder);
+		copyFileSync(OLD_DATABASE, join(folder, "1.sqlite"));
+		writeFileSync(join(folder, "2.sqlite"), readFileSync(OLD_DATABASE).subarray(0, 9000));
+		await app.reload();
+		await app.restore();
+		await app.button("Cellar").waitFor();
+		await app.text("The newest copy couldn't be read").waitFor();
+	});
+
+	test("are reported while they can't be written", async () => {
+		const app = await openApp();
+		const folder = join(app.launcher.dataFolder, "copies");
+		writeFileSync(folder, "in the way");
+		await app.addProfile({ name: "Discworld", port: 4000 });
+		await app.text(/its copy on this computer could not be written.*ENOTDIR/).waitFor();
+	});
+
 	test("are refused when damaged, and the app goes on working", async () => {
 		const app = await openApp();
 		await saveProfileAndCopy(app, "Discworld");
@@ -91,6 +164,7 @@ describe("the launcher's copies", () => {
 
 		await app.button("Restore").click();
 		await app.text("The copy could not be restored").waitFor();
+		await app.button("Close").click();
 		await saveProfileAndCopy(app, "Aardwolf");
 	});
 });

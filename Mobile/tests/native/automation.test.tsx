@@ -82,3 +82,18 @@ it("Chat lists messages and filters them by channel", async () => {
 	await screen.findByText("A secret");
 	expect(screen.queryByText("A rumour")).toBeNull();
 });
+
+it("renaming a variable keeps the value that the game gave it while the form was open", async () => {
+	const client = await mountApp();
+	await addProfile("Cellar");
+	const { id } = client.library.profiles.items.get()[0];
+	await client.saveVariable(id, "kills", 1);
+	await tap("Automation");
+	await tap("Variables");
+	await tap("kills");
+	await fill("Name", "score");
+	await act(() => client.saveVariable(id, "kills", 2));
+	await press("Save");
+	await screen.findByLabelText("score");
+	expect([...(await client.library.profileData(id)).variables.entries()]).toEqual([["score", 2]]);
+});

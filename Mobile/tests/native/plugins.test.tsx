@@ -4,34 +4,8 @@ import { getDocumentAsync } from "expo-document-picker";
 import { shareAsync } from "expo-sharing";
 import { ScrollView, StyleSheet } from "react-native";
 import { aPlugin } from "@mud-client/engine/tests/support/SampleRecords";
+import { phone } from "./support/FakePhone";
 import { fill, mountApp, press } from "./support/Harness";
-
-const mockFiles = new Map<string, Uint8Array>();
-
-jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
-jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
-jest.mock("expo-file-system", () => ({
-	Paths: { cache: "file:///cache" },
-	File: class {
-		uri: string;
-
-		constructor(...parts: string[]) {
-			this.uri = parts.join("/");
-		}
-
-		create() {
-			this.write("");
-		}
-
-		write(text: string) {
-			mockFiles.set(this.uri, Buffer.from(text));
-		}
-
-		async bytes() {
-			return mockFiles.get(this.uri);
-		}
-	}
-}));
 
 async function openPlugins() {
 	const client = await mountApp();
@@ -48,7 +22,7 @@ async function typed(text: string) {
 }
 
 async function pick(uri: string) {
-	const assets = [{ uri, name: "shared.lua", size: mockFiles.get(uri)!.length, lastModified: 0 }];
+	const assets = [{ uri, name: "shared.lua", size: phone.files.get(uri)!.length, lastModified: 0 }];
 	jest.mocked(getDocumentAsync).mockResolvedValueOnce({ canceled: false, assets });
 	await press("Import");
 }
@@ -103,7 +77,7 @@ test("an export goes to the share sheet, and importing it asks before it replace
 
 test("a picked file that is not text is refused", async () => {
 	const { library } = await openPlugins();
-	mockFiles.set("file:///picture", Uint8Array.of(0xff, 0xd8, 0xff));
+	phone.files.set("file:///picture", Uint8Array.of(0xff, 0xd8, 0xff));
 	await pick("file:///picture");
 	await screen.findByText(/Nothing was imported.*UTF-8/);
 	expect(library.plugins.items.get()).toEqual([]);

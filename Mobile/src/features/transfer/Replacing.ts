@@ -4,8 +4,13 @@ import type { Progress } from "@mud-client/engine/transfer/ExportFormat";
 import { t } from "@mud-client/locales";
 import { showProgress, showWhyStopped } from "./ProgressPanel";
 
+interface Titles {
+	readonly working: string;
+	readonly failed: string;
+}
+
 /** Closes the sessions, which would go on changing the old data, and restarts the app on the new. */
-export async function replaceAndRestart(client: Client, titles: { working: string; failed: string }, replace: (onProgress: Progress) => Promise<void>): Promise<void> {
+export async function replaceAndRestart(client: Client, titles: Titles, replace: (onProgress: Progress) => Promise<void>): Promise<void> {
 	const onProgress = showProgress(titles.working, { cancellable: false });
 	client.sessions.get().forEach(session => client.closeSession(session));
 	try {

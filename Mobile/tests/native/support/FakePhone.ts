@@ -4,6 +4,7 @@ const fresh = () => ({
 	/** Real SQLite, in memory. */
 	database: new SqliteDatabase(),
 	passwords: new Map<string, string>(),
+	files: new Map<string, Buffer>(),
 	awake: false,
 	appStateListeners: new Set<(state: string) => void>(),
 	onUncaught: (_error: unknown) => {}

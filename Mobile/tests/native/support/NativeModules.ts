@@ -36,6 +36,7 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
 });
 
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
+jest.mock("expo-file-system", () => require("./FakeFileSystem"));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("expo-keep-awake", () => ({
 	activateKeepAwakeAsync: async () => Object.assign(mockPhone, { awake: true }),
@@ -49,7 +50,12 @@ jest.mock("expo-secure-store", () => ({
 jest.mock("expo-sqlite", () => ({
 	openDatabaseAsync: async () => {
 		const { database } = mockPhone;
-		return { execAsync: database.exec.bind(database), runAsync: database.run.bind(database), getAllAsync: database.all.bind(database) };
+		return {
+			execAsync: database.exec.bind(database),
+			runAsync: database.run.bind(database),
+			getAllAsync: database.all.bind(database),
+			closeAsync: async () => database.close()
+		};
 	}
 }));
 
