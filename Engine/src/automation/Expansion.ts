@@ -102,10 +102,11 @@ export class Expansion {
 			return;
 		}
 		const name = this.fill(assignment[1]!, scope);
-		if (!name) {
+		const valueTemplate = template.slice(assignment[0].length).trimEnd();
+		if (!name || !valueTemplate) {
 			throw new ExpansionRefused(t("status:refusal.setUsage"));
 		}
-		const value = this.fill(template.slice(assignment[0].length).trimEnd(), scope);
+		const value = this.fill(valueTemplate, scope);
 		this.assigned.set(name, value);
 		this.add({ name, value });
 	}

@@ -71,6 +71,12 @@ describe("aliases", () => {
 		expect(player.session.variables.get("x")).toBeUndefined();
 	});
 
+	it.each(["#set target", "#set target  ", "#set"])("refuse %j, and keep the variable", async typed => {
+		const { notices, player } = await sentBy(["#set target rat", typed]);
+		expect(notices.join()).toContain("#set needs a name and a value");
+		expect(player.session.variables.get("target")).toBe("rat");
+	});
+
 	it.each(["x;quit", "#set gold 0", "${secret}", "%0", "x\\;y"])("keep another player's %j as text, however many pass it on", async text => {
 		const { game, player } = await sentBy("#set secret 42", { "relay *": "again %1", "again *": "%1;#set last %1" });
 		game.addTrigger({ pattern: "^Eve says: *", body: "relay %1" });

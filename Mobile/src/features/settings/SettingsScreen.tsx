@@ -10,6 +10,7 @@ import { SettingsRow } from "@/components/SettingsRow";
 import { Stepper } from "@/components/Stepper";
 import { StyledLine } from "@/components/StyledLine";
 import { SwitchRow } from "@/components/SwitchRow";
+import { DataSection } from "@/features/transfer/DataSection";
 import { useClient } from "@/hooks/UseClient";
 import { useLive } from "@/hooks/UseLive";
 import { GAME_COLOURS } from "@/theme/Colours";
@@ -49,6 +50,7 @@ export function SettingsScreen(): ReactNode {
 				<SwitchSetting name="plainHtmlWidgets" />
 				<AppText variant="caption">{t("settings:privacy")}</AppText>
 			</Section>
+			<DataSection />
 		</Screen>
 	);
 }
