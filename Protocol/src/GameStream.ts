@@ -1,22 +1,28 @@
-import { LineBuffer } from "./ansi/LineBuffer";
-import { StyledText } from "./ansi/StyledText";
-import { TextScanner } from "./ansi/TextScanner";
+import { ServerText } from "./ansi/ServerText";
+import type { StyledText } from "./ansi/StyledText";
 import { COMMAND, OPTION } from "./constants/Telnet";
-import { decodeGmcp, gmcpFrame } from "./gmcp/GmcpCodec";
-import { GMCP_SUBSCRIPTIONS } from "./gmcp/GmcpSubscriptions";
-import { decodeMsdp } from "./msdp/MsdpDecoder";
+import { gmcpFrame } from "./gmcp/GmcpCodec";
 import { msdpCommandFrame } from "./msdp/MsdpEncoder";
-import { MSDP_SUBSCRIPTIONS } from "./msdp/MsdpSubscriptions";
+import { Charset } from "./options/Charset";
+import { Compression } from "./options/Compression";
+import { Echo } from "./options/Echo";
+import { END_OF_RECORD } from "./options/EndOfRecord";
+import { gmcpProtocol } from "./options/Gmcp";
+import { msdpProtocol } from "./options/Msdp";
+import { ServerStatus } from "./options/ServerStatus";
+import { Subscriptions } from "./options/Subscriptions";
+import { SuppressGoAhead } from "./options/SuppressGoAhead";
+import { TerminalType } from "./options/TerminalType";
+import { WindowSize } from "./options/WindowSize";
 import { commandFrame, escapeData } from "./telnet/Frames";
 import { Negotiator } from "./telnet/Negotiator";
-import { Subscriptions } from "./telnet/Subscriptions";
+import { Outbox } from "./telnet/Outbox";
 import { TelnetParser } from "./telnet/TelnetParser";
-import { charsetFrame, isRequest, terminalTypeFrame, windowSide, windowSizeFrame } from "./telnet/TerminalOptions";
 import type { Encoding } from "./types/Encoding";
 import type { Json } from "./types/Json";
 import type { StreamListener } from "./types/StreamListener";
-import { createDecoder, encodeText } from "./utils/TextCodec";
-import type { Milliseconds } from "./utils/Time";
+import { encodeText } from "./utils/TextCodec";
+import { milliseconds, type Milliseconds } from "./utils/Time";
 
 export interface StreamOptions {
 	encoding: Encoding;
@@ -27,43 +33,44 @@ export interface StreamOptions {
 
 const LINE_BREAKS = /[\r\n]+/g;
 
-/** One connection's parsers and negotiation: bytes in, events out. A new connection makes a new one. */
+/** One connection's parsers and telnet options: bytes in, events out. A new connection makes a new one. */
 export class GameStream {
-	private readonly encoding: Encoding;
+	private readonly outbox: Outbox;
+	private readonly text: ServerText;
 	private readonly telnet: TelnetParser;
 	private readonly negotiator: Negotiator;
-	private readonly lines: LineBuffer;
-	private readonly scanner: TextScanner;
+	private readonly echo: Echo;
+	private readonly goAhead = new SuppressGoAhead();
+	private readonly windowSize: WindowSize;
+	private readonly compression: Compression;
 	private readonly gmcp: Subscriptions;
 	private readonly msdp: Subscriptions;
-	private columns = 0;
-	private rows = 0;
-	private terminalTypeRequests = 0;
 
-	/** The unfinished line as last handed out, and its width then. */
-	private open: StyledText | null = null;
-	private openWidth = 0;
+	/** The clock is read once for each packet, however many negotiations it holds. */
+	private receivedAt = milliseconds(0);
 
-	constructor(options: StreamOptions, private readonly listener: StreamListener) {
-		const write = (bytes: Uint8Array): void => listener.write(bytes);
-		const now = (): Milliseconds => options.now();
-		const decode = createDecoder(options.encoding);
-		this.encoding = options.encoding;
-		this.negotiator = new Negotiator(write);
-		this.gmcp = new Subscriptions(GMCP_SUBSCRIPTIONS, write, now);
-		this.msdp = new Subscriptions(MSDP_SUBSCRIPTIONS, write, now);
-		this.lines = new LineBuffer((clean, opening, links) => {
-			this.open = null;
-			listener.line(new StyledText(clean, opening, links), false);
+	constructor(private readonly options: StreamOptions, private readonly listener: StreamListener) {
+		const outbox = new Outbox(bytes => listener.write(bytes));
+		const now = (): Milliseconds => this.receivedAt;
+		const encoding = (): Encoding => this.text.encoding;
+		this.outbox = outbox;
+		this.text = new ServerText(options.encoding, content => listener.line(content, false));
+		this.echo = new Echo(held => listener.echo(held));
+		this.windowSize = new WindowSize(outbox);
+		this.gmcp = new Subscriptions(gmcpProtocol(message => listener.gmcp(message)), outbox, now);
+		this.msdp = new Subscriptions(msdpProtocol(variables => listener.msdp(variables), encoding), outbox, now);
+		this.compression = new Compression({
+			started: () => this.telnet.stop(),
+			inflated: bytes => this.telnet.receive(bytes),
+			broken: () => listener.broken()
 		});
-		this.scanner = new TextScanner(this.lines);
-		this.telnet = new TelnetParser({
-			data: bytes => this.scanner.write(decode(bytes)),
-			command: code => this.onCommand(code),
-			negotiation: (verb, option) => this.onNegotiation(verb, option),
-			subnegotiation: (option, payload) => this.onSubnegotiation(option, payload),
-			oversized: () => listener.oversized()
-		}, now);
+		this.negotiator = new Negotiator([
+			this.echo, this.goAhead, END_OF_RECORD, this.windowSize, this.compression, this.gmcp, this.msdp,
+			new TerminalType(outbox, encoding),
+			new Charset(outbox, options.encoding, agreed => this.text.setEncoding(agreed)),
+			new ServerStatus(port => listener.securePort(port))
+		], outbox, now);
+		this.telnet = this.createParser(now);
 		this.resize(options.columns, options.rows);
 	}
 
@@ -75,46 +82,51 @@ export class GameStream {
 		return this.negotiator.isEnabled(OPTION.MSDP);
 	}
 
-	receive(bytes: Uint8Array): void {
-		this.telnet.receive(bytes);
-		this.gmcp.sendDueHandshake();
-		this.msdp.sendDueHandshake();
+	/** The server has asked for SGA, which is always refused. */
+	get offeredSuppressGoAhead(): boolean {
+		return this.goAhead.offered;
 	}
 
-	/** The unfinished line, or null if it has no visible text. It is the same object until its text grows. */
+	/**
+	 * Returns how many of the bytes it took. The caller passes the rest again when it is ready for more events,
+	 * so that compressed bytes wait as they came, however large they would grow.
+	 */
+	receive(bytes: Uint8Array): number {
+		this.receivedAt = this.options.now();
+		this.outbox.hold();
+		const taken = this.compression.isActive ? this.compression.read(bytes) : this.telnet.receive(bytes);
+		this.echo.report();
+		this.gmcp.sendDueHandshake();
+		this.msdp.sendDueHandshake();
+		this.outbox.release();
+		return taken;
+	}
+
+	/** The unfinished line, or null if it has no visible text. It is the same object until its visible text changes. */
 	openLine(): StyledText | null {
-		const { width } = this.lines;
-		if (width > 0 && (this.open === null || width !== this.openWidth)) {
-			this.open = new StyledText(this.lines.text, this.lines.opening, this.lines.links);
-			this.openWidth = width;
-		}
-		return this.open;
+		return this.text.openLine();
 	}
 
 	/** Ends the unfinished line without telling the listener. A line break straight after adds no blank line. */
 	finishOpenLine(): StyledText | null {
-		const line = this.openLine();
-		this.open = null;
-		this.lines.cut();
-		this.scanner.dropControlString();
-		return line;
+		return this.text.finishOpenLine();
 	}
 
 	/** Sends exactly one line, whatever the text holds. */
 	sendLine(text: string): void {
-		this.listener.write(escapeData(encodeText(`${text.replace(LINE_BREAKS, " ")}\r\n`, this.encoding)));
+		this.outbox.write(escapeData(encodeText(`${text.replace(LINE_BREAKS, " ")}\r\n`, this.text.encoding)));
 	}
 
 	sendNop(): void {
-		this.listener.write(commandFrame(COMMAND.NOP));
+		this.outbox.write(commandFrame(COMMAND.NOP));
 	}
 
 	sendGmcp(name: string, body: string | null): void {
-		this.listener.write(gmcpFrame(name, body));
+		this.outbox.write(gmcpFrame(name, body));
 	}
 
 	sendMsdp(command: string, value: Json | undefined): void {
-		this.listener.write(msdpCommandFrame(command, value, this.encoding));
+		this.outbox.write(msdpCommandFrame(command, value, this.text.encoding));
 	}
 
 	/** Asks for a package once: now if GMCP is on, and with every handshake. */
@@ -128,73 +140,37 @@ export class GameStream {
 	}
 
 	resize(columns: number, rows: number): void {
-		if (windowSide(columns) !== this.columns || windowSide(rows) !== this.rows) {
-			this.columns = windowSide(columns);
-			this.rows = windowSide(rows);
-			this.sendWindowSize();
-		}
+		this.windowSize.resize(columns, rows);
 	}
 
-	private sendWindowSize(): void {
-		if (this.negotiator.isEnabled(OPTION.NAWS)) {
-			this.listener.write(windowSizeFrame(this.columns, this.rows));
-		}
+	/** Changes of echo are reported before whatever follows them, to keep events in order. */
+	private createParser(now: () => Milliseconds): TelnetParser {
+		const { echo, negotiator, text } = this;
+		return new TelnetParser({
+			data: bytes => {
+				echo.report();
+				text.write(bytes);
+			},
+			command: code => {
+				if (code === COMMAND.GA || code === COMMAND.EOR) {
+					echo.report();
+					this.finishPrompt();
+				}
+			},
+			negotiation: (verb, option) => negotiator.negotiation(verb, option),
+			wants: option => negotiator.wants(option),
+			subnegotiation: (option, payload) => {
+				echo.report();
+				negotiator.subnegotiation(option, payload);
+			},
+			oversized: () => this.listener.oversized()
+		}, now);
 	}
 
-	private onCommand(code: number): void {
-		if (code === COMMAND.GA || code === COMMAND.EOR) {
-			this.scanner.dropSequence();
-			const prompt = this.finishOpenLine();
-			if (prompt) {
-				this.listener.line(prompt, true);
-			}
-		}
-	}
-
-	private onNegotiation(verb: number, option: number): void {
-		const outcome = this.negotiator.answer(verb, option);
-		if (outcome === "none") {
-			return;
-		}
-		if (option === OPTION.GMCP || option === OPTION.MSDP) {
-			const subscriptions = option === OPTION.GMCP ? this.gmcp : this.msdp;
-			if (outcome !== "disabled") {
-				subscriptions.offered();
-			}
-			else if (!this.negotiator.isEnabled(option)) {
-				subscriptions.withdrawn();
-			}
-		}
-		else if (option === OPTION.ECHO && outcome !== "repeated") {
-			this.listener.echo(outcome === "enabled");
-		}
-		else if (option === OPTION.NAWS && outcome === "enabled") {
-			this.sendWindowSize();
-		}
-		else if (option === OPTION.TTYPE && outcome === "enabled") {
-			this.terminalTypeRequests = 0;
-		}
-	}
-
-	/** Data is taken even if its option was never negotiated, as some servers skip that. */
-	private onSubnegotiation(option: number, payload: Uint8Array): void {
-		if (option === OPTION.GMCP) {
-			const message = decodeGmcp(payload);
-			if (message) {
-				this.listener.gmcp(message);
-			}
-		}
-		else if (option === OPTION.MSDP) {
-			const variables = decodeMsdp(payload, this.encoding);
-			if (variables.size > 0) {
-				this.listener.msdp(variables);
-			}
-		}
-		else if (option === OPTION.TTYPE && isRequest(payload)) {
-			this.listener.write(terminalTypeFrame(this.terminalTypeRequests++, this.encoding));
-		}
-		else if (option === OPTION.CHARSET && isRequest(payload)) {
-			this.listener.write(charsetFrame(payload, this.encoding));
+	private finishPrompt(): void {
+		const prompt = this.text.finishPrompt();
+		if (prompt) {
+			this.listener.line(prompt, true);
 		}
 	}
 }

@@ -1,4 +1,4 @@
-import { MAX_LINE_LENGTH, MAX_LINKS_PER_LINE } from "../constants/Limits";
+import { MAX_EDITED_LENGTH, MAX_LINE_LENGTH, MAX_LINKS_PER_LINE } from "../constants/Limits";
 import type { Link } from "../types/Span";
 import { NO_LINKS, type LinkRange } from "./Links";
 import { ESC, withoutSgr } from "./Sgr";
@@ -9,18 +9,39 @@ type LineSink = (clean: string, opening: string, links: readonly LinkRange[]) =>
 
 export const TAB_STOP = " ".repeat(8);
 
+const isLowSurrogate = (code: number): boolean => code >= 0xdc00 && code <= 0xdfff;
+
 /** The last place at or before `limit` that is inside neither a sequence nor a surrogate pair. */
 function safeCut(clean: string, limit: number): number {
 	const sequence = clean.lastIndexOf(ESC, limit);
 	if (sequence !== -1 && clean.indexOf("m", sequence) >= limit) {
 		return sequence;
 	}
-	const code = clean.charCodeAt(limit);
-	return limit > 0 && code >= 0xdc00 && code <= 0xdfff ? limit - 1 : limit;
+	return limit > 0 && isLowSurrogate(clean.charCodeAt(limit)) ? limit - 1 : limit;
+}
+
+/** Takes visible characters off the end, and keeps the sequences among them, which later text depends on. */
+function dropLast(clean: string, count: number): string {
+	let end = clean.length;
+	let left = count;
+	let sequences = "";
+	for (;;) {
+		const sequence = clean.lastIndexOf(ESC, end - 1);
+		const textStart = sequence === -1 ? 0 : clean.indexOf("m", sequence) + 1;
+		if (left <= end - textStart) {
+			return clean.slice(0, safeCut(clean, end - left)) + sequences;
+		}
+		left -= end - textStart;
+		sequences = clean.slice(sequence, textStart) + sequences;
+		end = sequence;
+	}
 }
 
 /** Gathers clean text into lines of a bounded length. */
 export class LineBuffer {
+	/** Changes whenever the unfinished line's visible text does. */
+	revision = 0;
+
 	private readonly styles = new StyleTracker();
 	private clean = "";
 	private column = 0;
@@ -92,9 +113,39 @@ export class LineBuffer {
 		}
 	}
 
+	/** The line so far held only hidden markup, so its break should add no blank line. */
+	skipIfBlank(): void {
+		this.awaitsBreak ||= this.column === 0;
+	}
+
+	/** Keeps only this many visible characters of the unfinished line. */
+	truncate(width: number): void {
+		const { clean, closedLinks, openLink } = this;
+		if (width >= this.column || (width > 0 && clean.length > MAX_EDITED_LENGTH)) {
+			return;
+		}
+		if (width === 0) {
+			this.styles.advance(clean);
+			this.clean = "";
+			this.column = 0;
+		}
+		else {
+			this.clean = dropLast(clean, this.column - width);
+			this.column -= clean.length - this.clean.length;
+		}
+		const { column } = this;
+		if (column < (closedLinks.at(-1)?.end ?? 0)) {
+			this.closedLinks = closedLinks.filter(({ start }) => start < column).map(range => ({ ...range, end: Math.min(range.end, column) }));
+		}
+		this.openLink = openLink && { ...openLink, start: Math.min(openLink.start, column) };
+		this.revision++;
+	}
+
 	private add(clean: string): void {
+		const { length } = withoutSgr(clean);
 		this.clean += clean;
-		this.column += withoutSgr(clean).length;
+		this.column += length;
+		this.revision += length > 0 ? 1 : 0;
 	}
 
 	private flush(deliver: boolean): void {
@@ -102,6 +153,7 @@ export class LineBuffer {
 		const opening = this.styles.advance(clean);
 		this.clean = "";
 		this.column = 0;
+		this.revision++;
 		this.closedLinks = NO_LINKS;
 		this.openLink = null;
 		this.awaitsBreak = false;

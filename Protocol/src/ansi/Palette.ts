@@ -1,3 +1,4 @@
+import { readableOn, toHex } from "./Contrast";
 import { RGB, type Style } from "./Style";
 
 /** The 16 named colours as text: each has a contrast of 4.5 or more on a near-black ground. */
@@ -13,6 +14,7 @@ const GROUND_COLOURS = [
 ];
 
 const BLACK = 0;
+const WHITE = 7;
 const BRIGHT = 8;
 const CUBE_START = 16;
 const CUBE_LEVELS = [0, 95, 135, 175, 215, 255];
@@ -20,8 +22,6 @@ const GREYS_START = 232;
 
 /** Grounds on which the deep colours read better than the light ones. */
 const LIGHT_GROUNDS = new Set([7, 10, 11, 14, 15].map(index => GROUND_COLOURS[index]));
-
-const toHex = (channels: number[]): string => `#${channels.map(channel => channel.toString(16).padStart(2, "0")).join("")}`;
 
 function indexedColour(index: number, named: readonly string[]): string {
 	if (index < CUBE_START) {
@@ -43,14 +43,33 @@ function resolve(parameters: string, named: readonly string[], brighten: boolean
 	return values[1] === RGB ? toHex(values.slice(2)) : indexedColour(values[2]!, named);
 }
 
-/** A style's colours as `#rrggbb`. */
-export function coloursOf(style: Style): Pick<Style, "fg" | "bg"> {
-	const bg = style.bg === null ? null : resolve(style.bg, GROUND_COLOURS, false);
-	if (style.fg === null) {
-		return { fg: null, bg };
+/** Whether the server chose the very colour, and did not leave its shade to this palette. */
+function isExact(parameters: string | null): boolean {
+	const [, mode, index] = parameters?.split(";").map(Number) ?? [];
+	return mode === RGB || (index ?? 0) >= CUBE_START;
+}
+
+function textColourOn(ground: string, { fg, bold }: Style): string | null {
+	const isLight = LIGHT_GROUNDS.has(ground);
+	if (fg === null) {
+		return isLight ? GROUND_COLOURS[BLACK]! : null;
 	}
-	const fg = resolve(style.fg, bg !== null && LIGHT_GROUNDS.has(bg) ? GROUND_COLOURS : TEXT_COLOURS, style.bold);
+	const colour = resolve(fg, isLight ? GROUND_COLOURS : TEXT_COLOURS, bold);
 	// Black text is lifted to grey only where it would vanish.
-	const staysBlack = fg === TEXT_COLOURS[BLACK] && !style.fg.startsWith("38;2") && bg !== null && bg !== GROUND_COLOURS[BLACK];
-	return { fg: staysBlack ? GROUND_COLOURS[BLACK]! : fg, bg };
+	return colour === TEXT_COLOURS[BLACK] && !isExact(fg) && ground !== GROUND_COLOURS[BLACK] ? GROUND_COLOURS[BLACK]! : colour;
+}
+
+/** A style's colours as `#rrggbb`. Text on a coloured ground is made readable, unless the server chose both colours exactly. */
+export function coloursOf(style: Style): Pick<Style, "fg" | "bg"> {
+	if (style.bg === null) {
+		return { fg: style.fg === null ? null : resolve(style.fg, TEXT_COLOURS, style.bold), bg: null };
+	}
+	const bg = resolve(style.bg, GROUND_COLOURS, false);
+	const fg = textColourOn(bg, style);
+	if (isExact(style.fg) && isExact(style.bg)) {
+		return { fg, bg };
+	}
+	const shown = fg ?? TEXT_COLOURS[WHITE]!;
+	const readable = readableOn(bg, shown);
+	return { fg: readable === shown ? fg : readable, bg };
 }

@@ -69,6 +69,21 @@ export function highlight(content: StyledText, start: number, end: number, colou
 	}));
 }
 
+/** Takes out each match of a global pattern. A line with none is returned as it is. */
+export function remove(content: StyledText, pattern: RegExp): StyledText {
+	const text = content.text();
+	if (text.search(pattern) === -1) {
+		return content;
+	}
+	// Clean text holds no NUL, so it can stand in for each removed character and keep the offsets.
+	const marked = text.replace(pattern, found => "\0".repeat(found.length));
+	let end = 0;
+	return fromRuns(content.runs().map(run => {
+		end += run.text.length;
+		return { ...run, text: marked.slice(end - run.text.length, end).replace(/\0+/g, "") };
+	}));
+}
+
 /** The text between two offsets of `text()`, with its styles and links. */
 export function slice(content: StyledText, start: number, end: number): StyledText {
 	let offset = 0;

@@ -1,7 +1,10 @@
+import { Cursor } from "./Cursor";
 import type { LineBuffer } from "./LineBuffer";
 import { HYPERLINK_START, MAX_HYPERLINK_LENGTH, readHyperlink } from "./Links";
+import { MxpFilter } from "./MxpFilter";
 
 const NUL = 0;
+const BACKSPACE = 8;
 const TAB = 9;
 const LF = 10;
 const CR = 13;
@@ -15,6 +18,8 @@ const CLEAN_RUN = /[ -~\xa0-\uffff]*(?:\x1b\[[0-;]{0,128}m[ -~\xa0-\uffff]*){0,2
 
 /** Any escape sequence, less its last character: a control sequence, a control string such as a title, or a short one. */
 const SEQUENCE_BODY = /\x1b(?:\[[ -?]*|[\]PX^_][^\x00\x07\n\x18\x1a\x1b\x9c]*|[ -/]*)/y;
+const NUMERIC_SEQUENCE = /^\x1b\[[\d;]{0,32}$/;
+const SGR_OR_TEXT = /\x1b[^m]*m|[^\x1b]+/g;
 const CONTROL_STRING = /^\x1b[\]PX^_]/;
 
 /** Longer than any sequence that is read, so the rest of an unfinished sequence can be forgotten. */
@@ -23,13 +28,18 @@ const MAX_HELD_LENGTH = MAX_HYPERLINK_LENGTH;
 /** The line-end characters just read. */
 type Ending = "none" | "cr" | "lf" | "lf cr" | "cr nul";
 
-/** Splits a stream of decoded text into clean text and line breaks. Other sequences and controls vanish. */
+/** Splits a stream of decoded text into clean text and line breaks, following the cursor. Other sequences and controls vanish. */
 export class TextScanner {
+	private readonly cursor: Cursor;
+	private readonly mxp = new MxpFilter();
+
 	/** The start of a sequence that the last text left unfinished. */
 	private held = "";
 	private ending: Ending = "none";
 
-	constructor(private readonly lines: LineBuffer) {}
+	constructor(private readonly lines: LineBuffer) {
+		this.cursor = new Cursor(lines);
+	}
 
 	write(decoded: string): void {
 		const text = this.held + decoded;
@@ -44,21 +54,26 @@ export class TextScanner {
 		}
 	}
 
-	/** Forgets an unfinished sequence. */
+	/** Forgets an unfinished sequence, and shows an unfinished tag as the text that it was. */
 	dropSequence(): void {
 		this.held = "";
+		this.print(this.mxp.release());
 	}
 
 	/** Forgets an unfinished control string, which would swallow whatever text comes next. */
 	dropControlString(): void {
 		if (CONTROL_STRING.test(this.held)) {
-			this.dropSequence();
+			this.held = "";
 		}
 	}
 
 	/** Takes the usual line ends along with the run, to save a match for each. */
 	private readRun(text: string, start: number, end: number): number {
 		const clean = text.slice(start, end);
+		if (this.cursor.moved || this.mxp.isOn || this.mxp.hidTag) {
+			this.readSlowly(clean);
+			return end;
+		}
 		const first = end < text.length ? text.charCodeAt(end) : NUL;
 		const second = end + 1 < text.length ? text.charCodeAt(end + 1) : NUL;
 		if (first === LF) {
@@ -75,36 +90,72 @@ export class TextScanner {
 		return end;
 	}
 
+	/** For a run that may hold tags or follow a move. */
+	private readSlowly(clean: string): void {
+		this.ending = "none";
+		for (const piece of clean.match(SGR_OR_TEXT)!) {
+			if (piece.charCodeAt(0) === ESCAPE) {
+				this.lines.append(piece);
+			}
+			else {
+				this.print(this.mxp.filter(piece));
+			}
+		}
+	}
+
+	private print(text: string): void {
+		if (text !== "") {
+			this.cursor.settle();
+			this.lines.append(text);
+		}
+	}
+
+	private endLine(): void {
+		this.print(this.mxp.release());
+		if (this.mxp.hidTag) {
+			this.lines.skipIfBlank();
+		}
+		this.mxp.endLine();
+		this.lines.endLine("");
+		this.cursor.settle();
+	}
+
 	private readControl(text: string, position: number): number {
 		const before = this.ending;
 		this.ending = "none";
 		switch (text.charCodeAt(position)) {
 			case ESCAPE:
-				return this.skipSequence(text, position);
+				return this.readSequence(text, position);
+			case BACKSPACE:
+				this.cursor.backspace();
+				break;
 			case TAB:
+				this.cursor.settle();
 				this.lines.appendTab();
 				break;
 			case CR:
 				this.ending = before === "lf" ? "lf cr" : "cr";
+				this.print(this.mxp.release());
+				this.cursor.moveTo(0);
 				break;
 			case NUL:
 				if (before === "cr") {
 					this.ending = "cr nul";
-					this.lines.endLine("");
+					this.endLine();
 				}
 				break;
 			case LF:
 				// CR NUL LF is one break, from a server that escapes every CR.
 				if (before !== "cr nul") {
 					this.ending = before === "cr" ? "none" : "lf";
-					this.lines.endLine("");
+					this.endLine();
 				}
 				break;
 		}
 		return position + 1;
 	}
 
-	private skipSequence(text: string, start: number): number {
+	private readSequence(text: string, start: number): number {
 		SEQUENCE_BODY.lastIndex = start;
 		SEQUENCE_BODY.test(text);
 		const end = SEQUENCE_BODY.lastIndex;
@@ -112,10 +163,24 @@ export class TextScanner {
 			this.held = text.slice(start, start + MAX_HELD_LENGTH);
 			return end;
 		}
-		if (text.startsWith(HYPERLINK_START, start)) {
-			this.lines.setLink(readHyperlink(text.slice(start, end)));
-		}
 		const last = text[end]!;
+		this.obey(text.slice(start, end), last);
 		return last >= "0" && last <= "~" ? end + 1 : end;
+	}
+
+	private obey(body: string, last: string): void {
+		if (body.startsWith(HYPERLINK_START)) {
+			this.lines.setLink(readHyperlink(body));
+		}
+		else if (NUMERIC_SEQUENCE.test(body)) {
+			const numbers = body.slice(2).split(";").map(Number);
+			if (last === "z") {
+				this.print(this.mxp.release());
+				this.mxp.setMode(numbers[0]!);
+			}
+			else {
+				this.cursor.follow(last, numbers);
+			}
+		}
 	}
 }

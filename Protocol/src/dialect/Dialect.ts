@@ -1,7 +1,8 @@
 import type { ChatReport, GameMessage, RoomReport, Vitals } from "../types/GameData";
 import { isJsonObject, type Json } from "../types/Json";
 import { readChat } from "./Chat";
-import { fieldsOf } from "./Fields";
+import { fieldsOf, type Fields } from "./Fields";
+import { FlatRooms } from "./FlatRooms";
 import { MSDP_ROOM, readRoom } from "./Rooms";
 import { VitalsTracker } from "./VitalsTracker";
 
@@ -25,6 +26,9 @@ const GMCP_TOPICS: ReadonlyMap<string, keyof GameFacts> = new Map([
 export class Dialect {
 	private readonly vitals = new VitalsTracker();
 
+	/** Null once the game has sent a whole room, which says more. */
+	private flatRooms: FlatRooms | null = new FlatRooms();
+
 	readGmcp({ name, data }: GameMessage): GameFacts {
 		const topic = GMCP_TOPICS.get(name.toLowerCase());
 		if (!topic || !isJsonObject(data)) {
@@ -35,7 +39,7 @@ export class Dialect {
 			case "vitals":
 				return { vitals: this.vitals.readGmcp(fields) };
 			case "room":
-				return { room: readRoom(fields) };
+				return { room: this.readWholeRoom(fields) };
 			case "chat":
 				return { chat: readChat(fields) };
 		}
@@ -43,6 +47,14 @@ export class Dialect {
 
 	readMsdp(variables: ReadonlyMap<string, Json>): GameFacts {
 		const room = variables.get(MSDP_ROOM);
-		return { vitals: this.vitals.readMsdp(variables), room: isJsonObject(room) ? readRoom(fieldsOf(room)) : undefined };
+		return { vitals: this.vitals.readMsdp(variables), room: isJsonObject(room) ? this.readWholeRoom(fieldsOf(room)) : this.flatRooms?.read(variables) };
+	}
+
+	private readWholeRoom(fields: Fields): RoomReport {
+		const room = readRoom(fields);
+		if (room.id !== null) {
+			this.flatRooms = null;
+		}
+		return room;
 	}
 }

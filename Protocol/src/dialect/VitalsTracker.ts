@@ -10,25 +10,33 @@ export const MSDP_VITALS: ReadonlyMap<string, VitalName> = new Map([
 	["MOVEMENT", "moves"], ["MOVEMENT_MAX", "maxmoves"]
 ]);
 
-const GMCP_VITALS: ReadonlyMap<string, VitalName> = new Map([
-	// Aardwolf, CoffeeMud and MUME
-	["hp", "hp"], ["maxhp", "maxhp"], ["mana", "mana"], ["maxmana", "maxmana"], ["moves", "moves"], ["maxmoves", "maxmoves"],
-	// Iron Realms
-	["mp", "mana"], ["maxmp", "maxmana"], ["ep", "moves"], ["maxep", "maxmoves"],
-	// GoMud
-	["hp_max", "maxhp"], ["sp", "mana"], ["sp_max", "maxmana"]
+type Pool = "hp" | "mana" | "moves";
+
+/** The names that games give to each pool. */
+const POOLS: ReadonlyMap<string, Pool> = new Map([
+	["hp", "hp"], ["mana", "mana"], ["mp", "mana"], ["sp", "mana"], ["moves", "moves"], ["mv", "moves"], ["ep", "moves"]
 ]);
 
-/** Keys that mean something else, or nothing, in a game that also sends one of `beside`. */
-const OTHER_MEANINGS: ReadonlyMap<string, { beside: string[]; vital: VitalName | null }> = new Map([
-	["mp", { beside: ["mana", "maxmana"], vital: "moves" }],
-	["maxmp", { beside: ["mana", "maxmana"], vital: "maxmoves" }],
-	["sp", { beside: ["mana", "maxmana", "mp", "maxmp"], vital: null }],
-	["sp_max", { beside: ["mana", "maxmana", "mp", "maxmp"], vital: null }]
-]);
+/** Names that mean something else, or nothing, in a game that also sends one of `beside`. */
+const OTHER_MEANINGS: readonly { name: string; beside: string[]; pool: Pool | null }[] = [
+	{ name: "mp", beside: ["mana"], pool: "moves" },
+	{ name: "sp", beside: ["mana", "mp"], pool: null },
+	{ name: "ep", beside: ["moves", "mv"], pool: null }
+];
 
-/** GoMud leaves a zero out, and is known by the names of its maximums. */
+const GMCP_VITALS: ReadonlyMap<string, { name: string; isMaximum: boolean }> = new Map([...POOLS.keys()].flatMap(name =>
+	[name, `max${name}`, `max_${name}`, `${name}_max`].map(key => [key, { name, isMaximum: key !== name }] as const)));
+
+/** GoMud leaves a zero out. It is known by the names of its maximums, and no other pool. */
 const ZERO_WHEN_ABSENT = [{ key: "hp", maximum: "hp_max" }, { key: "sp", maximum: "sp_max" }];
+const GOMUD_KEYS = ZERO_WHEN_ABSENT.flatMap(({ key, maximum }) => [key, maximum]);
+
+function gmcpVital(key: string, namesInUse: readonly (string | undefined)[]): VitalName | null {
+	const { name, isMaximum } = GMCP_VITALS.get(key)!;
+	const other = OTHER_MEANINGS.find(meaning => meaning.name === name && meaning.beside.some(rival => namesInUse.includes(rival)));
+	const pool = other ? other.pool : POOLS.get(name)!;
+	return pool && isMaximum ? `max${pool}` : pool;
+}
 
 /** Merges a connection's vitals. Each read gives all that are known, or undefined if the message had none. */
 export class VitalsTracker {
@@ -36,7 +44,8 @@ export class VitalsTracker {
 	private readonly reported = new Map<string, number>();
 
 	readGmcp(fields: Fields): Vitals | undefined {
-		const omitsZeros = ZERO_WHEN_ABSENT.some(({ maximum }) => fields.has(maximum));
+		const omitsZeros = ZERO_WHEN_ABSENT.some(({ maximum }) => fields.has(maximum))
+			&& [...GMCP_VITALS.keys()].every(key => GOMUD_KEYS.includes(key) || !(fields.has(key) || this.reported.has(key)));
 		if (!omitsZeros) {
 			return this.read(fields, GMCP_VITALS);
 		}
@@ -48,7 +57,7 @@ export class VitalsTracker {
 		return this.read(variables, MSDP_VITALS);
 	}
 
-	private read(values: ReadonlyMap<string, Json>, table: ReadonlyMap<string, VitalName>): Vitals | undefined {
+	private read(values: ReadonlyMap<string, Json>, table: ReadonlyMap<string, unknown>): Vitals | undefined {
 		let found = false;
 		for (const key of table.keys()) {
 			const value = toNumber(values.get(key));
@@ -63,9 +72,9 @@ export class VitalsTracker {
 
 	private known(): Vitals {
 		const vitals: Vitals = {};
+		const names = Array.from(this.reported.keys(), key => GMCP_VITALS.get(key)?.name);
 		this.reported.forEach((value, key) => {
-			const other = OTHER_MEANINGS.get(key);
-			const vital = other?.beside.some(name => this.reported.has(name)) ? other.vital : GMCP_VITALS.get(key) ?? MSDP_VITALS.get(key);
+			const vital = MSDP_VITALS.get(key) ?? gmcpVital(key, names);
 			if (vital) {
 				vitals[vital] = value;
 			}

@@ -1,20 +1,31 @@
 import { MAX_NESTING } from "../constants/Limits";
 import { OPTION } from "../constants/Telnet";
-import { subnegotiationFrame } from "../telnet/Frames";
+import { textFrame } from "../telnet/Frames";
 import type { GameMessage } from "../types/GameData";
 import type { Json } from "../types/Json";
-import { decodeText, encodeText } from "../utils/TextCodec";
+import { decodeText } from "../utils/TextCodec";
 import { valuesOf } from "../utils/Untrusted";
 
 const NAME_END = /[\s{["]|$/;
+const CONTROL = /[\x00-\x1f]/;
+const STRING_SYNTAX = /\\[^]|["\x00-\x1f]/g;
 
 function nestsWithin(value: Json, levels: number): boolean {
 	return typeof value !== "object" || value === null || (levels > 0 && valuesOf(value).every(child => nestsWithin(child, levels - 1)));
 }
 
+/** Some games leave colour codes and line breaks unescaped inside strings, which JSON forbids. */
+function escapeControls(body: string): string {
+	let inString = false;
+	return body.replace(STRING_SYNTAX, found => {
+		inString = found === "\"" ? !inString : inString;
+		return inString && CONTROL.test(found) ? JSON.stringify(found).slice(1, -1) : found;
+	});
+}
+
 function parseBody(body: string): Json {
 	try {
-		const value = JSON.parse(body) as Json;
+		const value = JSON.parse(CONTROL.test(body) ? escapeControls(body) : body) as Json;
 		return nestsWithin(value, MAX_NESTING) ? value : body;
 	}
 	catch {
@@ -32,5 +43,5 @@ export function decodeGmcp(payload: Uint8Array): GameMessage | null {
 
 /** The same in both directions. */
 export function gmcpFrame(name: string, body: string | null): Uint8Array {
-	return subnegotiationFrame(OPTION.GMCP, encodeText(body === null ? name : `${name} ${body}`, "utf-8"));
+	return textFrame(OPTION.GMCP, body === null ? name : `${name} ${body}`);
 }

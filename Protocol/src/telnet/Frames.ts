@@ -1,4 +1,5 @@
 import { COMMAND } from "../constants/Telnet";
+import { encodeText } from "../utils/TextCodec";
 
 const { IAC, SB, SE } = COMMAND;
 
@@ -19,4 +20,8 @@ export function subnegotiationFrame(option: number, payload: Uint8Array): Uint8A
 	frame.set(data, 3);
 	frame.set([IAC, SE], data.length + 3);
 	return frame;
+}
+
+export function textFrame(option: number, text: string): Uint8Array {
+	return subnegotiationFrame(option, encodeText(text, "utf-8"));
 }

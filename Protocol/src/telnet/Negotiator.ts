@@ -1,55 +1,82 @@
-import { COMMAND, OPTION } from "../constants/Telnet";
-import { commandFrame } from "./Frames";
+import { MAX_SETUP_REQUESTS, SETUP_REQUEST_INTERVAL } from "../constants/Limits";
+import { COMMAND } from "../constants/Telnet";
+import type { Milliseconds } from "../utils/Time";
+import type { OptionHandler, Outcome } from "./OptionHandler";
+import type { Outbox } from "./Outbox";
 
 const { WILL, WONT, DO, DONT } = COMMAND;
+const OPTION_COUNT = 256;
 
-interface Side {
-	readonly supported: readonly number[];
-	readonly agree: number;
-	readonly refuse: number;
-	readonly enabled: Set<number>;
-}
-
-/** What a negotiation did to its option. "repeated" is an offer of one that is already on. */
-export type Outcome = "enabled" | "disabled" | "repeated" | "none";
+const SERVER = 1;
+const CLIENT = 2;
+const SIDE_BITS = { neither: 0, server: SERVER, client: CLIENT, both: SERVER | CLIENT };
 
 /**
- * Answers negotiations by RFC 1143: a state already held is never acknowledged, so no loop can start.
+ * Answers negotiations by RFC 1143, and passes each option's news to its handler.
+ * A state already held is never acknowledged, so no loop can start.
  * The client makes no request of its own, which leaves each side of an option just two states.
  */
 export class Negotiator {
-	private readonly server: Side = {
-		supported: [OPTION.GMCP, OPTION.MSDP, OPTION.ECHO, OPTION.EOR, OPTION.CHARSET], agree: DO, refuse: DONT, enabled: new Set()
-	};
+	private readonly handlers = new Array<OptionHandler | null>(OPTION_COUNT).fill(null);
 
-	private readonly client: Side = {
-		supported: [OPTION.GMCP, OPTION.MSDP, OPTION.TTYPE, OPTION.NAWS, OPTION.EOR, OPTION.CHARSET], agree: WILL, refuse: WONT, enabled: new Set()
-	};
+	/** The sides that may have each option on, and those that do. */
+	private readonly allowed = new Uint8Array(OPTION_COUNT);
+	private readonly enabled = new Uint8Array(OPTION_COUNT);
 
-	constructor(private readonly write: (bytes: Uint8Array) => void) {}
+	private rationLeft = 0;
+	private nextRation = -Infinity;
 
-	isEnabled(option: number): boolean {
-		return this.server.enabled.has(option) || this.client.enabled.has(option);
+	constructor(handlers: readonly OptionHandler[], private readonly outbox: Outbox, private readonly now: () => Milliseconds) {
+		for (const handler of handlers) {
+			this.handlers[handler.code] = handler;
+			this.allowed[handler.code] = SIDE_BITS[handler.sides];
+		}
 	}
 
-	answer(verb: number, option: number): Outcome {
-		const side = verb === WILL || verb === WONT ? this.server : this.client;
-		if (verb === WONT || verb === DONT) {
-			if (!side.enabled.delete(option)) {
-				return "none";
-			}
-			this.write(commandFrame(side.refuse, option));
-			return "disabled";
+	isEnabled(option: number): boolean {
+		return this.enabled[option] !== 0;
+	}
+
+	negotiation(verb: number, option: number): void {
+		const outcome = this.answer(verb, option);
+		if (outcome !== null) {
+			this.handlers[option]?.negotiated?.(outcome, this.enabled[option] !== 0);
 		}
-		if (side.enabled.has(option)) {
-			return "repeated";
+	}
+
+	/** Whether a subnegotiation that has just come should be read. Each rationed one uses up its share. */
+	wants(option: number): boolean {
+		const handler = this.handlers[option];
+		if (!handler?.rationed) {
+			return handler?.subnegotiation !== undefined;
 		}
-		if (!side.supported.includes(option)) {
-			this.write(commandFrame(side.refuse, option));
-			return "none";
+		if (this.now() >= this.nextRation) {
+			this.nextRation = this.now() + SETUP_REQUEST_INTERVAL;
+			this.rationLeft = MAX_SETUP_REQUESTS;
 		}
-		side.enabled.add(option);
-		this.write(commandFrame(side.agree, option));
-		return "enabled";
+		return this.rationLeft-- > 0;
+	}
+
+	subnegotiation(option: number, payload: Uint8Array): void {
+		this.handlers[option]?.subnegotiation?.(payload);
+	}
+
+	private answer(verb: number, option: number): Outcome | null {
+		const side = verb === WILL || verb === WONT ? SERVER : CLIENT;
+		const wanted = verb === WILL || verb === DO;
+		if (wanted === ((this.enabled[option]! & side) !== 0)) {
+			return wanted ? "repeated" : null;
+		}
+		if (wanted && (this.allowed[option]! & side) !== 0) {
+			this.enabled[option]! |= side;
+			this.outbox.negotiate(side === SERVER ? DO : WILL, option);
+			return "enabled";
+		}
+		this.enabled[option]! &= ~side;
+		this.outbox.negotiate(side === SERVER ? DONT : WONT, option);
+		if (wanted) {
+			return side === SERVER ? "declined" : null;
+		}
+		return "disabled";
 	}
 }

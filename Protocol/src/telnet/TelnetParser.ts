@@ -1,10 +1,13 @@
-import { FULL_PACKET_BYTES, SUBNEGOTIATION_PATIENCE } from "../constants/Limits";
+import { FULL_PACKET_BYTES, MAX_SUBNEGOTIATION_BYTES, SUBNEGOTIATION_PATIENCE } from "../constants/Limits";
 import { COMMAND } from "../constants/Telnet";
 import type { Milliseconds } from "../utils/Time";
 import { PayloadBuffer } from "./PayloadBuffer";
 
 const { IAC, SB, SE, WILL, DONT } = COMMAND;
 const LINE_FEED = 10;
+
+/** Up to this many bytes, a loop finds a byte sooner than a call to `indexOf`. */
+const SHORT_SEARCH = 16;
 
 /** The bytes handed to a listener are valid only during the call. */
 export interface TelnetListener {
@@ -13,11 +16,24 @@ export interface TelnetListener {
 
 	/** `verb` is WILL, WONT, DO or DONT. */
 	negotiation(verb: number, option: number): void;
+
+	/** Asked once for each finished subnegotiation, so that one which nobody reads costs little. Without it, all are wanted. */
+	wants?(option: number): boolean;
 	subnegotiation(option: number, payload: Uint8Array): void;
 	oversized(): void;
 }
 
 type State = "data" | "command" | "option" | "payload option" | "payload" | "payload command";
+
+function nextMark(bytes: Uint8Array, start: number): number {
+	const end = Math.min(start + SHORT_SEARCH, bytes.length);
+	for (let index = start; index < end; index++) {
+		if (bytes[index] === IAC) {
+			return index;
+		}
+	}
+	return bytes.indexOf(IAC, end);
+}
 
 /** Telnet's framing, for either end of a connection. Its state survives any packet boundary. */
 export class TelnetParser {
@@ -26,37 +42,71 @@ export class TelnetParser {
 	private verb = 0;
 	private option = 0;
 	private payloadDeadline = 0;
+	private stopped = false;
 
 	constructor(private readonly listener: TelnetListener, private readonly now: () => Milliseconds) {}
 
-	receive(bytes: Uint8Array): void {
+	/** Returns how many of the bytes it read, which is all of them unless the listener called `stop`. */
+	receive(bytes: Uint8Array): number {
 		if (this.state === "payload" && this.now() > this.payloadDeadline && !this.endsPayload(bytes)) {
 			this.abandonPayload();
 		}
+		this.stopped = false;
 		let position = 0;
-		while (position < bytes.length) {
-			if (this.state === "data" || this.state === "payload") {
+		while (position < bytes.length && !this.stopped) {
+			if (this.state === "data" && bytes[position] === IAC) {
+				position = this.readWholeCommand(bytes, position);
+			}
+			else if (this.state === "data" || this.state === "payload") {
 				position = this.readRun(bytes, position);
 			}
 			else {
 				this.readCode(bytes[position++]!);
 			}
 		}
+		return position;
+	}
+
+	/** Makes `receive` return once the listener does, because the bytes that follow are not telnet's. */
+	stop(): void {
+		this.stopped = true;
+	}
+
+	/** Most commands lie whole in one packet, and are read here at once. The others go through the states, a byte at a time. */
+	private readWholeCommand(bytes: Uint8Array, start: number): number {
+		const code = start + 2 < bytes.length ? bytes[start + 1]! : IAC;
+		if (code >= WILL && code <= DONT) {
+			this.listener.negotiation(code, bytes[start + 2]!);
+			return start + 3;
+		}
+		const end = code === SB ? nextMark(bytes, start + 2) : -1;
+		if (end > start + 2 && bytes[end + 1] === SE && end - start <= MAX_SUBNEGOTIATION_BYTES) {
+			const option = bytes[start + 2]!;
+			if (this.wants(option)) {
+				this.listener.subnegotiation(option, bytes.subarray(start + 3, end));
+			}
+			return end + 2;
+		}
+		this.state = "command";
+		return start + 1;
+	}
+
+	private wants(option: number): boolean {
+		return this.listener.wants?.(option) ?? true;
 	}
 
 	private readRun(bytes: Uint8Array, start: number): number {
 		const mark = bytes.indexOf(IAC, start);
 		const end = mark === -1 ? bytes.length : mark;
-		const inPayload = this.state === "payload";
-		if (mark !== -1) {
-			this.state = inPayload ? "payload command" : "command";
-		}
-		if (inPayload) {
-			this.addToPayload(bytes.subarray(start, end));
-		}
-		else if (end > start) {
+		if (this.state === "data") {
 			this.listener.data(bytes.subarray(start, end));
+			return end;
 		}
+		this.addToPayload(bytes.subarray(start, end));
+		if (mark === -1) {
+			return end;
+		}
+		this.state = "payload command";
 		return end + 1;
 	}
 
@@ -106,7 +156,7 @@ export class TelnetParser {
 		else if (code === SE) {
 			this.state = "data";
 			const payload = this.payload.take();
-			if (payload) {
+			if (payload && this.wants(this.option)) {
 				this.listener.subnegotiation(this.option, payload);
 			}
 		}

@@ -20,4 +20,10 @@ export interface StreamListener {
 
 	/** A subnegotiation was over the size limit, and was dropped whole. */
 	oversized(): void;
+
+	/** The server named its TLS port by MSSP. */
+	securePort(port: number): void;
+
+	/** The compressed stream is corrupt, so nothing more can be read from this connection. */
+	broken(): void;
 }

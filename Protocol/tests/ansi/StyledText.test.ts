@@ -5,7 +5,7 @@ import { StyledText } from "../../src/ansi/StyledText";
 const lastSpan = ansi => StyledText.parse(ansi).at(-1).spans().at(-1);
 
 function luminance(hex) {
-	const [red, green, blue] = hex.match(/\w\w/g).map(pair => ((parseInt(pair, 16) / 255 + 0.055) / 1.055) ** 2.4);
+	const [red, green, blue] = hex.match(/\w\w/g).map(pair => parseInt(pair, 16) / 255).map(level => level <= 0.04045 ? level / 12.92 : ((level + 0.055) / 1.055) ** 2.4);
 	return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
 }
 
@@ -34,6 +34,19 @@ describe("styles", () => {
 		for (let index = 0; index < 16; index++) {
 			expect((luminance(lastSpan(`\x1b[38;5;${index}mx`).fg) + 0.05) / (luminance("#161616") + 0.05)).toBeGreaterThan(4.5);
 		}
+	});
+
+	it("gives every named colour, and the default, a contrast of 3 on every ground", () => {
+		const named = [0, 1, 2, 3, 4, 5, 6, 7];
+		const texts = ["39", ...named.flatMap(index => [`3${index}`, `1;3${index}`])];
+		const grounds = [...named.map(index => `4${index}`), ...Array.from({ length: 256 }, (_, index) => `48;5;${index}`)];
+		const unreadable = texts.flatMap(text => grounds.map(ground => `\x1b[${text};${ground}mx`)).filter(ansi => {
+			const { fg, bg } = lastSpan(ansi);
+			const levels = [luminance(fg ?? "#c8c8c8") + 0.05, luminance(bg) + 0.05];
+			return Math.max(...levels) / Math.min(...levels) < 3;
+		});
+		expect(unreadable).toEqual([]);
+		expect(lastSpan("\x1b[44mx").fg).toBeNull();
 	});
 
 	it("carries over a line break exactly the style that the line ended in", () => {

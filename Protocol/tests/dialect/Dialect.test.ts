@@ -26,6 +26,9 @@ describe("vitals", () => {
 		["MUME, whose mana comes late", [{ mp: 5, maxmp: 6 }, { maxmana: 4 }], { moves: 5, maxmoves: 6, maxmana: 4 }],
 		["GoMud", [{ hp: 1, hp_max: 2, sp: 3, sp_max: 4 }], { hp: 1, maxhp: 2, mana: 3, maxmana: 4 }],
 		["GoMud, which leaves a zero out", [{ hp: 1, hp_max: 2, sp: 3, sp_max: 4 }, { hp_max: 2, sp_max: 4 }], { hp: 0, maxhp: 2, mana: 0, maxmana: 4 }],
+		["sp and mv", [{ hp: 1, maxhp: 2, sp: 3, maxsp: 4, mv: 5, maxmv: 6 }], ALL_SIX],
+		["maximums that end in _max, sent apart", [{ hp: 1, mana: 3, mv: 5 }, { hp_max: 2, mana_max: 4, mv_max: 6 }], ALL_SIX],
+		["a game whose ep is not moves", [{ mv: 5, ep: 99 }], { moves: 5 }],
 		["a game whose sp is not mana", [{ mp: 3, sp: 99 }], { mana: 3 }],
 		["values that are no numbers", [{ hp: 1 }, { hp: "", mana: "lots", moves: null, maxhp: 2 }], { hp: 1, maxhp: 2 }]
 	])("reads %s", (_, bodies, vitals) => {
@@ -64,6 +67,13 @@ describe("rooms", () => {
 			.toEqual({ id: "6", name: "Path", area: "Wood", exits: [{ direction: "south", toRoomId: "7" }] });
 	});
 
+	it("reads a zone and exits that are objects", () => {
+		expect(read("Room.Info", { num: 1, zone: { name: "Docks" }, exits: [{ direction: "n", state: "CLOSED" }, { direction: "s", id: 2 }, "e"] }).room).toMatchObject({
+			area: "Docks",
+			exits: [{ direction: "north", toRoomId: null }, { direction: "south", toRoomId: "2" }, { direction: "east", toRoomId: null }]
+		});
+	});
+
 	it("lets no exit hold a second command", () => {
 		expect(read("Room.Info", { num: 1, exits: ["out\r\nquit"] }).room.exits).toEqual([{ direction: "out quit", toRoomId: null }]);
 	});
@@ -74,6 +84,33 @@ describe("rooms", () => {
 
 	it("ignores sub-packages", () => {
 		expect(read("Room.Info.Contents", { id: 1 })).toEqual({});
+	});
+});
+
+describe("flat MSDP rooms", () => {
+	/** Each variable comes in a frame of its own. */
+	function roomsFrom(...moves) {
+		const dialect = new Dialect();
+		return moves.flatMap(Object.entries).map(variable => dialect.readMsdp(new Map([variable])).room).filter(room => room)
+			.map(({ id, name, area, exits }) => [id, name, area, ...exits.map(exit => `${exit.direction} ${exit.toRoomId}`)]);
+	}
+
+	it("waits for the id where it comes last, and keeps what did not change", () => {
+		expect(roomsFrom(
+			{ AREA_NAME: "Wood", ROOM_EXITS: { n: "2" }, ROOM_NAME: "Path", ROOM_VNUM: "1" },
+			{ ROOM_EXITS: { s: "1", e: "C" }, ROOM_VNUM: "2" },
+			{ ROOM_EXITS: "w, u", ROOM_NAME: "Hut", ROOM_VNUM: "3" }
+		)).toEqual([["1", "Path", "Wood", "north 2"], ["2", "Path", "Wood", "south 1", "east null"], ["3", "Hut", "Wood", "west null", "up null"]]);
+	});
+
+	it("amends the room where the id comes first", () => {
+		const rooms = roomsFrom({ ROOM_VNUM: "1", ROOM_NAME: "Path" }, { ROOM_VNUM: "2", ROOM_NAME: "Hut" });
+		expect(Object.fromEntries(rooms)).toEqual({ 1: "Path", 2: "Hut" });
+	});
+
+	it("reports none that were never set, or beside a table", () => {
+		expect(roomsFrom({ ROOM_NAME: "", ROOM_VNUM: "0" })).toEqual([]);
+		expect(roomsFrom({ ROOM: { VNUM: "1", NAME: "Path" }, ROOM_VNUM: "1" })).toHaveLength(1);
 	});
 });
 

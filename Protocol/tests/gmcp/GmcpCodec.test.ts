@@ -31,3 +31,7 @@ it("is UTF-8 both ways on a Latin-1 connection", () => {
 	expect(test.events).toEqual([["gmcp", "Say", "é"]]);
 	expect(test.written).toEqual([frame('Say "é"'), frame("Core.Ping")]);
 });
+
+it("reads raw colour codes and line breaks inside a string", () => {
+	expect(new TestStream().receive(frame('comm.channel {\n\t"msg": "\x1b[33m\\"Hi\\"\r\n\\\\"\n}')).events[0][2]).toEqual({ msg: '\x1b[33m"Hi"\r\n\\' });
+});

@@ -1,5 +1,12 @@
 import { GameStream } from "../../src/GameStream";
 
+export function receiveAll(stream: GameStream, packet: Uint8Array) {
+	let rest = packet;
+	do {
+		rest = rest.subarray(stream.receive(rest));
+	} while (rest.length > 0);
+}
+
 /** What a stream makes of some packets, as JSON. It uses nothing of Node's, so that it also runs on Hermes. */
 export function replay(packets: number[][]) {
 	const events = [];
@@ -9,8 +16,10 @@ export function replay(packets: number[][]) {
 		echo: held => events.push(held),
 		gmcp: message => events.push(message),
 		msdp: variables => events.push(Array.from(variables)),
-		oversized: () => events.push("oversized")
+		oversized: () => events.push("oversized"),
+		securePort: port => events.push(port),
+		broken: () => events.push("broken")
 	});
-	packets.forEach(packet => stream.receive(Uint8Array.from(packet)));
+	packets.forEach(packet => receiveAll(stream, Uint8Array.from(packet)));
 	return events;
 }

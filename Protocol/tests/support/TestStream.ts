@@ -1,5 +1,6 @@
 import { COMMAND } from "../../src/constants/Telnet";
 import { GameStream } from "../../src/GameStream";
+import { receiveAll } from "./Replay";
 
 export const { IAC, SB, SE, GA, WILL, WONT, DO, DONT } = COMMAND;
 
@@ -27,13 +28,15 @@ export class TestStream {
 			echo: held => this.events.push(["echo", held]),
 			gmcp: ({ name, data }) => this.events.push(["gmcp", name, data]),
 			msdp: variables => this.events.push(["msdp", Object.fromEntries(variables)]),
-			oversized: () => this.events.push(["oversized"])
+			oversized: () => this.events.push(["oversized"]),
+			securePort: port => this.events.push(["securePort", port]),
+			broken: () => this.events.push(["broken"])
 		});
 	}
 
 	/** One packet. */
 	receive(...parts) {
-		this.stream.receive(bytes(...parts));
+		receiveAll(this.stream, bytes(...parts));
 		return this;
 	}
 

@@ -1,8 +1,12 @@
 import { HANDSHAKE_INTERVAL, MAX_SUBSCRIPTIONS } from "../constants/Limits";
+import type { OptionHandler, Outcome } from "../telnet/OptionHandler";
+import type { Outbox } from "../telnet/Outbox";
 import type { Milliseconds } from "../utils/Time";
 
-/** How GMCP or MSDP asks a server for data. */
+/** How GMCP or MSDP asks a server for data, and reads it. */
 export interface SubscriptionProtocol {
+	readonly code: number;
+
 	/** What every handshake asks for. */
 	readonly standardNames: readonly string[];
 	readonly handshake: readonly Uint8Array[];
@@ -13,12 +17,15 @@ export interface SubscriptionProtocol {
 	/** Equal for two names that a server takes as the same. */
 	keyOf(name: string): string;
 	requestFrame(names: string[]): Uint8Array;
+	read(payload: Uint8Array): void;
 }
 
 const VALID_NAME = /^[\w.-]{1,128}$/;
 
-/** What one connection has asked for by one protocol, and when to ask again. */
-export class Subscriptions {
+/** The handler of GMCP or MSDP: what this connection has asked for, and when to ask again. */
+export class Subscriptions implements OptionHandler {
+	readonly code: number;
+	readonly sides = "both";
 	private readonly keys: Set<string>;
 	private readonly extraNames: string[] = [];
 	private state: "off" | "due" | "on" = "off";
@@ -26,9 +33,10 @@ export class Subscriptions {
 
 	constructor(
 		private readonly protocol: SubscriptionProtocol,
-		private readonly write: (bytes: Uint8Array) => void,
+		private readonly outbox: Outbox,
 		private readonly now: () => Milliseconds
 	) {
+		this.code = protocol.code;
 		this.keys = new Set(protocol.standardNames.map(protocol.keyOf));
 	}
 
@@ -42,20 +50,23 @@ export class Subscriptions {
 			this.extraNames.push(name);
 		}
 		if (names.length > 0 && this.state === "on") {
-			this.write(this.protocol.requestFrame(names));
+			this.outbox.write(this.protocol.requestFrame(names));
 		}
 	}
 
-	/** The server offered the protocol, perhaps again after a hot reboot. */
-	offered(): void {
-		if (this.state === "off" || this.now() >= this.nextHandshake) {
+	/** An offer that is repeated may follow a hot reboot, in which the server forgot what it was asked. */
+	negotiated(outcome: Outcome, isOn: boolean): void {
+		if (outcome === "disabled") {
+			this.state = isOn ? this.state : "off";
+		}
+		else if (this.state === "off" || this.now() >= this.nextHandshake) {
 			this.state = "due";
 			this.sendDueHandshake();
 		}
 	}
 
-	withdrawn(): void {
-		this.state = "off";
+	subnegotiation(payload: Uint8Array): void {
+		this.protocol.read(payload);
 	}
 
 	/** A protocol switched off and on again within the interval waits for its handshake, and does not lose it. */
@@ -65,9 +76,9 @@ export class Subscriptions {
 		}
 		this.state = "on";
 		this.nextHandshake = this.now() + HANDSHAKE_INTERVAL;
-		this.protocol.handshake.forEach(frame => this.write(frame));
+		this.protocol.handshake.forEach(frame => this.outbox.write(frame));
 		if (this.extraNames.length > 0) {
-			this.write(this.protocol.requestFrame(this.extraNames));
+			this.outbox.write(this.protocol.requestFrame(this.extraNames));
 		}
 	}
 }

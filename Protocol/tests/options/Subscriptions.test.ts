@@ -8,7 +8,7 @@ const GMCP_HANDSHAKE = bytes(
 	sub(GMCP, 'Core.Supports.Set ["Char 1","Char.Vitals 1","Room 1","Room.Info 1","Comm 1","Comm.Channel 1"]')
 );
 const report = (...names) => sub(MSDP, 1, "REPORT", ...names.flatMap(name => [2, name]));
-const MSDP_HANDSHAKE = report("HEALTH", "HEALTH_MAX", "MANA", "MANA_MAX", "MOVEMENT", "MOVEMENT_MAX", "ROOM");
+const MSDP_HANDSHAKE = report("HEALTH", "HEALTH_MAX", "MANA", "MANA_MAX", "MOVEMENT", "MOVEMENT_MAX", "ROOM", "AREA_NAME", "ROOM_EXITS", "ROOM_NAME", "ROOM_VNUM");
 
 describe.each([["gmcp", GMCP, GMCP_HANDSHAKE], ["msdp", MSDP, MSDP_HANDSHAKE]])("the %s handshake", (name, option, handshake) => {
 	const offer = bytes(IAC, WILL, option);
