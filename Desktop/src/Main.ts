@@ -1,11 +1,12 @@
 import { Command, CommanderError, InvalidArgumentError, Option } from "commander";
+import { parseFingerprint } from "@mud-client/engine/connection/Certificates";
 import { t } from "@mud-client/locales";
+import { HIGHEST_PORT } from "@mud-client/protocol/constants/Telnet";
 import { ENCODINGS } from "@mud-client/protocol/types/Encoding";
 import type { PlayOptions } from "./play/Play";
 import { UsageError } from "./terminal/UsageError";
 
 const USAGE_STATUS = 2;
-const HIGHEST_PORT = 65535;
 
 function readPort(text: string, lowest = 1): number {
 	const port = /^\d+$/.test(text) ? Number(text) : -1;
@@ -20,6 +21,14 @@ function readHost(text: string): string {
 		throw new InvalidArgumentError(t("command:emptyHost"));
 	}
 	return text.trim().replace(/^\[(.*)\]$/, "$1");
+}
+
+function readFingerprint(text: string): string {
+	const fingerprint = parseFingerprint(text);
+	if (!fingerprint) {
+		throw new InvalidArgumentError(t("security:command.badFingerprint"));
+	}
+	return fingerprint;
 }
 
 // Each command is imported when it runs, so that none pays for another's libraries.
@@ -41,6 +50,8 @@ program.command("play")
 	.description(t("command:play.about"))
 	.argument("<host>", undefined, readHost)
 	.argument("<port>", undefined, (text: string) => readPort(text))
+	.option("--tls", t("security:command.tls"))
+	.option("--trust <fingerprint>", t("security:command.trust"), readFingerprint)
 	.option("--plugin <file>", t("command:play.plugin"), (file, files: string[] = []) => [...files, file])
 	.option("--rules <file>", t("command:play.rules"))
 	.addOption(new Option("--encoding <name>", t("command:play.encoding")).choices(ENCODINGS).default(ENCODINGS[0]))

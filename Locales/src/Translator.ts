@@ -13,6 +13,7 @@ import plugins from "../en/plugins.json";
 import practice from "../en/practice.json";
 import profiles from "../en/profiles.json";
 import reading from "../en/reading.json";
+import security from "../en/security.json";
 import session from "../en/session.json";
 import settings from "../en/settings.json";
 import status from "../en/status.json";
@@ -36,6 +37,7 @@ const english = {
 	practice,
 	profiles,
 	reading,
+	security,
 	session,
 	settings,
 	status,

@@ -11,8 +11,14 @@ type Task = (parameters: string[]) => void | Promise<void>;
 
 const PARENT_CHECK_MS = 250;
 
-/** The one test file that needs the reference Lua, which npm does not carry. */
-const LUA_COMPARISON = "Scripting/tests/sandbox/Reference.test.ts";
+const DIALER_TEST = "Mobile/tests/android/Dialer.test.ts";
+
+/** Programs that npm does not carry, and the test files that need them. */
+const TEST_PROGRAMS = [
+	{ program: "lua5.3", debianPackage: "lua5.3", files: ["Scripting/tests/sandbox/Reference.test.ts"] },
+	{ program: "javac", debianPackage: "default-jdk-headless", files: [DIALER_TEST] },
+	{ program: "openssl", debianPackage: "openssl", files: [DIALER_TEST, "Desktop/tests/play/Tls.test.ts", "Mobile/tests/browser/tls.test.ts"] }
+];
 
 /** The clients that the benchmarks compare with, by program and Debian package. */
 const PEERS = [["tf5", "tf5"], ["tt++", "tintin++"]] as const;
@@ -46,18 +52,18 @@ async function test(parameters: string[]): Promise<void> {
 		lint([]);
 		typecheck([]);
 	}
-	const hasLua = provide("lua5.3", "lua5.3");
-	if (!hasLua && process.env.CI) {
-		throw new ToolError(`${LUA_COMPARISON} needs lua5.3 on the path.`);
+	const missing = TEST_PROGRAMS.filter(({ program, debianPackage }) => !provide(program, debianPackage));
+	if (missing.length > 0 && process.env.CI) {
+		throw new ToolError(`The tests need these on the path: ${missing.map(({ program }) => program).join(", ")}.`);
 	}
 	await ensureChromium();
 	await buildAll();
-	run("vitest", ["run", ...hasLua ? [] : ["--exclude", LUA_COMPARISON], ...parameters]);
+	run("vitest", ["run", ...missing.flatMap(({ files }) => files).flatMap(file => ["--exclude", file]), ...parameters]);
 	if (everything) {
 		testNative([]);
 	}
-	if (!hasLua) {
-		say(`\nNOT RUN: ${LUA_COMPARISON}, because lua5.3 is not on the path and could not be installed.`);
+	for (const { program, files } of missing) {
+		say(`\nNOT RUN: ${files.join(", ")}, because ${program} is not on the path and could not be installed.`);
 	}
 }
 

@@ -3,8 +3,10 @@ import { BRIDGE_WINDOW_BYTES, type BridgeNotice } from "@mud-client/engine/launc
 import { NodeTransport } from "./NodeTransport";
 
 /** Joins a page's WebSocket to a game, until either of them ends. */
-export function bridge(page: WebSocket, host: string, port: number): void {
+export function bridge(page: WebSocket, host: string, parameters: URLSearchParams): void {
 	const game = new NodeTransport();
+	const trusted = parameters.get("tls");
+	const tls = trusted === null ? undefined : { trustedCertificate: trusted || null };
 	let bytesAhead = 0;
 
 	const notify = (notice: BridgeNotice): void => page.send(JSON.stringify(notice));
@@ -37,5 +39,5 @@ export function bridge(page: WebSocket, host: string, port: number): void {
 	page.on("error", () => page.terminate());
 	page.on("close", () => game.close());
 
-	game.connect(host, port).then(() => notify({ type: "open" }), end);
+	game.connect(host, Number(parameters.get("port")), tls).then(() => notify({ type: "open" }), end);
 }

@@ -69,7 +69,7 @@ export async function startLauncher({ port, webFolder, dataFolder, keychain }: L
 		const url = gate.locate(request);
 		const host = url?.searchParams.get("host");
 		if (url?.pathname === LAUNCHER_PATHS.bridge && host && gate.admits(request, url)) {
-			bridges.handleUpgrade(request, socket, head, page => bridge(page, host, Number(url.searchParams.get("port"))));
+			bridges.handleUpgrade(request, socket, head, page => bridge(page, host, url.searchParams));
 		}
 		else {
 			socket.on("error", () => socket.destroy());

@@ -1,5 +1,6 @@
-import { Socket } from "node:net";
-import type { MudTransport } from "@mud-client/engine/types/Platform";
+import { connect, type Socket } from "node:net";
+import { refusalError } from "@mud-client/engine/connection/Certificates";
+import type { MudTransport, TlsOptions } from "@mud-client/engine/types/Platform";
 
 /** A game that leaves this much unread has stopped listening, and more would only fill memory. */
 const MAX_UNSENT_BYTES = 16 * 1024 * 1024;
@@ -10,22 +11,73 @@ function withMessage(error: NodeJS.ErrnoException): Error {
 }
 
 export class NodeTransport implements MudTransport {
-	private readonly socket = new Socket();
+	private socket: Socket | null = null;
 
 	private state: "new" | "open" | "closed" = "new";
 
+	private dataListener: ((bytes: Uint8Array) => void) | null = null;
+
 	private closeListener: ((error: Error | null) => void) | null = null;
 
-	connect(host: string, port: number): Promise<void> {
-		return new Promise((resolve, reject) => {
-			if (this.state === "closed") {
-				throw new Error("ECANCELED");
+	async connect(host: string, port: number, tls?: TlsOptions): Promise<void> {
+		// Loading TLS would slow the start of every plain session.
+		const secure = tls && await import("./NodeTls");
+		if (this.state === "closed") {
+			throw new Error("ECANCELED");
+		}
+		if (!secure) {
+			return this.open(connect({ host, port }), "connect");
+		}
+		const socket = secure.connectSecurely(host, port);
+		socket.once("secureConnect", () => {
+			const refusal = secure.refusalOf(socket, tls.trustedCertificate);
+			if (refusal) {
+				socket.destroy(refusalError(refusal));
 			}
+		});
+		return this.open(socket, "secureConnect");
+	}
+
+	write(bytes: Uint8Array): void {
+		if (this.state !== "open" || !this.socket?.writable) {
+			return;
+		}
+		if (this.socket.writableLength > MAX_UNSENT_BYTES) {
+			this.socket.destroy(new Error("ENOBUFS"));
+			return;
+		}
+		this.socket.write(bytes);
+	}
+
+	onData(listener: (bytes: Uint8Array) => void): void {
+		this.dataListener = listener;
+	}
+
+	onClose(listener: (error: Error | null) => void): void {
+		this.closeListener = listener;
+	}
+
+	pause(): void {
+		this.socket?.pause();
+	}
+
+	resume(): void {
+		this.socket?.resume();
+	}
+
+	close(): void {
+		this.state = "closed";
+		this.socket?.destroy();
+	}
+
+	private open(socket: Socket, readyEvent: "connect" | "secureConnect"): Promise<void> {
+		this.socket = socket;
+		return new Promise((resolve, reject) => {
 			let failure: Error | null = null;
-			this.socket.on("error", error => {
+			socket.on("error", error => {
 				failure ??= withMessage(error);
 			});
-			this.socket.once("close", () => {
+			socket.once("close", () => {
 				const wasOpen = this.state === "open";
 				this.state = "closed";
 				if (wasOpen) {
@@ -37,43 +89,14 @@ export class NodeTransport implements MudTransport {
 			});
 
 			// Node would first wait for unsent bytes to leave, which a game that has hung up may never read.
-			this.socket.once("end", () => this.socket.destroy());
-			this.socket.setNoDelay(true).connect({ host, port }, () => {
-				this.state = "open";
-				resolve();
+			socket.once("end", () => socket.destroy());
+			socket.once(readyEvent, () => {
+				if (!socket.destroyed) {
+					this.state = "open";
+					socket.setNoDelay(true).on("data", (bytes: Buffer) => this.dataListener?.(bytes));
+					resolve();
+				}
 			});
 		});
-	}
-
-	write(bytes: Uint8Array): void {
-		if (this.state !== "open" || !this.socket.writable) {
-			return;
-		}
-		if (this.socket.writableLength > MAX_UNSENT_BYTES) {
-			this.socket.destroy(new Error("ENOBUFS"));
-			return;
-		}
-		this.socket.write(bytes);
-	}
-
-	onData(listener: (bytes: Uint8Array) => void): void {
-		this.socket.on("data", listener);
-	}
-
-	onClose(listener: (error: Error | null) => void): void {
-		this.closeListener = listener;
-	}
-
-	pause(): void {
-		this.socket.pause();
-	}
-
-	resume(): void {
-		this.socket.resume();
-	}
-
-	close(): void {
-		this.state = "closed";
-		this.socket.destroy();
 	}
 }

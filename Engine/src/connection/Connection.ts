@@ -6,8 +6,10 @@ import type { Clock, MudTransport } from "../types/Platform";
 import type { Profile } from "../types/Records";
 import type { SessionState, SessionStatus } from "../types/Session";
 import { Live } from "../utils/Live";
+import { readRefusal } from "./Certificates";
 import type { Conversation } from "./Conversation";
 import { failureReason } from "./FailureReason";
+import type { Security } from "./Security";
 import { Socket } from "./Socket";
 
 const LONGEST_BACKOFF_SECONDS = 60;
@@ -18,6 +20,7 @@ const STABLE_AFTER = milliseconds(30_000);
 interface ConnectionHost {
 	readonly clock: Clock;
 	readonly scheduler: Scheduler;
+	readonly security: Security;
 	profile(): Profile;
 	online(): boolean;
 	openTransport(): MudTransport;
@@ -108,6 +111,7 @@ export class Connection {
 
 	profileChanged(): void {
 		this.status.invalidate();
+		this.host.security.question.invalidate();
 		this.keepAlive();
 	}
 
@@ -123,13 +127,14 @@ export class Connection {
 			this.enter("reconnecting");
 			return;
 		}
-		const { name, host, port } = this.host.profile();
+		const profile = this.host.profile();
 		const socket = new Socket(this.host.openTransport(), this.host.clock, this.host.scheduler);
 		this.socket = socket;
 		this.resumeToken = null;
-		this.host.notice(t("status:connecting", { name }));
+		this.host.notice(t("status:connecting", { name: profile.name }));
+		this.host.security.dialling(profile);
 		this.enter(this.attempt > 0 ? "reconnecting" : "connecting");
-		socket.open({ host, port }, { opened: () => this.opened(socket), lost: error => this.lost(error) });
+		socket.open(profile, { opened: () => this.opened(socket), lost: error => this.lost(error) });
 	}
 
 	private opened(socket: Socket): void {
@@ -147,8 +152,14 @@ export class Connection {
 		const profile = this.host.profile();
 		const expected = this.conversation?.expectsClose() ?? false;
 		const reason = failureReason(expected ? null : error, profile);
+		const refusal = readRefusal(error);
 		this.hangUp();
-		if (expected || !profile.autoReconnect) {
+		if (refusal) {
+			// Another attempt would meet the same certificate.
+			this.host.security.certificateRefused(refusal);
+			this.stop("error", reason);
+		}
+		else if (expected || !profile.autoReconnect) {
 			this.stop(expected || !error ? "disconnected" : "error", reason);
 		}
 		else if (this.attempt >= profile.maxReconnectAttempts) {

@@ -10,7 +10,9 @@ import { ServerLines } from "../lines/ServerLines";
 import { Login, type LoginHost } from "../login/Login";
 import type { GameMessages } from "../session/GameMessages";
 import type { Output } from "../session/Output";
+import { BROKEN_COMPRESSION } from "./FailureReason";
 import { OutgoingMessages } from "./OutgoingMessages";
+import type { Security } from "./Security";
 import type { Socket } from "./Socket";
 
 const FAREWELL = /^\s*(quit|qq|logout)\b/i;
@@ -32,6 +34,7 @@ interface ConversationHost extends Omit<LoginHost, "sendCommand" | "sendPassword
 	readonly output: Output;
 	readonly rules: LineRules;
 	readonly messages: GameMessages;
+	readonly security: Security;
 	readonly size: WindowSize;
 	localEcho(): boolean;
 
@@ -68,9 +71,10 @@ export class Conversation {
 		});
 		socket.inbox.open({
 			parse: bytes => {
-				this.stream.receive(bytes);
+				const taken = this.stream.receive(bytes);
 				this.lines.setParsed(this.stream.openLine());
 				this.outgoing.followOffers();
+				return taken;
 			},
 			line: (content, time) => {
 				host.heard();
@@ -139,7 +143,9 @@ export class Conversation {
 			echo: held => inbox.queue(() => this.login.echoChanged(held)),
 			gmcp: message => inbox.queue(() => this.readGmcp(message)),
 			msdp: variables => this.queueMsdp(new Map(variables)),
-			oversized: () => inbox.queue(() => this.host.output.notice(t("status:oversized")))
+			oversized: () => inbox.queue(() => this.host.output.notice(t("status:oversized"))),
+			securePort: port => inbox.queue(() => this.host.security.securePortNamed(port)),
+			broken: () => inbox.queue(() => this.socket.lose(new Error(BROKEN_COMPRESSION)))
 		};
 	}
 

@@ -1,5 +1,9 @@
 import { t } from "@mud-client/locales";
 import type { Profile } from "../types/Records";
+import { describeRefusal, readRefusal } from "./Certificates";
+
+/** The message of the error that ends a connection whose compressed stream is corrupt. */
+export const BROKEN_COMPRESSION = "BROKEN_COMPRESSION";
 
 /** How Node, Android and iOS each word the common failures. */
 const KNOWN_FAILURES = [
@@ -14,6 +18,10 @@ const KNOWN_FAILURES = [
 export function failureReason(error: Error | null, { host, port }: Profile): string {
 	if (!error) {
 		return t("status:closedByServer");
+	}
+	const refusal = readRefusal(error);
+	if (refusal) {
+		return describeRefusal(refusal, host);
 	}
 
 	// The host's own name, such as reset.example, must not be taken for the cause.

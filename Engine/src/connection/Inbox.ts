@@ -1,7 +1,7 @@
 import type { StyledText } from "@mud-client/protocol/ansi/StyledText";
 import type { Milliseconds } from "@mud-client/protocol/utils/Time";
 import type { Scheduler, Worker } from "../clock/Scheduler";
-import type { Clock, MudTransport } from "../types/Platform";
+import type { Clock, MudTransport, Packet } from "../types/Platform";
 
 /** Small enough to parse well within a slice on a phone. */
 const BYTES_PER_PARSE = 8 * 1024;
@@ -9,8 +9,8 @@ const PAUSE_ABOVE_BYTES = 512 * 1024;
 const RESUME_BELOW_BYTES = 128 * 1024;
 
 export interface InboxReader {
-	/** Parses bytes, and queues the events that they hold. */
-	parse(bytes: Uint8Array): void;
+	/** Parses bytes, and queues the events that they hold. Returns how many it took, which is only a few of those that inflate to many. */
+	parse(bytes: Uint8Array): number;
 	line(content: StyledText, time: Milliseconds): void;
 
 	/** Every event parsed so far has been handled. */
@@ -19,7 +19,12 @@ export interface InboxReader {
 
 /** What a server has sent and the session has yet to handle. Events are handled one at a time, so that the work can stop between any two. */
 export class Inbox implements Worker {
-	private chunks: Uint8Array[] = [];
+	private readonly packets: Packet[] = [];
+
+	/** How much has been read out of the first packet, and what the reader has yet to take of that. */
+	private offset = 0;
+
+	private unparsed: Uint8Array = new Uint8Array(0);
 
 	private waitingBytes = 0;
 
@@ -38,9 +43,9 @@ export class Inbox implements Worker {
 
 	constructor(private readonly transport: MudTransport, private readonly scheduler: Scheduler, private readonly clock: Clock) {}
 
-	receive(bytes: Uint8Array): void {
-		this.chunks.push(bytes);
-		this.waitingBytes += bytes.length;
+	receive(packet: Packet): void {
+		this.packets.push(packet);
+		this.waitingBytes += packet.length;
 		if (!this.paused && this.waitingBytes > PAUSE_ABOVE_BYTES) {
 			this.paused = true;
 			this.transport.pause();
@@ -103,21 +108,32 @@ export class Inbox implements Worker {
 	private parseMore(reader: InboxReader): boolean {
 		this.events = [];
 		this.nextEvent = 0;
-		const chunk = this.chunks.shift();
-		if (!chunk) {
+		const bytes = this.unparsed.length > 0 ? this.unparsed : this.nextBytes();
+		if (!bytes) {
 			return false;
 		}
-		if (chunk.length > BYTES_PER_PARSE) {
-			this.chunks.unshift(chunk.subarray(BYTES_PER_PARSE));
-		}
-		const bytes = chunk.subarray(0, BYTES_PER_PARSE);
-		this.waitingBytes -= bytes.length;
-		reader.parse(bytes);
+		const taken = reader.parse(bytes);
+		this.unparsed = bytes.subarray(taken);
+		this.waitingBytes -= taken;
 		if (this.paused && this.waitingBytes < RESUME_BELOW_BYTES) {
 			this.paused = false;
 			this.transport.resume();
 		}
 		return true;
+	}
+
+	private nextBytes(): Uint8Array | null {
+		const packet = this.packets[0];
+		if (!packet) {
+			return null;
+		}
+		const bytes = packet.subarray(this.offset, this.offset + BYTES_PER_PARSE);
+		this.offset += BYTES_PER_PARSE;
+		if (this.offset >= packet.length) {
+			this.packets.shift();
+			this.offset = 0;
+		}
+		return bytes;
 	}
 
 	private finish(reader: InboxReader): void {

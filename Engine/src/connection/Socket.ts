@@ -2,6 +2,7 @@ import { milliseconds, type Milliseconds } from "@mud-client/protocol/utils/Time
 import { Alarm } from "../clock/Alarm";
 import type { Scheduler } from "../clock/Scheduler";
 import type { Clock, MudTransport } from "../types/Platform";
+import type { Profile } from "../types/Records";
 import { Inbox } from "./Inbox";
 
 const CONNECT_TIMEOUT = milliseconds(15_000);
@@ -21,7 +22,7 @@ export class Socket {
 
 	private readonly timeout: Alarm;
 
-	private closed = false;
+	private listener: SocketListener | null = null;
 
 	constructor(private readonly transport: MudTransport, private readonly clock: Clock, scheduler: Scheduler) {
 		this.inbox = new Inbox(transport, scheduler, clock);
@@ -29,25 +30,26 @@ export class Socket {
 		this.lastActivityAt = clock.now();
 	}
 
-	open(address: { readonly host: string; readonly port: number }, listener: SocketListener): void {
-		const lose = (error: Error | null): void => {
-			if (!this.closed) {
-				listener.lost(error);
-			}
-		};
-		this.transport.onData(bytes => {
+	open({ host, port, tls, trustedCertificate }: Profile, listener: SocketListener): void {
+		this.listener = listener;
+		this.transport.onData(packet => {
 			this.lastActivityAt = this.clock.now();
-			this.inbox.receive(bytes);
+			this.inbox.receive(packet);
 		});
-		this.transport.onClose(error => this.inbox.endWith(() => lose(error)));
-		this.timeout.set(CONNECT_TIMEOUT, () => lose(new Error("ETIMEDOUT")));
-		void this.transport.connect(address.host, address.port).then(() => {
-			if (!this.closed) {
+		this.transport.onClose(error => this.inbox.endWith(() => this.lose(error)));
+		this.timeout.set(CONNECT_TIMEOUT, () => this.lose(new Error("ETIMEDOUT")));
+		void this.transport.connect(host, port, tls ? { trustedCertificate } : undefined).then(() => {
+			if (this.listener) {
 				this.timeout.clear();
 				this.lastActivityAt = this.clock.now();
 				listener.opened();
 			}
-		}, lose);
+		}, (error: Error) => this.lose(error));
+	}
+
+	/** Reports the connection as lost. Its listener then closes it. */
+	lose(error: Error | null): void {
+		this.listener?.lost(error);
 	}
 
 	write(bytes: Uint8Array): void {
@@ -56,7 +58,7 @@ export class Socket {
 	}
 
 	close(): void {
-		this.closed = true;
+		this.listener = null;
 		this.timeout.clear();
 		this.inbox.close();
 		this.transport.close();

@@ -20,7 +20,10 @@ export const LAUNCHER_PATHS = {
 	/** GET, PUT or DELETE the copy that the `database` and `visit` parameters name. */
 	copy: `${LAUNCHER_PREFIX}copy`,
 
-	/** A WebSocket to the `host` and `port` parameters. Binary messages are the game's traffic. */
+	/**
+	 * A WebSocket to the `host` and `port` parameters. Binary messages are the game's traffic.
+	 * A `tls` parameter turns TLS on. It holds the trusted certificate's fingerprint, or is empty.
+	 */
 	bridge: `${LAUNCHER_PREFIX}bridge`
 } as const;
 

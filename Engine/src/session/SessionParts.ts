@@ -9,6 +9,7 @@ import type { OpenProfile } from "../client/OpenProfile";
 import { ConnectedTimers } from "../clock/ConnectedTimers";
 import { Connection } from "../connection/Connection";
 import { Conversation, type WindowSize } from "../connection/Conversation";
+import { Security } from "../connection/Security";
 import type { Socket } from "../connection/Socket";
 import { PasswordPrompt } from "../login/PasswordPrompt";
 import { Mapper } from "../mapper/Mapper";
@@ -72,6 +73,8 @@ export class SessionParts implements ScriptSurroundings {
 
 	readonly timerRules: TimerRules;
 
+	readonly security: Security;
+
 	readonly connection: Connection;
 
 	size: WindowSize = { columns: 80, rows: 24 };
@@ -119,8 +122,18 @@ export class SessionParts implements ScriptSurroundings {
 		const scripts = this.scriptTriggers = new ScriptTriggers(library.triggers, hostFor);
 		this.triggers = new Triggers({ index: new RuleIndex(library.triggers, { profileId, scope: "line", notice }), commands, scripts, chat, variables });
 		this.timerRules = new TimerRules({ profileId, saved: library.timers, timers, commands });
+		this.security = new Security({
+			notice,
+			profiles: library.profiles,
+			profile: () => this.profile(),
+			reconnect: () => {
+				this.connection.disconnect();
+				this.connection.connect();
+			}
+		});
 		this.connection = new Connection({
 			...services,
+			security: this.security,
 			notice,
 			profile: () => this.profile(),
 			converse: socket => this.converse(socket),
@@ -143,6 +156,7 @@ export class SessionParts implements ScriptSurroundings {
 			output,
 			size,
 			profile: this.profile(),
+			security: this.security,
 			logsIn: this.services.logsIn(),
 			prompt: this.passwordPrompt,
 			messages,

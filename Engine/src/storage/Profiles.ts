@@ -6,11 +6,17 @@ import { newId } from "./Ids";
 import type { Library } from "./Library";
 
 /** What the player fills in, the password aside. */
-export type ProfileFields = Omit<Profile, "id" | "passwordRef" | "lastConnectedAt">;
+export type ProfileFields = Omit<Profile, "id" | "passwordRef" | "trustedCertificate" | "tlsOffered" | "lastConnectedAt">;
 
 interface Stores {
 	readonly library: Library;
 	readonly secrets: SecretStore;
+}
+
+type Endpoint = Pick<Profile, "host" | "port" | "tls">;
+
+export function isSameEndpoint(a: Endpoint, b: Endpoint): boolean {
+	return a.host === b.host && a.port === b.port && a.tls === b.tls;
 }
 
 /** Returns the password's key, or null where the system has no keychain. */
@@ -44,7 +50,15 @@ export async function saveProfile({ library, secrets }: Stores, draft: ProfileFi
 	if (password !== undefined) {
 		passwordRef = await (password === "" ? removePassword(secrets, library.profiles.get(id)) : storePassword(secrets, id, password));
 	}
-	const profile = { ...fields, id, passwordRef, lastConnectedAt: library.profiles.get(id)?.lastConnectedAt ?? null };
+	const saved = library.profiles.get(id);
+	const profile = {
+		...fields,
+		id,
+		passwordRef,
+		trustedCertificate: saved && isSameEndpoint(saved, fields) ? saved.trustedCertificate : null,
+		tlsOffered: saved?.host === fields.host && saved.tlsOffered,
+		lastConnectedAt: saved?.lastConnectedAt ?? null
+	};
 	library.profiles.save(profile);
 	return profile;
 }

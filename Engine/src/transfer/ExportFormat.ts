@@ -34,7 +34,7 @@ export interface ExportedData {
 export type Progress = (fraction: number) => void;
 
 /** What a profile holds for this device and this address only. It is never written to a file, or believed from one. */
-export const NO_CREDENTIALS = { passwordRef: null } satisfies Partial<Profile>;
+export const NO_CREDENTIALS = { passwordRef: null, trustedCertificate: null } satisfies Partial<Profile>;
 
 /** The id of the server that a row goes with, or null for a row that all servers share. */
 export function serverOf({ table, owner, key, value }: ExportRow): string | null {

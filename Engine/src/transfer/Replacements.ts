@@ -6,7 +6,7 @@ import { settingsSchema } from "../validation/SettingsSchema";
 import { NO_CREDENTIALS, serverOf, type ExportedData, type ExportRow } from "./ExportFormat";
 
 /** The fields that decide where a password goes, and what is sent with it. */
-const DESTINATION = ["host", "port"] as const satisfies (keyof Profile)[];
+const DESTINATION = ["host", "port", "tls"] as const satisfies (keyof Profile)[];
 
 const SETTING_CHECKS = new Map(Object.entries<z.ZodType>(settingsSchema.shape));
 

@@ -9,19 +9,33 @@ export interface Clock {
 	after(delay: Milliseconds, task: () => void): Cancel;
 }
 
+export interface TlsOptions {
+	/** With a fingerprint, only that certificate passes. Without one, the system's authorities and the host name decide. */
+	readonly trustedCertificate: string | null;
+}
+
+/** Bytes from a server, which may be made only when they are read. A `Uint8Array` is one. */
+export interface Packet {
+	readonly length: number;
+	subarray(start: number, end: number): Uint8Array;
+}
+
 /**
  * One TCP connection, used once. Listeners are set before `connect`.
  * Errors carry the system's own words (`ECONNREFUSED` …), which the session turns into plain ones.
  */
 export interface MudTransport {
-	/** Resolves when the socket is open, and rejects when it can't be opened. The session closes it after 15 s without an answer. */
-	connect(host: string, port: number): Promise<void>;
+	/**
+	 * Resolves when the socket is open, and rejects when it can't be opened. The session closes it after 15 s without an answer.
+	 * With TLS it opens only once the certificate has passed, and `readRefusal` reads the error when it has not.
+	 */
+	connect(host: string, port: number, tls?: TlsOptions): Promise<void>;
 
 	/** Does nothing unless the socket is open. */
 	write(bytes: Uint8Array): void;
 
-	/** The listener may keep the bytes. */
-	onData(listener: (bytes: Uint8Array) => void): void;
+	/** The listener may keep the packet. */
+	onData(listener: (packet: Packet) => void): void;
 
 	/** Called once when an open socket ends, with the error if there was one, and never after `close`. */
 	onClose(listener: (error: Error | null) => void): void;

@@ -8,6 +8,13 @@ export interface Profile {
 	readonly name: string;
 	readonly host: string;
 	readonly port: number;
+	readonly tls: boolean;
+
+	/** The SHA-256 fingerprint of the only certificate that this server may show, if the player has trusted one. */
+	readonly trustedCertificate: string | null;
+
+	/** The player has been told of the server's TLS port. */
+	readonly tlsOffered: boolean;
 	readonly encoding: Encoding;
 	readonly characterName: string | null;
 

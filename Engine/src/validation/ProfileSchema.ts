@@ -1,16 +1,17 @@
 import { z } from "zod";
 import { t } from "@mud-client/locales";
+import { HIGHEST_PORT } from "@mud-client/protocol/constants/Telnet";
 import { ENCODINGS } from "@mud-client/protocol/types/Encoding";
 import { isHost, splitAddress } from "./Address";
 import { keepaliveField, nameField, optionalNameField, switchField, textField, wholeNumberField } from "./Fields";
 
-const MAX_PORT = 65_535;
 const MAX_RECONNECT_ATTEMPTS = 10;
 
 const fields = z.object({
 	name: nameField,
 	host: textField.refine(isHost, t("validation:host")),
-	port: wholeNumberField(1, MAX_PORT),
+	port: wholeNumberField(1, HIGHEST_PORT),
+	tls: switchField,
 	encoding: z.enum(ENCODINGS),
 	characterName: optionalNameField.transform(name => name || null),
 	password: textField.regex(/^[^\r\n]*$/, t("validation:oneLine")).optional(),

@@ -11,7 +11,7 @@ const saying = text => expect.stringContaining(text);
 
 describe("a profile", () => {
 	const FORM = {
-		name: " Cellar ", host: "mud.example.org", port: "23", encoding: "utf-8", characterName: "", keepaliveSec: "60", autoReconnect: true, maxReconnectAttempts: "5"
+		name: " Cellar ", host: "mud.example.org", port: "23", tls: false, encoding: "utf-8", characterName: "", keepaliveSec: "60", autoReconnect: true, maxReconnectAttempts: "5"
 	};
 
 	it("turns a form's text into a record's values", () => {

@@ -1,10 +1,12 @@
+import type { Packet } from "@mud-client/engine/types/Platform";
+
 /** The listening half of a `MudTransport`. */
 export abstract class TransportListeners {
-	protected dataListener: ((bytes: Uint8Array) => void) | null = null;
+	protected dataListener: ((packet: Packet) => void) | null = null;
 
 	protected closeListener: ((error: Error | null) => void) | null = null;
 
-	onData(listener: (bytes: Uint8Array) => void): void {
+	onData(listener: (packet: Packet) => void): void {
 		this.dataListener = listener;
 	}
 

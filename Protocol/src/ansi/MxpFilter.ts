@@ -65,6 +65,9 @@ export class MxpFilter {
 	}
 
 	private read(character: string): string {
+		if (this.held === "" && character !== "<" && character !== "&") {
+			return character;
+		}
 		if (TAG_START.test(this.held)) {
 			return this.readInTag(character);
 		}

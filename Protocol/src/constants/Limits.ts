@@ -4,7 +4,7 @@ import { milliseconds } from "../utils/Time";
 export const MAX_LINE_LENGTH = 64 * 1024;
 
 /** A longer line can be rewritten whole but not in part, since each such edit copies it. */
-export const MAX_EDITED_LENGTH = 2048;
+export const MAX_EDITED_LENGTH = 1024;
 export const MAX_LINKS_PER_LINE = 100;
 export const MAX_URL_LENGTH = 2048;
 export const MAX_SUBNEGOTIATION_BYTES = 1024 * 1024;

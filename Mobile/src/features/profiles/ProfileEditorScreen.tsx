@@ -17,8 +17,9 @@ import { TextField } from "@/components/form/TextField";
 import { Section } from "@/components/Section";
 import { useClient } from "@/hooks/UseClient";
 import type { ProfileRoutes } from "./Routes";
+import { TrustedCertificate } from "./TrustedCertificate";
 
-const NEW_PROFILE = { name: "", host: "", port: 23, encoding: "utf-8", characterName: null, autoReconnect: true, maxReconnectAttempts: 5 } as const;
+const NEW_PROFILE = { name: "", host: "", port: 23, tls: false, encoding: "utf-8", characterName: null, autoReconnect: true, maxReconnectAttempts: 5 } as const;
 const ENCODING_OPTIONS = ENCODINGS.map(value => ({ value, label: t(`profiles:encodings.${value}`) }));
 
 function formOf(profile: Profile | undefined, settings: Settings): ProfileForm {
@@ -27,6 +28,7 @@ function formOf(profile: Profile | undefined, settings: Settings): ProfileForm {
 		name: fields.name,
 		host: fields.host,
 		port: String(fields.port),
+		tls: fields.tls,
 		encoding: fields.encoding,
 		characterName: fields.characterName ?? "",
 		password: "",
@@ -65,7 +67,8 @@ export function ProfileEditorScreen({ route }: { route: RouteProp<ProfileRoutes,
 				<TextField control={control} name="name" label={t("profiles:editor.name")} autoCapitalize="words" />
 				<TextField control={control} name="host" label={t("profiles:editor.host")} placeholder={t("profiles:editor.hostExample")} inputMode="url" onBlur={movePastedPort} />
 				<TextField control={control} name="port" label={t("profiles:editor.port")} inputMode="numeric" selectTextOnFocus />
-				<ChoiceField control={control} name="encoding" label={t("profiles:editor.encoding")} options={ENCODING_OPTIONS} />
+				<SwitchField control={control} name="tls" label={t("security:editor.tls")} hint={t("security:editor.tlsHint")} />
+				<TrustedCertificate profileId={profileId} />
 			</Section>
 			<Section title={t("profiles:editor.login")}>
 				<TextField control={control} name="characterName" label={t("profiles:editor.character")} hint={t("profiles:editor.characterHint")} />
@@ -74,6 +77,7 @@ export function ProfileEditorScreen({ route }: { route: RouteProp<ProfileRoutes,
 				{keepsPassword && <Button kind="secondary" label={t("profiles:editor.forget")} onPress={() => setKeepsPassword(false)} />}
 			</Section>
 			<Section title={t("profiles:editor.connection")}>
+				<ChoiceField control={control} name="encoding" label={t("profiles:editor.encoding")} options={ENCODING_OPTIONS} />
 				<TextField control={control} name="keepaliveSec" label={t("profiles:editor.keepalive")} hint={t("profiles:editor.keepaliveHint")} inputMode="numeric" />
 				<SwitchField control={control} name="autoReconnect" label={t("profiles:editor.autoReconnect")} hint={t("profiles:editor.autoReconnectHint")} />
 				<TextField control={control} name="maxReconnectAttempts" label={t("profiles:editor.maxAttempts")} hint={t("profiles:editor.maxAttemptsHint")} inputMode="numeric" />

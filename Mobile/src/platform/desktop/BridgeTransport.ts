@@ -1,5 +1,5 @@
 import { BRIDGE_WINDOW_BYTES, LAUNCHER_PATHS, type BridgeNotice } from "@mud-client/engine/launcher/LauncherApi";
-import type { MudTransport } from "@mud-client/engine/types/Platform";
+import type { MudTransport, TlsOptions } from "@mud-client/engine/types/Platform";
 import { t } from "@mud-client/locales";
 import { TransportListeners } from "../TransportListeners";
 import { launcherUrl } from "./LauncherLink";
@@ -17,12 +17,12 @@ export class BridgeTransport extends TransportListeners implements MudTransport 
 
 	private unreportedBytes = 0;
 
-	connect(host: string, port: number): Promise<void> {
+	connect(host: string, port: number, tls?: TlsOptions): Promise<void> {
 		return new Promise((resolve, reject) => {
 			if (this.state === "closed") {
 				throw new Error("ECANCELED");
 			}
-			const url = launcherUrl(LAUNCHER_PATHS.bridge, { host, port: String(port) });
+			const url = launcherUrl(LAUNCHER_PATHS.bridge, { host, port: String(port), ...tls && { tls: tls.trustedCertificate ?? "" } });
 			url.protocol = "ws:";
 			const socket = new WebSocket(url);
 			socket.binaryType = "arraybuffer";

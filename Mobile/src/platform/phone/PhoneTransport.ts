@@ -1,34 +1,36 @@
 import TcpSocket from "react-native-tcp-socket";
-import type { MudTransport } from "@mud-client/engine/types/Platform";
+import type { MudTransport, TlsOptions } from "@mud-client/engine/types/Platform";
 import { TransportListeners } from "../TransportListeners";
+import { Base64Packet } from "./Base64Packet";
 
-/** The library has none by default, and a connection that the session gave up on would hold a native thread for minutes. */
+/** Just past the session's own limit. On Android, a host's addresses and the TLS handshake share it. */
 const CONNECT_TIMEOUT_MS = 16_000;
 
+/** A socket of react-native-tcp-socket. The `secure` and `trustedCertificate` options come from our patch. */
 export class PhoneTransport extends TransportListeners implements MudTransport {
 	private socket: TcpSocket.Socket | null = null;
 
 	private state: "opening" | "open" | "ending" | "closed" = "opening";
 
-	connect(host: string, port: number): Promise<void> {
+	connect(host: string, port: number, tls?: TlsOptions): Promise<void> {
 		return new Promise((resolve, reject) => {
 			if (this.state === "closed") {
 				throw new Error("ECANCELED");
 			}
-			const socket = TcpSocket.createConnection({ host, port, connectTimeout: CONNECT_TIMEOUT_MS }, () => {
-				if (this.state === "closed") {
-					socket.destroy();
-					return;
+			const options = { host, port, connectTimeout: CONNECT_TIMEOUT_MS, secure: tls !== undefined };
+			const trustedCertificate = tls?.trustedCertificate;
+			const socket = TcpSocket.createConnection(trustedCertificate ? { ...options, trustedCertificate } : options, () => {
+				if (this.state === "opening") {
+					this.state = "open";
+					socket.setNoDelay(true);
+					resolve();
 				}
-				this.state = "open";
-				socket.setNoDelay(true);
-				resolve();
 			});
 			const end = (error: Error | null): void => {
 				reject(error ?? new Error("ECANCELED"));
 				this.finish(socket, error);
 			};
-			socket.on("data", bytes => this.dataListener?.(bytes as Uint8Array));
+			socket.setEncoding("base64").on("data", base64 => this.dataListener?.(new Base64Packet(base64 as string)));
 
 			// Despite the library's types an error is a string, or null. A `close` that says nothing follows it.
 			socket.on("error", (reason: unknown) => end(new Error(String(reason ?? "ECONNRESET"))));
@@ -59,11 +61,7 @@ export class PhoneTransport extends TransportListeners implements MudTransport {
 	close(): void {
 		this.dataListener = null;
 		this.closeListener = null;
-
-		// Destroying a socket whose connect is still queued can crash Android, so that one is destroyed when it opens.
-		if (this.state === "open") {
-			// Android's reading thread never ends while it is paused.
-			this.socket?.resume();
+		if (this.state !== "closed") {
 			this.socket?.destroy();
 		}
 		this.state = "closed";

@@ -1,5 +1,6 @@
 import { once } from "node:events";
 import { createServer, type AddressInfo, type Socket } from "node:net";
+import { createServer as createSecureServer, type TlsOptions } from "node:tls";
 
 export const TELNET = { IAC: 255, DO: 253, WONT: 252, WILL: 251, SB: 250, GA: 249, NOP: 241, SE: 240, ECHO: 1, GMCP: 201 };
 
@@ -55,25 +56,28 @@ export class Player {
 	}
 }
 
-/** A real TCP server on loopback. `send`, `prompt` and `gmcp` go to everyone connected; `players` reaches one. */
+/** A real server on loopback, which speaks TLS if given a certificate. `send`, `prompt` and `gmcp` go to everyone connected; `players` reaches one. */
 export class GameServer {
 	/** Every connection so far, oldest first. */
 	readonly players: Player[] = [];
 
 	port = 0;
 
-	private readonly server = createServer(socket => {
-		const player = new Player(socket);
-		this.players.push(player);
-		if (typeof this.greeting === "function") {
-			this.greeting(player);
-		}
-		else {
-			player.send(this.greeting);
-		}
-	});
+	readonly server;
 
-	constructor(private readonly greeting: Greeting = "") {}
+	constructor(greeting: Greeting = "", certificate?: TlsOptions) {
+		const welcome = (socket: Socket) => {
+			const player = new Player(socket);
+			this.players.push(player);
+			if (typeof greeting === "function") {
+				greeting(player);
+			}
+			else {
+				player.send(greeting);
+			}
+		};
+		this.server = certificate ? createSecureServer(certificate, welcome) : createServer(welcome);
+	}
 
 	/** Also brings a stopped game back, on the same port. */
 	async start() {

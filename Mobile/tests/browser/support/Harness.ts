@@ -13,8 +13,8 @@ export async function openApp(options?: AppOptions) {
 }
 
 /** Starts a game for one test. */
-export async function startGame(greeting?: Greeting) {
-	const game = await new GameServer(greeting).start();
+export async function startGame(greeting?: Greeting, certificate?) {
+	const game = await new GameServer(greeting, certificate).start();
 	onTestFinished(() => game.stop());
 	return game;
 }

@@ -1,7 +1,7 @@
 import { Buffer } from "buffer";
 import { DeviceEventEmitter, Platform } from "react-native";
 
-/** One socket of the native module, driven by the test as the game. Events come in the order that each system's source sends them. */
+/** One socket of the native module, driven by the test as the game. Events come in the order that each system's source, with our patch, sends them. */
 export class FakeSocket {
 	state: "connecting" | "open" | "closed" = "connecting";
 
@@ -11,7 +11,7 @@ export class FakeSocket {
 
 	readonly written: Buffer[] = [];
 
-	constructor(readonly id: number, readonly host: string, readonly port: number) {}
+	constructor(readonly id: number, readonly host: string, readonly port: number, readonly options: object) {}
 
 	accept() {
 		this.state = "open";
@@ -32,16 +32,16 @@ export class FakeSocket {
 		}
 	}
 
-	/** A refusal or a reset. The library's JavaScript answers it by destroying the socket. */
+	/** A refusal or a reset. iOS then closes by itself, and Android when the library's JavaScript destroys the socket. */
 	fail(error: string | null) {
-		this.state = "open";
+		if (Platform.OS === "ios") {
+			this.close();
+		}
 		this.emit("error", { error });
 	}
 
+	/** In any state, it is reported once. */
 	close() {
-		if (this.state === "connecting" && Platform.OS === "android") {
-			throw new Error(`No socket with id ${this.id}`);
-		}
 		if (this.state !== "closed") {
 			this.state = "closed";
 			queueMicrotask(() => this.emit("close"));
@@ -60,17 +60,26 @@ export class FakeSocket {
 /** Every socket that the app has opened in this test, oldest first. */
 export const sockets: FakeSocket[] = [];
 
-const withId = (id: number) => sockets.find(socket => socket.id === id)!;
+/** A closed socket has left the module's list. Android ignores a call for it, and iOS answers with an error. */
+function call(id: number, action: (socket: FakeSocket) => unknown) {
+	const socket = sockets.find(candidate => candidate.id === id && candidate.state !== "closed");
+	if (socket) {
+		action(socket);
+	}
+	else if (Platform.OS === "ios") {
+		queueMicrotask(() => DeviceEventEmitter.emit("error", { id, error: `no client found with id ${id}` }));
+	}
+}
 
 /** Stands in for react-native-tcp-socket's Java and Objective-C. */
 export const fakeTcpModule = {
-	connect: (id: number, host: string, port: number) => void sockets.push(new FakeSocket(id, host, port)),
-	write: (id: number, base64: string) => void withId(id).written.push(Buffer.from(base64, "base64")),
-	setNoDelay: (id: number, noDelay: boolean) => Object.assign(withId(id), { noDelay }),
-	pause: (id: number) => Object.assign(withId(id), { paused: true }),
-	resume: (id: number) => Object.assign(withId(id), { paused: false }),
-	end: (id: number) => withId(id).close(),
-	destroy: (id: number) => withId(id).close(),
+	connect: (id: number, host: string, port: number, options: object) => void sockets.push(new FakeSocket(id, host, port, options)),
+	write: (id: number, base64: string) => call(id, socket => socket.written.push(Buffer.from(base64, "base64"))),
+	setNoDelay: (id: number, noDelay: boolean) => call(id, socket => Object.assign(socket, { noDelay })),
+	pause: (id: number) => call(id, socket => Object.assign(socket, { paused: true })),
+	resume: (id: number) => call(id, socket => Object.assign(socket, { paused: false })),
+	end: (id: number) => call(id, socket => socket.close()),
+	destroy: (id: number) => call(id, socket => socket.close()),
 	addListener() {},
 	removeListeners() {}
 };

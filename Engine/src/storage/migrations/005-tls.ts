@@ -1,0 +1,5 @@
+import type { Migration } from "./Migration";
+
+export const TLS: Migration = {
+	reshape: { profiles: profile => ({ ...profile, tls: false, trustedCertificate: null, tlsOffered: false }) }
+};

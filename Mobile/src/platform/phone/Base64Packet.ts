@@ -1,0 +1,22 @@
+import { Buffer } from "buffer";
+import type { Packet } from "@mud-client/engine/types/Platform";
+
+const GROUP_BYTES = 3;
+const GROUP_CHARACTERS = 4;
+
+/** Bytes as the native module sends them. Decoding is slow on Hermes, so it waits until the inbox reads each part within a slice. */
+export class Base64Packet implements Packet {
+	readonly length: number;
+
+	constructor(private readonly base64: string) {
+		const padding = base64.endsWith("==") ? 2 : Number(base64.endsWith("="));
+		this.length = base64.length / GROUP_CHARACTERS * GROUP_BYTES - padding;
+	}
+
+	subarray(start: number, end: number): Uint8Array {
+		const firstGroup = Math.floor(start / GROUP_BYTES);
+		const groups = this.base64.slice(firstGroup * GROUP_CHARACTERS, Math.ceil(end / GROUP_BYTES) * GROUP_CHARACTERS);
+		const skipped = firstGroup * GROUP_BYTES;
+		return Buffer.from(groups, "base64").subarray(start - skipped, end - skipped);
+	}
+}
