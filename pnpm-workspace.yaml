@@ -27,5 +27,6 @@ packageExtensions:
 
 patchedDependencies:
   "@shopify/flash-list@2.0.2": patches/@shopify__flash-list@2.0.2.patch
+  expo-sqlite@57.0.7: patches/expo-sqlite@57.0.7.patch
   fengari@0.1.5: patches/fengari@0.1.5.patch
   react-native-tcp-socket@6.4.3: patches/react-native-tcp-socket@6.4.3.patch
