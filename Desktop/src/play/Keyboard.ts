@@ -1,11 +1,18 @@
 import { createInterface, type Interface, type Key } from "node:readline";
 import { Writable } from "node:stream";
 import type { Session } from "@mud-client/engine/session/Session";
+import { StyledText } from "@mud-client/protocol/ansi/StyledText";
 
 const HISTORY_SIZE = 500;
 const CLEAR_DOWN = "\r\x1b[J";
 
 const cursorUp = (rows: number): string => rows > 0 ? `\x1b[${rows}A` : "";
+
+function setLine(editor: Interface, text: string): void {
+	editor.write(null, { ctrl: true, name: "e" });
+	editor.write(null, { ctrl: true, name: "u" });
+	editor.write(text);
+}
 
 /** A terminal's last row: the prompt and a line editor, which hides passwords and keeps them out of its history. */
 export class Keyboard {
@@ -24,6 +31,7 @@ export class Keyboard {
 		const editor = createInterface({ input: this.input, output: this.editorOutput(), terminal: true, prompt: "", historySize: HISTORY_SIZE });
 		const followPassword = (): void => this.setHiding(editor, session.wantsPassword());
 		this.editor = editor;
+		session.events.on(event => event.type === "input" && !session.wantsPassword() && this.setAside === null && setLine(editor, StyledText.plain(event.text).text()));
 		editor.on("close", quit);
 		editor.on("history", history => this.setAside !== null && history.shift());
 		editor.on("line", line => {
@@ -71,9 +79,7 @@ export class Keyboard {
 			return;
 		}
 		const { line } = editor;
-		editor.write(null, { ctrl: true, name: "e" });
-		editor.write(null, { ctrl: true, name: "u" });
-		editor.write(this.setAside ?? "");
+		setLine(editor, this.setAside ?? "");
 		this.setAside = hiding ? line : null;
 		this.printAbove("", this.prompt);
 	}

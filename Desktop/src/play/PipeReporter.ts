@@ -1,7 +1,7 @@
 import type { Line, SessionEvent } from "@mud-client/engine/types/Session";
 import type { StyledText } from "@mud-client/protocol/ansi/StyledText";
 import { BatchedWriter } from "../terminal/BatchedWriter";
-import { remarkOn } from "../terminal/Remarks";
+import { concernsPlayer, remarkOn } from "../terminal/Remarks";
 import type { Reporter } from "../terminal/Reporter";
 
 /**
@@ -22,7 +22,7 @@ export class PipeReporter implements Reporter {
 			this.out.write(this.continuation(event.content));
 			this.prompt = event.content;
 		}
-		else if (event.type === "print" || event.type === "error") {
+		else if (concernsPlayer(event)) {
 			this.printAside(remarkOn(event));
 		}
 	}

@@ -2,7 +2,7 @@ import { spawnSync } from "node:child_process";
 import type { SessionEvent } from "@mud-client/engine/types/Session";
 import type { StyledText } from "@mud-client/protocol/ansi/StyledText";
 import { BatchedWriter } from "../terminal/BatchedWriter";
-import { remarkOn } from "../terminal/Remarks";
+import { concernsPlayer, remarkOn } from "../terminal/Remarks";
 import type { Reporter } from "../terminal/Reporter";
 import type { Keyboard } from "./Keyboard";
 
@@ -31,7 +31,7 @@ export class TerminalReporter implements Reporter {
 			this.open = event.content;
 			this.out.write("");
 		}
-		else if (event.type === "print" || event.type === "error") {
+		else if (concernsPlayer(event)) {
 			this.out.write(remarkOn(event).replaceAll("\n", "\r\n"));
 		}
 	}

@@ -1,4 +1,5 @@
 import { t } from "@mud-client/locales";
+import { reportText } from "@mud-client/engine/session/ReportText";
 import { sentText } from "@mud-client/engine/session/SentText";
 import type { ChatMessage, PlacedWidget, SessionEvent } from "@mud-client/engine/types/Session";
 import { StyledText } from "@mud-client/protocol/ansi/StyledText";
@@ -31,6 +32,11 @@ function describe(event: SessionEvent): string | null {
 			return describeWidget(event.placed);
 		case "sent":
 			return `> ${sentText(event)}`;
+		case "notify":
+		case "input":
+			return t(`command:report.${event.type}`, { plugin: event.plugin, text: event.text });
+		case "report":
+			return t("command:report.report", { text: reportText(event) });
 		default:
 			return null;
 	}
@@ -43,6 +49,11 @@ function plainLines(text: string): string {
 
 export function remarkOnChat({ channel, from, text }: ChatMessage): string {
 	return plainLines(t("command:report.chat", { channel, message: from === null ? text : `${from}: ${text}` }));
+}
+
+/** Whether it is worth words in the middle of play. A trial tells of the other events too. */
+export function concernsPlayer({ type }: SessionEvent): boolean {
+	return type === "print" || type === "error" || type === "notify";
 }
 
 /** An event other than a line, in words. */

@@ -10,7 +10,7 @@ const UP = "\x1b[A";
 
 /** A session on a real terminal emulator. */
 async function onTerminal() {
-	const { player } = await connected();
+	const { game, player } = await connected();
 	const terminal = new xterm.Terminal({ cols: COLUMNS, rows: 24, allowProposedApi: true });
 	const input = new PassThrough();
 	const keyboard = new Keyboard(input, { columns: COLUMNS, write: text => terminal.write(text) });
@@ -25,7 +25,7 @@ async function onTerminal() {
 		return Array.from({ length: active.cursorY + 1 }, (_, row) => active.getLine(row).translateToString().trimEnd());
 	}
 	const press = keys => input.write(keys) && rows();
-	return { player, press, rows };
+	return { game, player, press, rows };
 }
 
 it("keeps what is being typed below the lines that arrive, also when it wraps", async () => {
@@ -37,6 +37,17 @@ it("keeps what is being typed below the lines that arrive, also when it wraps", 
 	expect(await rows()).toEqual(["One", "9hp>", "Two", "8hp> say a rather lo", "ng thing"]);
 	expect(await press("\r")).toEqual(["One", "9hp>", "Two", "8hp>", "say a rather long th", "ing", ""]);
 	expect(player.commands).toEqual(["say a rather long thing"]);
+});
+
+it("lets a plugin fill the line and raise an alert", async () => {
+	const { game, player, press, rows } = await onTerminal();
+	game.addPlugin(`onLine({ pattern = "^r$", source = "input", gag = true }, function() setVar("$input", "tell \\27[2JAnn ") echo("go", { notify = true }) end)`, "R");
+	await game.wait(0);
+	await press("r\r");
+	await game.wait(0);
+	expect(await rows()).toEqual(["Alert from R: go", "tell Ann"]);
+	await press("hi\r");
+	expect(player.commands).toEqual(["tell Ann hi"]);
 });
 
 it("hides a password, keeps it out of the history, and gives back what was being typed", async () => {

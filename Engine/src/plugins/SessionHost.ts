@@ -85,7 +85,6 @@ export class SessionHost implements PluginHost {
 	}
 
 	reportEvent(message: GameMessage): void {
-		this.parts.events.emit({ type: "event", plugin: this.owner.name, ...message });
 		this.deliver(message);
 	}
 
@@ -167,6 +166,7 @@ export class SessionHost implements PluginHost {
 
 	private deliver(message: GameMessage): void {
 		const toHandlers = this.parts.messageWatchers.prepare(message);
+		this.parts.events.emit({ type: "report", plugin: this.owner.name, ...message });
 		this.undelivered++;
 		this.parts.deliveries.add(() => {
 			this.undelivered--;

@@ -1,5 +1,6 @@
 import { t } from "@mud-client/locales";
 import type { Cancel } from "@mud-client/protocol/types/Cancel";
+import type { GameMessage } from "@mud-client/protocol/types/GameData";
 import type { Json } from "@mud-client/protocol/types/Json";
 import { type GaugeReading, messageCarrying, readGauge } from "../gauges/GaugeReading";
 import type { Mapper } from "../mapper/Mapper";
@@ -97,6 +98,11 @@ export class Session {
 		if (typeof sent === "string") {
 			this.notice(t("status:notSent", { reason: sent }));
 		}
+	}
+
+	/** Gives the session's plugins an event, as one of them could. */
+	raiseEvent(message: GameMessage): void {
+		this.parts.deliveries.add(this.parts.messageWatchers.prepare(message));
 	}
 
 	/** Whether the next thing typed is a password. */

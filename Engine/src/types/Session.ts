@@ -69,7 +69,7 @@ export type SessionEvent
 		| { readonly type: "print"; readonly plugin: string; readonly text: string }
 		| { readonly type: "notify"; readonly plugin: string; readonly text: string }
 		| { readonly type: "input"; readonly plugin: string; readonly text: string }
-		| { readonly type: "event"; readonly plugin: string; readonly name: string; readonly data: Json | undefined }
+		| { readonly type: "report"; readonly plugin: string; readonly name: string; readonly data: Json | undefined }
 		| { readonly type: "widget"; readonly placed: PlacedWidget }
 		| { readonly type: "error"; readonly plugin: string; readonly failure: PluginFailure }
 		| { readonly type: "state"; readonly state: SessionState; readonly reason: string | null };

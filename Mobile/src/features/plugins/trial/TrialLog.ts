@@ -1,3 +1,4 @@
+import { reportText } from "@mud-client/engine/session/ReportText";
 import { sentText } from "@mud-client/engine/session/SentText";
 import type { SessionEvent } from "@mud-client/engine/types/Session";
 import { Live } from "@mud-client/engine/utils/Live";
@@ -9,10 +10,11 @@ import type { ListedLine } from "@/components/list/LineRows";
 
 const MAX_LINES = 2000;
 const MAX_CHARACTERS = 1024 * 1024;
-const SGR = { sent: "\x1b[96m", print: "\x1b[93m", reset: "\x1b[0m" };
+const RESET = "\x1b[0m";
+const TAG_COLOURS = { sent: "\x1b[96m", print: "\x1b[93m", notify: "\x1b[91m", input: "\x1b[96m", report: "\x1b[92m" };
 
-function tagged(tag: "sent" | "print", text: string): StyledText[] {
-	return StyledText.parse(`${SGR[tag]}${t(`editor:trial.tags.${tag}`)}${SGR.reset} ${text}`);
+function tagged(tag: keyof typeof TAG_COLOURS, text: string): StyledText[] {
+	return StyledText.parse(`${TAG_COLOURS[tag]}${t(`editor:trial.tags.${tag}`)}${RESET} ${text}`);
 }
 
 function linesOf(event: SessionEvent): StyledText[] {
@@ -23,7 +25,11 @@ function linesOf(event: SessionEvent): StyledText[] {
 		case "sent":
 			return tagged("sent", sentText(event));
 		case "print":
-			return tagged("print", event.text);
+		case "notify":
+		case "input":
+			return tagged(event.type, event.text);
+		case "report":
+			return tagged("report", reportText(event));
 		default:
 			return [];
 	}
