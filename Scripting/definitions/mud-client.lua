@@ -158,6 +158,12 @@ local handle = {}
 ---Ends a handler or a timer. It is safe at any time.
 function handle:cancel() end
 
+---Suspends the caller until the handle next fires, and returns what its function would get. A timer gives true.
+---Otherwise it returns nil and "timeout", "cancelled" or "disconnected".
+---@param seconds? number How long to wait at most.
+---@return any ...
+function handle:wait(seconds) end
+
 ---@class Span
 ---@field text string
 ---@field fg? string #rrggbb, or nil for the default.
@@ -193,15 +199,15 @@ function handle:cancel() end
 
 ---Calls fn for each server line, or each that matches.
 ---@param pattern string
----@param fn LineHandler
+---@param fn? LineHandler Leave it out for a handle that is only waited for.
 ---@return Handle
----@overload fun(fn: LineHandler): Handle
----@overload fun(options: LineOptions, fn: LineHandler): Handle
+---@overload fun(fn?: LineHandler): Handle
+---@overload fun(options: LineOptions, fn?: LineHandler): Handle
 function onLine(pattern, fn) end
 
 ---Calls fn for a package and those below it. "*" is every server package.
 ---@param name string
----@param fn fun(data: any, package: string, replayed: boolean)
+---@param fn? fun(data: any, package: string, replayed: boolean) Leave it out for a handle that is only waited for.
 ---@return Handle
 ---@overload fun(name: "$vitals", fn: fun(data: Vitals, package: string, replayed: boolean)): Handle
 ---@overload fun(name: "$room", fn: fun(data: Room, package: string, replayed: boolean)): Handle
@@ -216,7 +222,7 @@ function onGMCP(name, fn) end
 
 ---Calls fn after a delay. Time runs only while connected.
 ---@param seconds number
----@param fn fun()
+---@param fn? fun() Leave it out for a handle that is only waited for.
 ---@param options? TimerOptions
 ---@return Handle
 function timer(seconds, fn, options) end

@@ -50,6 +50,11 @@ export class RuleIndex<Kind extends Trigger | Alias> {
 		return this.current().candidates(text);
 	}
 
+	/** False once the rule has been edited, switched off or deleted. */
+	isCurrent(rule: Kind): boolean {
+		return this.saved.get(rule.id) === rule;
+	}
+
 	private current(): PatternIndex<CompiledRule<Kind>> {
 		const rules = this.saved.items.get();
 		if (rules !== this.rules) {

@@ -1,15 +1,15 @@
 import type { Cancel } from "@mud-client/protocol/types/Cancel";
 import type { ConnectedTimers } from "../clock/ConnectedTimers";
-import type { Commands } from "../session/Commands";
 import type { Collection } from "../storage/Collection";
 import type { Timer } from "../types/Records";
 import { runsFor } from "./RuleIndex";
+import type { RuleSends } from "./RuleSends";
 
 interface TimerRulesHost {
 	readonly profileId: string;
 	readonly saved: Collection<Timer>;
 	readonly timers: ConnectedTimers;
-	readonly commands: Commands;
+	readonly sends: RuleSends;
 }
 
 /** Runs a profile's saved timers. */
@@ -27,7 +27,7 @@ export class TimerRules {
 
 	/** A timer keeps its place in its interval unless its timing has changed. */
 	followChanges(): void {
-		const { profileId, saved, timers, commands } = this.host;
+		const { profileId, saved, timers, sends } = this.host;
 		for (const [id, { timer, cancel }] of this.running) {
 			const now = saved.get(id);
 			if (!now || !runsFor(now, profileId) || now.intervalSec !== timer.intervalSec || now.repeat !== timer.repeat) {
@@ -37,7 +37,8 @@ export class TimerRules {
 		}
 		for (const timer of saved.items.get()) {
 			if (runsFor(timer, profileId) && !this.running.has(timer.id)) {
-				const cancel = timers.start(timer.intervalSec, timer.repeat, () => commands.runBody(saved.get(timer.id)!.body, null));
+				const tick = (): void => sends.run("timer", saved.get(timer.id)!, null, () => ({ kind: "timer", seconds: timer.intervalSec }));
+				const cancel = timers.start(timer.intervalSec, timer.repeat, tick);
 				this.running.set(timer.id, { timer, cancel });
 			}
 		}

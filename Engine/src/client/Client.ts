@@ -1,6 +1,7 @@
 import { t } from "@mud-client/locales";
 import type { Json } from "@mud-client/protocol/types/Json";
 import { Scheduler } from "../clock/Scheduler";
+import { ScriptTime } from "../clock/ScriptTime";
 import { PRACTICE_PROFILE } from "../practice/PracticeProfile";
 import { PracticeTransport } from "../practice/PracticeTransport";
 import { Session } from "../session/Session";
@@ -19,6 +20,9 @@ export interface ClientPlatform {
 	readonly clock: Clock;
 	readonly library: Library;
 	readonly secrets: SecretStore;
+
+	/** For a trial, whose scripts don't keep to its simulated clock. */
+	readonly scriptTime?: ScriptTime;
 	openTransport(): MudTransport;
 }
 
@@ -36,7 +40,7 @@ export class Client {
 
 	readonly plugins: PluginManager;
 
-	/** Fires once for each plugin or trigger that fails, however many sessions run it. */
+	/** Fires once for each plugin, trigger or timer that fails, however many sessions run it. */
 	readonly failures: Emitter<ScriptFailure>;
 
 	private open: readonly Session[] = [];
@@ -52,7 +56,7 @@ export class Client {
 		this.library = platform.library;
 		this.secrets = platform.secrets;
 		this.scheduler = new Scheduler(this.clock);
-		this.plugins = new PluginManager(this.library, this.clock, this.sessions);
+		this.plugins = new PluginManager(this.library, this.clock, this.sessions, platform.scriptTime ?? new ScriptTime(this.clock));
 		this.failures = this.plugins.failures;
 		this.library.profiles.removals.on(id => this.sessionsOf(id).forEach(session => this.closeSession(session)));
 	}
@@ -75,8 +79,13 @@ export class Client {
 		this.setSessions([...this.open, session]);
 		prepare?.(session);
 		shared.loadMap(clock).catch(() => session.notice(t("map:unreadable")));
-		session.plugins.followChanges();
-		session.connect();
+		const loading = session.plugins.startInTurn();
+		if (loading) {
+			loading.whenOver(() => session.connect());
+		}
+		else {
+			session.connect();
+		}
 		return session;
 	}
 

@@ -1,6 +1,7 @@
 import { milliseconds } from "@mud-client/protocol/utils/Time";
 import { checkSyntax } from "@mud-client/scripting/plugin/PluginSource";
 import { type PluginUsage, RunningPlugin } from "@mud-client/scripting/plugin/RunningPlugin";
+import type { ScriptScheduler } from "@mud-client/scripting/types/ScriptScheduler";
 import { PluginConsole } from "../plugins/PluginConsole";
 import { exampleFor } from "../plugins/Examples";
 import { silentHost } from "../plugins/SilentHost";
@@ -10,19 +11,31 @@ import type { Clock } from "../types/Platform";
 import type { Plugin } from "../types/Records";
 import type { ScriptFailure, ScriptOwner } from "../types/Session";
 import { Emitter } from "../utils/Emitter";
-import type { Live } from "../utils/Live";
+import { Live } from "../utils/Live";
 
 /** What holds for a script across all sessions: saving it, its console, and switching it off when it fails. */
 export class PluginManager {
 	readonly failures = new Emitter<ScriptFailure>();
+
+	/** The ids of the plugins that are busy in any session. */
+	readonly busy = new Live<ReadonlySet<string>>(() => new Set(this.library.plugins.items.get().map(({ id }) => id).filter(id => this.isBusy(id))));
+
+	/** Plugins that are being loaded with no session open, and have not finished. */
+	private readonly rehearsals = new Map<string, RunningPlugin>();
 
 	private readonly consoles = new Map<string, PluginConsole>();
 
 	/** Kept for the error view, which opens after the plugin has stopped. */
 	private readonly lastUsage = new Map<string, PluginUsage>();
 
-	constructor(private readonly library: Library, private readonly clock: Clock, private readonly sessions: Live<readonly Session[]>) {
+	constructor(
+		private readonly library: Library,
+		private readonly clock: Clock,
+		private readonly sessions: Live<readonly Session[]>,
+		readonly scheduler: ScriptScheduler
+	) {
 		library.plugins.removals.on(id => {
+			this.endRehearsal(id);
 			this.consoles.delete(id);
 			this.lastUsage.delete(id);
 		});
@@ -32,6 +45,7 @@ export class PluginManager {
 	/** Stores the plugin and, if it is enabled, restarts it in every session. */
 	save(plugin: Plugin): void {
 		const sessions = this.sessions.get();
+		this.endRehearsal(plugin.id);
 		sessions.forEach(session => session.plugins.stop(plugin.id));
 		this.library.plugins.save(plugin.enabled ? { ...plugin, lastError: null } : plugin);
 		if (plugin.enabled && sessions.length === 0) {
@@ -62,6 +76,10 @@ export class PluginManager {
 		};
 	}
 
+	busyChanged(): void {
+		this.busy.invalidate();
+	}
+
 	print(owner: ScriptOwner, text: string): void {
 		if (owner.kind === "plugin") {
 			this.consoleOf(owner.id).print(text);
@@ -70,9 +88,10 @@ export class PluginManager {
 
 	/** Switching the script off stops it in the other sessions, so it fails only once. */
 	fail(report: ScriptFailure): void {
-		const { plugins, triggers } = this.library;
+		const { plugins, triggers, timers } = this.library;
 		const plugin = report.kind === "plugin" ? plugins.get(report.id) : undefined;
 		const trigger = report.kind === "trigger" ? triggers.get(report.id) : undefined;
+		const timer = report.kind === "timer" ? timers.get(report.id) : undefined;
 		if (plugin?.enabled) {
 			const usage = this.usage(plugin.id);
 			if (usage) {
@@ -85,6 +104,14 @@ export class PluginManager {
 			triggers.save({ ...trigger, enabled: false });
 			this.failures.emit(report);
 		}
+		else if (timer?.enabled) {
+			timers.save({ ...timer, enabled: false });
+			this.failures.emit(report);
+		}
+	}
+
+	private isBusy(pluginId: string): boolean {
+		return [this.rehearsals.get(pluginId), ...this.sessions.get().map(session => session.plugins.get(pluginId))].some(running => running?.busy);
 	}
 
 	private consoleOf(pluginId: string): PluginConsole {
@@ -105,9 +132,28 @@ export class PluginManager {
 		const { id, name, source } = plugin;
 		const owner = { kind: "plugin", id, name } as const;
 		const host = silentHost(this.clock, plugin, failure => this.fail({ ...owner, failure }));
-		const running = new RunningPlugin(source, { ...host, print: text => this.print(owner, text) });
-		running.start();
-		this.lastUsage.set(id, running.usage());
-		running.stop();
+		const running = new RunningPlugin(source, {
+			...host,
+			scheduler: this.scheduler,
+			busyChanged: () => this.busyChanged(),
+			print: text => this.print(owner, text)
+		});
+		this.rehearsals.set(id, running);
+		const loading = running.start(Infinity);
+		if (loading) {
+			loading.whenOver(() => this.rehearsals.get(id) === running && this.endRehearsal(id));
+		}
+		else {
+			this.endRehearsal(id);
+		}
+	}
+
+	private endRehearsal(pluginId: string): void {
+		const running = this.rehearsals.get(pluginId);
+		if (running) {
+			this.rehearsals.delete(pluginId);
+			this.lastUsage.set(pluginId, running.usage());
+			running.stop();
+		}
 	}
 }

@@ -1,3 +1,4 @@
+import type { ScriptTime } from "../clock/ScriptTime";
 import { Library } from "../storage/Library";
 import type { Clock, MudTransport, SecretStore } from "../types/Platform";
 import type { Plugin } from "../types/Records";
@@ -11,8 +12,8 @@ const NO_SECRETS: SecretStore = {
 };
 
 /** A client for one run, which stores nothing. */
-export function unsavedClient(clock: Clock, openTransport: () => MudTransport): Client {
-	return new Client({ clock, library: Library.inMemory(clock), secrets: NO_SECRETS, openTransport });
+export function unsavedClient(clock: Clock, openTransport: () => MudTransport, scriptTime?: ScriptTime): Client {
+	return new Client({ clock, library: Library.inMemory(clock), secrets: NO_SECRETS, scriptTime, openTransport });
 }
 
 export function enabledPlugin(fields: Pick<Plugin, "id" | "name" | "source" | "priority">): Plugin {

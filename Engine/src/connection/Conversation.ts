@@ -67,7 +67,7 @@ export class Conversation {
 			rules,
 			login: this.login,
 			cutOpenLine: () => void this.stream.finishOpenLine(),
-			setWaiting: isWaiting => socket.inbox.setWaiting(isWaiting)
+			setWaiting: isWaiting => isWaiting ? socket.inbox.hold() : socket.inbox.release()
 		});
 		socket.inbox.open({
 			parse: bytes => {
@@ -157,7 +157,7 @@ export class Conversation {
 	private readGmcp({ name, data }: GameMessage): void {
 		const message = { name, data: data === undefined ? data : this.login.mask.hideInValue(data) };
 		this.host.heard();
-		this.host.messages.readGmcp(message, this.dialect.readGmcp(message));
+		this.socket.inbox.holdFor(this.host.messages.readGmcp(message, this.dialect.readGmcp(message)));
 	}
 
 	/** A frame's values are all set before any handler runs, and each is then an event of its own. */
@@ -166,12 +166,12 @@ export class Conversation {
 		const { messages } = this.host;
 		inbox.queue(() => {
 			variables.forEach((value, name) => variables.set(name, this.login.mask.hideInValue(value)));
-			messages.readMsdp(variables, this.dialect.readMsdp(variables));
+			inbox.holdFor(messages.readMsdp(variables, this.dialect.readMsdp(variables)));
 		});
 		for (const name of variables.keys()) {
 			inbox.queue(() => {
 				this.host.heard();
-				messages.publish({ name: `MSDP.${name}`, data: variables.get(name) });
+				inbox.holdFor(messages.publish({ name: `MSDP.${name}`, data: variables.get(name) }));
 			});
 		}
 	}

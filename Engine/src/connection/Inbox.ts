@@ -1,5 +1,6 @@
 import type { StyledText } from "@mud-client/protocol/ansi/StyledText";
 import type { Milliseconds } from "@mud-client/protocol/utils/Time";
+import type { Delay } from "@mud-client/scripting/types/ScriptScheduler";
 import type { Scheduler, Worker } from "../clock/Scheduler";
 import type { Clock, MudTransport, Packet } from "../types/Platform";
 
@@ -39,7 +40,8 @@ export class Inbox implements Worker {
 
 	private paused = false;
 
-	private isWaiting = false;
+	/** How many things the session is waiting for. A prompt can be offered while a message is still with a plugin. */
+	private holds = 0;
 
 	constructor(private readonly transport: MudTransport, private readonly scheduler: Scheduler, private readonly clock: Clock) {}
 
@@ -68,11 +70,21 @@ export class Inbox implements Worker {
 		this.scheduler.wake(this);
 	}
 
-	/** Holds every later event back while the current one waits for a plugin. */
-	setWaiting(isWaiting: boolean): void {
-		this.isWaiting = isWaiting;
-		if (!isWaiting && this.reader) {
+	/** Holds every later event back until `release`. */
+	hold(): void {
+		this.holds++;
+	}
+
+	release(): void {
+		if (--this.holds === 0 && this.reader) {
 			this.scheduler.wake(this);
+		}
+	}
+
+	holdFor(delay: Delay | null): void {
+		if (delay) {
+			this.hold();
+			delay.whenOver(() => this.release());
 		}
 	}
 
@@ -84,7 +96,7 @@ export class Inbox implements Worker {
 	work(deadline: number): boolean {
 		let now = this.clock.now();
 		do {
-			if (!this.reader || this.isWaiting) {
+			if (!this.reader || this.holds > 0) {
 				return false;
 			}
 			const event = this.events[this.nextEvent];
@@ -138,7 +150,7 @@ export class Inbox implements Worker {
 
 	private finish(reader: InboxReader): void {
 		reader.caughtUp();
-		if (this.reader && !this.isWaiting) {
+		if (this.reader && this.holds === 0) {
 			this.ending?.();
 		}
 	}

@@ -2,12 +2,13 @@ import { StyledText } from "@mud-client/protocol/ansi/StyledText";
 import { joined } from "@mud-client/protocol/ansi/TextEdits";
 import type { Milliseconds } from "@mud-client/protocol/utils/Time";
 import type { LineEvent, LineSource } from "@mud-client/scripting/types/PluginHost";
+import type { Delay } from "@mud-client/scripting/types/ScriptScheduler";
 
 /** What one trigger or handler did to a line that was offered before it was finished. */
 export interface Deed {
 	readonly text: string;
-	readonly gagged: boolean;
-	readonly replacement: StyledText | null;
+	readonly edits: { readonly kind: "replace" | "display" | "prefix"; readonly ansi: string }[];
+	gagged: boolean;
 }
 
 function oneLine(ansi: string): StyledText {
@@ -18,16 +19,18 @@ function oneLine(ansi: string): StyledText {
 export class LineInFlight implements LineEvent {
 	gagged = false;
 
-	/** How often it has been gagged, which tells whose doing a gag was. */
-	gagCount = 0;
-
 	/** Who has acted on earlier offers of this line. Null for a line that arrived whole, which is offered only once. */
 	deeds: Map<object, Deed> | null = null;
+
+	/** Where the doings of the trigger or handler whose turn it is are recorded, if the line may be offered again. */
+	deed: Deed | null = null;
 
 	/** What handlers have put on the screen in place of the line, and in front of it. */
 	displayed: StyledText | null = null;
 
 	lead: StyledText | null = null;
+
+	private delay: Delay | null = null;
 
 	private plain: string | null = null;
 
@@ -39,20 +42,36 @@ export class LineInFlight implements LineEvent {
 
 	gag(): void {
 		this.gagged = true;
-		this.gagCount++;
+		if (this.deed) {
+			this.deed.gagged = true;
+		}
 	}
 
 	replace(ansi: string): void {
+		this.deed?.edits.push({ kind: "replace", ansi });
 		this.setContent(oneLine(ansi));
 		this.displayed = null;
 	}
 
 	display(ansi: string): void {
+		this.deed?.edits.push({ kind: "display", ansi });
 		this.displayed = oneLine(ansi);
 	}
 
 	prefix(ansi: string): void {
+		this.deed?.edits.push({ kind: "prefix", ansi });
 		this.lead = this.lead ? joined([this.lead, oneLine(ansi)]) : oneLine(ansi);
+	}
+
+	waitFor(delay: Delay): void {
+		this.delay = delay;
+	}
+
+	/** What the line must wait for before its next trigger or handler, if anything. */
+	takeDelay(): Delay | null {
+		const { delay } = this;
+		this.delay = null;
+		return delay;
 	}
 
 	/** What the screen shows, and the same without its prefix if it has one. */

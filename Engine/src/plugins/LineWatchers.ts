@@ -1,6 +1,8 @@
 import type { Cancel } from "@mud-client/protocol/types/Cancel";
 import type { LineWatcher } from "@mud-client/scripting/types/PluginHost";
+import { giveTurn } from "../lines/Deeds";
 import type { LineInFlight } from "../lines/LineInFlight";
+import { continueAfter, type LineRules, type Progress } from "../lines/LineRules";
 import { PatternIndex } from "../patterns/PatternIndex";
 import type { ScriptOwner } from "../types/Session";
 import type { Registration, RunOrder } from "./PluginOrder";
@@ -13,7 +15,7 @@ interface Entry extends Registration {
 }
 
 /** The `onLine` handlers of all a session's scripts, for one source of lines. */
-export class LineWatchers {
+export class LineWatchers implements LineRules {
 	private readonly entries = new Set<Entry>();
 
 	private index: PatternIndex<Entry>;
@@ -41,44 +43,34 @@ export class LineWatchers {
 		this.entries.forEach(entry => entry.unindex = this.index.add(entry, entry.watcher.literals));
 	}
 
-	/** A handler that is added while a line is being handled starts with the next line. */
-	apply(line: LineInFlight): void {
-		if (this.entries.size === 0) {
-			return;
-		}
-		const firstNew = this.nextSequence;
+	/** A handler that is added while a line is being handled starts with the next line. With no `resume`, the line waits for nobody. */
+	apply(line: LineInFlight, resume: (() => void) | null): Progress {
+		return this.entries.size === 0 ? "done" : this.offerAll(line, this.index.candidates(line.content), this.nextSequence, resume);
+	}
+
+	private offerAll(line: LineInFlight, firstCandidates: readonly Entry[], firstNew: number, resume: (() => void) | null): Progress {
 		let { content } = line;
-		let candidates = this.index.candidates(content);
+		let candidates = firstCandidates;
 		for (let position = 0; position < candidates.length; position++) {
 			const entry = candidates[position]!;
 			if (entry.unindex && entry.sequence < firstNew) {
-				this.offer(entry.watcher, line);
+				giveTurn(line, entry, entry.watcher);
+			}
+			const delay = line.takeDelay();
+			if (delay && resume) {
+				continueAfter(delay, () => this.offerAll(line, this.candidatesAfter(entry, line), firstNew, resume), resume);
+				return "pending";
 			}
 			if (line.content !== content) {
 				({ content } = line);
-				candidates = this.index.candidates(content).filter(later => this.order(entry, later) < 0);
+				candidates = this.candidatesAfter(entry, line);
 				position = -1;
 			}
 		}
+		return "done";
 	}
 
-	private offer(watcher: LineWatcher, line: LineInFlight): void {
-		if (!line.deeds) {
-			watcher.offer(line);
-			return;
-		}
-		const { text, content, gagCount } = line;
-		const deed = line.deeds.get(watcher);
-		if (deed?.text === text) {
-			line.setContent(deed.replacement ?? content);
-			line.gagged ||= deed.gagged;
-		}
-		else if (deed && watcher.hasPattern) {
-			// It has had its turn, and the line has grown since. A replacement would now hide the new text.
-			line.gagged ||= deed.gagged && watcher.matches(line);
-		}
-		else if (watcher.offer(line)) {
-			line.deeds.set(watcher, { text, gagged: line.gagCount > gagCount, replacement: line.content === content ? null : line.content });
-		}
+	private candidatesAfter(entry: Entry, line: LineInFlight): Entry[] {
+		return this.index.candidates(line.content).filter(later => this.order(entry, later) < 0);
 	}
 }

@@ -2,6 +2,9 @@ import type { Cancel } from "@mud-client/protocol/types/Cancel";
 import type { GameMessage } from "@mud-client/protocol/types/GameData";
 import { EVENT_PREFIX } from "@mud-client/scripting/api/Reports";
 import { MAX_NAME_LENGTH } from "@mud-client/scripting/arguments/Checks";
+import type { MessageHandler } from "@mud-client/scripting/types/PluginHost";
+import type { Delay } from "@mud-client/scripting/types/ScriptScheduler";
+import { inTurn } from "../clock/InTurn";
 import type { ScriptOwner } from "../types/Session";
 import { BoundedMap } from "../utils/BoundedMap";
 import { jsonSize } from "../utils/JsonSize";
@@ -16,7 +19,7 @@ interface Entry extends Registration {
 	readonly name: string;
 
 	/** Null once cancelled. */
-	handler: ((message: GameMessage) => void) | null;
+	handler: MessageHandler | null;
 }
 
 /** The names under which a handler gets this package: its own, those above it, and `*`. All are in lower case. */
@@ -42,7 +45,7 @@ export class MessageWatchers {
 
 	constructor(private readonly order: RunOrder) {}
 
-	add(owner: ScriptOwner, name: string, handler: (message: GameMessage) => void): Cancel {
+	add(owner: ScriptOwner, name: string, handler: MessageHandler): Cancel {
 		const key = name.toLowerCase();
 		const entry: Entry = { owner, name, handler, sequence: this.nextSequence++ };
 		const peers = this.entries.get(key) ?? new Set();
@@ -69,28 +72,35 @@ export class MessageWatchers {
 		return this.last.oldestFirst(sent => key === "*" || sent === key || sent.startsWith(below)).map(entry => entry.value);
 	}
 
-	publish(message: GameMessage): void {
-		this.prepare(message)();
+	/** For a server's message. Each handler gets it when the one before has finished, and what the server sent next waits for the delay. */
+	publish(message: GameMessage): Delay | null {
+		return inTurn(this.record(message), entry => entry.handler?.(message) ?? null);
 	}
 
 	/** Makes the message the last of its package at once, and returns what takes it to the handlers that are watching now. */
 	prepare(message: GameMessage): () => void {
-		const key = message.name.toLowerCase();
-		this.remember(key, message);
-		const interested: Entry[] = [];
-		namesCovering(key).forEach(name => this.entries.get(name)?.forEach(entry => interested.push(entry)));
-		return () => interested.sort(this.order).forEach(entry => entry.handler?.(message));
+		const interested = this.record(message);
+		return () => interested.forEach(entry => entry.handler?.(message));
 	}
 
 	connected(): void {
 		this.last.clear();
 		this.lastFromClient.clear();
-		this.publish({ name: "$connect", data: undefined });
+		this.prepare({ name: "$connect", data: undefined })();
 	}
 
 	disconnected(): void {
 		this.lastFromClient.delete("$connect");
-		this.publish({ name: "$disconnect", data: undefined });
+		this.prepare({ name: "$disconnect", data: undefined })();
+	}
+
+	/** Returns the handlers that are watching for it, in order. */
+	private record(message: GameMessage): Entry[] {
+		const key = message.name.toLowerCase();
+		this.remember(key, message);
+		const interested: Entry[] = [];
+		namesCovering(key).forEach(name => this.entries.get(name)?.forEach(entry => interested.push(entry)));
+		return interested.sort(this.order);
 	}
 
 	private remember(key: string, message: GameMessage): void {

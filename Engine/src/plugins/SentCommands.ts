@@ -22,7 +22,7 @@ export class SentCommands {
 			if (event.type === "sent" && "text" in event) {
 				const command = new LineInFlight(StyledText.plain(event.text), "sent", false, clock.now());
 				this.count++;
-				deliveries.add(() => watchers.apply(command));
+				deliveries.add(() => watchers.apply(command, null));
 			}
 		});
 	}

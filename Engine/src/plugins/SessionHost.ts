@@ -6,8 +6,9 @@ import type { Json } from "@mud-client/protocol/types/Json";
 import type { Milliseconds, Seconds } from "@mud-client/protocol/utils/Time";
 import { CALL_LIMITS } from "@mud-client/scripting/api/Limits";
 import type { PluginFailure } from "@mud-client/scripting/types/PluginFailure";
-import type { LineWatcher, PluginHost, PluginSettings, Refusal, SendOptions, SessionFacts, VariableScope } from "@mud-client/scripting/types/PluginHost";
+import type { LineWatcher, MessageHandler, PluginHost, PluginSettings, Refusal, SendOptions, SessionFacts, VariableScope } from "@mud-client/scripting/types/PluginHost";
 import type { PluginMap } from "@mud-client/scripting/types/PluginMap";
+import type { ScriptScheduler } from "@mud-client/scripting/types/ScriptScheduler";
 import type { Widget } from "@mud-client/scripting/types/Widget";
 import { shorten } from "@mud-client/scripting/utils/Shorten";
 import { compileRegex } from "../patterns/Patterns";
@@ -32,6 +33,10 @@ export class SessionHost implements PluginHost {
 
 	constructor(private readonly owner: ScriptOwner, private readonly parts: ScriptSurroundings) {
 		this.map = parts.map;
+	}
+
+	get scheduler(): ScriptScheduler {
+		return this.parts.services.scripts.scheduler;
 	}
 
 	now(): Milliseconds {
@@ -138,7 +143,7 @@ export class SessionHost implements PluginHost {
 		return this.parts.lineWatchers[watcher.source].add(this.owner, watcher);
 	}
 
-	watchMessages(name: string, handler: (message: GameMessage) => void): Cancel {
+	watchMessages(name: string, handler: MessageHandler): Cancel {
 		this.parts.connection.conversation?.request(name);
 		return this.parts.messageWatchers.add(this.owner, name, handler);
 	}
@@ -157,6 +162,10 @@ export class SessionHost implements PluginHost {
 
 	widgetRemoved(widget: Widget): void {
 		this.parts.widgets.removed(widget);
+	}
+
+	busyChanged(): void {
+		this.parts.services.scripts.busyChanged();
 	}
 
 	failed(failure: PluginFailure): void {

@@ -1,5 +1,7 @@
 import { RunningPlugin } from "@mud-client/scripting/plugin/RunningPlugin";
 import type { PluginHost } from "@mud-client/scripting/types/PluginHost";
+import type { Delay } from "@mud-client/scripting/types/ScriptScheduler";
+import { inTurn } from "../clock/InTurn";
 import type { Collection } from "../storage/Collection";
 import type { Plugin } from "../types/Records";
 import type { ScriptOwner } from "../types/Session";
@@ -8,6 +10,8 @@ import { runsOn } from "./PluginScope";
 /** The plugins running in one session. */
 export class SessionPlugins {
 	private readonly running = new Map<string, RunningPlugin>();
+
+	private closed = false;
 
 	constructor(private readonly saved: Collection<Plugin>, private readonly profileId: string, private readonly hostFor: (owner: ScriptOwner) => PluginHost) {}
 
@@ -18,15 +22,12 @@ export class SessionPlugins {
 	/** Starts the plugins that are enabled for this server, and stops the rest. */
 	followChanges(): void {
 		[...this.running.keys()].filter(id => !runsOn(this.saved.get(id), this.profileId)).forEach(id => this.stop(id));
-		for (const { id } of this.saved.items.get()) {
-			// Read afresh, because a plugin that fails to load changes the list.
-			const plugin = this.saved.get(id);
-			if (plugin && runsOn(plugin, this.profileId) && !this.running.has(id)) {
-				const running = new RunningPlugin(plugin.source, this.hostFor({ kind: "plugin", id, name: plugin.name }));
-				this.running.set(id, running);
-				running.start();
-			}
-		}
+		this.saved.items.get().forEach(({ id }) => this.start(id));
+	}
+
+	/** For a session that is opening. Each plugin starts once the one before has loaded, since it may read what that one sets. */
+	startInTurn(): Delay | null {
+		return inTurn(this.saved.items.get(), ({ id }) => this.start(id));
 	}
 
 	stop(pluginId: string): void {
@@ -35,6 +36,18 @@ export class SessionPlugins {
 	}
 
 	stopAll(): void {
+		this.closed = true;
 		[...this.running.keys()].forEach(id => this.stop(id));
+	}
+
+	/** The record is read afresh, because a plugin that fails to load changes the list. */
+	private start(id: string): Delay | null {
+		const plugin = this.saved.get(id);
+		if (this.closed || !plugin || !runsOn(plugin, this.profileId) || this.running.has(id)) {
+			return null;
+		}
+		const running = new RunningPlugin(plugin.source, this.hostFor({ kind: "plugin", id, name: plugin.name }));
+		this.running.set(id, running);
+		return running.start();
 	}
 }

@@ -10,7 +10,7 @@ import { VariableStore } from "../variables/VariableStore";
 import { settingsOn } from "./PluginScope";
 
 /** Stands in for a session that never connects and keeps nothing, so that a plugin's load errors show with no session open. */
-export function silentHost(clock: Clock, plugin: Plugin, failed: (failure: PluginFailure) => void): PluginHost {
+export function silentHost(clock: Clock, plugin: Plugin, failed: (failure: PluginFailure) => void): Omit<PluginHost, "scheduler" | "busyChanged"> {
 	const ignore = (): void => undefined;
 	const refuse = (): string => t("status:refusal.notConnected");
 	const variables = new VariableStore(new SavedMap<Json>());

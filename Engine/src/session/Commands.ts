@@ -20,6 +20,11 @@ interface CommandsHost extends Omit<ExpansionRules, "variable"> {
 	conversation(): Conversation | null;
 }
 
+/** The other actions only set variables. */
+function countCommands(actions: readonly Action[]): number {
+	return actions.filter(action => typeof action === "string").length;
+}
+
 /** Every way that a command reaches the server: typed, from a rule's body, or from a plugin. */
 export class Commands {
 	readonly history = new History();
@@ -43,19 +48,22 @@ export class Commands {
 		this.typed.submit(typed);
 	}
 
-	/** Runs a trigger's or a timer's commands. */
-	runBody(body: string, captures: readonly string[] | null): void {
+	/** Runs a trigger's or a timer's commands, and returns how many it sent. Past the limit, it sends nothing and only counts them. */
+	runBody(body: string, captures: readonly string[] | null, limit: number): number {
 		const plan = new Expansion(this.rules).ofBody(body, captures);
-		const refusal = plan.refusal ?? this.perform(plan.actions, BY_RULE);
+		const count = plan.refusal || this.refusal(BY_RULE) ? 0 : countCommands(plan.actions);
+		const refusal = plan.refusal ?? (count > limit ? null : this.perform(plan.actions, BY_RULE));
 
 		// A timer would repeat its complaint for as long as the player took over the password.
 		this.explain(refusal && refusal !== this.refusal(BY_RULE) ? refusal : null);
+		return count;
 	}
 
 	/** Past the limit, it sends nothing and only counts the commands. */
 	sendForScript(text: string, { expand, limit, echo = true }: Omit<SendOptions, "echo"> & { readonly echo?: boolean }): number | string {
 		const { actions, refusal } = expand ? new Expansion(this.rules).ofBody(text, null) : { actions: [text], refusal: null };
-		return refusal ?? (actions.length > limit ? null : this.perform(actions, { sender: "automation", echo })) ?? actions.length;
+		const count = countCommands(actions);
+		return refusal ?? (count > limit ? null : this.perform(actions, { sender: "automation", echo })) ?? count;
 	}
 
 	private perform(actions: readonly Action[], sending: Sending): Refusal {

@@ -2,7 +2,9 @@ import type { GameFacts } from "@mud-client/protocol/dialect/Dialect";
 import type { GameMessage, Vitals } from "@mud-client/protocol/types/GameData";
 import type { Json } from "@mud-client/protocol/types/Json";
 import { roomValue } from "@mud-client/scripting/api/RoomValue";
+import type { Delay } from "@mud-client/scripting/types/ScriptScheduler";
 import type { ChatLog } from "../chat/ChatLog";
+import { inTurn } from "../clock/InTurn";
 import type { Mapper } from "../mapper/Mapper";
 import type { MessageWatchers } from "../plugins/MessageWatchers";
 import type { SessionVariables } from "../variables/SessionVariables";
@@ -35,17 +37,23 @@ export class GameMessages {
 
 	constructor(private readonly readers: Readers) {}
 
-	readGmcp(message: GameMessage, facts: GameFacts): void {
+	/** These three return a delay while a plugin has yet to finish with the message. */
+	readGmcp(message: GameMessage, facts: GameFacts): Delay | null {
 		// Names that start with $ are the client's own, so a server can't forge one.
-		if (!message.name.startsWith("$")) {
-			this.readers.variables.readGmcp(message);
-			[message, ...this.readFacts(facts)].forEach(each => this.publish(each));
+		if (message.name.startsWith("$")) {
+			return null;
 		}
+		this.readers.variables.readGmcp(message);
+		return inTurn([message, ...this.readFacts(facts)], each => this.publish(each));
 	}
 
-	readMsdp(values: ReadonlyMap<string, Json>, facts: GameFacts): void {
+	readMsdp(values: ReadonlyMap<string, Json>, facts: GameFacts): Delay | null {
 		values.forEach((value, name) => this.readers.variables.readValue(name, value));
-		this.readFacts(facts).forEach(message => this.publish(message));
+		return inTurn(this.readFacts(facts), message => this.publish(message));
+	}
+
+	publish(message: GameMessage): Delay | null {
+		return this.readers.watchers.publish(message);
 	}
 
 	/** Takes in what a script reports. Returns the messages that handlers are owed. */
@@ -61,10 +69,6 @@ export class GameMessages {
 	/** A new connection knows nothing yet. */
 	forgetVitals(): void {
 		this.vitals = { fromServer: {}, fromScripts: {} };
-	}
-
-	publish(message: GameMessage): void {
-		this.readers.watchers.publish(message);
 	}
 
 	private readFacts(facts: GameFacts): GameMessage[] {

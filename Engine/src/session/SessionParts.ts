@@ -1,6 +1,7 @@
 import type { LineSource } from "@mud-client/scripting/types/PluginHost";
 import type { PluginMap } from "@mud-client/scripting/types/PluginMap";
 import { RuleIndex } from "../automation/RuleIndex";
+import { RuleSends } from "../automation/RuleSends";
 import { ScriptTriggers } from "../automation/ScriptTriggers";
 import { TimerRules } from "../automation/TimerRules";
 import { Triggers } from "../automation/Triggers";
@@ -119,9 +120,11 @@ export class SessionParts implements ScriptSurroundings {
 		this.map = scriptMap(this.mapper);
 		this.messages = new GameMessages({ variables, mapper: this.mapper, chat, watchers: this.messageWatchers });
 		this.plugins = new SessionPlugins(library.plugins, profileId, hostFor);
-		const scripts = this.scriptTriggers = new ScriptTriggers(library.triggers, hostFor);
-		this.triggers = new Triggers({ index: new RuleIndex(library.triggers, { profileId, scope: "line", notice }), commands, scripts, chat, variables });
-		this.timerRules = new TimerRules({ profileId, saved: library.timers, timers, commands });
+		const scripts = this.scriptTriggers = new ScriptTriggers(library.triggers, profileId, hostFor);
+		const sends = new RuleSends({ clock, commands, fail: failure => services.scripts.fail(failure) });
+		const index = new RuleIndex(library.triggers, { profileId, scope: "line", notice });
+		this.triggers = new Triggers({ index, sends, scripts, chat, variables, next: this.lineWatchers.server });
+		this.timerRules = new TimerRules({ profileId, saved: library.timers, timers, sends });
 		this.security = new Security({
 			notice,
 			profiles: library.profiles,
@@ -160,12 +163,7 @@ export class SessionParts implements ScriptSurroundings {
 			logsIn: this.services.logsIn(),
 			prompt: this.passwordPrompt,
 			messages,
-			rules: {
-				apply: line => {
-					this.triggers.apply(line);
-					this.lineWatchers.server.apply(line);
-				}
-			},
+			rules: this.triggers,
 			localEcho: () => library.settings.get().localEcho,
 			heard: () => {
 				this.deliveries.flush();

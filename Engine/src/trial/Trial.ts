@@ -4,6 +4,7 @@ import type { PluginFailure } from "@mud-client/scripting/types/PluginFailure";
 import { enabledPlugin, unsavedClient } from "../client/Unsaved";
 import { unsavedProfile } from "../client/UnsavedProfile";
 import { SLICE } from "../clock/Scheduler";
+import { ScriptTime } from "../clock/ScriptTime";
 import { SimulatedClock } from "../clock/SimulatedClock";
 import type { Session } from "../session/Session";
 import type { Clock } from "../types/Platform";
@@ -40,7 +41,8 @@ export async function runTrial({ name, source, feed, pace, cancelled, onEvent }:
 	const steps = parseFeed(feed);
 	const clock = new SimulatedClock(pace.now());
 	const stage = new Stage();
-	const client = unsavedClient(clock, () => stage.openTransport());
+	const scriptTime = new ScriptTime(pace, false);
+	const client = unsavedClient(clock, () => stage.openTransport(), scriptTime);
 	const events = new RingBuffer<SessionEvent>(MAX_KEPT_EVENTS, Infinity, () => 0);
 	client.library.plugins.save(enabledPlugin({ id: "trial", name, source, priority: 0 }));
 
@@ -63,7 +65,9 @@ export async function runTrial({ name, source, feed, pace, cancelled, onEvent }:
 	const settle = async (duration: number): Promise<void> => {
 		const end = milliseconds(clock.now() + duration);
 		do {
+			await scriptTime.untilIdle();
 			stage.layOutWidgets(session);
+			await scriptTime.untilIdle();
 			await pause();
 		} while (!cancelled?.() && clock.stepToward(end));
 	};

@@ -1,3 +1,4 @@
+import type { ScriptScheduler } from "@mud-client/scripting/types/ScriptScheduler";
 import type { Scheduler } from "../clock/Scheduler";
 import type { Library } from "../storage/Library";
 import type { Clock, MudTransport, SecretStore } from "./Platform";
@@ -10,6 +11,8 @@ export interface SessionServices {
 	readonly library: Library;
 	readonly secrets: SecretStore;
 	readonly scripts: {
+		readonly scheduler: ScriptScheduler;
+		busyChanged(): void;
 		print(owner: ScriptOwner, text: string): void;
 		fail(failure: ScriptFailure): void;
 	};

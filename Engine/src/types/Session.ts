@@ -41,7 +41,7 @@ export interface ChatMessage extends ChatReport {
 
 /** A plugin or a script trigger. */
 export interface ScriptOwner {
-	readonly kind: "plugin" | "trigger";
+	readonly kind: "plugin" | "trigger" | "timer";
 	readonly id: string;
 	readonly name: string;
 }

@@ -16,12 +16,11 @@ type Reading = { value: Json } | { fault: string };
 
 /** Whether a plugin could have saved this table. */
 function withinLimits(table: Json): boolean {
-	let entries = 0;
 	const fits = (value: Json, depth: number): boolean => {
 		if (typeof value !== "object" || value === null) {
 			return typeof value !== "number" || Number.isFinite(value);
 		}
-		return depth <= LIMITS.valueDepth && Object.values(value).every(entry => ++entries <= LIMITS.valueEntries && fits(entry, depth + 1));
+		return depth <= LIMITS.savedVariableDepth && Object.values(value).every(entry => fits(entry, depth + 1));
 	};
 	return fits(table, 1);
 }
@@ -37,7 +36,7 @@ function readTable(text: string): Reading {
 	if (typeof value !== "object" || value === null) {
 		return { fault: t("validation:variable.table") };
 	}
-	return withinLimits(value) ? { value } : { fault: t("validation:variable.tableSize", { depth: LIMITS.valueDepth, entries: LIMITS.valueEntries }) };
+	return withinLimits(value) ? { value } : { fault: t("validation:variable.tableSize", { depth: LIMITS.savedVariableDepth }) };
 }
 
 const READERS: Record<VariableForm["type"], (text: string) => Reading> = {

@@ -80,7 +80,7 @@ describe.each(ENGINES)("on %s", engine => {
 	describe("a runaway is that plugin's error, and the session goes on", () => {
 		let aftermaths: Aftermath[];
 		beforeAll(async () => {
-			aftermaths = await program.call(engine, "tryHandlers", { bodies: RUNAWAYS.map(runaway => runaway.source) });
+			aftermaths = await program.call(engine, "tryHandlers", { bodies: RUNAWAYS.map(runaway => runaway.source), stepLimit: 1_000_000 });
 		}, PATIENCE);
 
 		it.each(RUNAWAYS.map((runaway, index) => ({ ...runaway, index })))("$name", ({ limit, index }) => {

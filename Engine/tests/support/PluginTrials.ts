@@ -1,3 +1,4 @@
+import { LIMITS } from "@mud-client/scripting/sandbox/Limits";
 import { connected } from "./TestGame";
 
 /* These run inside a HermesProgram, so they take and give plain data. */
@@ -8,6 +9,12 @@ export interface Aftermath {
 	readonly lastLine: string;
 	readonly commands: readonly string[];
 	readonly milliseconds: number;
+}
+
+interface Handlers {
+	readonly bodies: readonly string[];
+	readonly lines?: number;
+	readonly stepLimit?: number;
 }
 
 const WITNESS = `onLine("^ping$", function() send("pong") end)`;
@@ -37,8 +44,9 @@ export async function tryPlugin({ source, lines = 1 }: { source: string; lines?:
 	};
 }
 
-/** Each source becomes line 2 of a plugin, as the body of a line handler. */
-export async function tryHandlers({ bodies, lines }: { bodies: readonly string[]; lines?: number }): Promise<Aftermath[]> {
+/** Each source becomes line 2 of a plugin, as the body of a line handler. A lower step limit lets many runaways be tried in little time. */
+export async function tryHandlers({ bodies, lines, stepLimit = LIMITS.eventSteps }: Handlers): Promise<Aftermath[]> {
+	Object.assign(LIMITS, { eventSteps: stepLimit });
 	const aftermaths = [];
 	for (const body of bodies) {
 		aftermaths.push(await tryPlugin({ source: `local kept = {} onLine("^go$", function()\n${body}\nend)`, lines }));

@@ -119,7 +119,7 @@ describe("a variable", () => {
 
 	it.each([
 		["number", "lots"], ["number", ""], ["boolean", "maybe"], ["table", "{a = 1}"], ["table", "3"], ["table", "[1e999]"],
-		["table", "[".repeat(40) + "]".repeat(40)], ["table", JSON.stringify(Array(60_000).fill(0))]
+		["table", "[".repeat(101) + "]".repeat(101)]
 	])("refuses a bad %s (%#)", (type, value) => {
 		expect(Object.keys(faults(schema, { name: "v", type, value }))).toEqual(["value"]);
 	});

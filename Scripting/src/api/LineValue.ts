@@ -1,5 +1,4 @@
-import type { StyledText } from "@mud-client/protocol/ansi/StyledText";
-import { toSeconds, type Milliseconds } from "@mud-client/protocol/utils/Time";
+import { toSeconds } from "@mud-client/protocol/utils/Time";
 import { MEMORY_COSTS, stepsToParse } from "../plugin/Costs";
 import type { Sandbox } from "../sandbox/Sandbox";
 import { LazyTable } from "../sandbox/values/LazyTable";
@@ -11,16 +10,14 @@ import { shorten } from "../utils/Shorten";
 
 export type Captures = readonly (string | number)[];
 
-/** The line as one handler met it, whatever later ones do to it. */
-interface LineView {
-	readonly captures: Captures;
-	readonly content: StyledText;
-	readonly time: Milliseconds;
-	readonly prompt: boolean;
-	readonly gagged: boolean;
+/** The line as one handler met it, whatever later ones do to it before that handler runs. */
+export type LineView = Pick<LineEvent, "source" | "text" | "content" | "time" | "prompt" | "gagged">;
+
+export function viewOf({ source, text, content, time, prompt, gagged }: LineEvent): LineView {
+	return { source, text, content, time, prompt, gagged };
 }
 
-export const LINE_FIELDS: Record<string, (line: LineView) => LuaInput> = {
+export const LINE_FIELDS: Record<string, (line: Omit<LineView, "source" | "text"> & { readonly captures: Captures }) => LuaInput> = {
 	captures: line => line.captures,
 	ansi: line => line.content.ansi(),
 	spans: line => line.content.spans().map(span => ({ ...span, link: undefined })),
@@ -30,7 +27,7 @@ export const LINE_FIELDS: Record<string, (line: LineView) => LuaInput> = {
 };
 
 /** A handler's `line` argument. */
-export function lineValue({ content, time, prompt, gagged }: LineEvent, captures: Captures): LuaInput {
+export function lineValue({ content, time, prompt, gagged }: LineView, captures: Captures): LuaInput {
 	const retainedBytes = content.size * MEMORY_COSTS.character * (1 + captures.length);
 	return new LazyTable(LINE_FIELDS, { captures, content, time, prompt, gagged }, retainedBytes);
 }
@@ -57,6 +54,6 @@ export function applyResult(result: LuaValue, event: LineEvent, sandbox: Sandbox
 	}
 }
 
-export function describeLine(event: LineEvent): FailureEvent {
+export function describeLine(event: LineView): FailureEvent {
 	return event.source !== "server" ? { kind: "input", text: event.text } : { kind: "line", ansi: event.content.ansi(), prompt: event.prompt };
 }

@@ -1,11 +1,12 @@
 import type { GameMessage } from "@mud-client/protocol/types/GameData";
-import { aFunction, aName, unknownName, type Check } from "../arguments/Checks";
+import { aName, unknownName, type Check } from "../arguments/Checks";
 import { STEP_COSTS } from "../plugin/Costs";
 import { HandlerRegistration } from "../plugin/HandlerRegistration";
-import type { Job } from "../plugin/Runtime";
+import type { Job } from "../plugin/JobQueue";
 import type { FailureEvent } from "../types/PluginFailure";
 import type { Call } from "./Call";
 import { CLIENT_MESSAGES, CLIENT_PREFIX } from "./ClientValues";
+import { handleFor, handlerAt } from "./Handle";
 import { EVENT_PREFIX } from "./Reports";
 
 const aPackageName: Check<string> = (value, sandbox) => {
@@ -22,21 +23,22 @@ function describeMessage({ name, data }: GameMessage): FailureEvent {
 
 export const onGMCP: Call = (args, runtime) => {
 	const name = args.required(1, aPackageName);
-	const handler = args.required(2, aFunction);
+	const handler = handlerAt(args, 2);
 
 	const registration = new HandlerRegistration(runtime, "handlers", handler);
 	const { script } = registration;
-	const { line } = handler;
+	const line = handler?.line;
 	const delivery = (message: GameMessage, replayed: boolean): Job => ({
 		script,
 		line,
-		work: () => void registration.call([message.data, message.name, replayed], false),
+		work: () => registration.fire([message.data, message.name, replayed], false),
 		describe: () => describeMessage(message)
 	});
-	registration.onCancel(script.host.watchMessages(name, message => runtime.handle(message, delivery(message, false))));
+	registration.onCancel(script.host.watchMessages(name, message => runtime.handleMessage(message, delivery(message, false))));
 
-	const replays = script.host.lastMessages(name);
+	// Code that waits wants the next message, such as the room after a move. Only a connection that is already there counts as one.
+	const replays = handler || name === "$connect" ? script.host.lastMessages(name) : [];
 	runtime.sandbox.spend(STEP_COSTS.subscription + replays.length * STEP_COSTS.replay);
 	replays.forEach(message => runtime.afterwards(delivery(message, true)));
-	return [registration.handle()];
+	return [handleFor(registration, runtime)];
 };

@@ -13,7 +13,7 @@ export const EVENT_PREFIX = "$event";
 export function chargeSends<Result>({ script }: Runtime, act: () => Result): Result {
 	const before = script.host.sentCommandCount();
 	const result = act();
-	script.use("sendsPerEvent", script.host.sentCommandCount() - before);
+	script.sends.use(script.host.sentCommandCount() - before);
 	return result;
 }
 

@@ -36,12 +36,12 @@ function sendCommand(args: Arguments, { script, sandbox }: Runtime): Refusal {
 	if (LINE_BREAK.test(text)) {
 		return LINE_BREAK_REFUSAL;
 	}
-	script.require("sendsPerEvent", 1);
-	const sent = script.host.sendCommand(text, { expand, echo, limit: script.remaining("sendsPerEvent") });
+	script.sends.require(1);
+	const sent = script.host.sendCommand(text, { expand, echo, limit: script.sends.remaining() });
 	if (typeof sent === "string") {
 		return sent;
 	}
-	script.use("sendsPerEvent", sent);
+	script.sends.use(sent);
 	return null;
 }
 
@@ -64,9 +64,9 @@ function sendMessage(args: Arguments, runtime: Runtime): Refusal {
 	if (holdsLineBreak(msdp === undefined ? raw : data)) {
 		return LINE_BREAK_REFUSAL;
 	}
-	script.require("sendsPerEvent", 1);
+	script.sends.require(1);
 	const refusal = gmcp === undefined ? script.host.sendMsdp(msdp!, data) : script.host.sendGmcp(gmcp, body);
-	script.use("sendsPerEvent", refusal === null ? 1 : 0);
+	script.sends.use(refusal === null ? 1 : 0);
 	return refusal;
 }
 

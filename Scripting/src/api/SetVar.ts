@@ -1,7 +1,12 @@
+import type { Json } from "@mud-client/protocol/types/Json";
+import type { Arguments } from "../arguments/Arguments";
 import { aCommand, aJsonValue, aName, aScope, quote } from "../arguments/Checks";
 import { STEP_COSTS } from "../plugin/Costs";
-import { LimitError } from "../sandbox/Errors";
+import { ScriptError } from "../sandbox/Errors";
 import { LIMITS } from "../sandbox/Limits";
+import { LuaTable } from "../sandbox/values/LuaTable";
+import { copyingVariable } from "../sandbox/values/ToJson";
+import type { Work } from "../sandbox/vm/Resumable";
 import type { Call } from "./Call";
 import { CLIENT_PREFIX } from "./ClientValues";
 import { reportRoom, reportVitals } from "./Reports";
@@ -15,6 +20,17 @@ const fillInput: Call = (args, { script, sandbox }) => {
 /** What `setVar` can tell the client itself. */
 export const CLIENT_SETTERS = new Map<string, Call>([["$vitals", reportVitals], ["$room", reportRoom], ["$input", fillInput]]);
 
+function* storingTable(args: Arguments, table: LuaTable, store: (value: Json) => void): Work<void> {
+	let copy;
+	try {
+		copy = yield* copyingVariable(table);
+	}
+	catch (error) {
+		throw error instanceof ScriptError ? args.error(2, error.message) : error;
+	}
+	store(copy);
+}
+
 export const setVar: Call = (args, runtime) => {
 	const { script, sandbox } = runtime;
 	const name = args.required(1, aName);
@@ -27,9 +43,12 @@ export const setVar: Call = (args, runtime) => {
 		throw args.error(1, `${quote(name)} is read-only: of the names that start with ${CLIENT_PREFIX}, only ${[...CLIENT_SETTERS.keys()].join(", ")} can be set`);
 	}
 	const scope = args.optional(3, aScope) ?? "profile";
-	const value = args.optional(2, aJsonValue);
+	const store = (value: Json | undefined): void => {
+		if (!script.host.setVariable(name, value, scope)) {
+			throw new ScriptError(`variable limit passed: more than ${LIMITS.savedVariableBytes / 2 ** 20} MiB of ${scope === "session" ? "session" : "saved"} variables`);
+		}
+	};
+	const value = args.at(2);
 	sandbox.spend(STEP_COSTS.variable);
-	if (!script.host.setVariable(name, value, scope)) {
-		throw new LimitError(`variable limit passed: more than ${LIMITS.savedVariableBytes / 2 ** 20} MiB of ${scope === "session" ? "session" : "saved"} variables`);
-	}
+	return value instanceof LuaTable ? storingTable(args, value, store) : store(args.optional(2, aJsonValue));
 };

@@ -1,28 +1,38 @@
-import { seconds } from "@mud-client/protocol/utils/Time";
-import { aBoolean, aFunction, aNumber } from "../arguments/Checks";
+import { aBoolean } from "../arguments/Checks";
 import { HandlerRegistration } from "../plugin/HandlerRegistration";
-import type { Job } from "../plugin/Runtime";
+import type { Job } from "../plugin/JobQueue";
 import type { Call } from "./Call";
-
-const MIN_INTERVAL = 0.1;
+import { aDelay, handleFor, handlerAt } from "./Handle";
 
 export const TIMER_OPTIONS = { repeating: aBoolean };
 
+/** A timer's function gets nothing, so `wait` returns true to tell a tick from a timeout. */
+const TICKED = [true];
+
 export const timer: Call = (args, runtime) => {
-	const delay = args.required(1, aNumber);
-	if (Number.isNaN(delay)) {
-		throw args.error(1, "number expected, got NaN");
-	}
-	const handler = args.required(2, aFunction);
+	const interval = args.required(1, aDelay);
+	const handler = handlerAt(args, 2);
 	const { repeating = false } = args.options(3, TIMER_OPTIONS);
-	const interval = seconds(Math.max(MIN_INTERVAL, delay));
 
 	const registration = new HandlerRegistration(runtime, "timers", handler);
+	let isQueued = false;
 	const job: Job = {
 		script: registration.script,
-		work: () => void registration.call([], !repeating),
+		work() {
+			isQueued = false;
+			if (!handler && registration.active) {
+				registration.afterEnd = TICKED;
+			}
+			registration.fire([], !repeating, TICKED);
+		},
 		describe: () => ({ kind: "timer", seconds: interval })
 	};
-	registration.onCancel(job.script.host.startTimer(interval, repeating, () => runtime.handle({}, job)));
-	return [registration.handle()];
+	registration.onCancel(job.script.host.startTimer(interval, repeating, () => {
+		// A busy plugin's ticks don't pile up.
+		if (!isQueued) {
+			isQueued = true;
+			runtime.handle({}, job);
+		}
+	}));
+	return [handleFor(registration, runtime)];
 };

@@ -1,6 +1,6 @@
 import type { Json } from "@mud-client/protocol/types/Json";
 import { CALL_LIMITS } from "../api/Limits";
-import { STEP_COSTS, stepsToCopyTables } from "../plugin/Costs";
+import { STEP_COSTS } from "../plugin/Costs";
 import { ScriptError } from "../sandbox/Errors";
 import type { Sandbox } from "../sandbox/Sandbox";
 import { LuaFunction } from "../sandbox/values/LuaFunction";
@@ -87,11 +87,9 @@ export function oneOf<Name extends string>(noun: string, valid: readonly Name[])
 
 export const aScope = oneOf<VariableScope>("scope", ["profile", "session", "plugin"]);
 
-export const aJsonValue: Check<Json | undefined> = (value, sandbox) => {
+export const aJsonValue: Check<Json | undefined> = value => {
 	try {
-		const copy = toJson(value);
-		sandbox.spend(stepsToCopyTables(copy));
-		return copy;
+		return toJson(value);
 	}
 	catch (error) {
 		if (error instanceof ScriptError) {

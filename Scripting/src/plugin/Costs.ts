@@ -1,4 +1,5 @@
 import { valuesOf } from "@mud-client/protocol/utils/Untrusted";
+import { STEPS } from "../sandbox/vm/Costs";
 
 /** The work that the app does for a call, in steps, on top of what the sandbox charges for handing the values over. */
 export const STEP_COSTS = {
@@ -14,9 +15,6 @@ export const STEP_COSTS = {
 	print: 20,
 	variable: 16,
 	clientValue: 80,
-	copiedTable: 15,
-	copiedItem: 1,
-	copiedField: 6,
 	widgetMethod: 20,
 	widgetUpdate: 50,
 	shape: 22,
@@ -56,7 +54,7 @@ export function stepsToCopyTables(value: unknown): number {
 		return 0;
 	}
 	const children = valuesOf(value as Record<string, unknown>);
-	let steps = STEP_COSTS.copiedTable + children.length * (Array.isArray(value) ? STEP_COSTS.copiedItem : STEP_COSTS.copiedField);
+	let steps = STEPS.copiedTable + children.length * (Array.isArray(value) ? STEPS.copiedItem : STEPS.copiedField);
 	for (let index = 0; index < children.length; index++) {
 		steps += stepsToCopyTables(children[index]);
 	}

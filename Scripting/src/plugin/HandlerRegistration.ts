@@ -1,43 +1,66 @@
+import type { Seconds } from "@mud-client/protocol/utils/Time";
 import type { LuaFunction } from "../sandbox/values/LuaFunction";
-import type { LuaInput, LuaValue } from "../sandbox/values/Values";
+import type { LuaInput, Wait } from "../sandbox/values/Values";
 import { Registration } from "./Registration";
 import type { Runtime } from "./Runtime";
 import type { Quota } from "./Script";
+import { Waiter } from "./Waiter";
 
-/** A function that `onLine`, `onGMCP` or `timer` was given. All that it reaches counts as the plugin's memory until it is cancelled. */
+const CANCELLED = [undefined, "cancelled"];
+
+/** What `onLine`, `onGMCP` or `timer` registered: a function, whatever waits for it, or both. All that the function reaches counts as the plugin's memory. */
 export class HandlerRegistration extends Registration {
-	private inLastCall = false;
+	/** What `wait` returns once this has ended. */
+	afterEnd: readonly LuaInput[] = CANCELLED;
 
-	constructor(runtime: Runtime, quota: Quota, private readonly handler: LuaFunction, bytes = 0) {
+	private waiters: Set<Waiter> | null = null;
+
+	constructor(private readonly runtime: Runtime, quota: Quota, private readonly handler: LuaFunction | undefined, bytes = 0) {
 		super(runtime, quota, bytes);
-		handler.hold();
+		handler?.hold();
 		this.onCancel(() => {
-			if (!this.inLastCall) {
-				handler.release();
-			}
+			handler?.release();
+			this.takeWaiters().forEach(waiter => runtime.afterwards(waiter.ending(CANCELLED, waiter.describeStart)));
 		});
 	}
 
-	/** Does nothing once cancelled. A last call frees the handler's place first, so that it can register its successor. */
-	call(args: readonly LuaInput[], isLast: boolean): LuaValue {
+	/**
+	 * Starts the function, and then wakes whatever waits. It does nothing once cancelled.
+	 * The last time, the handler's place is free before the function runs, so that it can register its successor.
+	 */
+	fire(args: readonly LuaInput[], isLast: boolean, forWaiters = args): void {
 		if (!this.active) {
-			return undefined;
+			return;
 		}
-		if (!isLast) {
-			return this.handler.call(args);
+		const { runtime, handler } = this;
+		const isAwaited = this.waiters !== null;
+		if (isAwaited) {
+			const { describe } = runtime.job;
+			this.takeWaiters().forEach(waiter => runtime.afterwards(waiter.ending(forWaiters, describe)));
 		}
-		this.inLastCall = true;
-		this.cancel();
-		try {
-			return this.handler.call(args);
-		}
-		finally {
-			this.handler.release();
+		handler?.start(args);
+		if (isLast || (isAwaited && !handler)) {
+			this.cancel();
 		}
 	}
 
-	/** What the plugin gets back. */
-	handle(): LuaInput {
-		return { cancel: () => this.cancel() };
+	/** A handle with no function ends with the last wait for it, however that ends. */
+	wait(timeout: Seconds | undefined): Wait {
+		const waiter = new Waiter(this.runtime, timeout);
+		const waiters = this.waiters ??= new Set();
+		waiters.add(waiter);
+		waiter.onCancel(() => {
+			if (waiters.delete(waiter) && waiters.size === 0 && !this.handler) {
+				this.cancel();
+			}
+		});
+		return waiter.wait;
+	}
+
+	private takeWaiters(): Waiter[] {
+		const waiters = Array.from(this.waiters ?? []);
+		this.waiters?.clear();
+		this.waiters = null;
+		return waiters;
 	}
 }

@@ -5,7 +5,7 @@ const UNDEFINED_NAME = /a nil value \((global|method|field) '(\w+)'\)/;
 
 const KNOWN_NAMES = {
 	global: ["send", "echo", "getVar", "setVar", "onLine", "onGMCP", "timer", "widget", "print", "string", "table", "math", "tonumber", "tostring", "pairs", "ipairs"],
-	method: ["cancel", "draw", "setText", "setHtml", "size", "remove"]
+	method: ["cancel", "wait", "draw", "setText", "setHtml", "size", "remove"]
 };
 
 /** Calls of Mudlet, MUSHclient and Blightmud, which people paste in. */

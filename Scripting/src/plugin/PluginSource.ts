@@ -39,7 +39,6 @@ export function readPluginFile(bytes: Uint8Array): string {
 /** Compiles without running anything. */
 export function checkSyntax(source: string): { message: string; line: number | null } | null {
 	const sandbox = new Sandbox();
-	sandbox.beginEvent(LIMITS.loadSteps);
 	const failure = sandbox.run(() => void sandbox.compile(source));
 	sandbox.close();
 	return failure && { message: failure.message, line: failure.line };

@@ -1,5 +1,7 @@
 import { installApi } from "../api/Globals";
+import { LIMITS } from "../sandbox/Limits";
 import type { PluginHost } from "../types/PluginHost";
+import type { Delay } from "../types/ScriptScheduler";
 import { Runtime } from "./Runtime";
 import { Script } from "./Script";
 
@@ -20,9 +22,14 @@ export class RunningPlugin {
 		this.script = new Script(host);
 	}
 
-	start(): void {
+	get busy(): boolean {
+		return this.runtime?.busy ?? false;
+	}
+
+	/** Returns a delay if the main chunk is still running. That is over when the chunk ends or waits, or after `patience` steps. */
+	start(patience: number = LIMITS.loadWaitSteps): Delay | null {
 		if (this.runtime || this.script.ended) {
-			return;
+			return null;
 		}
 		const runtime = new Runtime("plugin", () => {
 			this.lastUsage = this.usage();
@@ -30,16 +37,17 @@ export class RunningPlugin {
 		});
 		this.runtime = runtime;
 		installApi(runtime);
-		runtime.load({
+		return runtime.handleAndHold({}, {
 			script: this.script,
-			work: () => void runtime.sandbox.compile(this.source).call([]),
+			isLoad: true,
+			work: () => runtime.sandbox.compile(this.source).start([]),
 			describe: () => ({ kind: "load" })
-		});
+		}, patience);
 	}
 
 	/** Removes all that the plugin registered. It is safe at any time, also in the middle of one of its handlers. */
 	stop(): void {
-		this.runtime?.sandbox.close();
+		this.runtime?.close();
 		this.runtime = null;
 		this.script.end();
 	}

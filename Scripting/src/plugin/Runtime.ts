@@ -1,109 +1,228 @@
 import type { ScriptFailure } from "../sandbox/Errors";
-import { LIMITS } from "../sandbox/Limits";
+import { LIMITS, withCommas } from "../sandbox/Limits";
 import { Sandbox } from "../sandbox/Sandbox";
-import type { FailureEvent } from "../types/PluginFailure";
+import type { PluginHost } from "../types/PluginHost";
+import type { Delay, ScriptWorker } from "../types/ScriptScheduler";
 import { hintFor } from "./Hints";
+import { type Job, JobQueue, type QueuedJob } from "./JobQueue";
 import type { Script } from "./Script";
+import { SUSTAINED_LIMIT } from "./SustainedWork";
 
-const SUSTAINED_LIMIT = `sustained work limit passed: more than ${LIMITS.sustainedStepsPerSecond} steps a second for ${LIMITS.sustainedSeconds} seconds`;
+const QUEUE_LIMIT = `queue limit passed: more than ${withCommas(LIMITS.queuedEvents)} events are waiting for it`;
 
-/** One entry into Lua on a script's behalf. */
-export interface Job {
-	readonly script: Script;
-
-	/** Where its handler starts. It is blamed for a limit that is passed while no Lua runs, as in matching the handler's pattern. */
-	readonly line?: number | null;
-	work(): void;
-
-	/** What was being handled, asked only after a failure. */
-	describe(): FailureEvent;
-}
-
-/** One Lua state, and the rules for entering it: one job at a time, on the budget of the event that caused it. */
-export class Runtime {
+/** One Lua state, and the rules for entering it: one job at a time, in order, in the turns that the scheduler gives. */
+export class Runtime implements ScriptWorker {
 	readonly sandbox: Sandbox;
 
-	/** The most steps that any event after loading has taken. */
+	/** The most steps that any job after loading has taken. */
 	peakEventSteps = 0;
 
 	/** How many `onResize` handlers in a row led to the one that is running. */
 	resizeDepth = 0;
 
+	private readonly queue = new JobQueue();
+
+	/** The job that is running or paused. It is the first in the queue, or one of its followers. */
 	private running: Job | null = null;
 
-	private waiting: Job[] = [];
+	/** The queued job whose budget is in force. */
+	private budgeted: QueuedJob | null = null;
 
-	private event: object | null = null;
+	private budget = 0;
 
-	private eventScript: Script | null = null;
+	private nextFollower = 0;
 
-	private eventBudget = 0;
+	/** All the steps that this state has taken, apart from those since `countSteps` was last called. */
+	private countedSteps = 0;
+
+	private countedInBudget = 0;
+
+	/** The count of steps past which the state is busy, unless its queue empties first. */
+	private busyAfter = Infinity;
+
+	/** The host that was told that the state is busy. */
+	private busyHost: PluginHost | null = null;
+
+	private overflowed = false;
+
+	private inTurn = false;
+
+	private timeIsUp = (): boolean => false;
 
 	/** @param beforeReport Called when a script has failed, before it ends and its host is told. */
 	constructor(chunkName: string, private readonly beforeReport: () => void) {
-		this.sandbox = new Sandbox(chunkName);
+		this.sandbox = new Sandbox(chunkName, () => this.isPastDeadline() || this.timeIsUp());
 	}
 
-	/** The script whose code is running. */
+	/** The job whose code is running. */
+	get job(): Job {
+		return this.running!;
+	}
+
 	get script(): Script {
 		return this.running!.script;
 	}
 
-	/** Runs a plugin's main chunk, which has a larger budget than an event. */
-	load(job: Job): void {
-		this.beginEvent(job, job.script, LIMITS.loadSteps);
-		this.runAll(job);
+	/** Whether it has been working, without a break, for longer than a line would wait. */
+	get busy(): boolean {
+		return this.busyHost !== null;
 	}
 
-	/** Jobs that follow one another with the same `event` object and script share one budget. */
+	/** Whether the running job's event is still waiting for it. */
+	get isInTime(): boolean {
+		return this.steps <= (this.queue.first?.deadline ?? -1);
+	}
+
+	private get steps(): number {
+		return this.countedSteps + this.sandbox.eventSteps - this.countedInBudget;
+	}
+
+	/** Runs a job when its turn comes, which is usually at once. Jobs with the same `event` object share its converted data. */
 	handle(event: object, job: Job): void {
-		if (this.running) {
-			this.afterwards(job);
-			return;
-		}
-		const { script } = job;
-		if (event !== this.event || script !== this.eventScript) {
-			this.beginEvent(event, script, Math.min(LIMITS.eventSteps, script.sustainedWork.remaining()));
-		}
-		const stepsBefore = this.sandbox.eventSteps;
-		this.runAll(job);
-		const steps = this.sandbox.eventSteps;
-		script.sustainedWork.add(steps - stepsBefore);
-		this.peakEventSteps = Math.max(this.peakEventSteps, steps);
+		this.enqueue(event, job, 0);
 	}
 
-	/** Runs a job once the running code has returned, within the same event. */
+	/** As `handle`, for an event that waits for the job, though not for more than `patience` of this state's steps. */
+	handleAndHold(event: object, job: Job, patience: number = LIMITS.lineWaitSteps): Delay | null {
+		const queued = this.enqueue(event, job, patience);
+		return queued && this.queue.await(queued, this.steps);
+	}
+
+	/**
+	 * A message holds back what the server sent after it, so that handlers' effects keep their order and a flood can't fill the queue.
+	 * It doesn't for a busy state, unless the queue is filling up.
+	 */
+	handleMessage(message: object, job: Job): Delay | null {
+		return this.handleAndHold(message, job, this.busy && this.queue.length < LIMITS.queuedEvents / 2 ? -1 : LIMITS.lineWaitSteps);
+	}
+
+	/** Runs a job once the running code has returned or begun to wait, within the same event. */
 	afterwards(job: Job): void {
-		this.waiting.push(job);
-	}
-
-	private beginEvent(event: object, script: Script, budget: number): void {
-		this.event = event;
-		this.eventScript = script;
-		this.eventBudget = budget;
-		this.sandbox.beginEvent(budget);
-		script.beginEvent();
-	}
-
-	private runAll(first: Job): void {
-		this.run(first);
-		while (this.waiting.length > 0) {
-			const jobs = this.waiting;
-			this.waiting = [];
-			jobs.forEach(job => this.run(job));
+		const { first } = this.queue;
+		if (this.inTurn && first) {
+			(first.followers ??= []).push(job);
+		}
+		else {
+			this.handle({}, job);
 		}
 	}
 
-	private run(job: Job): void {
+	/** Drops every job, and returns those that were waiting behind the first. It is safe at any time, also in the middle of one. */
+	close(): Job[] {
+		this.sandbox.close();
+		this.becomeIdle();
+		return this.queue.clear();
+	}
+
+	work(timeIsUp: () => boolean): boolean {
+		const { queue } = this;
+		this.timeIsUp = timeIsUp;
+		this.inTurn = true;
+		while (queue.first && this.advance(queue.first) && queue.first && !this.isPastDeadline() && !timeIsUp()) {
+			// Each round finishes one job.
+		}
+		this.inTurn = false;
+		if (!queue.first) {
+			this.becomeIdle();
+			return false;
+		}
+		queue.releaseOverdue(this.steps);
+		if (this.steps > this.busyAfter) {
+			this.busyAfter = Infinity;
+			this.busyHost = queue.first.job.script.host;
+			this.busyHost.busyChanged();
+		}
+		return true;
+	}
+
+	private enqueue(event: object, job: Job, patience: number): QueuedJob | null {
+		const { queue } = this;
 		if (job.script.ended || this.sandbox.stopped) {
-			return;
+			return null;
 		}
+		if (queue.length >= LIMITS.queuedEvents) {
+			this.overflowed = true;
+			return null;
+		}
+		const { steps } = this;
+		const queued = queue.add(event, job, steps + patience);
+		if (queue.length === 1 && !this.inTurn) {
+			this.busyAfter = steps + LIMITS.lineWaitSteps;
+			job.script.host.scheduler.wake(this);
+		}
+		return queued;
+	}
+
+	private isPastDeadline(): boolean {
+		return this.steps > Math.min(this.queue.nextDeadline, this.busyAfter);
+	}
+
+	private becomeIdle(): void {
+		const { busyHost } = this;
+		this.busyHost = null;
+		busyHost?.busyChanged();
+	}
+
+	/** Goes on with the first queued job, or with its next follower. Returns false when it was paused. */
+	private advance(queued: QueuedJob): boolean {
+		const { sandbox } = this;
+		const isResumed = this.running !== null;
+		const job = this.running ?? this.takeJob(queued);
 		this.running = job;
-		const failure = this.sandbox.run(job.work);
+		if (job.script.ended) {
+			sandbox.abandon();
+		}
+		else {
+			const failure = this.overflowed ? sandbox.failWith(QUEUE_LIMIT) : this.run(job, isResumed);
+			this.countSteps(job);
+			if (failure) {
+				this.fail(job, failure);
+			}
+			else if (sandbox.paused) {
+				return false;
+			}
+		}
 		this.running = null;
 		this.resizeDepth = 0;
-		if (failure && !job.script.ended) {
-			this.fail(job, failure);
+		if (this.nextFollower >= (queued.followers?.length ?? 0)) {
+			this.queue.removeFirst();
+		}
+		return true;
+	}
+
+	private takeJob(queued: QueuedJob): Job {
+		const { budgeted } = this;
+		if (queued === budgeted) {
+			return queued.followers![this.nextFollower++]!;
+		}
+		const { script } = queued.job;
+		this.budgeted = queued;
+		this.nextFollower = 0;
+		this.countedInBudget = 0;
+		this.budget = Math.min(LIMITS.eventSteps, script.sustainedWork.remaining());
+		if (queued.event === budgeted?.event && script === budgeted.job.script) {
+			this.sandbox.renewSteps(this.budget);
+		}
+		else {
+			this.sandbox.beginEvent(this.budget);
+			script.beginEvent();
+		}
+		return queued.job;
+	}
+
+	private run(job: Job, isResumed: boolean): ScriptFailure | null {
+		const { sandbox } = this;
+		const failure = (isResumed ? null : sandbox.run(job.work)) ?? sandbox.proceed();
+		return failure ?? (job.finish && sandbox.hasResult && this.isInTime ? sandbox.run(() => job.finish?.(sandbox.result())) : null);
+	}
+
+	private countSteps({ script, isLoad }: Job): void {
+		const inBudget = this.sandbox.eventSteps;
+		script.sustainedWork.add(inBudget - this.countedInBudget);
+		this.countedSteps += inBudget - this.countedInBudget;
+		this.countedInBudget = inBudget;
+		if (!isLoad && inBudget > this.peakEventSteps) {
+			this.peakEventSteps = inBudget;
 		}
 	}
 
@@ -111,15 +230,18 @@ export class Runtime {
 		const line = failure.line ?? job.line ?? null;
 		const message = this.messageOf(failure, line);
 		this.peakEventSteps = Math.max(this.peakEventSteps, this.sandbox.eventSteps);
+		const wasEnded = job.script.ended;
 		this.beforeReport();
 		job.script.end();
-		job.script.host.failed({ message, line, traceback: failure.traceback, hint: hintFor(message), event: job.describe() });
+		if (!wasEnded) {
+			job.script.host.failed({ message, line, traceback: failure.traceback, hint: hintFor(message), event: job.describe() });
+		}
 	}
 
 	/** The sustained limit is enforced as a smaller budget, so that the stop falls on a line of the plugin. */
 	private messageOf(failure: ScriptFailure, line: number | null): string {
 		const place = line === null ? "" : ` (line ${line})`;
-		if (this.eventBudget < LIMITS.eventSteps && this.sandbox.eventSteps >= this.eventBudget) {
+		if (this.budget < LIMITS.eventSteps && this.sandbox.eventSteps >= this.budget) {
 			return SUSTAINED_LIMIT + place;
 		}
 		return this.sandbox.stopped && failure.line === null ? failure.message + place : failure.message;

@@ -4,13 +4,15 @@ import { LIMITS } from "../sandbox/Limits";
 import type { LuaTable } from "../sandbox/values/LuaTable";
 import type { PluginHost } from "../types/PluginHost";
 import type { WidgetModel } from "../widgets/WidgetModel";
+import { BriefWork } from "./BriefWork";
+import { SendRate } from "./SendRate";
 import { SustainedWork } from "./SustainedWork";
 
 const QUOTA_NAMES = {
 	handlers: { limit: "handler", counted: "live handlers" },
 	timers: { limit: "timer", counted: "live timers" },
+	waits: { limit: "wait", counted: "waits at once" },
 	widgets: { limit: "widget", counted: "widgets" },
-	sendsPerEvent: { limit: "send", counted: "commands and messages sent in one event" },
 	echoesPerEvent: { limit: "echo", counted: "lines echoed in one event" }
 } as const;
 
@@ -20,20 +22,25 @@ export type Quota = keyof typeof QUOTA_NAMES;
 export class Script {
 	readonly sustainedWork: SustainedWork;
 
+	readonly briefWork: BriefWork;
+
+	readonly sends: SendRate;
+
 	readonly widgets = new Map<string, { readonly model: WidgetModel; readonly handle: LuaTable }>();
 
 	ended = false;
 
-	private readonly used: Record<Quota, number> = { handlers: 0, timers: 0, widgets: 0, sendsPerEvent: 0, echoesPerEvent: 0 };
+	private readonly used: Record<Quota, number> = { handlers: 0, timers: 0, waits: 0, widgets: 0, echoesPerEvent: 0 };
 
 	private readonly registrations = new Set<Cancel>();
 
 	constructor(readonly host: PluginHost) {
 		this.sustainedWork = new SustainedWork(host);
+		this.briefWork = new BriefWork(this.sustainedWork);
+		this.sends = new SendRate(host);
 	}
 
 	beginEvent(): void {
-		this.used.sendsPerEvent = 0;
 		this.used.echoesPerEvent = 0;
 	}
 

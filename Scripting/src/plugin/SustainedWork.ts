@@ -1,53 +1,47 @@
 import { toSeconds } from "@mud-client/protocol/utils/Time";
-import { LIMITS } from "../sandbox/Limits";
+import { LIMITS, withCommas } from "../sandbox/Limits";
 import type { PluginHost } from "../types/PluginHost";
 
-/** Work this short can't have kept even a slow phone busy for a whole second. */
-const BRIEF_WORK_STEPS = 50_000;
+export const SUSTAINED_LIMIT = `sustained work limit passed: ${withCommas(LIMITS.sustainedSteps)} steps more than the ${withCommas(LIMITS.sustainedStepsPerSecond)} a second that it may keep up`;
 
-/** Counts the seconds in a row in which a script has worked more than its allowance. */
+/** Small jobs are added up before they go into the bucket, which saves reading the clock for each. */
+const BATCH_STEPS = 50_000;
+
+/** A leaky bucket of a script's steps. Time and the server's events drain it, so a short rest forgives only a little. */
 export class SustainedWork {
-	private second = -Infinity;
+	private level = 0;
 
-	/** Later than `second` when the work itself ran on, so that a slow phone's busy seconds aren't taken for a rest. */
-	private busyUntil = -Infinity;
+	private batch = 0;
 
-	private steps = 0;
+	private drainedAt = 0;
 
 	private serverEventsBefore = 0;
 
-	private heavySeconds = 0;
-
 	constructor(private readonly host: Pick<PluginHost, "now" | "serverEventCount">) {}
 
-	/** The steps left before the limit is passed. Infinite until the last second of a heavy run. */
+	/** The steps that still fit. It is exact whenever that is less than one job may take. */
 	remaining(): number {
-		const second = this.currentSecond();
-		if (second !== this.second) {
-			const wasHeavy = this.steps > this.allowance() && second <= this.busyUntil + 1;
-			this.heavySeconds = wasHeavy ? this.heavySeconds + 1 : 0;
-			this.second = second;
-			this.busyUntil = second;
-			this.steps = 0;
-
-			// The line or message that is about to be handled has been counted already.
-			this.serverEventsBefore = Math.max(this.serverEventsBefore, this.host.serverEventCount() - 1);
+		if (this.level + this.batch > LIMITS.sustainedSteps - LIMITS.eventSteps) {
+			this.drain();
 		}
-		return this.heavySeconds + 1 < LIMITS.sustainedSeconds ? Infinity : Math.max(0, this.allowance() - this.steps);
+		return Math.max(0, Math.floor(LIMITS.sustainedSteps - this.level - this.batch));
 	}
 
 	add(steps: number): void {
-		this.steps += steps;
-		if (steps > BRIEF_WORK_STEPS) {
-			this.busyUntil = this.currentSecond();
+		this.batch += steps;
+		if (this.batch > BATCH_STEPS) {
+			this.drain();
 		}
 	}
 
-	private currentSecond(): number {
-		return Math.floor(toSeconds(this.host.now()));
-	}
-
-	private allowance(): number {
-		return LIMITS.sustainedStepsPerSecond + LIMITS.sustainedStepsPerServerEvent * (this.host.serverEventCount() - this.serverEventsBefore);
+	private drain(): void {
+		const now = toSeconds(this.host.now());
+		const serverEvents = this.host.serverEventCount();
+		const byTime = Math.max(0, now - this.drainedAt) * LIMITS.sustainedStepsPerSecond;
+		const byEvents = (serverEvents - this.serverEventsBefore) * LIMITS.sustainedStepsPerServerEvent;
+		this.level = Math.max(0, this.level - byTime - byEvents) + this.batch;
+		this.batch = 0;
+		this.drainedAt = now;
+		this.serverEventsBefore = serverEvents;
 	}
 }

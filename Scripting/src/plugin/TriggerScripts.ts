@@ -1,8 +1,9 @@
 import { installApi } from "../api/Globals";
-import { applyResult, describeLine } from "../api/LineValue";
+import { applyResult, describeLine, type LineView, viewOf } from "../api/LineValue";
 import type { Sandbox } from "../sandbox/Sandbox";
 import type { LuaFunction } from "../sandbox/values/LuaFunction";
 import type { LineEvent, PluginHost } from "../types/PluginHost";
+import type { Job } from "./JobQueue";
 import { Runtime } from "./Runtime";
 import { Script } from "./Script";
 
@@ -31,15 +32,12 @@ export class TriggerScripts {
 
 	run(trigger: TriggerScript, event: LineEvent, captures: readonly string[]): void {
 		const runtime = this.runtime ?? this.createRuntime();
-		const entry = this.loadedFor(trigger);
-		runtime.handle(event, {
-			script: entry.script,
-			work: () => {
-				entry.body ??= this.compile(trigger.source, entry.script, runtime.sandbox);
-				applyResult(entry.body.call([event.text, captures]), event, runtime.sandbox);
-			},
-			describe: () => describeLine(event)
-		});
+		const job = this.jobFor(runtime, trigger, viewOf(event), captures);
+		job.finish = result => applyResult(result, event, runtime.sandbox);
+		const delay = runtime.handleAndHold(event, job);
+		if (delay) {
+			event.waitFor(delay);
+		}
 	}
 
 	/** Removes all that one script registered. */
@@ -50,20 +48,43 @@ export class TriggerScripts {
 
 	/** Discards the state, with every script's globals and registrations. The next hit makes a new one. */
 	stop(): void {
-		this.runtime?.sandbox.close();
-		this.runtime = null;
-		this.loaded.forEach((_entry, trigger) => this.forget(trigger));
+		this.discardState();
 	}
 
+	/** Returns the jobs that had yet to run, apart from those of forgotten scripts. */
+	private discardState(): Job[] {
+		const unstarted = this.runtime?.close().filter(job => !job.script.ended) ?? [];
+		this.runtime = null;
+		this.loaded.forEach((_entry, trigger) => this.forget(trigger));
+		return unstarted;
+	}
+
+	/** A passed limit ends the whole state. Other triggers' hits that were queued behind the culprit run in the next one. */
 	private createRuntime(): Runtime {
 		const runtime = new Runtime("trigger", () => {
 			if (runtime.sandbox.stopped) {
-				this.stop();
+				this.discardState().forEach(job => job.retry?.());
 			}
 		});
 		installApi(runtime);
 		this.runtime = runtime;
 		return runtime;
+	}
+
+	private jobFor(runtime: Runtime, trigger: TriggerScript, line: LineView, captures: readonly string[]): Job {
+		const entry = this.loadedFor(trigger);
+		return {
+			script: entry.script,
+			work: () => {
+				entry.body ??= this.compile(trigger.source, entry.script, runtime.sandbox);
+				entry.body.start([line.text, captures]);
+			},
+			retry: () => {
+				const next = this.runtime ?? this.createRuntime();
+				next.handle(line, this.jobFor(next, trigger, line, captures));
+			},
+			describe: () => describeLine(line)
+		};
 	}
 
 	private compile(source: string, user: Script, sandbox: Sandbox): LuaFunction {

@@ -5,6 +5,7 @@ import type { Json } from "@mud-client/protocol/types/Json";
 import type { Milliseconds, Seconds } from "@mud-client/protocol/utils/Time";
 import type { PluginFailure } from "./PluginFailure";
 import type { PluginMap } from "./PluginMap";
+import type { Delay, ScriptScheduler } from "./ScriptScheduler";
 import type { DeclaredSettings, SettingValues } from "./Settings";
 import type { Widget } from "./Widget";
 
@@ -32,7 +33,13 @@ export interface LineEvent {
 	/** These two change a server's line on the screen alone. A later `replace` undoes `display`, and prefixes add up. */
 	display(ansi: string): void;
 	prefix(ansi: string): void;
+
+	/** The handler that was just offered the line hasn't finished, so the line must not go on yet. */
+	waitFor(delay: Delay): void;
 }
+
+/** It returns a delay if what the server sent next should wait for it. */
+export type MessageHandler = (message: GameMessage) => Delay | null;
 
 export interface LineWatcher {
 	readonly source: LineSource;
@@ -43,7 +50,7 @@ export interface LineWatcher {
 	/** A line that can match holds at least one of these. Empty when nothing is known. */
 	readonly literals: readonly string[];
 
-	/** Tries the pattern, and runs the handler on a match. Returns whether it matched. */
+	/** Tries the pattern, and runs or queues the handler on a match. Returns false if the line is known not to match. */
 	offer(event: LineEvent): boolean;
 
 	/** Tries the pattern alone, to learn whether a gag still holds for a line that has grown since the handler acted. */
@@ -95,6 +102,7 @@ export interface SendOptions {
  */
 export interface PluginHost {
 	readonly map: PluginMap;
+	readonly scheduler: ScriptScheduler;
 
 	now(): Milliseconds;
 	session(): SessionFacts;
@@ -136,7 +144,7 @@ export interface PluginHost {
 	watchLines(watcher: LineWatcher): Cancel;
 
 	/** Watches a package and those below it, and asks the server for its module. Every handler of one message gets the same object. */
-	watchMessages(name: string, handler: (message: GameMessage) => void): Cancel;
+	watchMessages(name: string, handler: MessageHandler): Cancel;
 
 	/** The last message of each package that `name` covers, chat excepted, oldest first. */
 	lastMessages(name: string): readonly GameMessage[];
@@ -147,6 +155,9 @@ export interface PluginHost {
 	/** A widget was made, or its content or options changed. */
 	widgetChanged(widget: Widget): void;
 	widgetRemoved(widget: Widget): void;
+
+	/** The plugin has become busy, or has caught up. */
+	busyChanged(): void;
 
 	/** Called once, after everything that the plugin registered is gone. */
 	failed(failure: PluginFailure): void;

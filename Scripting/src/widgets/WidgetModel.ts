@@ -152,7 +152,7 @@ export class WidgetModel implements Widget {
 				script: this.registration.script,
 				work: () => {
 					this.runtime.resizeDepth = depth + 1;
-					this.handlers.get("onResize")?.call([width, height]);
+					this.handlers.get("onResize")?.start([width, height]);
 				},
 				describe: () => ({ kind: "resize", widgetId: this.id })
 			});
@@ -162,7 +162,7 @@ export class WidgetModel implements Widget {
 	private report(gesture: WidgetGesture, name: HandlerName, values: LuaInput[]): void {
 		this.runtime.handle({}, {
 			script: this.registration.script,
-			work: () => void this.handlers.get(name)?.call(values),
+			work: () => this.handlers.get(name)?.start(values),
 			describe: () => gesture
 		});
 	}

@@ -1,5 +1,6 @@
 import { describe, expect, it } from "vitest";
 import { burn, errorOf, FakeHost, start } from "../support/FakeHost";
+import { lowerStepLimit } from "../support/LowerStepLimit";
 
 describe("onGMCP", () => {
 	it("gives the data, the package and whether it is a replay", () => {
@@ -21,6 +22,7 @@ describe("onGMCP", () => {
 	});
 
 	it("replays within the budget of the event that registered", () => {
+		lowerStepLimit();
 		const host = start(`onLine(function() ${burn(600_000)} onGMCP("A", function() ${burn(600_000)} end) end)`);
 		host.message("A", { k: 1 });
 		host.line("x");
@@ -28,6 +30,7 @@ describe("onGMCP", () => {
 	});
 
 	it("stops a replay that registers itself for ever", () => {
+		lowerStepLimit();
 		const host = new FakeHost();
 		host.message("A", 1);
 		host.run(`local h local function again() if h then h:cancel() end h = onGMCP("A", again) end again()`);

@@ -78,8 +78,8 @@ describe("onLine", () => {
 	});
 
 	it.each([
-		["onLine()", "bad argument #1 to 'onLine' (string, table or function expected, got no value)"],
-		["onLine('x')", "bad argument #2 to 'onLine' (function expected, got no value)"],
+		["onLine(misspelt)", "bad argument #1 to 'onLine' (string, table or function expected, got nil)"],
+		["onLine('x', misspelt)", "bad argument #2 to 'onLine' (function expected, got nil)"],
 		["onLine(print, {once = true})", "bad argument #2 to 'onLine' (the handler comes last, after the pattern or the options)"],
 		["onLine({patern = 'x'}, print)", "bad argument #1 to 'onLine' (unknown option 'patern', did you mean 'pattern'?)"],
 		["onLine({pattern = 'x', regex = 'y'}, print)", "bad argument #1 to 'onLine' (give 'pattern' or 'regex', not both)"],
@@ -90,19 +90,25 @@ describe("onLine", () => {
 		expect(errorOf(source)).toBe(message);
 	});
 
-	it("shares one budget among a line's handlers, and renews it for the next line", () => {
-		const host = start(`onLine(function() ${burn(600_000)} end) onLine("both", function() ${burn(600_000)} end)`);
-		host.line("one");
-		host.line("one");
-		expect(host.failure).toBeUndefined();
-		host.line("both");
-		expect(host.failure).toMatchObject({ message: expect.stringMatching(/^step limit/), event: { kind: "line", ansi: "both", prompt: false } });
+	it("goes on unchanged once a plugin's handlers have taken 1,000,000 steps between them", () => {
+		const host = start(`onLine("both", function() ${burn(600_000)} end) onLine(function() ${burn(600_000)} print("done") return {gag = true} end)`);
+		expect([host.line("one").gagged, host.line("both").gagged, host.line("one").gagged]).toEqual([true, false, true]);
+		expect([host.printed.length, host.failure]).toEqual([3, undefined]);
 	});
 
-	it.each([`onLine(".-.-.-.-.-[bc]", function() end)`, `for _ = 1, 20 do onLine({regex = "z"}, function() end) end`])("charges for matching in %s", source => {
+	it("finishes a slow match in a job", () => {
+		const host = start(`onLine({pattern = "(a-)b%d", gag = true}, function(_, line) print(#line.captures[1], line.gagged) end)`);
+		expect(host.line(`${"a".repeat(1000)}b! ab1`).gagged).toBe(true);
+		expect(host.printed).toEqual(["1\ttrue"]);
+	});
+
+	it.each([
+		[`onLine(".-.-.-.-.-[bc]", function() end)`, "step"],
+		[`for _ = 1, 900 do onLine({regex = "z"}, function() end) end`, "sustained work"]
+	])("charges for matching in %s", (source, limit) => {
 		const host = start(source);
 		host.line("a".repeat(60_000));
-		expect(host.failure).toMatchObject({ message: expect.stringMatching(/^step limit.* \(line 1\)$/), line: 1 });
+		expect(host.failure).toMatchObject({ message: expect.stringMatching(new RegExp(`^${limit} limit.* \\(line 1\\)$`)), line: 1 });
 	});
 
 	it("allows 2,000 live handlers, not counting cancelled ones", () => {

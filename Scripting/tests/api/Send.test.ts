@@ -59,16 +59,18 @@ describe("send", () => {
 		expect(errorOf(source)).toBe(message);
 	});
 
-	it("allows 200 commands and messages in an event, and those already sent stay sent", () => {
-		const host = start(`onLine(function(text) for _ = 1, 100 do send("x") send{gmcp = "A"} end if text == "more" then pcall(send, "y") end end)`);
-		host.line("enough");
+	it("allows a burst of 500 commands and messages, then 20 a second, and those already sent stay sent", () => {
+		const host = start(`onLine(function(count) for _ = 1, tonumber(count) do pcall(send, "x") pcall(send, {gmcp = "A"}) end end)`);
+		host.line("250");
+		host.wait(1);
+		host.line("10");
 		expect(host.failure).toBeUndefined();
-		host.line("more");
-		expect(host.sent).toHaveLength(400);
-		expect(host.failure?.message).toBe("send limit passed: more than 200 commands and messages sent in one event (line 1)");
+		host.line("1");
+		expect(host.sent).toHaveLength(520);
+		expect(host.failure?.message).toBe("send limit passed: more than 500 commands and messages at once, or 20 a second after that (line 1)");
 	});
 
 	it("counts each command that an expansion makes", () => {
-		expect(errorOf(`send(("x;"):rep(200), {expand = true})`)).toMatch(/^send limit/);
+		expect(errorOf(`send(("x;"):rep(500), {expand = true})`)).toMatch(/^send limit/);
 	});
 });

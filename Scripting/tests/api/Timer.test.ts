@@ -20,7 +20,7 @@ describe("timer", () => {
 	it.each([
 		["timer('5', print)", "bad argument #1 to 'timer' (number expected, got string)"],
 		["timer(0 / 0, print)", "bad argument #1 to 'timer' (number expected, got NaN)"],
-		["timer(1)", "bad argument #2 to 'timer' (function expected, got no value)"],
+		["timer(1, misspelt)", "bad argument #2 to 'timer' (function expected, got nil)"],
 		["timer(1, print, {['repeat'] = true})", "bad argument #3 to 'timer' (unknown option 'repeat', did you mean 'repeating'?)"]
 	])("%s raises", (source, message) => {
 		expect(errorOf(source)).toBe(message);

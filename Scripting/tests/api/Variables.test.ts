@@ -1,5 +1,6 @@
 import { describe, expect, it } from "vitest";
 import { errorOf, FakeHost, start, START_TIME } from "../support/FakeHost";
+import { lowerStepLimit } from "../support/LowerStepLimit";
 
 describe("getVar and setVar", () => {
 	it("keep each scope apart, and nil deletes", () => {
@@ -29,16 +30,31 @@ describe("getVar and setVar", () => {
 		["setVar('$now', 1)", /^bad argument #1 to 'setVar' \('\$now' is read-only/],
 		["setVar('', 1)", /^bad argument #1 to 'setVar' \(a name of 1 to 256 characters expected\)/],
 		["setVar('a', print)", /^bad argument #2 to 'setVar' \(a function can't be passed/],
-		["local t = {} for _ = 1, 40 do t = {t} end pcall(setVar, 'a', t)", /^value limit/]
+		["local t = {} for _ = 1, 100 do t = {t} end setVar('a', t)", /^bad argument #2 to 'setVar' \(variable limit passed: tables nested more than 100 deep/]
 	])("%s raises", (source, message) => {
 		expect(errorOf(source)).toMatch(message);
 	});
 
-	it("stop the plugin when the variables are full", () => {
+	it("raise an error that pcall catches when the variables are full, or one value is too large", () => {
 		const host = new FakeHost();
 		host.variablesAreFull = true;
-		host.run(`pcall(setVar, "a", 1)`);
-		expect(host.failure?.message).toBe("variable limit passed: more than 4 MiB of saved variables (line 1)");
+		host.run(`print(pcall(setVar, "a", 1)) local t = {("x"):rep(1000)} for _ = 1, 50 do t = {t, t} end print(pcall(setVar, "a", t))`);
+		expect(host.printed).toEqual([
+			"false\tvariable limit passed: more than 4 MiB of saved variables",
+			"false\tbad argument #2 to 'setVar' (variable limit passed: more than 4 MiB in one value)"
+		]);
+	});
+
+	it("keep a value of any number of entries, and one that is 100 deep", () => {
+		const host = start(`
+			local items, deep = {}, {"end"}
+			for i = 1, 8000 do items[i] = {id = i, name = "item " .. i, level = 1, weight = 2, cost = 3, worn = false, tags = {"a"}} end
+			for _ = 2, 100 do deep = {deep} end
+			setVar("items", items) setVar("deep", deep)
+			items, deep = getVar("items"), getVar("deep")
+			for _ = 2, 100 do deep = deep[1] end
+			print(#items, items[8000].name, items[8000].tags[1], deep[1])`);
+		expect([host.printed, host.failure]).toEqual([["8000\titem 8000\ta\tend"], undefined]);
 	});
 
 	it("read the client's names", () => {
@@ -62,6 +78,7 @@ describe("copying a large table", () => {
 	});
 
 	it.each([`setVar("t", t)`, `getVar("t")`])("counts towards the step limit in %s", call => {
+		lowerStepLimit();
 		expect(errorOf(`local t = {} for i = 1, 5000 do t[i] = {} end setVar("t", t) for _ = 1, 120 do ${call} end`)).toMatch(/^step limit/);
 	});
 });

@@ -1,5 +1,6 @@
 import { describe, expect, it } from "vitest";
 import { RunningPlugin } from "../../src/plugin/RunningPlugin";
+import { lowerStepLimit } from "../support/LowerStepLimit";
 import { burn, errorOf, FakeHost, start } from "../support/FakeHost";
 
 const REGISTER_ALL = `onLine(print) onGMCP("A", print) timer(1, print) widget{id = "w", kind = "text"}`;
@@ -83,9 +84,14 @@ describe("the API", () => {
 });
 
 describe("limits", () => {
-	it("give loading five times an event's steps", () => {
-		expect(errorOf(burn(4_900_000))).toBeUndefined();
-		expect(errorOf(burn(5_100_000))).toMatch(/^step limit/);
+	it("give one job 25,000,000 steps", () => {
+		expect(errorOf(burn(24_900_000))).toBeUndefined();
+		expect(errorOf(burn(25_100_000))).toBe("step limit passed: more than 25,000,000 steps at once (line 1)");
+	});
+
+	it("give a call that can't be paused 1,000,000", () => {
+		expect(errorOf(`load(function() ${burn(900_000)} end)`)).toBeUndefined();
+		expect(errorOf(`load(function() ${burn(1_100_000)} end)`)).toBe("step limit passed: more than 1,000,000 steps in one call that can't be paused (line 1)");
 	});
 
 	it("count what handlers hold as memory, until they are cancelled", () => {
@@ -104,6 +110,7 @@ describe("limits", () => {
 		`widget{id = "w", kind = "html"}:setHtml(("<b>"):rep(5e4) .. math.random())`, `widget{id = "w", kind = "canvas"}:draw{{shape = "path", d = long}}`,
 		`pcall(echo, "x", {[long] = 1})`
 	])("stop an endless run of %s", call => {
+		lowerStepLimit();
 		expect(errorOf(`local long = ("x"):rep(1e5) while true do ${call} end`)).toMatch(/limit passed.*\(line 1\)$/);
 	});
 
@@ -119,33 +126,32 @@ describe("limits", () => {
 });
 
 describe("sustained work", () => {
-	const HEAVY = `timer(1, function() if not getVar("rest") then ${burn(510_000)} end end, {repeating = true})`;
+	/** One call of `rep` takes 100,000 steps, and far less time than a loop would. */
+	const HEAVY = `timer(1, function() if not getVar("rest") then for _ = 1, 55 do ("x"):rep(800000) end end end, {repeating = true})`;
 
-	it("is stopped in its 30th second in a row", () => {
+	it("is stopped when it is 50,000,000 steps ahead of 500,000 a second", () => {
 		const host = start(HEAVY);
-		host.wait(29);
+		host.wait(9);
 		expect(host.failure).toBeUndefined();
 		host.wait(1);
-		expect(host.failure).toMatchObject({ message: "sustained work limit passed: more than 500000 steps a second for 30 seconds (line 1)", line: 1 });
+		expect(host.failure).toMatchObject({ message: "sustained work limit passed: 50,000,000 steps more than the 500,000 a second that it may keep up (line 1)", line: 1 });
 	});
 
-	it("is forgiven after one quiet second, or a suspension", () => {
+	it.each([[3, 1], [100, 0]])("after a rest of %i seconds ends in %i failures", (rest, failures) => {
 		const host = start(HEAVY);
-		host.wait(20);
+		host.wait(8);
 		host.setVariable("rest", true, "profile");
-		host.wait(1);
+		host.wait(rest);
 		host.setVariable("rest", false, "profile");
-		host.wait(20);
-		host.time += 600_000;
-		host.wait(20);
-		expect(host.failure).toBeUndefined();
+		host.wait(8);
+		expect(host.failures).toHaveLength(failures);
 	});
 
 	it("may grow with what the server sends", () => {
 		const host = start(HEAVY);
-		for (let second = 0; second < 35; second++) {
+		for (let second = 0; second < 15; second++) {
 			host.wait(1);
-			["a", "b", "c"].forEach(text => host.line(text));
+			Array.from({ length: 1000 }, () => host.line("a"));
 		}
 		expect(host.failure).toBeUndefined();
 	});

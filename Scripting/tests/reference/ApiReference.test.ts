@@ -101,7 +101,7 @@ describe("the manual's examples", () => {
 		host.message("$room", { id: "1", name: "Hall", area: "Keep", exits: { down: "2" } });
 		host.message("Char.Status", {});
 		LINES.forEach(line => host.line(line));
-		["hunt rat", "where hall", "goto hall"].forEach(command => host.line(command, "input"));
+		["hunt rat", "where hall", "goto hall", "spellup", "primes"].forEach(command => host.line(command, "input"));
 		host.line("look", "sent");
 		host.message("$event.loot", { item: "a sword" });
 		host.widgets.forEach(widget => widget.resize({ width: 320, height: 40 }));

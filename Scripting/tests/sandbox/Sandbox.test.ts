@@ -3,7 +3,7 @@ import { LimitError, ScriptError } from "../../src/sandbox/Errors";
 import { LIMITS } from "../../src/sandbox/Limits";
 import { Sandbox } from "../../src/sandbox/Sandbox";
 import type { LuaFunction } from "../../src/sandbox/values/LuaFunction";
-import { failureOf, runIn, valueOf } from "../support/RunLua";
+import { failureOf, runIn, TEST_STEPS, valueOf } from "../support/RunLua";
 
 const MIB = 1024 * 1024;
 
@@ -102,7 +102,7 @@ describe("steps", () => {
 		const sandbox = new Sandbox();
 		const loop = runIn(sandbox, "return function() for _ = 1, 400000 do end end").value as LuaFunction;
 		const call = () => sandbox.run(() => void loop.call([]));
-		sandbox.beginEvent(LIMITS.eventSteps);
+		sandbox.beginEvent(TEST_STEPS);
 		expect([call(), call()]).toEqual([null, null]);
 		expect(sandbox.eventSteps).toBeCloseTo(800_000, -2);
 		expect(call()?.message).toContain("step limit");
@@ -161,7 +161,7 @@ describe("memory", () => {
 	});
 
 	it("counts a string once, however many hold it", () => {
-		expect(valueOf("local s, t = ('x'):rep(1 << 20), {} for i = 1, 100 do t[i] = s end for _ = 1, 30 do s:sub(2) end return #t", [], LIMITS.loadSteps)).toBe(100);
+		expect(valueOf("local s, t = ('x'):rep(1 << 20), {} for i = 1, 100 do t[i] = s end for _ = 1, 30 do s:sub(2) end return #t", [], LIMITS.eventSteps)).toBe(100);
 	});
 
 	it("blames a plugin for server data only when it keeps it", () => {
@@ -171,7 +171,7 @@ describe("memory", () => {
 		const keep = runIn(keeper, "local last = 0 return function(data) data[1] = last last = data end").value as LuaFunction;
 		keep.hold();
 		const outcomes = [1, 2].map(() => {
-			keeper.beginEvent(LIMITS.eventSteps);
+			keeper.beginEvent(TEST_STEPS);
 			return [runIn(reader, "return #{ #... }", [huge()]).failure, keeper.run(() => void keep.call([huge()]))?.message];
 		});
 		expect(outcomes).toEqual([[null, undefined], [null, expect.stringContaining("16 MiB")]]);

@@ -6,6 +6,7 @@ import { RunningPlugin } from "../../src/plugin/RunningPlugin";
 import { readSettings, settingValues } from "../../src/settings/Settings";
 import type { PluginFailure } from "../../src/types/PluginFailure";
 import type { LineEvent, LineSource, LineWatcher, PluginHost, VariableScope } from "../../src/types/PluginHost";
+import type { ScriptWorker } from "../../src/types/ScriptScheduler";
 import type { Widget } from "../../src/types/Widget";
 
 export const START_TIME = new Date(2030, 4, 6, 7, 8, 9, 250).getTime();
@@ -22,6 +23,10 @@ export class FakeLine implements LineEvent {
 
 	get text() {
 		return this.content.text();
+	}
+
+	waitFor() {
+		throw new Error("The fake host finishes each job at once.");
 	}
 
 	gag() {
@@ -57,6 +62,19 @@ function covers(watched: string, sent: string) {
 /** Records what a plugin does, and plays events to it. */
 export class FakeHost implements PluginHost {
 	time = START_TIME;
+
+	/** Tests may have it pause at every checkpoint. It still finishes each job before it returns. */
+	timeIsUp = () => false;
+	readonly scheduler = {
+		wake: (worker: ScriptWorker) => {
+			while (worker.work(this.timeIsUp)) {
+				this.pauses++;
+			}
+		},
+		soon: (task: () => void) => task()
+	};
+
+	pauses = 0;
 	connected = true;
 	variablesAreFull = false;
 	readonly sent: unknown[] = [];
@@ -251,6 +269,8 @@ export class FakeHost implements PluginHost {
 	widgetRemoved(widget: Widget) {
 		this.widgets.delete(widget.id);
 	}
+
+	busyChanged() {}
 
 	failed(failure: PluginFailure) {
 		this.failures.push(failure);

@@ -1,7 +1,9 @@
 import type { ScriptFailure } from "../../src/sandbox/Errors";
-import { LIMITS } from "../../src/sandbox/Limits";
 import { Sandbox } from "../../src/sandbox/Sandbox";
 import type { LuaInput, LuaValue } from "../../src/sandbox/values/Values";
+
+/** Far less than a job may take, so that a test of a runaway is quick. */
+export const TEST_STEPS = 1_000_000;
 
 const SOURCES_IN_A_STATE = 10;
 
@@ -10,23 +12,32 @@ interface Outcome {
 	readonly failure: ScriptFailure | null;
 }
 
+/** A sandbox that is paused at every checkpoint, so that every test also tests pausing. */
+export function pausingSandbox(): Sandbox {
+	return new Sandbox("plugin", () => true);
+}
+
 /** Runs a chunk as one event. */
-export function runIn(sandbox: Sandbox, source: string, args: readonly LuaInput[] = [], steps: number = LIMITS.eventSteps): Outcome {
+export function runIn(sandbox: Sandbox, source: string, args: readonly LuaInput[] = [], steps: number = TEST_STEPS): Outcome {
 	let value: LuaValue;
 	sandbox.beginEvent(steps);
-	const failure = sandbox.run(() => {
-		value = sandbox.compile(source).call(args);
+	let failure = sandbox.run(() => sandbox.compile(source).start(args));
+	while (failure === null && sandbox.paused) {
+		failure = sandbox.proceed();
+	}
+	failure ??= sandbox.run(() => {
+		value = sandbox.result();
 	});
 	return { value, failure };
 }
 
 export function failureOf(source: string): ScriptFailure | null {
-	return runIn(new Sandbox(), source).failure;
+	return runIn(pausingSandbox(), source).failure;
 }
 
 /** A chunk's first result. A failure is thrown. */
 export function valueOf(source: string, args: readonly LuaInput[] = [], steps?: number): LuaValue {
-	const { value, failure } = runIn(new Sandbox(), source, args, steps);
+	const { value, failure } = runIn(pausingSandbox(), source, args, steps);
 	if (failure !== null) {
 		throw new Error(`${failure.message}\n${failure.traceback}`);
 	}
@@ -35,7 +46,7 @@ export function valueOf(source: string, args: readonly LuaInput[] = [], steps?: 
 
 /** For calling from another process, with a budget that suits a whole test. */
 export function valueOfLongRun(source: string): LuaValue {
-	return valueOf(source, [], 1_000 * LIMITS.eventSteps);
+	return valueOf(source, [], 1_000 * TEST_STEPS);
 }
 
 /** How each source failed, or null. A few share each state, and each has a small budget. */
@@ -43,9 +54,9 @@ export function messagesOf({ prelude, sources }: { prelude: string; sources: rea
 	let sandbox: Sandbox | null = null;
 	return sources.map((source, index) => {
 		if (sandbox === null || sandbox.stopped || index % SOURCES_IN_A_STATE === 0) {
-			sandbox = new Sandbox();
+			sandbox = pausingSandbox();
 			runIn(sandbox, prelude);
 		}
-		return runIn(sandbox, source, [], LIMITS.eventSteps / 10).failure?.message ?? null;
+		return runIn(sandbox, source, [], TEST_STEPS / 10).failure?.message ?? null;
 	});
 }

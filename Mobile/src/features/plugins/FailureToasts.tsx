@@ -5,7 +5,7 @@ import { useClient } from "@/hooks/UseClient";
 import { showToast } from "@/stores/Toasts";
 import { briefly } from "./parts/FailureText";
 
-/** Tells the player, on any screen, that a plugin or a trigger's script has been switched off. */
+/** Tells the player, on any screen, that a plugin, a trigger or a timer has been switched off. */
 export function FailureToasts(): null {
 	const { failures } = useClient();
 	const navigation = useNavigation();
@@ -14,7 +14,7 @@ export function FailureToasts(): null {
 		message: t(`plugins:failed.${kind}`, { name, message: briefly(failure.message), line: failure.line, context: failure.line === null ? undefined : "at" }),
 		action: kind === "plugin"
 			? { label: t("plugins:details.open"), onPress: () => navigation.navigate("PluginDetails", { pluginId: id }) }
-			: { label: t("plugins:failed.showTriggers"), onPress: () => navigation.navigate("Automation", { screen: "trigger" }) }
+			: { label: t("plugins:failed.showTriggers"), onPress: () => navigation.navigate("Automation", { screen: kind }) }
 	})), [failures, navigation]);
 	return null;
 }

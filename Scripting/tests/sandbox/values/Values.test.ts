@@ -90,7 +90,7 @@ describe("out of Lua", () => {
 	});
 
 	it("stops a value that is small in Lua and huge outside", () => {
-		expect(saved("local t = {} for _ = 1, 30 do t = { t, t } end save(t)")).toContain("entries");
+		expect(saved("local t = {} for _ = 1, 30 do t = { 1, 2, 3, t, t } end save(t)")).toContain("entries");
 		expect(saved("local s, t = ('x'):rep(1 << 20), {} for i = 1, 1000 do t[i] = s end save(t)")).toContain("step limit");
 	});
 

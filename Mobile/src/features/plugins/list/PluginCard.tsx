@@ -15,6 +15,7 @@ import { Switch } from "@/components/Switch";
 import { Touchable } from "@/components/Touchable";
 import { useServerOptions } from "@/features/automation/UseServerOptions";
 import { useClient } from "@/hooks/UseClient";
+import { useLive } from "@/hooks/UseLive";
 import { useWindowShape } from "@/hooks/UseWindowShape";
 import { showMenu } from "@/stores/Prompts";
 import { themedStyles } from "@/theme/Theme";
@@ -26,6 +27,7 @@ export function PluginCard({ plugin, handle, hasDraft }: { plugin: Plugin; handl
 	const styles = useStyles();
 	const client = useClient();
 	const navigation = useNavigation();
+	const isBusy = useLive(client.plugins.busy).has(plugin.id);
 	const { wide } = useWindowShape();
 	const { id: pluginId, name, version, source, lastError } = plugin;
 	const { description } = useMemo(() => readHeader(source), [source]);
@@ -68,6 +70,7 @@ export function PluginCard({ plugin, handle, hasDraft }: { plugin: Plugin; handl
 					{hasSettings && (
 						<Button kind="secondary" icon="tune" label={t("plugins:settings.title")} aria-label={t("plugins:settings.open", { name })} onPress={configure} />
 					)}
+					{isBusy && <AppText variant="caption" colour="accent" role="status">{t("plugins:busy")}</AppText>}
 					{lastError && (
 						<Touchable label={t("plugins:errorOf", { name })} accessibilityHint={briefly(lastError.message)} onPress={inspect} style={styles.error}>
 							<Icon name="error" size={20} colour="danger" />

@@ -1,0 +1,41 @@
+import type { Deed, LineInFlight } from "./LineInFlight";
+
+/** A trigger or a plugin's handler. */
+export interface LineActor {
+	/** False for one that takes every line. */
+	readonly hasPattern: boolean;
+
+	/** Acts on the line if it matches, and returns whether it did. */
+	offer(line: LineInFlight): boolean;
+	matches(line: LineInFlight): boolean;
+}
+
+/**
+ * An unfinished line can be offered several times: as a prompt, again when it has grown, and when it ends.
+ * Each actor runs only once for it, so that its commands are sent once. On later offers, what it did to the line is replayed.
+ * `identity` is what stays the same about the actor from one offer to the next.
+ */
+export function giveTurn(line: LineInFlight, identity: object, actor: LineActor): void {
+	const { deeds } = line;
+	if (!deeds) {
+		actor.offer(line);
+		return;
+	}
+	const earlier = deeds.get(identity);
+	line.deed = null;
+	if (earlier?.text === line.text) {
+		earlier.edits.forEach(({ kind, ansi }) => line[kind](ansi));
+		line.gagged ||= earlier.gagged;
+	}
+	else if (earlier && actor.hasPattern) {
+		// The line has grown, and a replacement would now hide the new text.
+		line.gagged ||= earlier.gagged && actor.matches(line);
+	}
+	else {
+		const deed: Deed = { text: line.text, gagged: false, edits: [] };
+		line.deed = deed;
+		if (actor.offer(line)) {
+			deeds.set(identity, deed);
+		}
+	}
+}
