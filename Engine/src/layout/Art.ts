@@ -90,8 +90,8 @@ export function extendsArt(text: string, above: string): boolean {
 		|| (text.length === above.length && /[^\w.!?,'"]$/.test(text));
 }
 
-/** Banners centre their lines of credits, which otherwise read as prose. */
-export function isCentred(text: string): boolean {
+/** Under a centred title, banners centre their lines of credits, which otherwise read as prose. */
+export function extendsBanner(text: string, above: string): boolean {
 	const indent = indentOf(text);
-	return indent >= ROW_INDENT && Math.abs(SCREEN_COLUMNS - text.length - indent) <= 1;
+	return indentOf(above) >= ART_INDENT && indent >= ROW_INDENT && Math.abs(SCREEN_COLUMNS - text.length - indent) <= 1;
 }

@@ -45,7 +45,7 @@ function add(blocks: OpenBlock[], laid: LaidLine): void {
 	const beforeLast = blocks[blocks.length - 2];
 
 	// One blank line doesn't end a banner, whose parts have to shrink alike.
-	if (fixed && last && beforeLast?.fixed && !last.fixed && last.lines[0]!.nearArt && beforeLast.lines.length < MAX_BLOCK_LINES) {
+	if (fixed && last && beforeLast?.fixed && !last.fixed && last.lines[0]!.art !== null && beforeLast.lines.length < MAX_BLOCK_LINES) {
 		beforeLast.lines.push(last.lines[0]!, laid);
 		blocks.pop();
 	}

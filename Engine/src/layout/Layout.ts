@@ -1,7 +1,7 @@
 import type { StyledText } from "@mud-client/protocol/ansi/StyledText";
 import { milliseconds } from "@mud-client/protocol/utils/Time";
 import type { Line } from "../types/Session";
-import { extendsArt, isArt, isCentred } from "./Art";
+import { extendsArt, extendsBanner, isArt } from "./Art";
 import { continuesProse } from "./Prose";
 
 /** A line starts a paragraph that wraps to the screen, continues the line before it, or keeps its columns. */
@@ -23,14 +23,17 @@ export interface LaidLine {
 	/** The game's own text, without trailing spaces. */
 	readonly text: string;
 
-	/** Whether this is art, or a blank line right below some. */
-	readonly nearArt: boolean;
+	/** The text of this line if it is art, or of the art right above it if it is blank. */
+	readonly art: string | null;
 }
 
 const SAME_MESSAGE_WITHIN = milliseconds(250);
 
 function keepsColumns(text: string, above: LaidLine | null): boolean {
-	return isArt(text) || (above !== null && above.nearArt && (isCentred(text) || (above.layout === "fixed" && extendsArt(text, above.text))));
+	if (isArt(text)) {
+		return true;
+	}
+	return above?.art ? extendsBanner(text, above.art) || (above.layout === "fixed" && extendsArt(text, above.art)) : false;
 }
 
 function continues(line: ShownLine, text: string, above: LaidLine): boolean {
@@ -55,5 +58,6 @@ function layoutOf(line: ShownLine, text: string, above: LaidLine | null): Layout
 export function layLine(line: ShownLine, above: LaidLine | null): LaidLine {
 	const text = (line.body ?? line.content).text().trimEnd();
 	const layout = layoutOf(line, text, above);
-	return { line, layout, text, nearArt: layout === "fixed" || (text === "" && above?.layout === "fixed") };
+	const artAbove = text === "" && above?.layout === "fixed" ? above.text : null;
+	return { line, layout, text, art: layout === "fixed" ? text : artAbove };
 }

@@ -1,5 +1,6 @@
 import { t } from "@mud-client/locales";
 import type { Json } from "@mud-client/protocol/types/Json";
+import { table, wrapped } from "./Typesetting";
 import { DIRECTIONS, MAXIMUMS, ROOM_KEYS, ROOMS, type Direction, type FoeKey, type RoomKey } from "./World";
 
 /** SGR parameters. */
@@ -15,6 +16,8 @@ export interface GameOutput {
 	gmcp(name: string, data: Json): void;
 	hangUp(): void;
 }
+
+const POOLS = ["hp", "mana", "moves"] as const;
 
 const paint = (ink: Ink, text: string): string => `\x1b[${INKS[ink]}m${text}\x1b[0m`;
 const roomNumber = (key: RoomKey): number => ROOM_KEYS.indexOf(key) + 1;
@@ -37,11 +40,16 @@ export class Narrator {
 	describe(key: RoomKey, foe: FoeKey | null): void {
 		const exits = Object.keys(ROOMS[key].exits).map(direction => DIRECTIONS[direction as Direction]);
 		this.tell(t(`practice:rooms.${key}.name`), "title");
-		this.tell(t(`practice:rooms.${key}.description`));
+		this.tell(wrapped(t(`practice:rooms.${key}.description`)));
 		if (foe) {
 			this.tell(t(`practice:foes.${foe}.here`), "notice");
 		}
 		this.tell(t("practice:exits", { exits: exits.join(", ") }), "good");
+	}
+
+	score(pools: Pools, gold: number): void {
+		const amounts = POOLS.map(pool => t("practice:score.amount", { value: pools[pool], max: MAXIMUMS[pool] }));
+		this.tell(table([[...POOLS.map(pool => t(`practice:score.${pool}`)), t("practice:score.gold")], [...amounts, String(gold)]]));
 	}
 
 	chat(channel: string, speaker: string, words: string): void {

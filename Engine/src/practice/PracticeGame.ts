@@ -33,7 +33,7 @@ export class PracticeGame {
 		["kill", target => this.attack(target)],
 		["flee", () => this.flee()],
 		["cast", spell => this.cast(spell)],
-		["score", () => this.narrator.tell(t("practice:score", { ...this.pools, maximums: MAXIMUMS, gold: this.gold }))],
+		["score", () => this.narrator.score(this.pools, this.gold)],
 		["inventory", () => this.narrator.tell(t("practice:inventory", { gold: this.gold }))],
 		["rest", () => this.takePosition("resting")],
 		["stand", () => this.takePosition("standing")],
@@ -48,6 +48,7 @@ export class PracticeGame {
 	}
 
 	welcome(): void {
+		this.narrator.tell(t("practice:banner"), "good");
 		this.narrator.tell(t("practice:welcome"), "notice");
 		this.enter(START_ROOM);
 		this.endTurn();

@@ -1,5 +1,6 @@
 import { describe, expect, it } from "vitest";
 import { SimulatedClock } from "../../src/clock/SimulatedClock";
+import { blocksOf } from "../../src/layout/Blocks";
 import { PracticeTransport } from "../../src/practice/PracticeTransport";
 import { practise } from "../support/Practice";
 
@@ -20,6 +21,16 @@ describe("the practice world", () => {
 		await type(...TOUR);
 		expect(new Set(session.mapper.map.rooms().map(({ x, y, z }) => `${x},${y},${z}`)).size).toBe(12);
 		expect(screen()).not.toContain("You can't go that way.");
+	});
+
+	it("has an 80-column banner, a table, and descriptions that flow again", async () => {
+		const { session, type, screen } = await practise();
+		await type(...TOUR, "score");
+		const lines = session.output.get();
+		const blocks = blocksOf(lines, { from: 0, to: lines.length }, "auto");
+		expect(blocks.filter(block => block.fixed).map(block => [block.lines.length, block.lines[0].text.length])).toEqual([[10, 80], [5, 61]]);
+		expect(blocks.filter(block => !block.fixed && block.lines.length > 1)).toHaveLength(TOUR.length + 1);
+		expect(screen()).toContain("| 72/100       | 38/50        | 40/80        | 0            |");
 	});
 
 	it("has a rat to fight, which comes back", async () => {
@@ -56,7 +67,7 @@ describe("the practice world", () => {
 	it("knows every command that its help lists", async () => {
 		const { type, screen } = await practise();
 		await type("help");
-		const commands = screen().filter(line => /\S {2,}\S/.test(line)).flatMap(line => line.split(/ {2,}| …/)[0]!.split(", "));
+		const commands = screen().filter(line => /^\w.* {2,}\S/.test(line)).flatMap(line => line.split(/ {2,}| …/)[0]!.split(", "));
 		await type(...commands.filter(command => command !== "quit"), "constructor");
 		expect(commands.length).toBeGreaterThan(12);
 		expect(screen().filter(line => line.startsWith("Nothing happens"))).toHaveLength(1);

@@ -1,15 +1,20 @@
 import type { Live } from "@mud-client/engine/utils/Live";
 import { useEffect, useMemo } from "react";
 import { createStore, useStore } from "zustand";
-import { onNextFrame } from "@/utils/Frames";
+import { onNextFrame, onPacedFrame } from "@/utils/Frames";
 
 /** Reads one of the engine's changing values, and renders again at most once a frame. */
-export function useLive<Value>(live: Live<Value>): Value {
+export function useLive<Value>(live: Live<Value>, schedule = onNextFrame): Value {
 	const store = useMemo(() => createStore<Value>(() => live.get()), [live]);
 	useEffect(() => {
 		const feed = (): void => store.setState(live.get(), true);
 		feed();
-		return live.watch(() => onNextFrame(feed));
-	}, [live, store]);
+		return live.watch(() => schedule(feed));
+	}, [live, store, schedule]);
 	return useStore(store);
+}
+
+/** For a value that a game can change without pause, such as its output. */
+export function usePacedLive<Value>(live: Live<Value>): Value {
+	return useLive(live, onPacedFrame);
 }

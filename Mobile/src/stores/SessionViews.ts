@@ -2,11 +2,14 @@ import type { Session } from "@mud-client/engine/session/Session";
 import type { RefObject } from "react";
 import { create, createStore, type StoreApi } from "zustand";
 import type { ListedLine } from "@/components/list/LineRows";
-import type { ListPlace } from "@/components/list/UseFollowing";
+import type { ListPlace } from "@/components/list/UseHolding";
 
 /** What the screen remembers of a session while another is shown. */
 interface SessionView {
 	readonly draft: StoreApi<string>;
+
+	/** What is typed in the search bar, or null while that is closed. */
+	readonly search: StoreApi<string | null>;
 	readonly place: RefObject<ListPlace<ListedLine> | null>;
 }
 
@@ -15,7 +18,7 @@ const views = new WeakMap<Session, SessionView>();
 export function viewOf(session: Session): SessionView {
 	let view = views.get(session);
 	if (!view) {
-		view = { draft: createStore(() => ""), place: { current: null } };
+		view = { draft: createStore(() => ""), search: createStore<string | null>(() => null), place: { current: null } };
 		views.set(session, view);
 	}
 	return view;

@@ -60,13 +60,16 @@ describe("a finger on the output", () => {
 		await act(async () => socket.send("A mossy cellar.\r\n"));
 		const line = await screen.findByText("A mossy cellar.");
 		const scroller = screen.UNSAFE_root.find(view => String(view.type) === "RCTScrollView" && view.findAll(child => child === line).length > 0);
+		await act(async () => fireEvent(screen.getByLabelText("Game output"), "layout", { nativeEvent: { layout: { width: 390, height: 700 } } }));
 		await act(async () => fireEvent.scroll(scroller, scrolledTo(1300)));
 		await act(async () => fireEvent(scroller, "scrollBeginDrag", scrolledTo(1300)));
 		expect(screen.queryByRole("button", { name: "Latest" })).toBeNull();
 		await act(async () => fireEvent.scroll(scroller, scrolledTo(1200)));
 		await screen.findByRole("button", { name: "Latest" });
-		await act(async () => fireEvent.scroll(scroller, scrolledTo(1300)));
-		expect(screen.queryByRole("button", { name: "Latest" })).toBeNull();
+		await waitFor(() => {
+			[1200, 1300].forEach(y => fireEvent.scroll(scroller, scrolledTo(y)));
+			expect(screen.queryByRole("button", { name: "Latest" })).toBeNull();
+		});
 	});
 });
 

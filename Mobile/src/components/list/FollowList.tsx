@@ -1,102 +1,106 @@
 import { t } from "@mud-client/locales";
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { type ReactElement, type ReactNode, type Ref, type RefObject, useCallback, useImperativeHandle, useLayoutEffect, useMemo, useRef, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import type { FlashListRef } from "@shopify/flash-list";
+import { type ReactNode, type Ref, type RefObject, useCallback, useImperativeHandle, useRef, useState } from "react";
+import { Dimensions, StyleSheet, View } from "react-native";
+import { GAME_COLOURS } from "@/theme/Colours";
 import { RADIUS, SHADOW, SPACE } from "@/theme/Tokens";
-import { webStyle } from "@/utils/WebStyle";
 import { Button } from "../Button";
-import { PAGE_SIZE } from "./HeldItems";
-import { type ListPlace, useFollowing } from "./UseFollowing";
+import { EdgeView } from "./EdgeView";
+import { LATEST_BAR_HEIGHT, LatestBar } from "./LatestBar";
+import type { Edge, ListItem, ListRow, RowMaker } from "./Rows";
+import { RestingContent, Scroller, type ScrollerEvents } from "./Scroller";
+import { type HoldingOptions, type ListPlace, useHolding } from "./UseHolding";
 
-export interface FollowListHandle {
+export interface FollowListHandle<Item> {
 	/** Goes back to the end. */
 	follow(): void;
+
+	/** Shows one of these items, which may have left the list since. `share` says how far down its row to look. */
+	reveal(items: readonly Item[], id: number, share: number): void;
 }
 
-export interface FollowListProps<Item> {
+export interface FollowListProps<Item extends ListItem, Row extends ListRow> {
 	/** The list's accessible name. */
 	label: string;
 
-	/** Oldest first. An item is the same object for as long as it is unchanged. */
+	/** Oldest first. */
 	items: readonly Item[];
-	keyOf: (item: Item, index: number) => string;
-	renderItem: (item: Item) => ReactElement;
+	maker: RowMaker<Item, Row>;
+
+	/** Where the list rests until it is scrolled. The default is its end, which it then follows. */
+	edge?: Edge;
+
+	/** A new edition replaces the items, and puts the list back at rest. */
+	edition?: number;
 
 	/** Puts items that don't fill the list at its top, and not at its bottom. */
 	fromTop?: boolean;
 
-	/** Breaks items that are too large for one row into several. */
-	toRows?: (items: readonly Item[]) => readonly Item[];
+	/** Keeps the end in view, under a divider, while the player is scrolled up. This is its accessible name. */
+	liveEndLabel?: string;
 
-	/** Keeps the scroll position from one mount to the next. */
+	/** Keeps the player's place from one mount to the next. */
 	place?: RefObject<ListPlace<Item> | null>;
 
 	/** The width that a row has, which a scroll bar may lessen. */
-	onRowWidth?: (width: number) => void;
-	ref?: Ref<FollowListHandle>;
+	onRowWidth: (width: number) => void;
+	ref?: Ref<FollowListHandle<Item>>;
 }
 
-const DRAW_DISTANCE = 200;
+const LIVE_END = { share: 0.25, leastListHeight: 150 };
 
-/** Follows its last item until the player scrolls up, then holds still and offers a button back. */
-export function FollowList<Item>({ label, items, keyOf, renderItem, fromTop, toRows, place, onRowWidth, ref }: FollowListProps<Item>): ReactNode {
-	const list = useRef<FlashListRef<Item>>(null);
-	const [start] = useState(place?.current);
-	const { held, returns, pin, follow, onScroll, onGrab, onRelease } = useFollowing(list, items, start?.held ?? null);
-	useImperativeHandle(ref, () => ({ follow }));
+/** How far down the view a revealed item is put. */
+const REVEAL_AT = 0.4;
 
-	const source = held?.shown ?? items;
-	const following = !held;
-	const rows = useMemo(() => {
-		const shown = following ? source.slice(-PAGE_SIZE) : source;
-		return toRows?.(shown) ?? shown;
-	}, [source, following, toRows]);
-	const renderRow = useCallback(({ item }: { item: Item }) => renderItem(item), [renderItem]);
+const NO_ROWS: readonly never[] = [];
 
-	// FlashList's own autoscroll loses the end in a flood, and its offset correction would fight our following.
-	const anchoring = useMemo(() => ({ startRenderingFromBottom: !fromTop, disabled: following }), [fromTop, following]);
+/** Rests at its edge, drawn as a few plain rows. Once the player scrolls away it becomes a virtual list, which holds still. */
+export function FollowList<Item extends ListItem, Row extends ListRow>(props: FollowListProps<Item, Row>): ReactNode {
+	const { label, items, maker, edge = "end", edition, fromTop, liveEndLabel, place, onRowWidth, ref } = props;
+	const list = useRef<FlashListRef<Row>>(null);
+	const [size, setSize] = useState<HoldingOptions<Item, Row>["size"]>(() => Dimensions.get("window"));
+	const { height } = size;
+	const liveHeight = liveEndLabel && height >= LIVE_END.leastListHeight ? Math.round(height * LIVE_END.share) : 0;
+	const covered = liveHeight && liveHeight + LATEST_BAR_HEIGHT;
+	const { hold, holdAt, release, ...handlers } = useHolding(list, { items, maker, edge, edition, size, covered, place });
 
-	// FlashList remembers the row that it last held still, and would jump to where that was. New keys make it forget.
-	const keyOfRow = useCallback((item: Item, index: number) => `${returns}/${keyOf(item, index)}`, [keyOf, returns]);
+	const events = useRef<ScrollerEvents & { release(): void }>(null);
+	events.current = { ...handlers, onRowWidth, release };
+	const follow = useCallback(() => events.current?.release(), []);
+	const onGrow = useCallback(() => events.current?.onLaidOut(), []);
+	useImperativeHandle(ref, () => ({
+		follow,
+		reveal: (held, id, share) => holdAt({ items: held, aim: { id, share, top: (height - covered) * REVEAL_AT } })
+	}));
 
-	useLayoutEffect(() => {
-		const view = list.current;
-		return () => {
-			if (place && view) {
-				place.current = held && { held, topRow: Math.max(0, view.getFirstVisibleIndex()) };
-			}
-		};
-	}, [place, held]);
-
+	const rows = hold?.rows ?? NO_ROWS;
+	const resting = !hold && <EdgeView items={items} maker={maker} edge={edge} height={height} fromTop={fromTop} onGrow={onGrow} />;
 	return (
-		<View role="region" aria-label={label} style={styles.fill} onLayout={pin}>
-			<FlashList
-				ref={list}
-				data={rows}
-				keyExtractor={keyOfRow}
-				renderItem={renderRow}
-				drawDistance={DRAW_DISTANCE}
-				initialScrollIndex={start?.topRow}
-				maintainVisibleContentPosition={anchoring}
-				contentContainerStyle={styles.content}
-				keyboardShouldPersistTaps="handled"
-				indicatorStyle="white"
-				onCommitLayoutEffect={pin}
-				onContentSizeChange={width => {
-					pin();
-					onRowWidth?.(width);
-				}}
-				onScroll={event => onScroll(event.nativeEvent)}
-				onScrollBeginDrag={onGrab}
-				onScrollEndDrag={onRelease}
-			/>
-			{held && <Button icon="down" label={t("app:latest")} onPress={follow} style={styles.latest} />}
+		<View style={styles.fill} onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setSize(layout)}>
+			<View role="region" aria-label={label} style={styles.fill}>
+				<RestingContent value={resting}>
+					<Scroller list={list} rows={rows} render={maker.render} anchored={hold?.aim === null} turn={hold?.turn ?? 0} events={events} />
+				</RestingContent>
+				{hold?.aim && hold.drawn !== undefined && (
+					// The virtual list takes a few frames to find its place. Until then, it is covered with what was there.
+					<View aria-hidden style={styles.cover}>
+						<View style={{ top: hold.drawn }}><EdgeView items={hold.items} maker={maker} edge={edge} height={height} /></View>
+					</View>
+				)}
+			</View>
+			{hold && liveHeight > 0 && (
+				<>
+					<LatestBar onPress={follow} />
+					<View role="region" aria-label={liveEndLabel}><EdgeView items={items} maker={maker} edge="end" height={liveHeight} /></View>
+				</>
+			)}
+			{hold && liveHeight === 0 && edge === "end" && <Button icon="down" label={t("app:latest")} onPress={follow} style={styles.latest} />}
 		</View>
 	);
 }
 
 const styles = StyleSheet.create({
-	fill: { flex: 1 },
-	content: webStyle({ overflowAnchor: "none" }),
+	fill: { flex: 1, overflow: "hidden" },
+	cover: { position: "absolute", inset: 0, pointerEvents: "none", backgroundColor: GAME_COLOURS.background },
 	latest: { position: "absolute", right: SPACE.card, bottom: SPACE.card, borderRadius: RADIUS.pill, boxShadow: SHADOW.raised }
 });

@@ -1,18 +1,46 @@
-import { type ReactNode, useCallback } from "react";
-import { StyledLine } from "../StyledLine";
+import type { LayoutMode } from "@mud-client/engine/layout/Blocks";
+import { t } from "@mud-client/locales";
+import { StyledText } from "@mud-client/protocol/ansi/StyledText";
+import { type ReactNode, useEffect, useMemo, useState } from "react";
+import { BlockView, leastHeightOf } from "../gameText/BlockView";
+import { TextFrame, type TextFrameProps } from "../gameText/TextFrame";
+import { type TextMetrics, useTextMetrics } from "../gameText/UseTextMetrics";
 import { FollowList, type FollowListProps } from "./FollowList";
-import { keyOfRow, type ListedLine, toRows } from "./LineRows";
+import { type LineRow, lineRowsOf, type ListedLine } from "./LineRows";
+import type { RowMaker } from "./Rows";
 
-interface Props extends Pick<FollowListProps<ListedLine>, "label" | "fromTop" | "place" | "onRowWidth" | "ref"> {
+type ListProps = Omit<FollowListProps<ListedLine, LineRow>, "items" | "maker" | "onRowWidth">;
+
+interface Props extends ListProps, Pick<TextFrameProps, "actions" | "marks"> {
 	lines: readonly ListedLine[];
 	fontSize: number;
+
+	/** By default, each line wraps by itself. */
+	mode?: LayoutMode;
+	onMetrics?: (metrics: TextMetrics) => void;
 }
 
 /** Game text that follows its last line. It fills its parent, which gives it a dark ground. */
-export function LineList({ lines, fontSize, ...rest }: Props): ReactNode {
-	const renderRow = useCallback(
-		(row: ListedLine) => <StyledLine content={row.content} origin={row.origin} piece={row.piece} fontSize={fontSize} />,
-		[fontSize]
+export function LineList({ lines, fontSize, mode = "wraps", actions, marks, onMetrics, ...rest }: Props): ReactNode {
+	const [width, setWidth] = useState<number | null>(null);
+	const { metrics, ruler } = useTextMetrics(fontSize, width);
+	useEffect(() => {
+		if (metrics.measured) {
+			onMetrics?.(metrics);
+		}
+	}, [metrics, onMetrics]);
+
+	const maker = useMemo<RowMaker<ListedLine, LineRow>>(() => ({
+		rowsOf: (items, stretch, earlier) => lineRowsOf(items, stretch, mode, earlier),
+		leastHeight: row => leastHeightOf(row, metrics),
+		render: row => <BlockView row={row} metrics={metrics} />,
+		gap: (id, count) => ({ id, content: StyledText.plain(t("reading:gap", { count })), origin: "client" })
+	}), [mode, metrics]);
+
+	return (
+		<TextFrame actions={actions} marks={marks}>
+			{ruler}
+			<FollowList {...rest} items={lines} maker={maker} onRowWidth={rowWidth => rowWidth > 0 && setWidth(rowWidth)} />
+		</TextFrame>
 	);
-	return <FollowList {...rest} items={lines} keyOf={keyOfRow} toRows={toRows} renderItem={renderRow} />;
 }

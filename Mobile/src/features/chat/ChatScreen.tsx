@@ -2,23 +2,19 @@ import type { ChatMessage } from "@mud-client/engine/types/Session";
 import type { Session } from "@mud-client/engine/session/Session";
 import { t } from "@mud-client/locales";
 import type { RouteProp } from "@react-navigation/native";
-import { type ReactNode, useCallback, useMemo, useState } from "react";
+import { type ReactNode, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Choice } from "@/components/Choice";
 import { EmptyState } from "@/components/EmptyState";
-import { FollowList } from "@/components/list/FollowList";
 import { SessionPanel } from "@/components/SessionPanel";
-import { useClient } from "@/hooks/UseClient";
 import { useLive } from "@/hooks/UseLive";
 import { GAME_COLOURS } from "@/theme/Colours";
 import { COLUMN, SPACE } from "@/theme/Tokens";
-import { ChatRow } from "./ChatRow";
+import { ChatList } from "./ChatList";
 import type { ChatRoutes } from "./Routes";
 
 /** A server could name a new channel in every message, and the filter is not virtualised. */
 const MAX_CHANNELS = 40;
-
-const keyOf = (message: ChatMessage): string => String(message.id);
 
 /** The channels last heard from, by name. The chosen one stays after its messages have been trimmed. */
 function channelsOf(messages: readonly ChatMessage[], chosen: string | null): string[] {
@@ -30,11 +26,9 @@ function channelsOf(messages: readonly ChatMessage[], chosen: string | null): st
 }
 
 function Messages({ session }: { session: Session }): ReactNode {
-	const { fontSize } = useLive(useClient().library.settings);
 	const messages = useLive(session.chat);
 	const [channel, setChannel] = useState<string | null>(null);
 	const shown = useMemo(() => channel === null ? messages : messages.filter(message => message.channel === channel), [channel, messages]);
-	const renderMessage = useCallback((message: ChatMessage) => <ChatRow message={message} fontSize={fontSize} />, [fontSize]);
 
 	if (messages.length === 0) {
 		return <EmptyState icon="chat" title={t("chat:empty")} message={t("chat:about")} />;
@@ -46,7 +40,7 @@ function Messages({ session }: { session: Session }): ReactNode {
 			<View style={styles.messages}>
 				{shown.length === 0
 					? <EmptyState icon="chat" title={t("chat:emptyChannel")} />
-					: <FollowList key={JSON.stringify(channel)} label={t("chat:messages")} items={shown} keyOf={keyOf} renderItem={renderMessage} fromTop />}
+					: <ChatList key={JSON.stringify(channel)} messages={shown} />}
 			</View>
 		</>
 	);

@@ -8,7 +8,7 @@ import { themedStyles } from "@/theme/Theme";
 import { RADIUS, SPACE } from "@/theme/Tokens";
 import { gaugeWords } from "./GaugeWords";
 
-const BAR_HEIGHT = 20;
+const BAR_HEIGHT = { usual: 20, thin: 13 };
 const MAX_FONT_SCALE = 1.3;
 
 const LEVEL_MARKS = {
@@ -17,13 +17,22 @@ const LEVEL_MARKS = {
 	critical: { name: "error", colour: "danger" }
 } as const;
 
+interface Props extends ViewProps {
+	reading: GaugeReading;
+	hideLabel?: boolean;
+
+	/** For the row above the command field, which leaves the game all the height that it can. */
+	thin?: boolean;
+}
+
 /** A labelled bar, for a dark ground. A low level has a mark as well as a colour. */
-export function Gauge({ reading, hideLabel, ...rest }: { reading: GaugeReading; hideLabel?: boolean } & ViewProps): ReactNode {
+export function Gauge({ reading, hideLabel, thin, ...rest }: Props): ReactNode {
 	const styles = useStyles();
 	const { bar, level, percent } = reading;
 	const words = gaugeWords(reading);
 	const mark = LEVEL_MARKS[level];
-	const text = { variant: "caption", numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE } as const;
+	const text = { variant: "caption", numberOfLines: 1, maxFontSizeMultiplier: thin ? 1.1 : MAX_FONT_SCALE } as const;
+	const small = thin && styles.small;
 	return (
 		<View
 			{...rest}
@@ -36,13 +45,13 @@ export function Gauge({ reading, hideLabel, ...rest }: { reading: GaugeReading; 
 			aria-valuetext={words.spoken}
 		>
 			<View style={styles.caption}>
-				<AppText {...text} style={styles.label}>{hideLabel ? " " : bar.label}</AppText>
-				{mark && <Icon {...mark} size={14} />}
-				<AppText {...text} colour={mark?.colour}>{words.percent}</AppText>
+				<AppText {...text} style={[styles.label, small]}>{hideLabel ? " " : bar.label}</AppText>
+				{mark && <Icon {...mark} size={thin ? 12 : 14} />}
+				<AppText {...text} colour={mark?.colour} style={small}>{words.percent}</AppText>
 			</View>
-			<View style={styles.track}>
+			<View style={[styles.track, thin && styles.thinTrack]}>
 				<View testID="gauge-fill" style={[styles.fill, { width: `${percent ?? 0}%`, backgroundColor: bar.colours[level] }]} />
-				<AppText {...text} colour="thumb" style={styles.amount}>{words.amount}</AppText>
+				<AppText {...text} colour="thumb" style={[styles.amount, small]}>{words.amount}</AppText>
 			</View>
 		</View>
 	);
@@ -51,7 +60,9 @@ export function Gauge({ reading, hideLabel, ...rest }: { reading: GaugeReading; 
 const useStyles = themedStyles(colours => ({
 	caption: { flexDirection: "row", alignItems: "center", gap: SPACE.tight, paddingHorizontal: SPACE.tight, userSelect: "none" },
 	label: { flex: 1 },
-	track: { height: BAR_HEIGHT, justifyContent: "center", overflow: "hidden", borderRadius: RADIUS.card, backgroundColor: colours.line, userSelect: "none" },
+	small: { fontSize: 11, lineHeight: BAR_HEIGHT.thin },
+	track: { height: BAR_HEIGHT.usual, justifyContent: "center", overflow: "hidden", borderRadius: RADIUS.card, backgroundColor: colours.line, userSelect: "none" },
+	thinTrack: { height: BAR_HEIGHT.thin },
 	fill: { position: "absolute", top: 0, bottom: 0, left: 0 },
 
 	// The shadow keeps the figures readable on any colour that the player picks.

@@ -1,45 +1,87 @@
 import type { Session } from "@mud-client/engine/session/Session";
 import { t } from "@mud-client/locales";
-import { type ReactNode, type Ref, useEffect, useState } from "react";
-import { StyleSheet, Text, View } from "react-native";
+import { type ComponentProps, memo, type ReactNode, type Ref, useEffect, useImperativeHandle, useMemo, useRef, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
+import type { TextMetrics } from "@/components/gameText/UseTextMetrics";
 import type { FollowListHandle } from "@/components/list/FollowList";
 import { LineList } from "@/components/list/LineList";
-import { gameTextStyle } from "@/components/StyledLine";
-import { useClient } from "@/hooks/UseClient";
-import { useLive } from "@/hooks/UseLive";
+import type { ListedLine } from "@/components/list/LineRows";
+import { usePacedLive } from "@/hooks/UseLive";
+import { usePageKeys } from "@/hooks/UsePageKeys";
+import { useTextSettings } from "@/hooks/UseTextSettings";
+import { useOpenDialogs } from "@/stores/OpenDialogs";
 import { viewOf } from "@/stores/SessionViews";
 import { GAME_COLOURS } from "@/theme/Colours";
 import { SPACE } from "@/theme/Tokens";
+import { SearchBar } from "./search/SearchBar";
+import { shareScrollback } from "./search/ShareScrollback";
+import { useSearch } from "./search/UseSearch";
 
-/** Measured rather than worked out, because the system's text size and its rounding of glyphs both count. */
-const RULER = "\u00a0".repeat(50);
+export interface OutputHandle {
+	/** Goes back to the newest line. */
+	follow(): void;
+}
 
-export function Output({ session, ref }: { session: Session; ref: Ref<FollowListHandle> }): ReactNode {
-	const { fontSize } = useLive(useClient().library.settings);
-	const lines = useLive(session.output);
-	const [ruler, setRuler] = useState({ width: 0, height: 0 });
-	const [width, setWidth] = useState(0);
+interface Props {
+	session: Session;
+
+	/** Keep it the same function, since a new one renders every row again. */
+	onWordTap?: (word: string) => void;
+	ref: Ref<OutputHandle>;
+}
+
+/** New lines render this component and nothing above it. */
+function LiveLines({ session, ...rest }: { session: Session } & Omit<ComponentProps<typeof LineList>, "lines">): ReactNode {
+	return <LineList {...rest} lines={usePacedLive(session.output)} />;
+}
+
+export const Output = memo(function Output({ session, onWordTap, ref }: Props): ReactNode {
+	const view = viewOf(session);
+	const list = useRef<FollowListHandle<ListedLine>>(null);
+	const actions = useMemo(() => ({ onWordTap, onCommand: (command: string) => session.sendLink(command) }), [session, onWordTap]);
+	const query = useStore(view.search);
+	const search = useSearch(session, query ?? "", (lines, id, share) => list.current?.reveal(lines, id, share));
+	useImperativeHandle(ref, () => ({ follow: () => list.current?.follow() }), []);
+
+	usePageKeys(event => {
+		if (event.key === "f" && (event.ctrlKey || event.metaKey) && query === null && useOpenDialogs.getState() === 0) {
+			event.preventDefault();
+			view.search.setState("");
+		}
+	});
+
+	const [metrics, setMetrics] = useState<TextMetrics | null>(null);
 	const [height, setHeight] = useState(0);
-
-	const columns = Math.floor(width * RULER.length / ruler.width);
-	const rows = Math.floor(height / ruler.height);
+	const columns = metrics ? Math.floor(metrics.width / metrics.advance) : 0;
+	const rows = metrics ? Math.floor(height / metrics.lineHeight) : 0;
 	useEffect(() => {
-		if (columns > 0 && rows > 0 && Number.isFinite(columns * rows)) {
+		if (columns > 0 && rows > 0) {
 			session.resize(columns, rows);
 		}
 	}, [session, columns, rows]);
 
 	return (
 		<View style={styles.output} onLayout={event => setHeight(event.nativeEvent.layout.height - 2 * SPACE.tight)}>
-			<View aria-hidden style={styles.rulerTrack}>
-				<Text style={gameTextStyle(fontSize)} onLayout={event => setRuler(event.nativeEvent.layout)}>{RULER}</Text>
+			{query !== null && <SearchBar query={query} search={search} onChange={view.search.setState} onShare={() => shareScrollback(session)} />}
+			<View style={styles.lines}>
+				<LiveLines
+					{...useTextSettings()}
+					ref={list}
+					session={session}
+					label={t("session:output")}
+					liveEndLabel={t("reading:liveEnd")}
+					place={view.place}
+					actions={actions}
+					marks={search.marks}
+					onMetrics={setMetrics}
+				/>
 			</View>
-			<LineList ref={ref} label={t("session:output")} lines={lines} fontSize={fontSize} place={viewOf(session).place} onRowWidth={setWidth} />
 		</View>
 	);
-}
+});
 
 const styles = StyleSheet.create({
-	output: { flex: 1, overflow: "hidden", padding: SPACE.tight, paddingLeft: SPACE.small, backgroundColor: GAME_COLOURS.background },
-	rulerTrack: { position: "absolute", width: 4000, alignItems: "flex-start", opacity: 0, pointerEvents: "none" }
+	output: { flex: 1, overflow: "hidden", backgroundColor: GAME_COLOURS.background },
+	lines: { flex: 1, paddingVertical: SPACE.tight, paddingLeft: SPACE.small, paddingRight: SPACE.tight }
 });

@@ -11,7 +11,7 @@ import { Touchable } from "@/components/Touchable";
 import { useClient } from "@/hooks/UseClient";
 import { useIsCramped } from "@/hooks/UseIsCramped";
 import { confirm } from "@/stores/Prompts";
-import { selectSession } from "@/stores/SessionViews";
+import { selectSession, viewOf } from "@/stores/SessionViews";
 import { themedStyles } from "@/theme/Theme";
 import { SPACE, TOUCH_TARGET } from "@/theme/Tokens";
 import { SessionDropdown } from "./SessionDropdown";
@@ -33,7 +33,7 @@ export function SessionHeader({ sessions, selected, children }: Props): ReactNod
 	const [dropdownOpen, setDropdownOpen] = useState(false);
 	const cramped = useIsCramped();
 	const { left, right } = useSafeAreaInsets();
-	const { shown, hidden } = splitTabs(sessions, selected, useWindowDimensions().width - left - right - 2 * TOUCH_TARGET);
+	const { shown, hidden } = splitTabs(sessions, selected, useWindowDimensions().width - left - right - 3 * TOUCH_TARGET);
 
 	function select(session: Session): void {
 		setDropdownOpen(false);
@@ -72,6 +72,7 @@ export function SessionHeader({ sessions, selected, children }: Props): ReactNod
 						<Icon name={dropdownOpen ? "collapse" : "expand"} size={20} colour="accent" />
 					</Touchable>
 				)}
+				<IconButton icon="search" colour="muted" label={t("reading:search.open")} onPress={() => viewOf(selected).search.setState(query => query === null ? "" : null)} />
 				<IconButton icon="close" colour="muted" label={t("session:close.label")} onPress={() => void close()} />
 			</View>
 			<View style={styles.body}>

@@ -2,7 +2,6 @@ import { PRACTICE_PROFILE } from "@mud-client/engine/practice/PracticeProfile";
 import type { Session } from "@mud-client/engine/session/Session";
 import { type ReactNode, useEffect, useRef, useState } from "react";
 import { Platform, StyleSheet, type TextInput, View } from "react-native";
-import type { FollowListHandle } from "@/components/list/FollowList";
 import { WriteErrorBanner } from "@/components/WriteErrorBanner";
 import { useLive } from "@/hooks/UseLive";
 import { usePageKeys } from "@/hooks/UsePageKeys";
@@ -14,7 +13,7 @@ import { WalkBanner } from "../map/WalkBanner";
 import { WidgetDocks } from "../widgets/WidgetDocks";
 import { CommandField } from "./CommandField";
 import { HistoryDialog } from "./HistoryDialog";
-import { Output } from "./Output";
+import { Output, type OutputHandle } from "./Output";
 import { PasswordPrompt } from "./PasswordPrompt";
 import { PracticeHint } from "./PracticeHint";
 import { StatusBanner } from "./StatusBanner";
@@ -28,7 +27,7 @@ export function SessionView({ session }: { session: Session }): ReactNode {
 	const prompt = useLive(session.passwordPrompt);
 	const [historyOpen, setHistoryOpen] = useState(false);
 	const field = useRef<TextInput>(null);
-	const output = useRef<FollowListHandle>(null);
+	const output = useRef<OutputHandle>(null);
 	useSpokenOutput(session);
 
 	// The field takes the focus back from whatever covered it. A phone's keyboard doesn't open unasked on arrival.
@@ -43,7 +42,8 @@ export function SessionView({ session }: { session: Session }): ReactNode {
 
 	// After a click on the output or on a button, typing still goes to the game.
 	usePageKeys(event => {
-		if (/^\S$/.test(event.key) && !event.ctrlKey && !event.metaKey && !prompt && useOpenDialogs.getState() === 0) {
+		const inField = event.target instanceof HTMLInputElement;
+		if (/^\S$/.test(event.key) && !inField && !event.ctrlKey && !event.metaKey && !prompt && useOpenDialogs.getState() === 0) {
 			field.current?.focus();
 		}
 	});

@@ -27,7 +27,7 @@ function Content({ widget, content, size }: { widget: Widget; content: WidgetCon
 		case "canvas":
 			return <CanvasWidget widget={widget} shapes={content.shapes} label={content.label} size={size} />;
 		case "text":
-			return <TextWidget widget={widget} lines={content.lines} />;
+			return <TextWidget widget={widget} content={content} />;
 		case "html":
 			return <HtmlWidget widget={widget} html={content.html} />;
 	}

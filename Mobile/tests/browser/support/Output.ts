@@ -8,10 +8,10 @@ export function numberedLines(from: number, to: number) {
 }
 
 /** The rows that can be seen in the output, in the document's order. */
-export function visibleRows(app: DrivenApp) {
-	return outputOf(app).evaluate(region => {
+export function visibleRows(app: DrivenApp, list = outputOf(app)) {
+	return list.evaluate(region => {
 		const frame = region.getBoundingClientRect();
-		return [...region.querySelectorAll("div[dir=auto]:not(button *)")]
+		return [...region.querySelectorAll("div[dir=auto]:not(button *, [aria-hidden] *)")]
 			.map(row => ({ text: row.textContent ?? "", box: row.getBoundingClientRect() }))
 			.filter(({ box }) => box.bottom > frame.top + 1 && box.top < frame.bottom - 1)
 			.map(({ text, box }) => ({ text, top: Math.round(box.top) }));
@@ -32,13 +32,13 @@ export async function scrollUp(app: DrivenApp, distance: number) {
 	return restingRows(app);
 }
 
-export async function restingRows(app: DrivenApp) {
+export async function restingRows(app: DrivenApp, list = outputOf(app)) {
 	let before;
-	let rows = await visibleRows(app);
+	let rows = await visibleRows(app, list);
 	do {
 		before = JSON.stringify(rows);
 		await app.page.evaluate("(async () => { for (let frame = 0; frame < 15; frame++) await new Promise(requestAnimationFrame); })()");
-		rows = await visibleRows(app);
+		rows = await visibleRows(app, list);
 	} while (JSON.stringify(rows) !== before);
 	return rows;
 }

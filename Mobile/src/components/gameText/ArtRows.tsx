@@ -1,0 +1,34 @@
+import type { Block } from "@mud-client/engine/layout/Blocks";
+import type { LaidLine } from "@mud-client/engine/layout/Layout";
+import { memo, type ReactNode, useContext } from "react";
+import { drawRuns } from "./DrawnRuns";
+import { artTextStyle } from "./GameTextStyle";
+import { RowText } from "./RowText";
+import { runsOfLine, sliceRuns } from "./Runs";
+import { MarksContext, type TextActions } from "./TextActions";
+
+/** Characters that take two columns, and marks that take none. */
+const WIDE = /[\u1100-\u115f\u2e80-\ud7a3\uf900-\ufaff\uff01-\uff60]/g;
+const COMBINING = /[\u0300-\u036f]/g;
+
+const shownTextOf = ({ line, text }: LaidLine): string => line.body ? line.content.text().trimEnd() : text;
+
+export function columnsOf({ lines }: Block): number {
+	return Math.max(1, ...lines.map(shownTextOf).map(text => text.length + (text.match(WIDE)?.length ?? 0) - (text.match(COMBINING)?.length ?? 0)));
+}
+
+interface Props {
+	fontSize: number;
+	actions: TextActions;
+}
+
+const ArtRow = memo(function ArtRow({ laid, length, fontSize, actions }: Props & { laid: LaidLine; length: number }): ReactNode {
+	const runs = sliceRuns(runsOfLine(laid, useContext(MarksContext)), 0, length);
+	return <RowText fixed lines={[laid]} actions={actions} style={artTextStyle(fontSize)}>{drawRuns(runs, actions)}</RowText>;
+});
+
+/** A block's rows, unwrapped. Trailing spaces are kept as far as its widest row, since they may be coloured. */
+export function ArtRows({ block, ...rest }: Props & { block: Block }): ReactNode {
+	const length = Math.max(...block.lines.map(laid => shownTextOf(laid).length));
+	return block.lines.map(laid => <ArtRow key={laid.line.id} laid={laid} length={length} {...rest} />);
+}

@@ -1,0 +1,32 @@
+import { type StyleProp, StyleSheet, type TextStyle } from "react-native";
+import { ORIGIN_COLOURS } from "@/theme/Colours";
+import { MONO_METRICS, MONOSPACE } from "@/theme/Tokens";
+import { webStyle } from "@/utils/WebStyle";
+
+const LINE_SPACING = 1.3;
+
+export const lineHeightOf = (fontSize: number): number => Math.round(fontSize * LINE_SPACING);
+
+/** Art has its rows closer together, so that its upright strokes meet. */
+export const artLineHeightOf = (fontSize: number): number => Math.floor(fontSize * MONO_METRICS.boxHeight);
+
+export function gameTextStyle(fontSize: number, origin: keyof typeof ORIGIN_COLOURS = "server"): StyleProp<TextStyle> {
+	return [styles.line, colours[origin], { fontSize, lineHeight: lineHeightOf(fontSize) }];
+}
+
+export function artTextStyle(fontSize: number): StyleProp<TextStyle> {
+	return [styles.line, colours.server, styles.art, { fontSize, lineHeight: artLineHeightOf(fontSize) }];
+}
+
+const styles = StyleSheet.create({
+	// Without this precision, some browsers round each glyph to whole pixels, and art could not be fitted to the width.
+	line: { ...MONOSPACE, writingDirection: "ltr", ...webStyle({ textRendering: "geometricPrecision" }) },
+	art: webStyle({ whiteSpace: "pre" })
+});
+
+const colours = StyleSheet.create({
+	server: { color: ORIGIN_COLOURS.server },
+	plugin: { color: ORIGIN_COLOURS.plugin },
+	input: { color: ORIGIN_COLOURS.input },
+	client: { color: ORIGIN_COLOURS.client }
+});

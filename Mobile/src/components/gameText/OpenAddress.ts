@@ -1,0 +1,15 @@
+import { t } from "@mud-client/locales";
+import { Linking } from "react-native";
+import { confirm } from "@/stores/Prompts";
+import { showFailure } from "@/stores/Toasts";
+
+/** A browser takes a backslash for a slash, and whatever stands before an `@` for a user's name. */
+const HOST = /^https?:\/\/(?:[^/\\?#]*@)?([^/\\?#@]+)(?:[/\\?#]|$)/i;
+
+/** Shows where a link really leads, and opens it in the browser if the player agrees. */
+export async function openAddress(url: string): Promise<void> {
+	const host = HOST.exec(url)?.[1];
+	if (host !== undefined && await confirm({ title: t("reading:link.title", { host }), message: url, confirmLabel: t("reading:link.open") })) {
+		await Linking.openURL(url).catch(showFailure);
+	}
+}

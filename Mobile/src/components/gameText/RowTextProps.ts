@@ -1,0 +1,15 @@
+import type { LaidLine } from "@mud-client/engine/layout/Layout";
+import type { ReactNode } from "react";
+import type { StyleProp, TextStyle } from "react-native";
+import type { TextActions } from "./TextActions";
+
+export interface RowTextProps {
+	/** The game's own lines, which are what copying gives. */
+	lines: readonly LaidLine[];
+	actions: TextActions;
+
+	/** Keeps to one line, at exactly the size given. */
+	fixed?: boolean;
+	style: StyleProp<TextStyle>;
+	children: ReactNode;
+}

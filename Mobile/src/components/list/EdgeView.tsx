@@ -1,0 +1,45 @@
+import { Fragment, type ReactNode, useLayoutEffect, useMemo, useRef } from "react";
+import { StyleSheet, View } from "react-native";
+import { type Edge, type EdgeRows, type ListItem, type ListRow, NO_EDGE_ROWS, type RowMaker, rowsAtEdge } from "./Rows";
+
+/** Blank room beyond the rows, so that a drag or a wheel has somewhere to start. */
+const RUNWAY = 3000;
+
+export interface EdgeProps<Item extends ListItem, Row extends ListRow> {
+	items: readonly Item[];
+	maker: RowMaker<Item, Row>;
+	edge: Edge;
+	height: number;
+
+	/** Puts rows that don't fill the height at its top. */
+	fromTop?: boolean;
+
+	/** For a view that fills a scroller. It is called when the content's height may have changed. */
+	onGrow?: () => void;
+}
+
+/** The rows at one edge of a list, as plain views. A new line costs one row, with no measuring and no scrolling. */
+export function EdgeView<Item extends ListItem, Row extends ListRow>({ items, maker, edge, height, fromTop, onGrow }: EdgeProps<Item, Row>): ReactNode {
+	const last = useMemo(() => ({ maker, shown: NO_EDGE_ROWS as EdgeRows<Row> }), [maker]);
+	const shown = useMemo(() => rowsAtEdge(items, maker, { edge, height }, last.shown), [items, maker, edge, height, last]);
+	last.shown = shown;
+
+	const { rows, complete } = shown;
+	const growth = complete ? rows : height;
+	const latestOnGrow = useRef(onGrow);
+	latestOnGrow.current = onGrow;
+	useLayoutEffect(() => latestOnGrow.current?.(), [growth, height]);
+
+	const atTop = edge === "start" || (fromTop && complete && onGrow);
+	const size = useMemo(() => onGrow ? complete ? { minHeight: height } : { height: height + RUNWAY } : { height }, [onGrow, complete, height]);
+	return (
+		<View style={[styles.rows, !atTop && styles.atBottom, size]}>
+			{rows.map(row => <Fragment key={row.key}>{maker.render(row)}</Fragment>)}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	rows: { overflow: "hidden" },
+	atBottom: { justifyContent: "flex-end" }
+});

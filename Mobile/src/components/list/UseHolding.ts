@@ -1,0 +1,196 @@
+import type { FlashListRef } from "@shopify/flash-list";
+import { type RefObject, useLayoutEffect, useRef, useState } from "react";
+import { type NativeScrollEvent, Platform } from "react-native";
+import { type Aim, aimAtTop } from "./Aim";
+import { countUnseen, type HeldRows, holdAround, withEarlier, withLater } from "./HeldRows";
+import type { Edge, ListItem, ListRow, RowMaker } from "./Rows";
+import { useSteering } from "./UseSteering";
+
+/** Where a player who scrolled away was, kept while the list is off screen. */
+export interface ListPlace<Item> {
+	readonly items: readonly Item[];
+	readonly aim: Aim;
+}
+
+export interface HoldingOptions<Item extends ListItem, Row extends ListRow> {
+	readonly items: readonly Item[];
+	readonly maker: RowMaker<Item, Row>;
+	readonly edge: Edge;
+	readonly edition?: number;
+
+	/** The whole view, as it was last measured. */
+	readonly size: { readonly width: number; readonly height: number };
+
+	/** How much of the view's bottom is given to something else while the list is held. */
+	readonly covered: number;
+	readonly place?: RefObject<ListPlace<Item> | null>;
+}
+
+export interface Hold<Item, Row> extends HeldRows<Item, Row> {
+	/** Where the list is being scrolled to, until it is there. */
+	readonly aim: Aim | null;
+
+	/** Unique to each aim. */
+	readonly turn: number;
+
+	/** How far the player had scrolled from the edge when the list was held, if that is why. */
+	readonly drawn?: number;
+}
+
+export interface Holding<Item, Row> {
+	/** Null while the list rests at its edge. */
+	readonly hold: Hold<Item, Row> | null;
+	holdAt(place: ListPlace<Item>): void;
+	release(): void;
+	onLaidOut(): void;
+	onScroll(event: NativeScrollEvent): void;
+	onGrab(): void;
+	onLetGo(): void;
+}
+
+/** Rounding leaves a list at its end up to this far from it. */
+const END_SLACK = 2;
+const MORE_WITHIN_SCREENS = 2;
+
+/** Reaching the end with no more unseen items than this counts as catching up, or nobody could in a busy game. */
+const CAUGHT_UP_WITHIN = 8;
+
+const NO_ROWS: readonly never[] = [];
+
+let turns = 0;
+
+/** Tells the player's scrolling from the list's own, and keeps the player's place through changes of layout. */
+export function useHolding<Item extends ListItem, Row extends ListRow>(
+	list: RefObject<FlashListRef<Row> | null>,
+	options: HoldingOptions<Item, Row>
+): Holding<Item, Row> {
+	const { items, maker, edge, edition, size, covered, place } = options;
+	const holdOf = ({ items: held, aim }: ListPlace<Item>): Hold<Item, Row> => ({ ...holdAround(held, aim.id, maker), aim, turn: ++turns });
+	const [hold, setHold] = useState(() => place?.current ? holdOf(place.current) : null);
+
+	// These change between renders, and the very next scroll event has to respect them.
+	const view = useRef({ resting: !hold, grabbed: false, offset: 0, width: 0, height: Infinity, top: hold?.aim ?? null }).current;
+
+	const [laidOut, setLaidOut] = useState({ maker, edition, width: size.width });
+	if (laidOut.maker !== maker || laidOut.edition !== edition || laidOut.width !== size.width) {
+		setLaidOut({ maker, edition, width: size.width });
+		setHold(hold && view.top && laidOut.edition === edition ? holdOf({ items: hold.items, aim: hold.aim ?? view.top }) : null);
+	}
+
+	function pin(): void {
+		const scroller = list.current?.getNativeScrollRef();
+		if (!scroller || !view.resting || view.grabbed) {
+			return;
+		}
+		if (edge === "end") {
+			scroller.scrollToEnd({ animated: false });
+			view.offset = Platform.OS === "web" ? scroller.getScrollableNode().scrollTop : view.offset;
+		}
+		else if (view.offset !== 0) {
+			scroller.scrollTo({ y: 0, animated: false });
+		}
+	}
+
+	const resting = !hold;
+	useLayoutEffect(() => {
+		view.resting = resting;
+		if (resting) {
+			view.offset = -1;
+			pin();
+		}
+		// eslint-disable-next-line react-hooks/exhaustive-deps
+	}, [resting, edge]);
+
+	useLayoutEffect(() => () => {
+		if (place) {
+			place.current = hold && view.top && { items: hold.items, aim: hold.aim ?? view.top };
+		}
+	}, [place, hold, view]);
+
+	/** Rows that have been laid out for a new width no longer say where the player was. */
+	function noteTop(rows: readonly Row[]): void {
+		if (list.current?.getWindowSize().width === view.width) {
+			view.top = aimAtTop(list.current, rows) ?? view.top;
+		}
+	}
+
+	const steer = useSteering(list, hold?.rows ?? NO_ROWS, hold?.aim ?? null, () => {
+		view.offset = list.current?.getAbsoluteLastScrollOffset() ?? 0;
+		view.width = list.current?.getWindowSize().width ?? 0;
+		noteTop(hold?.rows ?? NO_ROWS);
+		setHold(current => current && current.turn === hold?.turn ? { ...current, aim: null } : current);
+	});
+
+	function holdAt(where: ListPlace<Item>, drawn?: number): void {
+		view.resting = false;
+		view.top = where.aim;
+		setHold({ ...holdOf(where), drawn });
+	}
+
+	function scrollFromRest(offset: number, toEnd: number, height: number): void {
+		// A view that changes size scrolls by itself.
+		if (Math.abs(height - size.height) > END_SLACK) {
+			return;
+		}
+		if (edge === "start" && offset > END_SLACK && view.offset >= 0 && items[0]) {
+			holdAt({ items, aim: { id: items[0].id - 1, share: 0, top: -offset } }, -offset);
+		}
+		else if (edge === "end" && toEnd > END_SLACK && offset < view.offset && items[0]) {
+			holdAt({ items, aim: { id: items[items.length - 1]!.id, share: 1, top: height + toEnd } }, toEnd);
+		}
+	}
+
+	function scrollWhileHeld(held: Hold<Item, Row>, offset: number, toEnd: number, height: number): void {
+		const goingDown = offset > view.offset && height <= view.height;
+		noteTop(held.rows);
+		if (edge === "end" && goingDown && toEnd <= covered + END_SLACK && countUnseen(held, items) <= CAUGHT_UP_WITHIN) {
+			setHold(null);
+		}
+		else if (goingDown && toEnd < MORE_WITHIN_SCREENS * height) {
+			setHold(current => current && grown(current, withLater(current, items, maker)));
+		}
+		else if (offset < MORE_WITHIN_SCREENS * height) {
+			setHold(current => current && grown(current, withEarlier(current, maker)));
+		}
+	}
+
+	function onScroll({ contentOffset: { y: offset }, contentSize, layoutMeasurement: { height } }: NativeScrollEvent): void {
+		const toEnd = contentSize.height - height - offset;
+		if (view.resting) {
+			scrollFromRest(offset, toEnd, height);
+		}
+		else if (hold && !hold.aim && offset !== view.offset) {
+			scrollWhileHeld(hold, offset, toEnd, height);
+		}
+		Object.assign(view, { offset, height });
+	}
+
+	return {
+		hold,
+		holdAt,
+		release: () => setHold(null),
+		onLaidOut() {
+			if (!hold) {
+				pin();
+			}
+			else if (hold.aim) {
+				steer();
+			}
+			else {
+				noteTop(hold.rows);
+			}
+		},
+		onScroll,
+		onGrab() {
+			view.grabbed = true;
+		},
+		onLetGo() {
+			view.grabbed = false;
+			pin();
+		}
+	};
+}
+
+function grown<Item, Row>(hold: Hold<Item, Row>, rows: HeldRows<Item, Row>): Hold<Item, Row> {
+	return rows === hold ? hold : { ...hold, ...rows };
+}
