@@ -16,6 +16,13 @@ function readPort(text: string, lowest = 1): number {
 	return port;
 }
 
+function readName(text: string): string {
+	if (!/^[^\r\n]+$/.test(text.trim())) {
+		throw new InvalidArgumentError(t("command:play.badName"));
+	}
+	return text.trim();
+}
+
 function readHost(text: string): string {
 	if (!text.trim()) {
 		throw new InvalidArgumentError(t("command:emptyHost"));
@@ -52,6 +59,7 @@ program.command("play")
 	.argument("<port>", undefined, (text: string) => readPort(text))
 	.option("--tls", t("security:command.tls"))
 	.option("--trust <fingerprint>", t("security:command.trust"), readFingerprint)
+	.option("--name <name>", t("command:play.name"), readName)
 	.option("--plugin <file>", t("command:play.plugin"), (file, files: string[] = []) => [...files, file])
 	.option("--rules <file>", t("command:play.rules"))
 	.addOption(new Option("--encoding <name>", t("command:play.encoding")).choices(ENCODINGS).default(ENCODINGS[0]))

@@ -66,7 +66,7 @@ export class Client {
 		const { clock, scheduler, library, secrets, plugins } = this;
 		const isPractice = profile.id === PRACTICE_PROFILE.id;
 		const shared = await this.openProfile(profile.id);
-		const session: Session = new Session(new SessionParts({
+		const session = new Session(new SessionParts({
 			clock,
 			scheduler,
 			library,
@@ -74,7 +74,7 @@ export class Client {
 			scripts: plugins,
 			openTransport: () => isPractice ? new PracticeTransport(clock) : this.platform.openTransport(),
 			online: () => isPractice || this.hasNetwork,
-			logsIn: () => this.sessionsOf(profile.id)[0] === session
+			opensAsStored: !this.sessionsOf(profile.id).some(other => other.logsIn())
 		}, profile, shared));
 		this.setSessions([...this.open, session]);
 		prepare?.(session);

@@ -1,10 +1,9 @@
-import type { ScriptTime } from "../clock/ScriptTime";
 import { Library } from "../storage/Library";
 import type { Clock, MudTransport, SecretStore } from "../types/Platform";
 import type { Plugin } from "../types/Records";
-import { Client } from "./Client";
+import { Client, type ClientPlatform } from "./Client";
 
-const NO_SECRETS: SecretStore = {
+export const NO_SECRETS: SecretStore = {
 	available: false,
 	read: () => Promise.resolve(null),
 	write: () => Promise.resolve(),
@@ -12,8 +11,8 @@ const NO_SECRETS: SecretStore = {
 };
 
 /** A client for one run, which stores nothing. */
-export function unsavedClient(clock: Clock, openTransport: () => MudTransport, scriptTime?: ScriptTime): Client {
-	return new Client({ clock, library: Library.inMemory(clock), secrets: NO_SECRETS, scriptTime, openTransport });
+export function unsavedClient(clock: Clock, openTransport: () => MudTransport, extras?: Partial<Pick<ClientPlatform, "secrets" | "scriptTime">>): Client {
+	return new Client({ clock, library: Library.inMemory(clock), secrets: NO_SECRETS, openTransport, ...extras });
 }
 
 export function enabledPlugin(fields: Pick<Plugin, "id" | "name" | "source" | "priority">): Plugin {

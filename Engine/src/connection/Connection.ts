@@ -8,13 +8,13 @@ import type { SessionState, SessionStatus } from "../types/Session";
 import { Live } from "../utils/Live";
 import { readRefusal } from "./Certificates";
 import type { Conversation } from "./Conversation";
-import { failureReason } from "./FailureReason";
+import { BROKEN_COMPRESSION, failureReason } from "./FailureReason";
 import type { Security } from "./Security";
 import { Socket } from "./Socket";
 
 const LONGEST_BACKOFF_SECONDS = 60;
 
-/** A server that accepts and then drops must still run out of attempts, so only a connection that lasts resets them. */
+/** A server that accepts and then drops must still run out of attempts, so only a connection that lasts, or is played on, resets them. */
 const STABLE_AFTER = milliseconds(30_000);
 
 interface ConnectionHost {
@@ -31,14 +31,18 @@ interface ConnectionHost {
 
 /** A session's connection state: dialling, bounded reconnects, keepalive and the network's comings and goings. */
 export class Connection {
-	readonly status = new Live<SessionStatus>(() => ({
-		name: this.host.profile().name,
-		state: this.state,
-		attempt: this.attempt,
-		maxAttempts: this.host.profile().maxReconnectAttempts,
-		retryAt: this.retryAt,
-		waitingForNetwork: this.waitingForNetwork
-	}));
+	readonly status = new Live<SessionStatus>(() => {
+		// The socket is kept through a gap in the network, but nothing can pass until that ends.
+		const isCutOff = this.conversation !== null && !this.host.online();
+		return {
+			name: this.host.profile().name,
+			state: isCutOff ? "reconnecting" : this.state,
+			attempt: this.attempt,
+			maxAttempts: this.host.profile().maxReconnectAttempts,
+			retryAt: this.retryAt,
+			waitingForNetwork: this.waitingForNetwork || isCutOff
+		};
+	});
 
 	/** Null unless connected. */
 	conversation: Conversation | null = null;
@@ -81,6 +85,7 @@ export class Connection {
 	}
 
 	networkChanged(): void {
+		this.status.invalidate();
 		if (this.conversation) {
 			// A socket can outlive a short gap, so it is tested instead of dropped.
 			if (this.host.online()) {
@@ -150,8 +155,8 @@ export class Connection {
 
 	private lost(error: Error | null): void {
 		const profile = this.host.profile();
-		const expected = this.conversation?.expectsClose() ?? false;
-		const reason = failureReason(expected ? null : error, profile);
+		const expected = this.conversation?.login.departure.expectsClose() ?? false;
+		const reason = failureReason(expected && error?.message !== BROKEN_COMPRESSION ? null : error, profile);
 		const refusal = readRefusal(error);
 		this.hangUp();
 		if (refusal) {
@@ -191,7 +196,12 @@ export class Connection {
 
 	private hangUp(): void {
 		const { conversation, socket } = this;
-		this.conversation = this.socket = this.retryAt = null;
+		if (conversation?.wasPlayed) {
+			this.attempt = 0;
+		}
+		this.conversation = null;
+		this.socket = null;
+		this.retryAt = null;
 		this.waitingForNetwork = false;
 		this.attemptAlarm.clear();
 		this.keepaliveAlarm.clear();

@@ -1,6 +1,6 @@
 import { t } from "@mud-client/locales";
 import { StyledText } from "@mud-client/protocol/ansi/StyledText";
-import { Dialect } from "@mud-client/protocol/dialect/Dialect";
+import { Dialect, type GameFacts } from "@mud-client/protocol/dialect/Dialect";
 import { GameStream } from "@mud-client/protocol/GameStream";
 import type { GameMessage } from "@mud-client/protocol/types/GameData";
 import type { Json } from "@mud-client/protocol/types/Json";
@@ -8,29 +8,23 @@ import type { StreamListener } from "@mud-client/protocol/types/StreamListener";
 import type { LineRules } from "../lines/LineRules";
 import { ServerLines } from "../lines/ServerLines";
 import { Login, type LoginHost } from "../login/Login";
+import type { Sending } from "../login/LoginCommands";
 import type { GameMessages } from "../session/GameMessages";
 import type { Output } from "../session/Output";
+import type { SessionEvent } from "../types/Session";
+import type { Emitter } from "../utils/Emitter";
 import { BROKEN_COMPRESSION } from "./FailureReason";
 import { OutgoingMessages } from "./OutgoingMessages";
 import type { Security } from "./Security";
 import type { Socket } from "./Socket";
-
-const FAREWELL = /^\s*(quit|qq|logout)\b/i;
-const FAREWELL_WINDOW = 5000;
 
 export interface WindowSize {
 	readonly columns: number;
 	readonly rows: number;
 }
 
-export interface Sending {
-	readonly sender: "player" | "automation";
-
-	/** False keeps the command out of the output even when local echo is on. */
-	readonly echo: boolean;
-}
-
-interface ConversationHost extends Omit<LoginHost, "sendCommand" | "sendPassword"> {
+interface ConversationHost extends Pick<LoginHost, "clock" | "profile" | "session"> {
+	readonly events: Emitter<SessionEvent>;
 	readonly output: Output;
 	readonly rules: LineRules;
 	readonly messages: GameMessages;
@@ -50,17 +44,23 @@ export class Conversation {
 
 	readonly outgoing: OutgoingMessages;
 
+	/** Whether the player has sent a command, which shows that the connection works. */
+	wasPlayed = false;
+
 	private readonly lines: ServerLines;
 
 	private readonly dialect = new Dialect();
-
-	private farewellAt = -Infinity;
 
 	constructor(private readonly socket: Socket, private readonly host: ConversationHost) {
 		const { clock, output, rules } = host;
 		this.stream = new GameStream({ encoding: host.profile.encoding, ...host.size, now: () => clock.now() }, this.streamListener());
 		this.outgoing = new OutgoingMessages(this.stream, host.events);
-		this.login = new Login({ ...host, sendCommand: text => this.writeCommand(text, true), sendPassword: password => this.write(password) });
+		this.login = new Login({
+			...host,
+			suppressesGoAhead: () => this.stream.offeredSuppressGoAhead,
+			write: text => this.write(text),
+			announce: (text, echo) => this.announce(text, echo)
+		});
 		this.lines = new ServerLines({
 			clock,
 			output,
@@ -83,6 +83,7 @@ export class Conversation {
 			caughtUp: () => {
 				this.outgoing.followOffers();
 				this.lines.catchUp();
+				host.session.masksInput.invalidate();
 			}
 		});
 	}
@@ -94,9 +95,9 @@ export class Conversation {
 		return wanted || this.login.wantsPassword();
 	}
 
-	sendCommand(text: string, { sender, echo }: Sending): void {
-		this.login.commandSent(text, sender);
-		this.writeCommand(text, echo);
+	sendCommand(text: string, sending: Sending): void {
+		this.wasPlayed ||= sending.sender === "player";
+		this.login.commands.send(text, sending);
 	}
 
 	/** Asks the server for the messages that a plugin or a gauge is waiting for. */
@@ -109,21 +110,12 @@ export class Conversation {
 		}
 	}
 
-	/** Whether the server has been given a reason to close: the player quit, or just gave a password. */
-	expectsClose(): boolean {
-		return this.host.clock.now() - Math.max(this.farewellAt, this.login.passwordSentAt) <= FAREWELL_WINDOW;
-	}
-
 	end(): void {
 		this.login.end();
 		this.lines.end();
 	}
 
-	private writeCommand(text: string, echo: boolean): void {
-		if (FAREWELL.test(text)) {
-			this.farewellAt = this.host.clock.now();
-		}
-		this.write(text);
+	private announce(text: string, echo: boolean): void {
 		this.host.events.emit({ type: "sent", text });
 		if (echo && this.host.localEcho()) {
 			this.host.output.show(StyledText.plain(text), "input");
@@ -133,6 +125,7 @@ export class Conversation {
 	private write(text: string): void {
 		this.lines.commandSent();
 		this.stream.sendLine(text);
+		this.host.session.masksInput.invalidate();
 	}
 
 	private streamListener(): StreamListener {
@@ -157,7 +150,18 @@ export class Conversation {
 	private readGmcp({ name, data }: GameMessage): void {
 		const message = { name, data: data === undefined ? data : this.login.mask.hideInValue(data) };
 		this.host.heard();
-		this.socket.inbox.holdFor(this.host.messages.readGmcp(message, this.dialect.readGmcp(message)));
+		if (name.toLowerCase() === "core.goodbye") {
+			this.login.departure.dismiss();
+		}
+		this.socket.inbox.holdFor(this.host.messages.readGmcp(message, this.noteFacts(this.dialect.readGmcp(message))));
+	}
+
+	/** Some servers report vitals of zero before a login, which says nothing. */
+	private noteFacts(facts: GameFacts): GameFacts {
+		if (facts.room || facts.chat || facts.vitals?.hp) {
+			this.login.readGameFacts();
+		}
+		return facts;
 	}
 
 	/** A frame's values are all set before any handler runs, and each is then an event of its own. */
@@ -166,7 +170,7 @@ export class Conversation {
 		const { messages } = this.host;
 		inbox.queue(() => {
 			variables.forEach((value, name) => variables.set(name, this.login.mask.hideInValue(value)));
-			inbox.holdFor(messages.readMsdp(variables, this.dialect.readMsdp(variables)));
+			inbox.holdFor(messages.readMsdp(variables, this.noteFacts(this.dialect.readMsdp(variables))));
 		});
 		for (const name of variables.keys()) {
 			inbox.queue(() => {

@@ -34,6 +34,9 @@ export class ServerLines {
 	/** The line that is with the rules. */
 	private current: LineInFlight | null = null;
 
+	/** What `current` held before the rules. */
+	private original: StyledText | null = null;
+
 	/** The parts still to come of a line that started with a learnt prompt. */
 	private parts: LinePart[] = [];
 
@@ -79,7 +82,7 @@ export class ServerLines {
 		const { open } = this;
 		if (open && open.content === this.parsed && !open.isAnswered) {
 			this.shapes.answered(open.content);
-			this.offer();
+			this.offer(true);
 			this.commandSent();
 		}
 	}
@@ -123,7 +126,7 @@ export class ServerLines {
 	private start(content: StyledText, isPrompt: boolean, time: Milliseconds, deeds: Map<object, Deed> | null): void {
 		const line = new LineInFlight(this.host.login.mask.hideInLine(content), "server", isPrompt, time);
 		line.deeds = deeds;
-		this.apply(line);
+		this.apply(line, false);
 	}
 
 	private startParts(time: Milliseconds, deeds: Map<object, Deed> | null): void {
@@ -141,26 +144,32 @@ export class ServerLines {
 			return;
 		}
 		this.open?.change(content);
-		this.open ??= new OpenLine(content, clock, () => this.offer());
+		this.open ??= new OpenLine(content, clock, () => this.offer(false));
 		const shown = login.mask.hideInOpenLine(content);
 		output.showOpen(shown);
 		login.readOpenLine(new LineInFlight(shown, "server", false, clock.now()), this.number);
 	}
 
-	private offer(): void {
+	private offer(isPlayersTurn: boolean): void {
 		const { open, host } = this;
 		if (open && open.content === this.parsed && !open.offered) {
 			const line = new LineInFlight(host.login.mask.hideInOpenLine(open.content), "server", true, host.clock.now());
 			open.offerAs(line);
-			this.apply(line);
+			this.apply(line, isPlayersTurn);
 		}
 	}
 
-	private apply(line: LineInFlight): void {
+	private apply(line: LineInFlight, isPlayersTurn: boolean): void {
 		const { login, output, rules } = this.host;
 		this.current = line;
+		this.original = line.content;
 		output.hold();
-		login.read(line, this.number);
+		if (line.prompt) {
+			login.readPrompt(line, this.number, isPlayersTurn);
+		}
+		else {
+			login.readLine(line, this.number);
+		}
 		if (rules.apply(line, this.resume) === "pending") {
 			this.host.setWaiting(true);
 		}
@@ -172,6 +181,9 @@ export class ServerLines {
 	private conclude(line: LineInFlight): void {
 		const { open } = this;
 		this.current = null;
+		if (line.content !== this.original || line.displayed || line.lead) {
+			this.host.login.readChanged(line, this.original!);
+		}
 		if (open?.offered !== line) {
 			this.commit(line);
 		}
@@ -203,7 +215,7 @@ export class ServerLines {
 	}
 
 	private commit(line: LineInFlight): void {
-		this.host.login.lineEnded(this.number++);
+		this.host.login.mask.lineEnded(this.number++);
 		this.host.output.finishServerLine(line);
 	}
 }

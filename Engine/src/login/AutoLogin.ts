@@ -1,111 +1,75 @@
-import { milliseconds } from "@mud-client/protocol/utils/Time";
-import { Alarm } from "../clock/Alarm";
-import type { Clock, SecretStore } from "../types/Platform";
-import type { Profile } from "../types/Records";
+import { milliseconds, type Milliseconds } from "@mud-client/protocol/utils/Time";
+import { isOneWord } from "./CommandWords";
+import { type ForeignCommand, type LoginScript, NAME, PASSWORD } from "./LoginScript";
+import { asksForNewPassword, oneLineFormIn } from "./PromptWords";
+import { type Cue, isChoice } from "./RecentText";
 
 const SILENCE_BEFORE_NAME = milliseconds(3000);
 
-export interface AutoLoginHost {
-	readonly clock: Clock;
-	readonly secrets: SecretStore;
-	readonly profile: Profile;
+/** Lets the rest of a banner arrive, so that it is not taken for the reply. */
+const SILENCE_AFTER_FORM = milliseconds(300);
 
-	/** False for a profile's later sessions, which would evict the first. */
-	readonly logsIn: boolean;
-	sendCommand(text: string): void;
-}
+/** "form" is a banner that showed `connect <name> <password>`. "detour" is a question between the name and the password. */
+type AutoStage = "name" | "form" | "password" | "detour" | "over";
 
-/** Sends a profile's character name once, and gives up its stored password once, only straight after that name. */
-export class AutoLogin {
-	private stage: "beforeName" | "afterName" | "over";
+/** Logs in with no set-up: the name once, and then the password once, or both on one line where the banner shows that form. */
+export class AutoLogin implements LoginScript {
+	readonly awaitsPasswordPrompt = false;
 
-	/** Undefined while it is being read. The name waits for that, so that every later step can be decided at once. */
-	private password: string | null | undefined = null;
+	private stage: AutoStage = "name";
 
-	private nameIsDue = false;
+	constructor(private readonly name: string, private readonly lacksPassword: () => boolean) {}
 
-	private readonly silence: Alarm;
-
-	constructor(private readonly host: AutoLoginHost, private readonly mayBreakSilence: () => boolean) {
-		const { characterName, passwordRef } = host.profile;
-		this.stage = host.logsIn && characterName ? "beforeName" : "over";
-		this.silence = new Alarm(host.clock);
-		if (this.stage === "beforeName" && passwordRef) {
-			this.password = undefined;
-			void host.secrets.read(passwordRef).catch(() => null).then(password => this.passwordRead(password));
+	readLine(text: string): null {
+		if (this.stage === "name" && oneLineFormIn(text) === "connect") {
+			this.stage = "form";
 		}
-		this.heardServer();
+		return null;
 	}
 
-	/** The name has been sent, and nothing since. */
-	get followsName(): boolean {
-		return this.stage === "afterName";
-	}
-
-	get hasPassword(): boolean {
-		return this.followsName && Boolean(this.password);
-	}
-
-	get lacksPassword(): boolean {
-		return this.followsName && this.password === null;
-	}
-
-	heardServer(): void {
-		if (this.stage === "beforeName") {
-			this.silence.set(SILENCE_BEFORE_NAME, () => this.mayBreakSilence() && this.answerWithName());
+	answerTo(cue: Cue, isAsk: boolean): string | null {
+		if (isChoice(cue)) {
+			return null;
+		}
+		switch (this.stage) {
+			case "name":
+			case "form":
+				return cue.form === "finished" ? null : this.answerToSilence(cue)?.template ?? null;
+			case "password":
+				// With none stored, this opens the masked prompt, whatever words the game asks in.
+				return isAsk || (this.lacksPassword() && cue.form === "prompt" && cue.kind !== "name" && cue.kind !== "status") ? PASSWORD : null;
+			case "detour":
+				return cue.kind === "password" && !asksForNewPassword(cue.text) ? PASSWORD : null;
+			case "over":
+				return null;
 		}
 	}
 
-	/** Returns false when the name is not to be sent. */
-	answerWithName(): boolean {
-		if (this.stage !== "beforeName") {
-			return false;
+	answerToSilence(cue: Cue): { readonly template: string; readonly after: Milliseconds } | null {
+		if (isChoice(cue)) {
+			return null;
 		}
-		this.nameIsDue = true;
-		this.silence.clear();
-		if (this.password !== undefined) {
-			this.stage = "afterName";
-			this.host.sendCommand(this.host.profile.characterName!);
+		if (this.stage === "form") {
+			return { template: `connect ${isOneWord(this.name) ? NAME : `"${NAME}"`} ${PASSWORD}`, after: SILENCE_AFTER_FORM };
+		}
+		return this.stage === "name" && cue.kind !== "password" ? { template: NAME, after: SILENCE_BEFORE_NAME } : null;
+	}
+
+	advance(): void {
+		this.stage = this.stage === "name" ? "password" : "over";
+	}
+
+	survives({ kind, byPlayer }: ForeignCommand): boolean {
+		const isNamed = this.stage === "password" || this.stage === "detour";
+		if (kind === "ownName") {
+			this.stage = this.stage === "over" ? "over" : "password";
+		}
+		else if (kind === "choice") {
+			this.stage = isNamed ? "detour" : this.stage;
+		}
+		else {
+			return kind === "other" && !isNamed && !byPlayer;
 		}
 		return true;
-	}
-
-	takePassword(): string | null {
-		const password = this.stage === "afterName" ? this.password : null;
-		if (password) {
-			this.end();
-		}
-		return password ?? null;
-	}
-
-	commandSent(text: string, sender: "player" | "automation"): void {
-		if (this.stage === "beforeName" && text === this.host.profile.characterName) {
-			this.stage = "afterName";
-			this.silence.clear();
-		}
-		else if (this.stage === "afterName" || sender === "player") {
-			this.end();
-		}
-	}
-
-	leaveToPlayer(): void {
-		if (this.stage === "afterName") {
-			this.end();
-		}
-	}
-
-	end(): void {
-		this.stage = "over";
-		this.password = null;
-		this.silence.clear();
-	}
-
-	private passwordRead(password: string | null): void {
-		if (this.stage !== "over") {
-			this.password = password || null;
-			if (this.nameIsDue) {
-				this.answerWithName();
-			}
-		}
 	}
 }

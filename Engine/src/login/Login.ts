@@ -1,212 +1,211 @@
 import type { StyledText } from "@mud-client/protocol/ansi/StyledText";
 import type { LineInFlight } from "../lines/LineInFlight";
-import type { SessionEvent } from "../types/Session";
-import type { Emitter } from "../utils/Emitter";
-import { AutoLogin, type AutoLoginHost } from "./AutoLogin";
+import type { Clock } from "../types/Platform";
+import { Departure } from "./Departure";
+import { type CommandOutlet, LoginCommands } from "./LoginCommands";
+import { LoginProgress } from "./LoginProgress";
+import type { LoginEvent, LoginStage } from "./LoginStage";
+import { PasswordAsks } from "./PasswordAsks";
 import { PasswordMask } from "./PasswordMask";
-import type { PasswordPrompt } from "./PasswordPrompt";
-import { asksForPassword, isHiddenInput, isYesOrNoQuestion, lineAsksForPassword } from "./PromptWords";
+import { endsByAsking, isHiddenInput } from "./PromptWords";
+import { type Cue, isChoice, NO_CUE, RecentText } from "./RecentText";
+import { ScriptRunner } from "./ScriptRunner";
 
-export interface LoginHost extends AutoLoginHost {
-	readonly prompt: PasswordPrompt;
-	readonly events: Emitter<SessionEvent>;
-	sendPassword(password: string): void;
+export interface LoginHost extends CommandOutlet {
+	readonly clock: Clock;
+
+	/** Whether the server has offered SUPPRESS-GO-AHEAD, as those do that echo each key themselves. */
+	suppressesGoAhead(): boolean;
 }
 
-/**
- * Works out when the server is asking for a password, and who answers.
- * An ask is known by the number of its prompt's line, which is how WILL ECHO and the prompt beside it count as one in either order.
- */
+/** One connection's login. It reads each line before triggers and plugins do, and decides who answers the server. */
 export class Login {
-	readonly mask = new PasswordMask();
+	readonly mask: PasswordMask;
 
-	/** Until the server shows that it has gone on, by prompting again. */
-	passwordSentAt = -Infinity;
+	readonly departure: Departure;
 
-	private readonly automatic: AutoLogin;
+	readonly commands: LoginCommands;
 
-	/** "unhandled" lasts until the text that came in the same packets has been read. */
-	private echo: "ours" | "unhandled" | "held" | "ignored" = "ours";
+	private readonly recent = new RecentText();
 
-	/** "next" when WILL ECHO came ahead of its prompt. */
-	private askedLine: number | "next" | null = null;
+	private readonly progress: LoginProgress;
 
-	/** The newest text that no command has answered, as the server sent it. */
-	private latest: StyledText | null = null;
+	private readonly asks: PasswordAsks;
 
-	private latestNumber = -1;
-
-	private latestKind: "line" | "open" | "prompt" = "line";
-
-	/** The newest line when a password was last sent. */
-	private answeredLine: number | null = null;
-
-	private atPasswordPrompt = false;
-
-	/** The prompt whose end lifts the mask. */
-	private unmaskingLine: number | null = null;
+	private readonly runner: ScriptRunner;
 
 	constructor(private readonly host: LoginHost) {
-		this.automatic = new AutoLogin(host, () => !host.prompt.isOpen);
+		const { clock, profile, session } = host;
+		this.mask = new PasswordMask(clock);
+		this.departure = new Departure(clock, this.recent);
+		this.progress = new LoginProgress(clock, (event, from) => this.stageChanged(event, from));
+		this.asks = new PasswordAsks(session.prompt, () => host.suppressesGoAhead());
+		this.runner = new ScriptRunner({
+			clock,
+			profile,
+			session,
+			sendPlain: template => this.commands.sendPlain(template),
+			sendWithPassword: (template, password) => this.commands.sendWithPassword(template, password),
+			askPlayer: () => this.asks.open(this.recent.cue())
+		});
+		const { recent, progress, asks, mask, departure, runner } = this;
+		this.commands = new LoginCommands(host, { recent, progress, asks, mask, departure, runner });
+		session.wasCutShort = false;
+		runner.awaitSilence(NO_CUE);
 	}
 
 	/** While this holds, a command from a plugin or a rule would be taken for the password. */
 	get isAsking(): boolean {
-		return this.host.prompt.isOpen || this.echo === "unhandled";
+		return this.asks.isPending || this.runner.awaitsSecretStore;
+	}
+
+	/** Whether what is typed next answers a login, a menu or a question, and so is no move in the game. */
+	get isOutOfPlay(): boolean {
+		const cue = this.recent.cue();
+		const { stage } = this.progress;
+		const isInLogin = stage === "lobby" ? cue.kind === "name" || cue.kind === "question" : stage !== "playing";
+		return isInLogin || isChoice(cue) || this.wantsPassword();
+	}
+
+	get awaitsName(): boolean {
+		return this.progress.stage === "greeting";
 	}
 
 	wantsPassword(): boolean {
-		return this.host.prompt.isOpen || this.atPasswordPrompt || this.latestAsksInWords();
+		return this.asks.wantsPassword(this.recent.cue()) || this.host.session.imitation.state === "standing";
 	}
 
-	/** A retyped password can be typed ahead of its prompt. */
-	isRetype(text: string): boolean {
-		return this.echo !== "ours" && this.mask.guards(text);
+	readLine(line: LineInFlight, number: number): void {
+		this.recent.note(line.content, number, "finished");
+		if (line.content.clean !== "") {
+			this.host.session.imitation.bury();
+		}
+		if (this.asks.followsText) {
+			this.asks.follow(this.recent.cue());
+		}
+		if (this.progress.stage !== "playing") {
+			this.progress.readText(line.text, line.time);
+			this.runner.run(this.runner.script?.readLine(line.text) ?? null);
+		}
 	}
 
-	/** Takes a finished line, or an unfinished one that is being offered as a prompt. */
-	read(line: LineInFlight, number: number): void {
-		this.note(line, number, line.prompt ? "prompt" : "line");
-		if (line.prompt && !isHiddenInput(line.text)) {
-			this.prompted(line.text, number);
+	/** Takes a marked prompt, or an unfinished line that is being offered as one. The script leaves alone one that the player is answering. */
+	readPrompt(line: LineInFlight, number: number, isPlayersTurn: boolean): void {
+		if (isHiddenInput(line.text)) {
+			return;
+		}
+		this.recent.note(line.content, number, "prompt");
+		const cue = this.recent.cue();
+		this.asks.follow(cue);
+		if (!this.asks.isKnown(cue)) {
+			this.mask.liftAfter(number);
+			this.departure.passwordTaken();
+		}
+		if (this.progress.stage !== "playing") {
+			this.progress.readText(line.text, line.time);
+		}
+		this.departure.heardServer();
+		const wasGreeting = this.progress.stage === "greeting";
+		const isAsk = this.asks.isAsk(cue, this.mask.isOn);
+		const script = isPlayersTurn ? null : this.runner.script;
+		const template = script?.readLine(line.text) ?? script?.answerTo(cue, isAsk) ?? null;
+
+		// A login's first prompt may look like a status prompt, and a step may answer the real one.
+		if (template === null || cue.kind !== "status") {
+			this.progress.readPrompt(cue);
+		}
+		this.respond(cue, isAsk, template);
+		if (template !== null && cue.kind === "status" && !wasGreeting) {
+			this.progress.take("play");
 		}
 	}
 
 	readOpenLine(line: LineInFlight, number: number): void {
-		this.note(line, number, "open");
-	}
-
-	lineEnded(number: number): void {
-		if (number === this.unmaskingLine) {
-			this.mask.clear();
+		if (!isHiddenInput(line.text)) {
+			this.recent.note(line.content, number, "open");
+			this.asks.follow(this.recent.cue());
 		}
 	}
 
+	/** Takes a line that plugins have changed, and what the server had sent. */
+	readChanged(line: LineInFlight, original: StyledText): void {
+		if (!line.gagged) {
+			this.host.session.imitation.read(line.appearance().content.text(), original);
+		}
+	}
+
+	/** Takes word of a room, vitals or chat. Some servers report a room before any name, which must not stop a script. */
+	readGameFacts(): void {
+		if (this.progress.stage !== "greeting" || !this.runner.script) {
+			this.progress.take("play");
+		}
+	}
+
+	/** Everything that the server has sent has been read, so WILL ECHO and the text beside it can be judged together. */
 	caughtUp(): void {
-		this.automatic.heardServer();
-		if (this.echo === "unhandled") {
-			this.answerEcho();
-		}
-		else if (this.automatic.followsName && this.latestKind === "line" && this.latestAsksInWords()) {
-			this.ask(this.latest!.text(), this.latestNumber);
+		const { asks, runner: { script } } = this;
+		const cue = this.recent.cue();
+		asks.noticePermanentEcho(cue);
+		this.departure.heardServer();
+		this.runner.awaitSilence(cue);
+		const isAsk = asks.isAsk(cue, false);
+		const template = script?.answerTo(cue, isAsk) ?? null;
+		const waitsForPrompt = cue.form === "open"
+			? template !== null || (!asks.isEchoTaken && !endsByAsking(cue.text))
+			: cue.form === "prompt" && !asks.isEchoTaken;
+		if (!waitsForPrompt && !(asks.isEchoTaken && script?.awaitsPasswordPrompt && cue.kind !== "password")) {
+			this.respond(cue, isAsk, template);
 		}
 	}
 
 	echoChanged(heldByServer: boolean): void {
-		this.echo = heldByServer ? "unhandled" : "ours";
-		if (!heldByServer) {
-			this.latest = null;
-			this.stopAsking();
-		}
-	}
-
-	commandSent(text: string, sender: "player" | "automation"): void {
-		this.latest = null;
-		this.atPasswordPrompt = false;
-		if (sender === "player") {
-			this.passwordSentAt = -Infinity;
-		}
-		this.automatic.commandSent(text, sender);
-	}
-
-	sendTyped(password: string): void {
-		this.automatic.leaveToPlayer();
-		this.send(password);
-		this.stopAsking();
+		this.asks.echoChanged(heldByServer);
+		this.asks.noticePermanentEcho(this.recent.cue());
 	}
 
 	cancel(): void {
-		if (this.echo !== "ours") {
-			this.echo = "ignored";
-		}
-		this.host.prompt.close();
+		this.runner.due = null;
+		this.asks.cancel();
 	}
 
 	end(): void {
-		this.automatic.end();
-		this.stopAsking();
+		const { session } = this.host;
+		session.wasCutShort = this.wantsPassword();
+		session.commands.disconnected();
+		session.imitation.answered();
+		this.runner.stop();
+		this.mask.lift();
+		this.asks.dismiss();
 	}
 
-	private latestAsksInWords(): boolean {
-		return this.latest !== null && this.latestNumber !== this.answeredLine && lineAsksForPassword(this.latest.text());
-	}
-
-	private answerEcho(): void {
-		const text = this.latest?.text().trim() ?? "";
-
-		// A stored password waits until the line is taken for a prompt, so that sending it ends that line.
-		if (this.automatic.hasPassword && this.latestKind === "open" && !isHiddenInput(text) && this.latestNumber !== this.askedLine) {
-			return;
+	private stageChanged(event: LoginEvent, from: LoginStage): void {
+		const { commands } = this.host.session;
+		if (event === "banner") {
+			commands.formShown();
+			this.departure.reachMenu();
 		}
-		this.echo = "held";
-		const beside = text !== "" && (this.latestKind !== "line" || asksForPassword(text));
-		if (!beside || this.latestNumber !== this.askedLine) {
-			this.ask(beside ? text : "", beside ? this.latestNumber : "next");
+		else if (from === "checking" && event !== "refused") {
+			commands.loggedIn();
 		}
-	}
-
-	private note(line: LineInFlight, number: number, kind: typeof this.latestKind): void {
-		const mayBePrompt = kind !== "line";
-		this.latest = line.content;
-		this.latestNumber = number;
-		this.latestKind = kind;
-		if (this.askedLine === "next" && line.text.trim()) {
-			this.askedLine = number;
-		}
-		if (number === this.askedLine) {
-			if (this.host.prompt.isOpen) {
-				this.host.prompt.open(line.text);
-				this.atPasswordPrompt = asksForPassword(line.text);
-			}
-		}
-		else if (mayBePrompt || (this.atPasswordPrompt && line.text.trim())) {
-			this.atPasswordPrompt = mayBePrompt && asksForPassword(line.text);
+		if (event === "play") {
+			this.runner.stop();
 		}
 	}
 
-	private prompted(text: string, number: number): void {
-		const inWords = asksForPassword(text);
-		if (!inWords && this.automatic.answerWithName()) {
-			this.echo = this.echo === "unhandled" ? "held" : this.echo;
-			this.latest = null;
-			this.stopAsking();
+	private respond(cue: Cue, isAsk: boolean, template: string | null): void {
+		const { runner, asks } = this;
+		if (template !== null) {
+			runner.run(template);
 		}
-		else if (number !== this.askedLine) {
-			this.unmaskingLine = number;
-			this.passwordSentAt = -Infinity;
-			const byEcho = this.echo === "held" || this.echo === "unhandled";
-			if (inWords || byEcho || (this.automatic.lacksPassword && !isYesOrNoQuestion(text))) {
-				this.echo = byEcho ? "held" : this.echo;
-				this.ask(text, number);
-			}
+		else if (isAsk && !asks.isKnown(cue) && !runner.awaitsSecretStore) {
+			runner.due = null;
+			asks.open(cue);
 		}
-	}
-
-	private ask(text: string, line: number | "next"): void {
-		this.askedLine = line;
-		const stored = isYesOrNoQuestion(text) ? null : this.automatic.takePassword();
-		if (stored === null) {
-			this.automatic.leaveToPlayer();
-			this.atPasswordPrompt = asksForPassword(text);
-			this.host.prompt.open(text);
+		else if (cue.form !== "finished" && (isChoice(cue) || cue.kind === "name")) {
+			asks.dismiss();
 		}
 		else {
-			this.send(stored);
+			asks.settleEcho();
 		}
-	}
-
-	private send(password: string): void {
-		this.unmaskingLine = null;
-		this.answeredLine = this.latestNumber;
-		this.atPasswordPrompt = false;
-		this.passwordSentAt = this.host.clock.now();
-		this.mask.add(password);
-		this.host.sendPassword(password);
-	}
-
-	private stopAsking(): void {
-		this.atPasswordPrompt = false;
-		this.askedLine = this.askedLine === "next" ? null : this.askedLine;
-		this.host.prompt.close();
 	}
 }

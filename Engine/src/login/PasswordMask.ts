@@ -1,9 +1,19 @@
 import { TAB_STOP } from "@mud-client/protocol/ansi/LineBuffer";
 import { StyledText } from "@mud-client/protocol/ansi/StyledText";
-import { mask } from "@mud-client/protocol/ansi/TextEdits";
+import { indexOfWord, mask } from "@mud-client/protocol/ansi/TextEdits";
 import type { Json } from "@mud-client/protocol/types/Json";
 import { entriesOf } from "@mud-client/protocol/utils/Untrusted";
+import { milliseconds } from "@mud-client/protocol/utils/Time";
+import { Alarm } from "../clock/Alarm";
+import type { Clock } from "../types/Platform";
 
+export const STARS = "********";
+
+/** For games that never prompt. A password that is also a word would otherwise be given away by where its stars appear. */
+const LONGEST_MASKING = milliseconds(30_000);
+
+/** Each one costs a search of every line. */
+const MAX_PASSWORDS = 32;
 const SHORTEST_HIDDEN_START = 2;
 
 /** How the text can look in a line, where controls vanish and a tab's width depends on its column. */
@@ -22,12 +32,25 @@ function startAtEnd(text: string, secret: string): string {
 
 const longestFirst = (a: string, b: string): number => b.length - a.length;
 
-/** Hides the passwords just sent, for servers that repeat what they are told. */
+/** Hides the passwords just sent until the next prompt has ended, for servers that repeat what they are told. */
 export class PasswordMask {
 	private passwords: string[] = [];
 
 	/** Each way in which they can come back. The longest is first, or one that is part of it would leave its rest showing. */
 	private secrets: string[] = [];
+
+	/** The prompt whose end lifts the mask. */
+	private lastLine: number | null = null;
+
+	private readonly expiry: Alarm;
+
+	constructor(clock: Clock) {
+		this.expiry = new Alarm(clock);
+	}
+
+	get isOn(): boolean {
+		return this.secrets.length > 0;
+	}
 
 	guards(text: string): boolean {
 		return this.passwords.includes(text);
@@ -36,15 +59,28 @@ export class PasswordMask {
 	add(password: string): void {
 		// Servers trim what they read, so that is the form that they would repeat.
 		const trimmed = password.trim();
+		this.lastLine = null;
+		this.expiry.set(LONGEST_MASKING, () => this.lift());
 		if (trimmed && !this.guards(password)) {
-			this.passwords.push(password, trimmed);
-			this.secrets = [...new Set([...this.secrets, password, trimmed, ...spellingsOf(trimmed)])].filter(secret => secret.trim()).sort(longestFirst);
+			this.passwords = [...new Set([...this.passwords, password, trimmed])].slice(-MAX_PASSWORDS);
+			this.secrets = [...new Set(this.passwords.flatMap(known => [known, ...spellingsOf(known.trim())]))].filter(secret => secret.trim()).sort(longestFirst);
 		}
 	}
 
-	clear(): void {
+	liftAfter(line: number): void {
+		this.lastLine = this.isOn ? line : null;
+	}
+
+	lineEnded(line: number): void {
+		if (line === this.lastLine) {
+			this.lift();
+		}
+	}
+
+	lift(): void {
 		this.passwords = [];
 		this.secrets = [];
+		this.expiry.clear();
 	}
 
 	hideInLine(content: StyledText): StyledText {
@@ -73,7 +109,7 @@ export class PasswordMask {
 	/** Colour codes may break a password up. */
 	private isIn(ansi: string): boolean {
 		const plain = StyledText.plain(ansi).text();
-		return this.secrets.some(secret => ansi.includes(secret) || plain.includes(secret));
+		return this.secrets.some(secret => indexOfWord(ansi, secret) !== -1 || indexOfWord(plain, secret) !== -1);
 	}
 
 	private hideInText(ansi: string): string {

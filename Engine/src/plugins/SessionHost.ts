@@ -6,7 +6,9 @@ import type { Json } from "@mud-client/protocol/types/Json";
 import type { Milliseconds, Seconds } from "@mud-client/protocol/utils/Time";
 import { CALL_LIMITS } from "@mud-client/scripting/api/Limits";
 import type { PluginFailure } from "@mud-client/scripting/types/PluginFailure";
-import type { LineWatcher, MessageHandler, PluginHost, PluginSettings, Refusal, SendOptions, SessionFacts, VariableScope } from "@mud-client/scripting/types/PluginHost";
+import type {
+	LineWatcher, MessageHandler, PluginHost, PluginSettings, Refusal, SendOptions, SendResult, SessionFacts, VariableScope
+} from "@mud-client/scripting/types/PluginHost";
 import type { PluginMap } from "@mud-client/scripting/types/PluginMap";
 import type { ScriptScheduler } from "@mud-client/scripting/types/ScriptScheduler";
 import type { Widget } from "@mud-client/scripting/types/Widget";
@@ -58,7 +60,7 @@ export class SessionHost implements PluginHost {
 		return this.parts.serverEventCount;
 	}
 
-	sendCommand(text: string, options: SendOptions): number | string {
+	sendCommand(text: string, options: SendOptions): SendResult {
 		const before = this.sentCommandCount();
 		const outcome = this.parts.commands.sendForScript(text, options);
 		if (!options.echo && this.sentCommandCount() > before) {

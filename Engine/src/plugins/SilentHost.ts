@@ -30,7 +30,7 @@ export function silentHost(clock: Clock, plugin: Plugin, failed: (failure: Plugi
 		fillInput: ignore,
 		notify: ignore,
 		serverEventCount: () => 0,
-		sendCommand: refuse,
+		sendCommand: () => ({ count: 0, refusal: refuse() }),
 		sendGmcp: refuse,
 		sendMsdp: refuse,
 		echo: ignore,

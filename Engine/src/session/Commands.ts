@@ -1,11 +1,12 @@
 import { t } from "@mud-client/locales";
-import type { Refusal, SendOptions } from "@mud-client/scripting/types/PluginHost";
+import type { Refusal, SendOptions, SendResult } from "@mud-client/scripting/types/PluginHost";
 import { type Action, Expansion, type ExpansionRules } from "../automation/Expansion";
-import type { Conversation, Sending } from "../connection/Conversation";
+import type { Conversation } from "../connection/Conversation";
 import type { LineRules } from "../lines/LineRules";
+import type { Sending } from "../login/LoginCommands";
+import type { SessionLogin } from "../login/SessionLogin";
 import type { Clock } from "../types/Platform";
 import type { SessionVariables } from "../variables/SessionVariables";
-import { History } from "./History";
 import type { Output } from "./Output";
 import { TypedCommands } from "./TypedCommands";
 
@@ -17,7 +18,9 @@ interface CommandsHost extends Omit<ExpansionRules, "variable"> {
 	readonly output: Output;
 	readonly variables: SessionVariables;
 	readonly watchers: LineRules;
+	readonly login: SessionLogin;
 	conversation(): Conversation | null;
+	online(): boolean;
 }
 
 /** The other actions only set variables. */
@@ -27,9 +30,7 @@ function countCommands(actions: readonly Action[]): number {
 
 /** Every way that a command reaches the server: typed, from a rule's body, or from a plugin. */
 export class Commands {
-	readonly history = new History();
-
-	private readonly typed: TypedCommands;
+	readonly typed: TypedCommands;
 
 	private readonly rules: ExpansionRules;
 
@@ -38,14 +39,10 @@ export class Commands {
 		this.typed = new TypedCommands({
 			...host,
 			rules: this.rules,
-			history: this.history,
+			refusal: () => this.refusal(BY_PLAYER),
 			perform: actions => this.perform(actions, BY_PLAYER),
 			explain: refusal => this.explain(refusal)
 		});
-	}
-
-	submit(typed: string): void {
-		this.typed.submit(typed);
 	}
 
 	/** Runs a trigger's or a timer's commands, and returns how many it sent. Past the limit, it sends nothing and only counts them. */
@@ -60,10 +57,10 @@ export class Commands {
 	}
 
 	/** Past the limit, it sends nothing and only counts the commands. */
-	sendForScript(text: string, { expand, limit, echo = true }: Omit<SendOptions, "echo"> & { readonly echo?: boolean }): number | string {
+	sendForScript(text: string, { expand, limit, echo }: SendOptions): SendResult {
 		const { actions, refusal } = expand ? new Expansion(this.rules).ofBody(text, null) : { actions: [text], refusal: null };
 		const count = countCommands(actions);
-		return refusal ?? (count > limit ? null : this.perform(actions, { sender: "automation", echo })) ?? count;
+		return { count, refusal: refusal ?? (count > limit ? null : this.perform(actions, { sender: "automation", echo })) };
 	}
 
 	private perform(actions: readonly Action[], sending: Sending): Refusal {
@@ -87,6 +84,9 @@ export class Commands {
 		const conversation = this.host.conversation();
 		if (!conversation) {
 			return t("status:refusal.notConnected");
+		}
+		if (!this.host.online()) {
+			return t("status:refusal.noNetwork");
 		}
 		return sender === "automation" && conversation.login.isAsking ? t("status:refusal.passwordWanted") : null;
 	}

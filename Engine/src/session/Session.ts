@@ -27,6 +27,9 @@ export class Session {
 
 	readonly passwordPrompt: Live<{ readonly text: string } | null>;
 
+	/** Whether the next thing typed is a password. */
+	readonly masksInput: Live<boolean>;
+
 	/** Oldest first. */
 	readonly history: Live<readonly string[]>;
 
@@ -57,8 +60,9 @@ export class Session {
 		this.events = parts.events;
 		this.status = parts.connection.status;
 		this.output = parts.output.lines;
-		this.passwordPrompt = parts.passwordPrompt.view;
-		this.history = parts.commands.history.commands;
+		this.passwordPrompt = parts.login.prompt.view;
+		this.masksInput = parts.login.masksInput;
+		this.history = parts.commands.typed.history.commands;
 		this.widgets = parts.widgets.placed;
 		this.chat = parts.chat.messages;
 		this.liveVariables = parts.variables.live;
@@ -89,15 +93,27 @@ export class Session {
 
 	/** Takes what the player typed. At a password prompt, that is the password. */
 	submit(typed: string): void {
-		this.parts.commands.submit(typed);
+		this.parts.commands.typed.submit(typed, "typed");
 	}
 
-	/** Sends a tapped link's command as a plugin's would be sent, through aliases and never as a password. */
+	/** Sends each line as one command, with no separator, aliases or variables. */
+	submitAsWritten(lines: string): void {
+		this.parts.commands.typed.submit(lines, "verbatim");
+	}
+
+	/** Whether the game is at a login, a menu or a password, where a key or a button must not send a move. */
+	isOutOfPlay(): boolean {
+		return this.parts.connection.conversation?.login.isOutOfPlay ?? false;
+	}
+
+	/** Whether this tab logs in as its profile's stored character. */
+	logsIn(): boolean {
+		return this.parts.login.logsIn(this.parts.profile());
+	}
+
+	/** Sends a tapped link's command through plugins and aliases as if it were typed, but never as a password. */
 	sendLink(command: string): void {
-		const sent = this.parts.commands.sendForScript(command, { expand: true, limit: Infinity });
-		if (typeof sent === "string") {
-			this.notice(t("status:notSent", { reason: sent }));
-		}
+		this.parts.commands.typed.submit(command, "link");
 	}
 
 	/** Gives the session's plugins an event, as one of them could. */
@@ -111,9 +127,7 @@ export class Session {
 	}
 
 	sendPassword(password: string): void {
-		const { conversation } = this.parts.connection;
-		conversation?.takeTurn();
-		conversation?.login.sendTyped(password);
+		this.parts.commands.typed.sendPassword(password);
 	}
 
 	cancelPassword(): void {

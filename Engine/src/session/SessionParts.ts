@@ -12,7 +12,7 @@ import { Connection } from "../connection/Connection";
 import { Conversation, type WindowSize } from "../connection/Conversation";
 import { Security } from "../connection/Security";
 import type { Socket } from "../connection/Socket";
-import { PasswordPrompt } from "../login/PasswordPrompt";
+import { SessionLogin } from "../login/SessionLogin";
 import { Mapper } from "../mapper/Mapper";
 import { Deliveries } from "../plugins/Deliveries";
 import { LineWatchers } from "../plugins/LineWatchers";
@@ -40,7 +40,7 @@ export class SessionParts implements ScriptSurroundings {
 
 	readonly events = new Emitter<SessionEvent>();
 
-	readonly passwordPrompt = new PasswordPrompt(this.events);
+	readonly login: SessionLogin;
 
 	readonly output: Output;
 
@@ -100,13 +100,21 @@ export class SessionParts implements ScriptSurroundings {
 		this.sentCommands = new SentCommands({ clock, events: this.events, deliveries: this.deliveries, watchers: this.lineWatchers.sent });
 		this.messageWatchers = new MessageWatchers(order);
 		this.widgets = new SessionWidgets(order, this.events);
+		this.login = new SessionLogin({
+			secrets: services.secrets,
+			events: this.events,
+			opensAsStored: services.opensAsStored,
+			wantsPassword: () => this.connection.conversation?.login.wantsPassword() ?? false
+		});
 		const commands = this.commands = new Commands({
 			clock,
 			output,
 			variables,
 			watchers: this.lineWatchers.input,
 			aliases: new RuleIndex(library.aliases, { profileId, scope: "command", notice }),
-			separator: () => library.settings.get().commandSeparator,
+			login: this.login,
+			online: services.online,
+			separator: () => this.profile().usesSeparator === false ? "" : library.settings.get().commandSeparator,
 			conversation: () => this.connection.conversation
 		});
 		this.mapper = new Mapper(shared.map, {
@@ -114,7 +122,7 @@ export class SessionParts implements ScriptSurroundings {
 			notice,
 			heard: () => this.serverEventCount,
 			autoMap: () => library.settings.get().autoMap,
-			send: command => commands.sendForScript(command, { expand: false, limit: 1 }) === 1
+			send: command => commands.sendForScript(command, { expand: false, limit: 1, echo: true }).refusal === null
 		});
 		this.events.on(event => event.type === "sent" && "text" in event && this.mapper.commandSent(event.text));
 		this.map = scriptMap(this.mapper);
@@ -139,6 +147,10 @@ export class SessionParts implements ScriptSurroundings {
 			security: this.security,
 			notice,
 			profile: () => this.profile(),
+			openTransport: () => {
+				this.login.readPassword(this.profile());
+				return services.openTransport();
+			},
 			converse: socket => this.converse(socket),
 			stateChanged: (state, reason) => this.events.emit({ type: "state", state, reason })
 		});
@@ -150,18 +162,16 @@ export class SessionParts implements ScriptSurroundings {
 	}
 
 	private converse(socket: Socket): Conversation {
-		const { clock, secrets, library } = this.services;
+		const { clock, library } = this.services;
 		const { events, output, messages, size } = this;
 		return new Conversation(socket, {
 			clock,
-			secrets,
 			events,
 			output,
 			size,
 			profile: this.profile(),
 			security: this.security,
-			logsIn: this.services.logsIn(),
-			prompt: this.passwordPrompt,
+			session: this.login,
 			messages,
 			rules: this.triggers,
 			localEcho: () => library.settings.get().localEcho,

@@ -1,3 +1,4 @@
+import { t } from "@mud-client/locales";
 import { StyledText } from "@mud-client/protocol/ansi/StyledText";
 import type { Refusal } from "@mud-client/scripting/types/PluginHost";
 import { type Action, Expansion, type ExpansionRules, type Plan } from "../automation/Expansion";
@@ -5,34 +6,71 @@ import { fillIn, splitCommands, splitLines } from "../automation/Templates";
 import type { Conversation } from "../connection/Conversation";
 import { LineInFlight } from "../lines/LineInFlight";
 import type { LineRules } from "../lines/LineRules";
+import { isCommonCommand } from "../login/CommandWords";
+import type { SessionLogin } from "../login/SessionLogin";
 import type { Clock } from "../types/Platform";
-import type { History } from "./History";
+import { History } from "./History";
 import { straighten } from "./PhonePunctuation";
+import { splitTyped } from "./TypedLine";
 
 interface TypedCommandsHost {
 	readonly clock: Clock;
 	readonly rules: ExpansionRules;
 	readonly watchers: LineRules;
-	readonly history: History;
+	readonly login: SessionLogin;
 	conversation(): Conversation | null;
+
+	/** Why nothing that the player types can be sent now, or null if it can. */
+	refusal(): Refusal;
 	perform(actions: readonly Action[]): Refusal;
 	explain(refusal: Refusal): void;
 }
 
-/** Takes what the player types through plugins and aliases, in order. Later commands queue behind one that waits for a plugin. */
-export class TypedCommands {
-	private readonly queue: string[] = [];
+/**
+ * - typed: split, straightened and kept in history.
+ * - verbatim: one command, around the separator, aliases, plugins and history.
+ * - link: like typed text, but a plugin wrote it, so it is never a password and is not kept.
+ */
+type EntryKind = "typed" | "verbatim" | "link";
 
-	/** The text that is being worked through. It yields whenever a command has to wait. */
+interface Entry {
+	readonly line: string;
+	readonly kind: EntryKind;
+}
+
+interface Command {
+	readonly raw: string;
+
+	/** Null for a command that is sent as it is, unseen by aliases and plugins. */
+	readonly plan: Plan | null;
+}
+
+/** Takes what the player types through plugins and aliases, in order, and secrets around them. Later lines queue behind one that waits for a plugin. */
+export class TypedCommands {
+	readonly history = new History();
+
+	private queue: Entry[] = [];
+
+	/** Works through the queue, and yields whenever a command has to wait. */
 	private running: Generator<void, void> | null = null;
 
 	constructor(private readonly host: TypedCommandsHost) {}
 
-	submit(typed: string): void {
-		this.queue.push(typed);
+	submit(text: string, kind: EntryKind): void {
+		splitLines(text).forEach(line => this.queue.push({ line, kind }));
 		if (!this.running) {
 			this.running = this.runQueue();
 			this.resume();
+		}
+	}
+
+	sendPassword(password: string): void {
+		const refusal = this.host.refusal();
+		this.host.explain(refusal);
+		if (!refusal) {
+			const conversation = this.host.conversation()!;
+			conversation.takeTurn();
+			conversation.login.commands.sendTyped(password);
 		}
 	}
 
@@ -40,44 +78,73 @@ export class TypedCommands {
 
 	private* runQueue(): Generator<void, void> {
 		try {
-			for (let typed = this.queue.shift(); typed !== undefined; typed = this.queue.shift()) {
-				yield* this.runText(typed);
+			for (const entry of this.queue) {
+				this.host.explain(yield* (entry.kind === "link" ? this.runLink(entry.line) : this.runEntry(entry)));
 			}
 		}
 		finally {
+			this.queue = [];
 			this.running = null;
 		}
 	}
 
-	private* runText(typed: string): Generator<void, void> {
-		const conversation = this.host.conversation();
-		if (conversation && (conversation.takeTurn() || conversation.login.isRetype(typed))) {
-			conversation.login.sendTyped(typed);
-			return;
-		}
-		const text = straighten(typed);
-		this.host.history.add(text);
-		for (const line of splitLines(text)) {
-			this.host.explain(yield* this.runCommands(splitCommands(line, this.host.rules.separator())));
-		}
-	}
-
-	private* runCommands(commands: readonly string[]): Generator<void, Refusal> {
-		// The whole line is expanded first, so that a fault anywhere in it sends nothing.
-		const expansion = new Expansion(this.host.rules);
-		const plans: Plan[] = [];
-		for (const command of commands) {
-			const plan = expansion.ofCommand(command);
-			if (plan.refusal) {
-				return plan.refusal;
-			}
-			plans.push(plan);
+	private* runLink(line: string): Generator<void, Refusal> {
+		if (this.host.conversation()?.takeTurn()) {
+			return t("status:refusal.passwordWanted");
 		}
 		let refusal: Refusal = null;
-		for (const [index, command] of commands.entries()) {
-			refusal = (yield* this.runCommand(command, plans[index]!)) ?? refusal;
+		for (const command of splitCommands(line, this.host.rules.separator())) {
+			refusal ??= yield* this.runCommand(command, new Expansion(this.host.rules).ofCommand(command));
 		}
 		return refusal;
+	}
+
+	private* runEntry({ line, kind }: Entry): Generator<void, Refusal> {
+		const isVerbatim = kind === "verbatim";
+		const { login, rules } = this.host;
+		const conversation = this.host.conversation();
+		if (conversation?.takeTurn()) {
+			this.sendPassword(line);
+			return null;
+		}
+		const judges = {
+			carriesPassword: (command: string) => login.commands.find(command) !== null,
+			isFamiliar: (command: string) => isCommonCommand(command) || this.isAlias(command)
+		};
+		const texts = isVerbatim || this.isKnownPassword(line) ? [line] : splitTyped(line, rules.separator(), judges);
+
+		// The whole line is expanded first, so that a fault anywhere in it sends nothing.
+		const expansion = new Expansion(rules);
+		const commands = texts.map(raw => ({ raw, plan: isVerbatim || this.isSecret(raw) ? null : expansion.ofCommand(straighten(raw)) }));
+		const refusal = commands.find(({ plan }) => plan?.refusal)?.plan?.refusal ?? null;
+
+		// A line that is refused at a login may hold a name and the word after it.
+		const isUnsent = refusal !== null || this.host.refusal() !== null;
+		const mayHoldSecret = login.takeCutShort() || (isUnsent && texts.length > 1 && conversation?.login.awaitsName === true);
+		const outcome = refusal ? { refusal, guessed: false } : yield* this.runCommands(commands);
+		if (!mayHoldSecret && !outcome.guessed && commands.every(({ plan }) => plan !== null)) {
+			this.history.add(straighten(line));
+		}
+		return outcome.refusal;
+	}
+
+	private* runCommands(commands: readonly Command[]): Generator<void, { refusal: Refusal; guessed: boolean }> {
+		let refusal: Refusal = null;
+		let guessed = false;
+		for (const { raw, plan } of commands) {
+			const outgoing = this.host.conversation()?.login.commands;
+			if (outgoing?.guessesSecret(raw) && !this.isSecret(raw) && !this.isAlias(raw)) {
+				guessed = true;
+				refusal = this.host.refusal();
+				if (!refusal) {
+					outgoing.sendGuess(raw);
+				}
+			}
+			else {
+				refusal = (plan ? yield* this.runCommand(straighten(raw), plan) : this.host.perform([raw])) ?? refusal;
+			}
+		}
+		return { refusal, guessed };
 	}
 
 	private* runCommand(command: string, planned: Plan): Generator<void, Refusal> {
@@ -99,5 +166,17 @@ export class TypedCommands {
 			plan = new Expansion(rules).ofCommand(command);
 		}
 		return plan.refusal ?? this.host.perform(plan.actions);
+	}
+
+	private isKnownPassword(text: string): boolean {
+		return this.host.login.isStoredPassword(text) || (this.host.conversation()?.login.mask.guards(text) ?? false);
+	}
+
+	private isSecret(command: string): boolean {
+		return this.isKnownPassword(command) || Boolean(this.host.login.commands.find(command)?.passwords.length);
+	}
+
+	private isAlias(command: string): boolean {
+		return this.host.rules.aliases.candidates(command).some(({ pattern }) => pattern.match(command) !== null);
 	}
 }

@@ -29,6 +29,8 @@ export const PROFILE = shapeOf<Profile>({
 	encoding: z.enum(ENCODINGS),
 	characterName: text.nullable(),
 	passwordRef: text.nullable(),
+	loginSteps: z.array(z.object({ expect: text, send: text })).optional(),
+	usesSeparator: flag.optional(),
 	keepaliveSec: duration,
 	autoReconnect: flag,
 	maxReconnectAttempts: z.int(),

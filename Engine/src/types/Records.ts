@@ -3,6 +3,12 @@ import type { Milliseconds, Seconds } from "@mud-client/protocol/utils/Time";
 import type { PluginFailure } from "@mud-client/scripting/types/PluginFailure";
 import type { SettingValues } from "@mud-client/scripting/types/Settings";
 
+/** When the game shows `expect`, `send` goes, with `${name}` and `${password}` filled in. */
+export interface LoginStep {
+	readonly expect: string;
+	readonly send: string;
+}
+
 export interface Profile {
 	readonly id: string;
 	readonly name: string;
@@ -20,6 +26,12 @@ export interface Profile {
 
 	/** The password's key in the secret store. */
 	readonly passwordRef: string | null;
+
+	/** With any, these log in, and the name and password are sent only where they say. */
+	readonly loginSteps?: readonly LoginStep[];
+
+	/** False makes the command separator plain text on this server. */
+	readonly usesSeparator?: boolean;
 	readonly keepaliveSec: Seconds;
 	readonly autoReconnect: boolean;
 	readonly maxReconnectAttempts: number;

@@ -1,13 +1,14 @@
 import { z } from "zod";
 import { t } from "@mud-client/locales";
 import { newId } from "../storage/Ids";
-import type { Alias, Timer, Trigger } from "../types/Records";
+import type { Alias, LoginStep, Timer, Trigger } from "../types/Records";
 import { describeError } from "../utils/Errors";
+import { loginStepSchema } from "./LoginStepsSchema";
 import { aliasSchema, timerSchema, triggerSchema } from "./RuleSchemas";
 
 const LIST = z.array(z.unknown(), { error: t("validation:file.list") }).default([]);
 
-const FILE = z.strictObject({ triggers: LIST, aliases: LIST, timers: LIST }, { error: t("validation:file.shape") });
+const FILE = z.strictObject({ triggers: LIST, aliases: LIST, timers: LIST, login: LIST }, { error: t("validation:file.shape") });
 
 /** What a form never asks for. An `id` is allowed, so that exported records load as they are, and is replaced. */
 const PLACEMENT = z.looseObject({
@@ -60,11 +61,12 @@ function parseJson(json: string): unknown {
 }
 
 /** Reads the file that `play --rules` takes. Throws an Error whose one line names the rule and the field at fault. */
-export function parseRulesFile(json: string): { triggers: Trigger[]; aliases: Alias[]; timers: Timer[] } {
+export function parseRulesFile(json: string): { triggers: Trigger[]; aliases: Alias[]; timers: Timer[]; login: LoginStep[] } {
 	const file = parse(FILE, parseJson(json), fault => fault);
 	return {
 		triggers: parseRules("trigger", triggerSchema, file.triggers),
 		aliases: parseRules("alias", aliasSchema, file.aliases),
-		timers: parseRules("timer", timerSchema, file.timers)
+		timers: parseRules("timer", timerSchema, file.timers),
+		login: file.login.map((step, position) => parse(loginStepSchema, step, fault => t("validation:file.login", { number: position + 1, fault })))
 	};
 }

@@ -1,6 +1,7 @@
 import { describe, expect, it } from "vitest";
 import { asksForPassword } from "../../src/login/PromptWords";
 import { connected, GA, TestGame, WILL_ECHO, WILL_GMCP, WONT_ECHO } from "../support/TestGame";
+import { everythingVisible, SPY } from "./Support";
 
 const SECRET = "c4nary;${x}’s";
 const DO_TTYPE = Uint8Array.of(255, 253, 24);
@@ -11,11 +12,6 @@ async function named(profile = { password: SECRET }) {
 	player.receive("Name: ");
 	await game.wait(0.3);
 	return { game, player };
-}
-
-function everythingVisible({ session, events }) {
-	const texts = events.map(event => [event.text, event.line?.content.ansi(), event.content?.ansi(), event.failure]);
-	return JSON.stringify([texts, session.history.get(), [...session.variables.all()], session.chat.get()]);
 }
 
 describe("the character name", () => {
@@ -213,12 +209,6 @@ describe("the password prompt", () => {
 });
 
 describe("a canary password", () => {
-	const SPY = `
-		onLine(function(text, line) print(text, line.ansi) setVar("line" .. text, 1) end)
-		onLine({ source = "input" }, function(text) print(text) end)
-		onGMCP("*", function(data) print(data.said) end)
-		for key, value in pairs(getVar("$session")) do print(key, value) end`;
-
 	it.each(["typed", "stored"])("reaches the socket and nothing else when %s, though the server repeats it", async how => {
 		const { game, player } = await named(how === "stored" ? { password: SECRET } : {});
 		game.addPlugin(SPY);

@@ -37,12 +37,9 @@ function sendCommand(args: Arguments, { script, sandbox }: Runtime): Refusal {
 		return LINE_BREAK_REFUSAL;
 	}
 	script.sends.require(1);
-	const sent = script.host.sendCommand(text, { expand, echo, limit: script.sends.remaining() });
-	if (typeof sent === "string") {
-		return sent;
-	}
-	script.sends.use(sent);
-	return null;
+	const { count, refusal } = script.host.sendCommand(text, { expand, echo, limit: script.sends.remaining() });
+	script.sends.use(refusal === null ? count : 0);
+	return refusal;
 }
 
 function sendMessage(args: Arguments, runtime: Runtime): Refusal {

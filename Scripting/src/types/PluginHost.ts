@@ -90,6 +90,12 @@ export interface PluginSettings {
 	readonly fault: DeclaredSettings["fault"];
 }
 
+export interface SendResult {
+	/** How many commands the text stands for, which is more than one when aliases expand. */
+	readonly count: number;
+	readonly refusal: Refusal;
+}
+
 export interface SendOptions {
 	readonly expand: boolean;
 	readonly echo: boolean;
@@ -111,8 +117,8 @@ export interface PluginHost {
 	/** How many lines and messages the server has sent, for the sustained-work allowance. */
 	serverEventCount(): number;
 
-	/** Returns how many commands were sent, which is more than one when aliases expand, or why none was. At most `limit` are sent. */
-	sendCommand(text: string, options: SendOptions): number | string;
+	/** Sends nothing if the text stands for more than `limit` commands. */
+	sendCommand(text: string, options: SendOptions): SendResult;
 	sendGmcp(name: string, body: string | null): Refusal;
 	sendMsdp(command: string, value: Json | undefined): Refusal;
 

@@ -193,11 +193,11 @@ export class FakeHost implements PluginHost {
 
 	sendCommand(text: string, { expand, limit }: { expand: boolean; limit: number }) {
 		if (!this.connected) {
-			return "not connected";
+			return { count: 0, refusal: "not connected" };
 		}
 		const commands = expand ? text.split(";") : [text];
 		this.sent.push(...commands.length > limit ? [] : commands);
-		return commands.length;
+		return { count: commands.length, refusal: null };
 	}
 
 	sendGmcp(gmcp: string, body: string | null) {

@@ -16,6 +16,7 @@ import { SwitchField } from "@/components/form/SwitchField";
 import { TextField } from "@/components/form/TextField";
 import { Section } from "@/components/Section";
 import { useClient } from "@/hooks/UseClient";
+import { LoginStepFields } from "./LoginStepFields";
 import type { ProfileRoutes } from "./Routes";
 import { TrustedCertificate } from "./TrustedCertificate";
 
@@ -32,6 +33,8 @@ function formOf(profile: Profile | undefined, settings: Settings): ProfileForm {
 		encoding: fields.encoding,
 		characterName: fields.characterName ?? "",
 		password: "",
+		loginSteps: [...profile?.loginSteps ?? []],
+		usesSeparator: profile?.usesSeparator ?? true,
 		keepaliveSec: String(fields.keepaliveSec),
 		autoReconnect: fields.autoReconnect,
 		maxReconnectAttempts: String(fields.maxReconnectAttempts)
@@ -76,8 +79,10 @@ export function ProfileEditorScreen({ route }: { route: RouteProp<ProfileRoutes,
 				{!client.secrets.available && <AppText variant="caption" colour="warning">{t("profiles:editor.noKeychain")}</AppText>}
 				{keepsPassword && <Button kind="secondary" label={t("profiles:editor.forget")} onPress={() => setKeepsPassword(false)} />}
 			</Section>
+			<LoginStepFields control={control} />
 			<Section title={t("profiles:editor.connection")}>
 				<ChoiceField control={control} name="encoding" label={t("profiles:editor.encoding")} options={ENCODING_OPTIONS} />
+				<SwitchField control={control} name="usesSeparator" label={t("profiles:editor.separator")} hint={t("profiles:editor.separatorHint")} />
 				<TextField control={control} name="keepaliveSec" label={t("profiles:editor.keepalive")} hint={t("profiles:editor.keepaliveHint")} inputMode="numeric" />
 				<SwitchField control={control} name="autoReconnect" label={t("profiles:editor.autoReconnect")} hint={t("profiles:editor.autoReconnectHint")} />
 				<TextField control={control} name="maxReconnectAttempts" label={t("profiles:editor.maxAttempts")} hint={t("profiles:editor.maxAttemptsHint")} inputMode="numeric" />

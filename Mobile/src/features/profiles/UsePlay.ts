@@ -7,16 +7,20 @@ import { selectSession } from "@/stores/SessionViews";
 import { showFailure } from "@/stores/Toasts";
 import { isIdle } from "../session/SessionStates";
 
-/** Connects to a profile and shows it: in one of its tabs that has no connection, or else in a new one. */
+/** Shows a tab of the profile that is on its way to connecting, or reconnects one that has no connection, or else opens a new one. */
 export function usePlay(): (profile: Profile) => void {
 	const client = useClient();
 	const navigation = useNavigation();
 	const opening = useRef(false);
 
 	async function play(profile: Profile): Promise<void> {
-		const idle = client.sessions.get().find(session => session.profileId === profile.id && isIdle(session.status.get().state));
-		idle?.connect();
-		selectSession(idle ?? await client.openSession(profile, followPluginRequests));
+		const unconnected = client.sessions.get().filter(session => session.profileId === profile.id && session.status.get().state !== "connected");
+		const trying = unconnected.find(session => !isIdle(session.status.get().state));
+		const [idle] = unconnected;
+		if (!trying) {
+			idle?.connect();
+		}
+		selectSession(trying ?? idle ?? await client.openSession(profile));
 		navigation.navigate("Session");
 	}
 

@@ -1,13 +1,14 @@
 import type { Session } from "@mud-client/engine/session/Session";
 import { t } from "@mud-client/locales";
-import { type ReactNode, type RefObject, useRef } from "react";
-import { StyleSheet, type TextInput, type TextInputKeyPressEvent, View } from "react-native";
+import { type ReactNode, type RefObject, useRef, useState } from "react";
+import { Platform, StyleSheet, type TextInput, type TextInputKeyPressEvent, View } from "react-native";
 import { useStore } from "zustand";
 import { IconButton } from "@/components/IconButton";
 import { Input } from "@/components/Input";
 import { useLive } from "@/hooks/UseLive";
 import { viewOf } from "@/stores/SessionViews";
-import { SPACE } from "@/theme/Tokens";
+import { SPACE, TOUCH_TARGET } from "@/theme/Tokens";
+import { usePastedLines } from "./UsePastedLines";
 
 interface Props {
 	session: Session;
@@ -17,10 +18,20 @@ interface Props {
 
 const HISTORY_STEPS: Record<string, number> = { ArrowUp: 1, ArrowDown: -1 };
 
+/** A phone's one-line field drops the line breaks of pasted text. */
+const KEEPS_LINE_BREAKS = Platform.OS !== "web";
+
 export function CommandField({ session, field, onSent }: Props): ReactNode {
 	const { draft } = viewOf(session);
 	const text = useStore(draft);
 	const prompted = useLive(session.passwordPrompt) !== null;
+	const masked = useLive(session.masksInput) && !prompted;
+
+	// A password never enters the draft, and is gone as soon as the game stops asking.
+	const [password, setPassword] = useState("");
+	if (!masked && password !== "") {
+		setPassword("");
+	}
 
 	// How many commands back the arrow keys have gone, and what was being typed before they did.
 	const walk = useRef({ back: 0, typed: "" });
@@ -30,17 +41,25 @@ export function CommandField({ session, field, onSent }: Props): ReactNode {
 		draft.setState(typed);
 	}
 
+	const change = usePastedLines({ session, field, setText: masked ? setPassword : type, onSent });
+
 	function send(): void {
-		const typed = draft.getState();
-		type("");
-		session.submit(typed);
+		if (masked) {
+			setPassword("");
+			session.sendPassword(password);
+		}
+		else {
+			const typed = draft.getState();
+			type("");
+			session.submit(typed);
+		}
 		field.current?.focus();
 		onSent();
 	}
 
 	function walkHistory(event: TextInputKeyPressEvent): void {
 		const step = HISTORY_STEPS[event.nativeEvent.key];
-		if (step === undefined) {
+		if (step === undefined || masked) {
 			return;
 		}
 		event.preventDefault();
@@ -58,9 +77,10 @@ export function CommandField({ session, field, onSent }: Props): ReactNode {
 				code
 				label={t("session:command")}
 				placeholder={t("session:commandPlaceholder")}
-				value={text}
-				secureTextEntry={!prompted && session.wantsPassword()}
-				onChangeText={type}
+				value={masked ? password : text}
+				secureTextEntry={masked}
+				multiline={KEEPS_LINE_BREAKS && !masked}
+				onChangeText={change}
 				onKeyPress={walkHistory}
 				onSubmitEditing={send}
 				returnKeyType="send"
@@ -74,5 +94,5 @@ export function CommandField({ session, field, onSent }: Props): ReactNode {
 
 const styles = StyleSheet.create({
 	row: { flexDirection: "row", alignItems: "center", gap: SPACE.tight, padding: SPACE.tight, paddingLeft: SPACE.small },
-	input: { flex: 1 }
+	input: { flex: 1, minHeight: TOUCH_TARGET, maxHeight: 2 * TOUCH_TARGET, textAlignVertical: "center" }
 });

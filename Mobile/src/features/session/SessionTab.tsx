@@ -21,12 +21,12 @@ interface Props {
 export function SessionTab({ session, selected = false, onPress, style }: Props): ReactNode {
 	const styles = useStyles();
 	const { colours } = useTheme();
-	const { name, state } = useLive(session.status);
+	const { name, state, waitingForNetwork } = useLive(session.status);
 	const asksPassword = useLive(session.passwordPrompt) !== null;
 	const twins = useLive(useClient().sessions).filter(other => other.profileId === session.profileId);
 	const number = twins.indexOf(session) + 1;
 	const captionId = useId();
-	const caption = t(asksPassword && !selected ? "session:needsPassword" : `session:states.${state}`);
+	const caption = t(asksPassword && !selected ? "session:needsPassword" : waitingForNetwork ? "app:noNetwork" : `session:states.${state}`);
 
 	return (
 		<Touchable

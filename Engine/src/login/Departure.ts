@@ -1,0 +1,123 @@
+import { milliseconds } from "@mud-client/protocol/utils/Time";
+import type { Clock } from "../types/Platform";
+import { isFarewell, isGameCommand, isShortAnswer, isYes } from "./CommandWords";
+import { isSpeech, menuKeyOf } from "./PromptWords";
+import { type Cue, isChoice, type RecentText } from "./RecentText";
+
+const FAREWELL_LASTS = milliseconds(30_000);
+
+/** How long after a password, or after the server's last words, a close is put down to them. */
+const CLOSE_FOLLOWS_WITHIN = milliseconds(5000);
+const LAST_WORDS_LINES = 3;
+const LONGEST_NOTICE = 200;
+
+const WAY_OUT = /\b(exit|quit|leave|disconnect|log ?(out|off))\b/i;
+const TAKEOVER = new RegExp([
+	"usurped", "(multiple|duplicate|another|new|second) (login|connection)", "redirecting connection", "taken? over (by another|your (body|character|session))",
+	"(logged|logging|signed) ?(in|on)? (from )?(elsewhere|somewhere else|another)", "connected (from )?(elsewhere|somewhere else|another)",
+	"someone (else )?(has |is )?(logged|logging|connected)", "(displaced|replaced) by (a new|another)"
+].join("|"), "i");
+
+/**
+ * - said: a farewell has gone, and the server has not replied.
+ * - heard: the server has replied, and may yet close or show a menu.
+ * - atMenu: the farewell led to a menu or a question, where it never lapses.
+ * - chose: that has been answered.
+ */
+type Leaving = "staying" | "said" | "heard" | "atMenu" | "chose" | "dismissed";
+
+/** Decides whether a close is one that the player or the server meant, which no reconnect should follow. */
+export class Departure {
+	private state: Leaving = "staying";
+
+	private lapsesAt = -Infinity;
+
+	private passwordSentAt = -Infinity;
+
+	private heardAt = -Infinity;
+
+	constructor(private readonly clock: Clock, private readonly recent: RecentText) {}
+
+	expectsClose(): boolean {
+		const now = this.clock.now();
+		if (this.state === "atMenu" || this.state === "dismissed" || now <= this.lapsesAt || now - this.passwordSentAt <= CLOSE_FOLLOWS_WITHIN) {
+			return true;
+		}
+		return now - this.heardAt <= CLOSE_FOLLOWS_WITHIN
+			&& this.recent.latest(LAST_WORDS_LINES).some(({ text }) => text.length <= LONGEST_NOTICE && TAKEOVER.test(text) && !isSpeech(text));
+	}
+
+	/** The server has said that it is closing on purpose. */
+	dismiss(): void {
+		this.state = "dismissed";
+	}
+
+	passwordSent(): void {
+		this.passwordSentAt = this.clock.now();
+	}
+
+	/** The server has gone on after the password. */
+	passwordTaken(): void {
+		this.passwordSentAt = -Infinity;
+	}
+
+	/** Called when what the server sent has been read. */
+	heardServer(): void {
+		this.heardAt = this.clock.now();
+		if (this.state === "staying" || this.state === "dismissed") {
+			return;
+		}
+		const cue = this.recent.cue();
+		if (isChoice(cue) || cue.kind === "name" || cue.kind === "password") {
+			this.reachMenu();
+		}
+		else if (cue.kind === "status" && this.state === "chose") {
+			this.enter("staying");
+		}
+		else if (cue.kind === "status" && this.state === "atMenu") {
+			this.enter("heard");
+		}
+		else if (cue.text !== "" && this.state === "said") {
+			// Some games show one more status prompt between the farewell and their menu, so that proves nothing yet.
+			this.state = "heard";
+		}
+	}
+
+	/** A login screen counts as a menu. */
+	reachMenu(): void {
+		if (this.state === "chose" || (this.state !== "dismissed" && this.clock.now() <= this.lapsesAt)) {
+			this.enter("atMenu");
+		}
+	}
+
+	commandSent(text: string, answering: Cue, byPlayer: boolean): void {
+		const { state } = this;
+		if (byPlayer) {
+			this.passwordTaken();
+		}
+		if (state === "dismissed") {
+			return;
+		}
+		if (isFarewell(text) || this.picksWayOut(text, answering) || (state === "atMenu" && answering.kind === "yesOrNo" && isYes(text))) {
+			this.enter("said");
+		}
+		else if (state === "atMenu" && byPlayer) {
+			this.enter("chose");
+		}
+		else if (byPlayer && ((state === "chose" && isGameCommand(text)) || (state === "heard" && (isGameCommand(text) || !isShortAnswer(text))))) {
+			this.enter("staying");
+		}
+	}
+
+	/** Whether the command picks an item such as `0) Exit` from the menu on screen. */
+	private picksWayOut(text: string, { kind }: Cue): boolean {
+		const key = text.trim().toLowerCase();
+		const items = kind === "menu" ? this.recent.latest().flatMap(line => line.text.slice(0, LONGEST_NOTICE).split(/\s(?=[[(]?\w[)\]])/)) : [];
+		return items.some(item => menuKeyOf(item)?.toLowerCase() === key && WAY_OUT.test(item));
+	}
+
+	private enter(state: Leaving): void {
+		this.state = state;
+		this.lapsesAt = state === "staying" || state === "atMenu" ? -Infinity : this.clock.now() + FAREWELL_LASTS;
+	}
+}

@@ -1,0 +1,114 @@
+import type { StyledText } from "@mud-client/protocol/ansi/StyledText";
+import { asksForPassword, endsByAsking, isStatus, lineAsksForPassword, menuKeyOf, questionIn } from "./PromptWords";
+
+/** Enough for a menu. A power of two, so that a mask finds a line's slot. */
+const KEPT_LINES = 16;
+const SLOT = KEPT_LINES - 1;
+const BARE_PROMPT = /^[>:?＞：\-=\s]*$/;
+
+export type LineForm = "finished" | "open" | "prompt";
+
+/** What the server's newest text asks of the player. */
+export interface Cue {
+	/** "question" is any other prompt that ends in a colon or a question mark. "none" asks nothing. */
+	readonly kind: "password" | "name" | "yesOrNo" | "menu" | "pause" | "status" | "question" | "none";
+	readonly text: string;
+	readonly form: LineForm;
+
+	/** The number of its line. */
+	readonly line: number;
+}
+
+export const NO_CUE: Cue = { kind: "none", text: "", form: "finished", line: -1 };
+
+/** Whether the player picks the answer, and a login then goes on. */
+export function isChoice({ kind }: Cue): boolean {
+	return kind === "yesOrNo" || kind === "menu" || kind === "pause";
+}
+
+function kindOfLine(text: string): Cue["kind"] {
+	if (lineAsksForPassword(text)) {
+		return "password";
+	}
+	const question = questionIn(text);
+	const isRequest = endsByAsking(text) || /\b(enter|type|please|press|hit)\b/i.test(text);
+	return question && (isRequest || question === "yesOrNo") ? question : "none";
+}
+
+function kindOfPrompt(text: string): Cue["kind"] {
+	if (asksForPassword(text)) {
+		return "password";
+	}
+	return questionIn(text) ?? (isStatus(text) ? "status" : /[:?：？]$/.test(text) ? "question" : "none");
+}
+
+/** The last lines that the server has sent since the last command. Noting one is cheap, and they are only read when something asks. */
+export class RecentText {
+	private readonly lines = new Array<StyledText>(KEPT_LINES);
+
+	private readonly numbers = new Array<number>(KEPT_LINES);
+
+	private count = 0;
+
+	private form: LineForm = "finished";
+
+	private known: Cue | null = null;
+
+	get isEmpty(): boolean {
+		return this.count === 0;
+	}
+
+	note(content: StyledText, number: number, form: LineForm): void {
+		if (content.clean !== "") {
+			this.count += this.count > 0 && number === this.numbers[this.count & SLOT] ? 0 : 1;
+			this.lines[this.count & SLOT] = content;
+			this.numbers[this.count & SLOT] = number;
+			this.form = form;
+			this.known = null;
+		}
+	}
+
+	clear(): void {
+		this.count = 0;
+		this.known = NO_CUE;
+	}
+
+	/** Newest first, trimmed, and without blank lines. */
+	latest(limit = KEPT_LINES): { readonly text: string; readonly line: number }[] {
+		const found = [];
+		for (let back = 0; back < Math.min(this.count, KEPT_LINES) && found.length < limit; back++) {
+			const slot = (this.count - back) & SLOT;
+			const text = this.lines[slot]!.text().trim();
+			if (text) {
+				found.push({ text, line: this.numbers[slot]! });
+			}
+		}
+		return found;
+	}
+
+	cue(): Cue {
+		this.known ??= this.read();
+		return this.known;
+	}
+
+	private read(): Cue {
+		const { form } = this;
+		const [newest] = this.latest(1);
+		if (!newest) {
+			return NO_CUE;
+		}
+		const kind = form === "finished" ? kindOfLine(newest.text) : kindOfPrompt(newest.text);
+		if (kind !== "none" && kind !== "question") {
+			return { ...newest, kind, form };
+		}
+
+		// A prompt with no words of its own belongs to the line above it.
+		const above = form === "finished" ? this.latest(2) : this.latest(3).slice(1);
+		const kindAbove = form !== "finished" && above[0] && BARE_PROMPT.test(newest.text) ? kindOfLine(above[0].text) : "none";
+		if (kindAbove !== "none") {
+			return { ...above[0]!, kind: kindAbove, form };
+		}
+		const isUnderMenu = above.length === 2 && above.every(({ text }) => menuKeyOf(text) !== null);
+		return { ...newest, kind: isUnderMenu ? "menu" : kind, form };
+	}
+}
