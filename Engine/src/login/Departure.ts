@@ -2,7 +2,7 @@ import { milliseconds } from "@mud-client/protocol/utils/Time";
 import type { Clock } from "../types/Platform";
 import { isFarewell, isGameCommand, isShortAnswer, isYes } from "./CommandWords";
 import { isSpeech, menuKeyOf } from "./PromptWords";
-import { type Cue, isChoice, type RecentText } from "./RecentText";
+import { type Cue, isChoice, NO_CUE, type RecentText } from "./RecentText";
 
 const FAREWELL_LASTS = milliseconds(30_000);
 
@@ -34,7 +34,7 @@ export class Departure {
 
 	private passwordSentAt = -Infinity;
 
-	private heardAt = -Infinity;
+	private lastWords: { readonly cue: Cue; readonly at: number } = { cue: NO_CUE, at: -Infinity };
 
 	constructor(private readonly clock: Clock, private readonly recent: RecentText) {}
 
@@ -43,7 +43,7 @@ export class Departure {
 		if (this.state === "atMenu" || this.state === "dismissed" || now <= this.lapsesAt || now - this.passwordSentAt <= CLOSE_FOLLOWS_WITHIN) {
 			return true;
 		}
-		return now - this.heardAt <= CLOSE_FOLLOWS_WITHIN
+		return now - this.lastWords.at <= CLOSE_FOLLOWS_WITHIN
 			&& this.recent.latest(LAST_WORDS_LINES).some(({ text }) => text.length <= LONGEST_NOTICE && TAKEOVER.test(text) && !isSpeech(text));
 	}
 
@@ -54,6 +54,9 @@ export class Departure {
 
 	passwordSent(): void {
 		this.passwordSentAt = this.clock.now();
+		if (this.state !== "dismissed") {
+			this.enter(this.state === "atMenu" || this.state === "chose" ? "chose" : "staying");
+		}
 	}
 
 	/** The server has gone on after the password. */
@@ -63,12 +66,14 @@ export class Departure {
 
 	/** Called when what the server sent has been read. */
 	heardServer(): void {
-		this.heardAt = this.clock.now();
+		const cue = this.recent.cue();
+		if (cue !== this.lastWords.cue) {
+			this.lastWords = { cue, at: this.clock.now() };
+		}
 		if (this.state === "staying" || this.state === "dismissed") {
 			return;
 		}
-		const cue = this.recent.cue();
-		if (isChoice(cue) || cue.kind === "name" || cue.kind === "password") {
+		if (isChoice(cue) || cue.kind === "name") {
 			this.reachMenu();
 		}
 		else if (cue.kind === "status" && this.state === "chose") {

@@ -63,7 +63,8 @@ export class PasswordMask {
 		this.expiry.set(LONGEST_MASKING, () => this.lift());
 		if (trimmed && !this.guards(password)) {
 			this.passwords = [...new Set([...this.passwords, password, trimmed])].slice(-MAX_PASSWORDS);
-			this.secrets = [...new Set(this.passwords.flatMap(known => [known, ...spellingsOf(known.trim())]))].filter(secret => secret.trim()).sort(longestFirst);
+			const spellings = this.passwords.flatMap(known => [known, ...spellingsOf(known.trim())]);
+			this.secrets = [...new Set(spellings)].filter(secret => secret.trim()).sort(longestFirst);
 		}
 	}
 

@@ -1,4 +1,3 @@
-import { t } from "@mud-client/locales";
 import type { Cancel } from "@mud-client/protocol/types/Cancel";
 import type { GameMessage } from "@mud-client/protocol/types/GameData";
 import type { Json } from "@mud-client/protocol/types/Json";

@@ -42,7 +42,7 @@ export async function runTrial({ name, source, feed, pace, cancelled, onEvent }:
 	const clock = new SimulatedClock(pace.now());
 	const stage = new Stage();
 	const scriptTime = new ScriptTime(pace, false);
-	const client = unsavedClient(clock, () => stage.openTransport(), scriptTime);
+	const client = unsavedClient(clock, () => stage.openTransport(), { scriptTime });
 	const events = new RingBuffer<SessionEvent>(MAX_KEPT_EVENTS, Infinity, () => 0);
 	client.library.plugins.save(enabledPlugin({ id: "trial", name, source, priority: 0 }));
 

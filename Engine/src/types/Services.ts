@@ -19,6 +19,6 @@ export interface SessionServices {
 	openTransport(): MudTransport;
 	online(): boolean;
 
-	/** Whether this is the first of its profile's open sessions. */
-	logsIn(): boolean;
+	/** Whether no other open tab plays the profile's stored character. */
+	readonly opensAsStored: boolean;
 }

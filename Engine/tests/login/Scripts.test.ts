@@ -59,8 +59,8 @@ describe("a stored login", () => {
 
 	it("waits for a slow keychain", async () => {
 		const game = new TestGame();
-		const { promise, resolve } = Promise.withResolvers();
-		game.client.secrets.read = () => promise;
+		let resolve;
+		game.client.secrets.read = () => new Promise(settle => resolve = settle);
 		const player = await game.open(STORED);
 		player.receive("Name: ", GA, "Password: ", GA, WILL_ECHO);
 		resolve("late");
@@ -159,7 +159,7 @@ describe("login steps", () => {
 });
 
 describe("a tab", () => {
-	const PROFILE = { ...STORED, autoReconnect: true };
+	const PROFILE = { ...STORED, autoReconnect: true, maxReconnectAttempts: 3 };
 
 	async function nameAfterReconnect(game, player) {
 		player.drop();

@@ -20,7 +20,7 @@ export function usePlay(): (profile: Profile) => void {
 		if (!trying) {
 			idle?.connect();
 		}
-		selectSession(trying ?? idle ?? await client.openSession(profile));
+		selectSession(trying ?? idle ?? await client.openSession(profile, followPluginRequests));
 		navigation.navigate("Session");
 	}
 
