@@ -9,6 +9,7 @@ import { DEFAULT_SETTINGS, defaultGauges } from "./Defaults";
 import { newId } from "./Ids";
 import { migrate } from "./Migrations";
 import { Notices } from "./Notices";
+import { mentionsServer, withoutServer, withServerCopied } from "./PluginServers";
 import { ProfileData, readProfileRows } from "./ProfileData";
 import { RowReader } from "./RowReader";
 import { SavedMap } from "./SavedMap";
@@ -147,6 +148,7 @@ export class Library {
 			const originals = collection.items.get().filter(item => item.profileId === fromProfileId);
 			collection.saveAll(originals.map(item => ({ ...item, id: newId(), profileId: toProfileId })));
 		}
+		this.plugins.saveAll(this.pluginsOf(fromProfileId).map(plugin => withServerCopied(plugin, fromProfileId, toProfileId)));
 	}
 
 	/** Writes what is queued now, and resolves to whether that worked. Never rejects. */
@@ -206,11 +208,16 @@ export class Library {
 		}
 	}
 
+	private pluginsOf(profileId: string): Plugin[] {
+		return this.plugins.items.get().filter(plugin => mentionsServer(plugin, profileId));
+	}
+
 	private eraseProfile(profileId: string): void {
 		this.deletedProfiles.add(profileId);
 		this.dataByProfile.delete(profileId);
 		this.gaugedProfiles.delete(profileId);
 		this.ownedCollections.forEach(collection => collection.removeWhere(item => item.profileId === profileId));
+		this.plugins.saveAll(this.pluginsOf(profileId).map(plugin => withoutServer(plugin, profileId)));
 		[...PROFILE_TABLES, "set_aside"].forEach(table => this.queue.erase({ table, owner: { profile_id: profileId } }));
 	}
 

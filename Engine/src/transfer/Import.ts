@@ -1,13 +1,14 @@
 import type { Client } from "../client/Client";
 import { leaveRestartNote } from "../storage/DevicePreferences";
+import { draftKey } from "../storage/DraftKey";
 import type { Library } from "../storage/Library";
 import { deleteGroup, deleteRows, ROWS_PER_STATEMENT, upsertRows, type Statement } from "../storage/Rows";
 import { PROFILE_TABLES } from "../storage/Tables";
 import { inTransaction, runEach } from "../storage/Transaction";
 import type { Database } from "../types/Platform";
-import type { Profile } from "../types/Records";
+import type { Plugin, Profile } from "../types/Records";
 import { serverOf, type ExportedData, type ExportRow, type Progress } from "./ExportFormat";
-import { isRefusedSetting, recordsIn, replacedPlugins, serversIn, withOwnCredentials } from "./Replacements";
+import { isRefusedSetting, recordsIn, replacedPlugins, serversIn, withOwnCredentials, withOwnSettings } from "./Replacements";
 
 interface ImportOptions {
 	/** Shown when the app next opens, if the import went through. */
@@ -19,11 +20,15 @@ interface ImportOptions {
 function clearing(library: Library, data: ExportedData): Statement[] {
 	const servers = serversIn(data);
 	const owned = library.startUpRows().filter(row => row.table !== "profiles" && servers.has(serverOf({ ...row, owner: {} })!));
-	const renamed = replacedPlugins(library, data).filter(({ own, incoming }) => own.id !== incoming.id);
+	const replaced = replacedPlugins(library, data);
+	const renamed = replaced.filter(({ own, incoming }) => own.id !== incoming.id);
 	return [
 		...data.header.scope === "everything" ? [deleteGroup({ table: "settings" })] : [],
 		...[...new Set(owned.map(row => row.table))].flatMap(table => deleteRows({ table }, owned.filter(row => row.table === table).map(row => row.key))),
 		...[...servers].flatMap(id => PROFILE_TABLES.map(table => deleteGroup({ table, owner: { profile_id: id } }))),
+
+		// The editor would open on a draft of the old code, and save that over the new.
+		...replaced.flatMap(({ own, incoming }) => own.source === incoming.source ? [] : deleteRows({ table: "preferences" }, [draftKey(own.id)])),
 
 		// What a replaced plugin saved for the other servers passes to its successor.
 		...renamed.flatMap(({ own, incoming }) => [
@@ -49,9 +54,12 @@ async function writeRows(database: Database, rows: readonly ExportRow[], onProgr
 
 /** Stores all of the file, or none of it. After it succeeds the library writes no more, and the app must restart. */
 export async function importData({ library, secrets }: Pick<Client, "library" | "secrets">, data: ExportedData, options: ImportOptions): Promise<void> {
+	const replaced = replacedPlugins(library, data);
+	const servers = serversIn(data);
 	const rows = data.rows
 		.filter(row => !isRefusedSetting(row))
-		.map(row => row.table === "profiles" ? { ...row, value: withOwnCredentials(library, row.value as Profile) } : row);
+		.map(row => row.table === "profiles" ? { ...row, value: withOwnCredentials(library, row.value as Profile) } : row)
+		.map(row => row.table === "plugins" ? { ...row, value: withOwnSettings(row.value as Plugin, replaced, servers) } : row);
 	await library.replaceData(database => inTransaction(database, async () => {
 		await runEach(database, clearing(library, data));
 		await writeRows(database, rows, options.onProgress);

@@ -42,6 +42,12 @@ export function replacedPlugins(library: Library, data: ExportedData): { readonl
 	});
 }
 
+/** Like its variables, a replaced plugin's settings for the servers that the file doesn't hold pass to its successor. */
+export function withOwnSettings(plugin: Plugin, replaced: ReturnType<typeof replacedPlugins>, servers: ReadonlySet<string>): Plugin {
+	const own = Object.entries(replaced.find(({ incoming }) => incoming === plugin)?.own.settings ?? {}).filter(([profileId]) => !servers.has(profileId));
+	return own.length === 0 ? plugin : { ...plugin, settings: { ...Object.fromEntries(own), ...plugin.settings } };
+}
+
 /** A value that the Settings screen would refuse is not imported. */
 export function isRefusedSetting({ table, key, value }: ExportRow): boolean {
 	return table === "settings" && SETTING_CHECKS.get(key)?.safeParse(value).success === false;

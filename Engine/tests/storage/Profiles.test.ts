@@ -2,7 +2,7 @@ import { describe, expect, it } from "vitest";
 import { SimulatedClock } from "../../src/clock/SimulatedClock";
 import { Library } from "../../src/storage/Library";
 import { deleteProfile, duplicateProfile, saveProfile } from "../../src/storage/Profiles";
-import { aProfile, aTrigger } from "../support/SampleRecords";
+import { aPlugin, aProfile, aTrigger } from "../support/SampleRecords";
 
 const { id: _id, ...FIELDS } = aProfile();
 
@@ -73,6 +73,18 @@ describe("a duplicate", () => {
 		expect([...keychain]).toEqual([[copy.passwordRef, "hunter2"]]);
 		expect(library.triggers.items.get().map(trigger => trigger.profileId)).toEqual([copy.id, null]);
 		expect(library.gauges.items.get().map(bar => bar.profileId)).toEqual([copy.id, copy.id, copy.id]);
+	});
+
+	it("takes over the original's plugins and their settings, which go with a deleted server", async () => {
+		const stores = setUp();
+		const original = await saveProfile(stores, FIELDS);
+		stores.library.plugins.save(aPlugin({ profileIds: [original.id], settings: { [original.id]: { pause: 2 } } }));
+		const copy = await duplicateProfile(stores, original);
+		await deleteProfile(stores, original.id);
+		const { profileIds, settings } = stores.library.plugins.get("plugin");
+		expect([profileIds, settings]).toEqual([[copy.id], { [copy.id]: { pause: 2 } }]);
+		await deleteProfile(stores, copy.id);
+		expect(stores.library.plugins.get("plugin").profileIds).toEqual([]);
 	});
 
 	it("has no password when the original's can't be read", async () => {

@@ -1,5 +1,6 @@
 import { describe, expect, it, vi } from "vitest";
 import { deviceKey, takeRestartNote } from "../../src/storage/DevicePreferences";
+import { draftKey } from "../../src/storage/DraftKey";
 import { MIGRATIONS } from "../../src/storage/migrations/All";
 import { exportData } from "../../src/transfer/Export";
 import { importData } from "../../src/transfer/Import";
@@ -81,6 +82,18 @@ describe("an import", () => {
 		expect([...(await after.profileData("tower")).variables.entries()]).toEqual([["target", "rat"]]);
 		expect(after.settings.get()).toMatchObject({ fontSize: 18, localEcho: true });
 		expect(takeRestartNote(after.preferences).message).toBe("Imported");
+	});
+
+	it("carries a plugin's settings, servers and origin, keeps its settings for other servers, and drops a draft of its old code", async () => {
+		const theirs = { source: "-- newer", profileIds: ["far"], settings: { far: { spells: ["fly"] } }, example: "Greeter" };
+		const other = await openDevice();
+		other.library.plugins.save(aPlugin(theirs));
+		const device = await filledDevice();
+		device.library.plugins.save(aPlugin({ settings: { cellar: { pause: 2 } } }));
+		device.library.preferences.set(draftKey("plugin"), { name: "Greeter", source: "-- older" });
+		const library = await device.import(await other.export());
+		expect(library.plugins.get("plugin")).toMatchObject({ ...theirs, settings: { ...theirs.settings, cellar: { pause: 2 } } });
+		expect(library.preferences.get(draftKey("plugin"))).toBeUndefined();
 	});
 
 	it("replaces a plugin of the same name, and hands on its variables", async () => {

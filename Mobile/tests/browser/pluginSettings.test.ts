@@ -1,6 +1,9 @@
+import { readFile } from "node:fs/promises";
+import { draftKey } from "@mud-client/engine/storage/DraftKey";
+import { aPlugin } from "@mud-client/engine/tests/support/SampleRecords";
 import { expect, test } from "vitest";
 import { openApp, startGame } from "./support/Harness";
-import { importFile, leaveSessionForPlugins, pluginSwitch, tab } from "./support/Plugins";
+import { choosePluginOption, importFile, leaveSessionForPlugins, pluginSwitch, tab } from "./support/Plugins";
 
 const GREETER = `-- name: Tick timer
 -- setting: words list "hi, there" Words to say
@@ -45,4 +48,22 @@ test("an import is fitted to one server by its form, and is not taken for the ex
 	expect(await app.field("Command").inputValue()).toBe("bow deeply");
 	await app.button("Undo").click();
 	expect([await app.field("Command").inputValue(), game.commands()]).toEqual(["half a thou", []]);
+});
+
+test("a draft is offered to Export, and doesn't outlive an import that replaces its plugin", async () => {
+	const app = await openApp();
+	await app.seed(library => {
+		library.plugins.save(aPlugin({ name: "Greeter", source: "-- saved" }));
+		library.preferences.set(draftKey("plugin"), { name: "Greeter", source: "-- draft" });
+	});
+	await tab(app, "Plugins").click();
+	await choosePluginOption(app, "Greeter", "Export");
+	const [download] = await Promise.all([app.page.waitForEvent("download"), app.button("Export the draft").click()]);
+	expect(await readFile(await download.path(), "utf8")).toBe("-- draft");
+
+	await importFile(app, "Greeter.lua", "-- newer");
+	await app.text(/draft will be discarded/).waitFor();
+	await app.button("Replace").click();
+	await app.button("Greeter").click();
+	expect(await app.field("Source").inputValue()).toBe("-- newer");
 });

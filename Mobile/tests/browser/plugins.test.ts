@@ -115,9 +115,11 @@ test("saving restarts a plugin, replacing it keeps its variables, and trying it 
 test("a file from Windows keeps its line numbers, and one that is too large or not UTF-8 is refused", async () => {
 	const app = await openApp();
 	await tab(app, "Plugins").click();
-	await importFile(app, "huge.lua", "-- padding\n".repeat(50_000));
-	await app.text(/Nothing was imported.*512 KiB/).waitFor();
-	await app.button("Dismiss").click();
+	for (const lines of [50_000, 200_000]) {
+		await importFile(app, "huge.lua", "-- padding\n".repeat(lines));
+		await app.text(/Nothing was imported.*512 KiB/).waitFor();
+		await app.button("Dismiss").click();
+	}
 	await importFile(app, "latin.lua", Buffer.from('echo("é")', "latin1"));
 	await app.text(/Nothing was imported.*UTF-8/).waitFor();
 	await app.button("Dismiss").click();

@@ -23,7 +23,11 @@ function escapeControls(body: string): string {
 	});
 }
 
-function parseBody(body: string): Json {
+/** Undefined when it is empty. A body that is not JSON, or nests too deep, stays text. */
+export function readGmcpBody(body: string): Json | undefined {
+	if (body === "") {
+		return undefined;
+	}
 	try {
 		const value = JSON.parse(CONTROL.test(body) ? escapeControls(body) : body) as Json;
 		return nestsWithin(value, MAX_NESTING) ? value : body;
@@ -33,12 +37,12 @@ function parseBody(body: string): Json {
 	}
 }
 
-/** Null without a package name. A body that is not JSON, or nests too deep, stays text. */
+/** Null without a package name. */
 export function decodeGmcp(payload: Uint8Array): GameMessage | null {
 	const text = decodeText(payload, "utf-8").trim();
 	const nameEnd = text.search(NAME_END);
 	const body = text.slice(nameEnd).trim();
-	return nameEnd === 0 ? null : { name: text.slice(0, nameEnd), data: body === "" ? undefined : parseBody(body) };
+	return nameEnd === 0 ? null : { name: text.slice(0, nameEnd), data: readGmcpBody(body) };
 }
 
 /** The same in both directions. */

@@ -15,7 +15,7 @@ export type PluginHeader = Record<typeof HEADER_FIELDS[number], string | null>;
 /** The largest file that can still fit, since a byte order mark and the first half of each Windows line end don't count. */
 export const MAX_PLUGIN_FILE_BYTES = 2 * LIMITS.sourceBytes + 3;
 
-function tooLarge(): Error {
+export function tooLarge(): Error {
 	return new Error(t("hints:fileTooLarge", { kibibytes: LIMITS.sourceBytes / 1024 }));
 }
 

@@ -1,3 +1,4 @@
+import { draftKey } from "@mud-client/engine/storage/DraftKey";
 import type { Library } from "@mud-client/engine/storage/Library";
 import { z } from "zod";
 
@@ -9,7 +10,6 @@ export type Draft = z.infer<typeof draftSchema>;
 /** Null stands for the plugin that has not been saved yet. */
 type Owner = string | null;
 
-const draftKey = (owner: Owner): string => `pluginDraft:${owner ?? "new"}`;
 const feedKey = (owner: Owner): string => `pluginFeed:${owner ?? "new"}`;
 
 export function readDraft(library: Library, owner: Owner): Draft | null {

@@ -3,8 +3,9 @@ import { findByName } from "@mud-client/engine/plugins/Examples";
 import type { Plugin } from "@mud-client/engine/types/Records";
 import { describeError } from "@mud-client/engine/utils/Errors";
 import { t } from "@mud-client/locales";
-import { MAX_PLUGIN_FILE_BYTES } from "@mud-client/scripting/plugin/PluginSource";
+import { MAX_PLUGIN_FILE_BYTES, tooLarge } from "@mud-client/scripting/plugin/PluginSource";
 import type { ExamplePlugin } from "@mud-client/scripting/reference/ExamplePlugins";
+import { FileTooLargeError } from "@/platform/DocumentChoice";
 import { pickFile, shareFile } from "@/platform/Files";
 import { confirm, confirmDelete, showMenu } from "@/stores/Prompts";
 import { showToast } from "@/stores/Toasts";
@@ -39,7 +40,9 @@ export async function importPlugin(client: Client): Promise<void> {
 		}
 	}
 	catch (error) {
-		showToast({ tone: "danger", message: t("plugins:importFailed", { reason: describeError(error) }) });
+		// The picker allows for Windows line ends, so its own figure is not the limit of a source.
+		const reason = describeError(error instanceof FileTooLargeError ? tooLarge() : error);
+		showToast({ tone: "danger", message: t("plugins:importFailed", { reason }) });
 	}
 }
 
