@@ -11,7 +11,9 @@ const KNOWN_FAILURES = [
 	["unknownHost", /ENOTFOUND|EAI_|UnknownHost|unable to resolve|nodename nor servname/i],
 	["timedOut", /ETIMEDOUT|timed? ?out/i],
 	["unreachable", /E(HOST|NET)UNREACH|unreachable|no route/i],
-	["reset", /ECONNRESET|ECONNABORTED|EPIPE|reset|broken pipe|abort/i]
+	["reset", /ECONNRESET|ECONNABORTED|EPIPE|reset|broken pipe|abort/i],
+	["notSecure", /SSL|TLS|SecureTransport|handshake/i],
+	["brokenCompression", new RegExp(BROKEN_COMPRESSION)]
 ] as const;
 
 /** Says in plain words why a connection failed or ended. */

@@ -1,6 +1,7 @@
 import type { Cancel } from "@mud-client/protocol/types/Cancel";
 import type { GameMessage } from "@mud-client/protocol/types/GameData";
 import type { Json } from "@mud-client/protocol/types/Json";
+import type { Security } from "../connection/Security";
 import { type GaugeReading, messageCarrying, readGauge } from "../gauges/GaugeReading";
 import type { Mapper } from "../mapper/Mapper";
 import type { SessionPlugins } from "../plugins/SessionPlugins";
@@ -44,6 +45,8 @@ export class Session {
 
 	readonly mapper: Mapper;
 
+	readonly security: Security;
+
 	readonly plugins: SessionPlugins;
 
 	private readonly subscriptions: Cancel[];
@@ -67,6 +70,7 @@ export class Session {
 		this.liveVariables = parts.variables.live;
 		this.variables = parts.variables;
 		this.mapper = parts.mapper;
+		this.security = parts.security;
 		this.plugins = parts.plugins;
 		this.subscriptions = [
 			parts.events.on(event => event.type === "state" && this.setConnected(event.state === "connected")),
