@@ -1,7 +1,7 @@
-import { mkdirSync, readdirSync, rmSync } from "node:fs";
+import { mkdirSync, readdirSync, readFileSync, rmSync } from "node:fs";
 import { availableParallelism } from "node:os";
 import { join } from "node:path";
-import { build as bundle } from "esbuild";
+import { build as bundle, type Plugin } from "esbuild";
 import { ROOT, run, say, whenStale } from "../Workspace.js";
 
 export const COMMAND_FILE = "dist/mud-client.js";
@@ -15,6 +15,12 @@ const MAX_WORKERS = 4;
 
 const SHARED_INPUTS = ["pnpm-lock.yaml", "tsconfig.base.json", "Tools/src/Build.ts", "Locales", "Examples", "Protocol/src", "Scripting/src", "Engine/src"];
 const MOBILE_INPUTS = ["src", "assets", "public", "index.ts", "app.json", "babel.config.js", "metro.config.js", "tsconfig.json"].map(path => `Mobile/${path}`);
+
+/** The East Asian encodings' tables are most of iconv-lite. As files of their own, they cost a session only if it uses them. */
+const TABLES_AS_FILES: Plugin = {
+	name: "tables-as-files",
+	setup: build => build.onLoad({ filter: /iconv-lite.encodings.tables.+\.json$/ }, ({ path }) => ({ contents: readFileSync(path), loader: "copy" }))
+};
 
 export function expo(parameters: readonly string[], folder = "Mobile"): void {
 	// Vitest's NODE_ENV would make Babel build for tests.
@@ -44,6 +50,8 @@ export function buildCommand(): Promise<void> {
 			entryPoints: { "mud-client": "Desktop/src/Main.ts" },
 			outdir: "dist",
 			chunkNames: `${CHUNK_PREFIX}[name]-[hash]`,
+			assetNames: `${CHUNK_PREFIX}[name]-[hash]`,
+			plugins: [TABLES_AS_FILES],
 			bundle: true,
 			splitting: true,
 			format: "esm",

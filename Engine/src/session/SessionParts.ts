@@ -138,7 +138,9 @@ export class SessionParts implements ScriptSurroundings {
 			profiles: library.profiles,
 			profile: () => this.profile(),
 			reconnect: () => {
-				this.connection.disconnect();
+				if (this.connection.conversation) {
+					this.connection.disconnect();
+				}
 				this.connection.connect();
 			}
 		});
