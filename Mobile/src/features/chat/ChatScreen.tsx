@@ -7,6 +7,7 @@ import { StyleSheet, View } from "react-native";
 import { Choice } from "@/components/Choice";
 import { EmptyState } from "@/components/EmptyState";
 import { SessionPanel } from "@/components/SessionPanel";
+import { ExampleOffer } from "@/features/plugins/parts/ExampleOffer";
 import { useLive } from "@/hooks/UseLive";
 import { GAME_COLOURS } from "@/theme/Colours";
 import { COLUMN, SPACE } from "@/theme/Tokens";
@@ -31,7 +32,7 @@ function Messages({ session }: { session: Session }): ReactNode {
 	const shown = useMemo(() => channel === null ? messages : messages.filter(message => message.channel === channel), [channel, messages]);
 
 	if (messages.length === 0) {
-		return <EmptyState icon="chat" title={t("chat:empty")} message={t("chat:about")} />;
+		return <EmptyState icon="chat" title={t("chat:empty")} message={t("chat:about")}><ExampleOffer example="chat" profileId={session.profileId} /></EmptyState>;
 	}
 	const options = [{ value: null, label: t("chat:all") }, ...channelsOf(messages, channel).map(name => ({ value: name, label: name }))];
 	return (

@@ -9,6 +9,7 @@ import { ReorderList } from "@/components/list/ReorderList";
 import { SessionPanel } from "@/components/SessionPanel";
 import { useClient } from "@/hooks/UseClient";
 import { useLive } from "@/hooks/UseLive";
+import { EmptyGaugesOffer } from "./EmptyGaugesOffer";
 import { Gauge } from "./Gauge";
 import type { GaugesRoutes } from "./Routes";
 
@@ -47,7 +48,7 @@ export function GaugesScreen({ route }: { route: RouteProp<GaugesRoutes, "Gauges
 			title={t("gauges:title")}
 			actions={({ profileId }) => <Button icon="add" label={t("app:add")} onPress={() => navigation.navigate("GaugeEditor", { profileId })} />}
 		>
-			{session => <GaugeList session={session} />}
+			{session => <><EmptyGaugesOffer session={session} /><GaugeList session={session} /></>}
 		</SessionPanel>
 	);
 }

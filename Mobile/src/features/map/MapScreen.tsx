@@ -65,7 +65,7 @@ function SessionMap({ session, onBack }: { session: Session; onBack: () => void 
 			banner={isFull && <Banner tone="warning" message={t("map:full")} />}
 			actions={(
 				<>
-					{floor && <IconButton icon={view === "search" ? "close" : "room"} label={t(view === "search" ? "map:search.close" : "map:search.open")} onPress={toggle("search")} />}
+					{floor && <IconButton icon={view === "search" ? "close" : "search"} label={t(view === "search" ? "map:search.close" : "map:search.open")} onPress={toggle("search")} />}
 					{floor && <IconButton icon={view === "list" ? "map" : "list"} label={t(view === "list" ? "map:showMap" : "map:showList")} onPress={toggle("list")} />}
 					<IconButton icon="tune" label={t("map:settings.title")} onPress={() => setSettingsOpen(true)} />
 				</>

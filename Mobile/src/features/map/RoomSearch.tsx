@@ -27,7 +27,7 @@ export function RoomSearch({ map, onOpenRoom }: { map: GameMap; onOpenRoom: (roo
 				<Input autoFocus label={t("map:search.field")} placeholder={t("map:search.field")} value={typed} onChangeText={setTyped} />
 			</View>
 			{wanted && rooms.length === 0
-				? <EmptyState icon="room" title={t("map:search.none")} />
+				? <EmptyState icon="search" title={t("map:search.none")} />
 				: (
 						<CardList
 							items={rooms}
