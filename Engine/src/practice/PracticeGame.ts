@@ -1,9 +1,9 @@
 import { t } from "@mud-client/locales";
 import { Narrator, type GameOutput, type Pools } from "./Narrator";
+import { HEALING, Spells } from "./Spells";
 import { CHATTER, DIRECTIONS, FOES, MAXIMUMS, ROOMS, START_ROOM, type Direction, type FoeKey, type RoomKey } from "./World";
 
 const STEP_COST = 2;
-const HEAL = { mana: 10, hp: 25 };
 const BLOWS = [7, 11, 9, 13];
 const RECOVERY = { standing: 1, resting: 5 };
 const PULSES_TO_RESPAWN = 10;
@@ -14,6 +14,8 @@ export class PracticeGame {
 	private readonly narrator: Narrator;
 
 	private readonly pools: Pools = { hp: 72, mana: 38, moves: MAXIMUMS.moves };
+
+	private readonly spells = new Spells(this.pools, () => this.pulses);
 
 	private readonly respawnPulses = new Map<RoomKey, number>();
 
@@ -32,7 +34,7 @@ export class PracticeGame {
 		["look", () => this.narrator.describe(this.room, this.foeHere())],
 		["kill", target => this.attack(target)],
 		["flee", () => this.flee()],
-		["cast", spell => this.cast(spell)],
+		["cast", spell => this.narrator.tell(this.spells.cast(spell), "mana")],
 		["score", () => this.narrator.score(this.pools, this.gold)],
 		["inventory", () => this.narrator.tell(t("practice:inventory", { gold: this.gold }))],
 		["rest", () => this.takePosition("resting")],
@@ -142,9 +144,10 @@ export class PracticeGame {
 	}
 
 	private exchangeBlows(fight: { readonly foe: FoeKey; hp: number }): void {
-		const { damage, gold } = FOES[fight.foe];
+		const { gold } = FOES[fight.foe];
+		const damage = FOES[fight.foe].damage - this.spells.bonus("armor");
 		const foe = t(`practice:foes.${fight.foe}.name`);
-		const blow = BLOWS[this.pulses % BLOWS.length]!;
+		const blow = BLOWS[this.pulses % BLOWS.length]! + this.spells.bonus("bless");
 		fight.hp -= blow;
 		this.narrator.tell(t("practice:hit", { foe, damage: blow }), "good");
 		if (fight.hp <= 0) {
@@ -157,7 +160,7 @@ export class PracticeGame {
 		this.pools.hp -= damage;
 		this.narrator.tell(t("practice:bitten", { foe, damage }), "bad");
 		if (this.pools.hp <= 0) {
-			this.pools.hp = HEAL.hp;
+			this.pools.hp = HEALING;
 			this.narrator.tell(t("practice:defeat"), "notice");
 			this.enter(START_ROOM);
 		}
@@ -167,20 +170,6 @@ export class PracticeGame {
 		this.narrator.tell(t(this.fight ? "practice:fled" : "practice:notFighting"));
 		if (this.fight) {
 			this.enter(Object.values(ROOMS[this.room].exits)[0]!);
-		}
-	}
-
-	private cast(spell: string): void {
-		if (!spell.toLowerCase().includes("heal")) {
-			this.narrator.tell(t("practice:unknownSpell"));
-		}
-		else if (this.pools.mana < HEAL.mana) {
-			this.narrator.tell(t("practice:noMana"));
-		}
-		else {
-			this.pools.mana -= HEAL.mana;
-			this.pools.hp = Math.min(MAXIMUMS.hp, this.pools.hp + HEAL.hp);
-			this.narrator.tell(t("practice:healed"), "mana");
 		}
 	}
 

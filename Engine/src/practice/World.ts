@@ -41,5 +41,6 @@ export const CHATTER = [
 	{ channel: "gossip", topic: "rats" },
 	{ channel: "newbie", topic: "map" },
 	{ channel: "gossip", topic: "wolf" },
-	{ channel: "newbie", topic: "plugins" }
+	{ channel: "newbie", topic: "plugins" },
+	{ channel: "newbie", topic: "spells" }
 ] as const;

@@ -146,3 +146,65 @@ it("shows other levels and areas, and adds nothing with auto-map off", async () 
 	await app.text("Town · level 0").waitFor();
 	expect(await app.page.getByRole("img", { name: /^Map of/ }).getAttribute("aria-label")).toBe("Map of 1 room");
 });
+
+it("finds a room, walks to it by an exit's own commands, and shows the game's answer meanwhile", async () => {
+	const { app, game } = await openMap([GATE, ROAD]);
+	await app.button("List rooms").click();
+	await app.button("Road").click();
+	await app.button("Exit commands").click();
+	await app.field("To go south").fill("open door;south");
+	await app.button("Save").click();
+	await app.button("Find a room").click();
+	await app.field("Name or note").fill("GAT");
+	await app.button("Gate").click();
+	await app.button("Go here").click();
+	await expect.poll(() => game.commands()).toEqual(["open door", "south"]);
+	game.send("The door is locked.\r\n");
+	await app.text("The door is locked.").waitFor();
+});
+
+it("moves and deletes a room, and clears the map after asking", async () => {
+	const { app, game, coloursAt } = await openMap([GATE, ROAD]);
+	await app.button("List rooms").click();
+	await app.button("Gate").click();
+	await app.button("Move").click();
+	await app.button("Move east").click();
+	await app.button("Done").click();
+	game.gmcp("Room.Info", GATE);
+	game.gmcp("Room.Info", ROAD);
+	await expect.poll(() => coloursAt([0, 1.18], [1, 1.18])).toEqual(["page", "dialog"]);
+
+	await app.button("List rooms").click();
+	await app.button("Gate").click();
+	await app.button("Delete").click();
+	await app.text("Delete Gate?").waitFor();
+	await app.button("Delete").last().click();
+	await app.button("Gate").waitFor({ state: "hidden" });
+	await app.button("Map settings").click();
+	await app.button("Clear the whole map").click();
+	await app.button("Clear").click();
+	await app.text("Walk somewhere to start mapping").waitFor();
+});
+
+it("offers the text mapper, chat capture and prompt gauges to a game that sends only text", async () => {
+	const { app, game } = await openMap([]);
+	await app.text("This game has sent no room data").waitFor();
+	await app.button("Use the text mapper").click();
+	await app.text("Text mapper is on for this server").waitFor();
+	game.send("Old Well\r\n   A rope hangs here.\r\n[ Exits: n ]\r\n");
+	await app.page.getByRole("img", { name: "Map of 1 room" }).waitFor();
+
+	await app.button("Back").click();
+	await app.button("Chat").click();
+	await app.button("Use chat capture").click();
+	await app.text("Chat capture is on").waitFor();
+	game.send("Ann tells you, 'wait'\r\n");
+	await app.text("No messages yet").waitFor({ state: "hidden" });
+
+	await app.button("Back").click();
+	await app.button("Gauges").click();
+	await app.button("Use prompt gauges").click();
+	await app.text("Prompt gauges is on").waitFor();
+	game.send("<20/35hp 90/100m 7/80mv> ");
+	await app.text("This game has sent no vitals").waitFor({ state: "hidden" });
+});
