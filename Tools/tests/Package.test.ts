@@ -18,7 +18,7 @@ describe("the package", () => {
 
 	test("packs the whole build, and no source", () => {
 		const [{ files }] = JSON.parse(execFileSync("npm", ["pack", "--dry-run", "--json", "--ignore-scripts"], { cwd: ROOT, encoding: "utf8", stdio: "pipe" }));
-		const built = readdirSync(join(ROOT, "dist"), { recursive: true, encoding: "utf8" }).filter(path => /\.(js|html|wasm|ttf|png|ico)$/.test(path));
+		const built = readdirSync(join(ROOT, "dist"), { recursive: true, encoding: "utf8" }).filter(path => /\.(js|json|html|wasm|ttf|png|ico)$/.test(path));
 		const packed = files.map(({ path }: { path: string }) => path).filter((path: string) => !/^(package\.json|README\.md|LICENSE.*)$/.test(path));
 		expect(packed.sort()).toEqual(built.map(path => `dist/${path.replaceAll(sep, "/")}`).sort());
 	});

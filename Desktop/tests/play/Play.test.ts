@@ -57,12 +57,12 @@ describe("play", () => {
 		]);
 	});
 
-	it("speaks Latin-1 when asked", async () => {
-		const game = await startGame(Buffer.from("café\r\n", "latin1"));
-		const run = play(game, "--encoding", "latin-1");
-		run.write("éÿ\n");
-		await expect.poll(() => run.stdout, PATIENTLY).toContain("café");
-		await expect.poll(() => game.players[0].received().toString("hex"), PATIENTLY).toBe("e9ffff0d0a");
+	it.each([["latin-1", "éÿ", "e9ffff0d0a"], ["big5", "功夫", "a55ca4d20d0a"]])("speaks %s when asked", async (encoding, text, hex) => {
+		const game = await startGame(Buffer.from(hex, "hex"));
+		const run = play(game, "--json", "--encoding", encoding);
+		run.write(`${text}\n`);
+		await expect.poll(() => run.events("line"), PATIENTLY).toContainEqual(expect.objectContaining({ text, origin: "server" }));
+		await expect.poll(() => game.players[0].received().toString("hex"), PATIENTLY).toBe(hex);
 	});
 
 	it("restarts a plugin when its file changes, even one that had failed", async () => {
