@@ -3,7 +3,6 @@ import { Writable } from "node:stream";
 import type { Session } from "@mud-client/engine/session/Session";
 import { StyledText } from "@mud-client/protocol/ansi/StyledText";
 
-const HISTORY_SIZE = 500;
 const CLEAR_DOWN = "\r\x1b[J";
 
 const cursorUp = (rows: number): string => rows > 0 ? `\x1b[${rows}A` : "";
@@ -14,7 +13,7 @@ function setLine(editor: Interface, text: string): void {
 	editor.write(text);
 }
 
-/** A terminal's last row: the prompt and a line editor, which hides passwords and keeps them out of its history. */
+/** A terminal's last row: the prompt and a line editor, which hides passwords. */
 export class Keyboard {
 	private editor: Interface | null = null;
 
@@ -28,12 +27,12 @@ export class Keyboard {
 	constructor(private readonly input: NodeJS.ReadStream, private readonly screen: NodeJS.WriteStream) {}
 
 	listen(session: Session, quit: () => void): void {
-		const editor = createInterface({ input: this.input, output: this.editorOutput(), terminal: true, prompt: "", historySize: HISTORY_SIZE });
+		const history: string[] = [];
+		const editor = createInterface({ input: this.input, output: this.editorOutput(), terminal: true, prompt: "", history });
 		const followPassword = (): void => this.setHiding(editor, session.wantsPassword());
 		this.editor = editor;
 		session.events.on(event => event.type === "input" && !session.wantsPassword() && this.setAside === null && setLine(editor, StyledText.plain(event.text).text()));
 		editor.on("close", quit);
-		editor.on("history", history => this.setAside !== null && history.shift());
 		editor.on("line", line => {
 			// The session echoes the command itself, so the editor's copy is erased.
 			editor.setPrompt(this.setAside === null ? this.prompt + line : this.prompt);
@@ -42,6 +41,8 @@ export class Keyboard {
 			followPassword();
 		});
 		this.input.prependListener("keypress", (_character, key: Key) => {
+			// The editor would remember every line, and only the session knows which of them hold a secret.
+			history.splice(0, Infinity, ...session.history.get().toReversed());
 			if (key.name === "escape") {
 				session.cancelPassword();
 			}

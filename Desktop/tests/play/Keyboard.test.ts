@@ -61,3 +61,8 @@ it("hides a password, keeps it out of the history, and gives back what was being
 	expect(await press(`k\r${UP}${UP}`)).toEqual(["north", "Password:", "look", "north"]);
 	expect(player.commands).toEqual(["north", "c4nary", "look"]);
 });
+
+it("does not bring back a command that carried a password", async () => {
+	const { press } = await onTerminal();
+	expect(await press(`look\rpassword c4n ary\r${UP}`)).toEqual(["look", "password ********", "look"]);
+});

@@ -1,5 +1,5 @@
 import { renameSync } from "node:fs";
-import { describe, expect, it } from "vitest";
+import { describe, expect, it, onTestFinished, vi } from "vitest";
 import { startGame } from "../../../Mobile/tests/browser/support/Harness";
 import { mudClient, PATIENTLY, scratchFile } from "../support/Command";
 
@@ -26,6 +26,31 @@ describe("play", () => {
 		expect(await run.status).toBe(1);
 		expect(run.stderr).toMatch(/^Connection refused/);
 		expect(run.events().at(-1).type).toBe("end");
+	});
+
+	it.each([
+		["by itself", [], ["Bob", "c4nary"]],
+		["by steps", [{ expect: "name", send: "as ${name}" }, { expect: "password", send: "with ${password}" }], ["as Bob", "with c4nary"]]
+	])("logs in %s with --name and MUD_PASSWORD", async (_name, login, commands) => {
+		vi.stubEnv("MUD_PASSWORD", "c4nary");
+		onTestFinished(() => void vi.unstubAllEnvs());
+		const game = await startGame("Name: ");
+		const run = play(game, "--json", "--name", "Bob", "--rules", scratchFile("rules.json", JSON.stringify({ login })));
+		await expect.poll(() => game.commands(), PATIENTLY).toEqual(commands.slice(0, 1));
+		game.prompt("Password: ");
+		await expect.poll(() => game.commands(), PATIENTLY).toEqual(commands);
+		game.players[0].socket.end("c4nary is wrong.");
+		await run.status;
+		expect(run.stdout + run.stderr).not.toContain("c4nary");
+	});
+
+	it.each([
+		[{ expect: "name", send: "${name}" }, /give --name/],
+		[{ expect: "name", send: "${hp}" }, /login step 1: "send"/],
+		[{ send: "y" }, /login step 1: "expect" is missing/]
+	])("refuses the login step %j", async (step, reason) => {
+		const run = play({ port: 1 }, "--rules", scratchFile("rules.json", JSON.stringify({ login: [step] })));
+		expect([await run.status, run.stderr]).toEqual([2, expect.stringMatching(reason)]);
 	});
 
 	it("reports a session as JSON, and never its password", async () => {

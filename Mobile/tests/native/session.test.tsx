@@ -16,6 +16,14 @@ describe("the keyboard", () => {
 		expect(screen.getByLabelText("Command").props.value).toBe("");
 	});
 
+	test("keeps the line breaks of pasted text, and asks before sending the lines", async () => {
+		const { socket } = await play();
+		expect(screen.getByLabelText("Command").props.multiline).toBe(true);
+		await fill("Command", "one;1\ntwo\nthree");
+		await press("Send lines");
+		await waitFor(() => expect(socket.received().toString()).toContain("one;1\r\ntwo\r\nthree\r\n"));
+	});
+
 	test("has room made for it below the command field", async () => {
 		await play();
 		let view = screen.getByLabelText("Command").parent;
