@@ -2,6 +2,7 @@ import { t } from "@mud-client/locales";
 import type { Json } from "@mud-client/protocol/types/Json";
 import { Scheduler } from "../clock/Scheduler";
 import { ScriptTime } from "../clock/ScriptTime";
+import type { GameMap } from "../mapper/GameMap";
 import { PRACTICE_PROFILE } from "../practice/PracticeProfile";
 import { PracticeTransport } from "../practice/PracticeTransport";
 import { Session } from "../session/Session";
@@ -103,6 +104,12 @@ export class Client {
 		}
 		values.set(name, value);
 		this.sessionsOf(profileId).forEach(session => session.variables.setLive(name, undefined));
+	}
+
+	async loadedMap(profileId: string): Promise<GameMap> {
+		const shared = await this.openProfile(profileId);
+		await shared.loadMap(this.clock);
+		return shared.map;
 	}
 
 	setOnline(online: boolean): void {

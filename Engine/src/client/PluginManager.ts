@@ -1,10 +1,11 @@
 import { milliseconds } from "@mud-client/protocol/utils/Time";
 import { checkSyntax } from "@mud-client/scripting/plugin/PluginSource";
-import { type PluginUsage, RunningPlugin } from "@mud-client/scripting/plugin/RunningPlugin";
+import type { PluginUsage } from "@mud-client/scripting/plugin/RunningPlugin";
 import type { ScriptScheduler } from "@mud-client/scripting/types/ScriptScheduler";
-import { PluginConsole } from "../plugins/PluginConsole";
 import { exampleFor } from "../plugins/Examples";
-import { silentHost } from "../plugins/SilentHost";
+import { PluginConsole } from "../plugins/PluginConsole";
+import { appliesTo } from "../plugins/PluginScope";
+import { Rehearsal } from "../plugins/Rehearsal";
 import type { Session } from "../session/Session";
 import type { Library } from "../storage/Library";
 import type { Clock } from "../types/Platform";
@@ -21,7 +22,7 @@ export class PluginManager {
 	readonly busy = new Live<ReadonlySet<string>>(() => new Set(this.library.plugins.items.get().map(({ id }) => id).filter(id => this.isBusy(id))));
 
 	/** Plugins that are being loaded with no session open, and have not finished. */
-	private readonly rehearsals = new Map<string, RunningPlugin>();
+	private readonly rehearsals = new Map<string, Rehearsal>();
 
 	private readonly consoles = new Map<string, PluginConsole>();
 
@@ -48,7 +49,7 @@ export class PluginManager {
 		this.endRehearsal(plugin.id);
 		sessions.forEach(session => session.plugins.stop(plugin.id));
 		this.library.plugins.save(plugin.enabled ? { ...plugin, lastError: null } : plugin);
-		if (plugin.enabled && sessions.length === 0) {
+		if (plugin.enabled && !sessions.some(session => appliesTo(plugin, session.profileId))) {
 			this.rehearse(plugin);
 		}
 	}
@@ -129,31 +130,28 @@ export class PluginManager {
 	}
 
 	private rehearse(plugin: Plugin): void {
-		const { id, name, source } = plugin;
+		const { id, name } = plugin;
 		const owner = { kind: "plugin", id, name } as const;
-		const host = silentHost(this.clock, plugin, failure => this.fail({ ...owner, failure }));
-		const running = new RunningPlugin(source, {
-			...host,
+		const rehearsal = new Rehearsal(plugin, {
+			library: this.library,
 			scheduler: this.scheduler,
+			now: () => this.clock.now(),
 			busyChanged: () => this.busyChanged(),
-			print: text => this.print(owner, text)
+			finished: ({ failure, usage, printed }) => {
+				this.rehearsals.delete(id);
+				this.lastUsage.set(id, usage);
+				printed.forEach(text => this.print(owner, text));
+				if (failure) {
+					this.fail({ ...owner, failure });
+				}
+			}
 		});
-		this.rehearsals.set(id, running);
-		const loading = running.start(Infinity);
-		if (loading) {
-			loading.whenOver(() => this.rehearsals.get(id) === running && this.endRehearsal(id));
-		}
-		else {
-			this.endRehearsal(id);
-		}
+		this.rehearsals.set(id, rehearsal);
+		rehearsal.start();
 	}
 
 	private endRehearsal(pluginId: string): void {
-		const running = this.rehearsals.get(pluginId);
-		if (running) {
-			this.rehearsals.delete(pluginId);
-			this.lastUsage.set(pluginId, running.usage());
-			running.stop();
-		}
+		this.rehearsals.get(pluginId)?.stop();
+		this.rehearsals.delete(pluginId);
 	}
 }

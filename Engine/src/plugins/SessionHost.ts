@@ -29,8 +29,6 @@ export class SessionHost implements PluginHost {
 	/** Read once, since saving them restarts the plugin. */
 	private chosenSettings: PluginSettings | null = null;
 
-	private undelivered = 0;
-
 	private recentAlerts: Milliseconds[] = [];
 
 	constructor(private readonly owner: ScriptOwner, private readonly parts: ScriptSurroundings) {
@@ -93,10 +91,6 @@ export class SessionHost implements PluginHost {
 
 	reportEvent(message: GameMessage): void {
 		this.deliver(message);
-	}
-
-	waitingReports(): number {
-		return this.undelivered;
 	}
 
 	fillInput(text: string): void {
@@ -176,12 +170,7 @@ export class SessionHost implements PluginHost {
 	}
 
 	private deliver(message: GameMessage): void {
-		const toHandlers = this.parts.messageWatchers.prepare(message);
 		this.parts.events.emit({ type: "report", plugin: this.owner.name, ...message });
-		this.undelivered++;
-		this.parts.deliveries.add(() => {
-			this.undelivered--;
-			toHandlers();
-		});
+		this.parts.deliveries.add(this.parts.messageWatchers.prepare(message));
 	}
 }

@@ -1,29 +1,47 @@
 import { t } from "@mud-client/locales";
 import type { Json } from "@mud-client/protocol/types/Json";
-import type { PluginFailure } from "@mud-client/scripting/types/PluginFailure";
 import type { PluginHost, VariableScope } from "@mud-client/scripting/types/PluginHost";
 import { compileRegex } from "../patterns/Patterns";
 import { SavedMap } from "../storage/SavedMap";
-import type { Clock } from "../types/Platform";
-import type { Plugin } from "../types/Records";
+import type { Plugin, Profile } from "../types/Records";
 import { VariableStore } from "../variables/VariableStore";
 import { settingsOn } from "./PluginScope";
 
-/** Stands in for a session that never connects and keeps nothing, so that a plugin's load errors show with no session open. */
-export function silentHost(clock: Clock, plugin: Plugin, failed: (failure: PluginFailure) => void): Omit<PluginHost, "scheduler" | "busyChanged"> {
-	const ignore = (): void => undefined;
-	const refuse = (): string => t("status:refusal.notConnected");
-	const variables = new VariableStore(new SavedMap<Json>());
-	const keyOf = (name: string, scope: VariableScope): string => `${scope === "plugin" ? "private" : "shared"}:${name}`;
+/** What a plugin could learn of one server before connecting to it. */
+export interface Setup {
+	readonly profile: Pick<Profile, "id" | "name" | "host" | "port" | "characterName">;
+	readonly variables: Iterable<[string, Json]>;
+	readonly pluginVariables: Iterable<[string, Json]>;
+}
+
+type Outside = Pick<PluginHost, "scheduler" | "now" | "print" | "busyChanged" | "failed">;
+
+const ignore = (): void => undefined;
+const refuse = (): string => t("status:refusal.notConnected");
+
+/**
+ * Stands in for a session that never connects, and that works on copies of the saved variables.
+ * `consulted` is called whenever the plugin reads something that differs from server to server.
+ */
+export function silentHost(plugin: Plugin, { profile, variables, pluginVariables }: Setup, outside: Outside, consulted: () => void): PluginHost {
+	const shared = new VariableStore(new SavedMap(new Map(variables)));
+	const own = new VariableStore(new SavedMap(new Map(pluginVariables)));
+	const storeOf = (scope: VariableScope): VariableStore => scope === "plugin" ? own : shared;
+	const noted = <Value>(value: Value): Value => {
+		consulted();
+		return value;
+	};
+	const { id, name, host, port, characterName } = profile;
+	const settings = settingsOn(plugin, id);
 	return {
-		failed,
+		...outside,
 		compileRegex,
-		now: () => clock.now(),
-		session: () => ({ name: t("status:trial.name"), host: "", port: 0, character: null, connected: false }),
-		settings: () => settingsOn(plugin, ""),
+		session: () => noted({ name, host, port, character: characterName ?? t("hints:standInCharacter"), connected: false }),
+		settings: () => settings.fault ? settings : noted(settings),
+		getVariable: (variable, scope) => noted(storeOf(scope).values.get(variable)),
+		setVariable: (variable, value, scope) => storeOf(scope).set(variable, value),
 		map: { isLoading: () => false, size: () => 0, room: () => undefined, find: () => [], near: () => [], route: () => null, walk: refuse },
 		sentCommandCount: () => 0,
-		waitingReports: () => 0,
 		reportVitals: ignore,
 		reportRoom: ignore,
 		reportEvent: ignore,
@@ -35,9 +53,6 @@ export function silentHost(clock: Clock, plugin: Plugin, failed: (failure: Plugi
 		sendMsdp: refuse,
 		echo: ignore,
 		postChat: ignore,
-		print: ignore,
-		getVariable: (name, scope) => variables.values.get(keyOf(name, scope)),
-		setVariable: (name, value, scope) => variables.set(keyOf(name, scope), value),
 		watchLines: () => ignore,
 		watchMessages: () => ignore,
 		lastMessages: () => [],

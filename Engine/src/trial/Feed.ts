@@ -1,16 +1,23 @@
 import { t } from "@mud-client/locales";
+import { readGmcpBody } from "@mud-client/protocol/gmcp/GmcpCodec";
+import type { GameMessage } from "@mud-client/protocol/types/GameData";
 import { seconds, type Seconds } from "@mud-client/protocol/utils/Time";
+import { EVENT_PREFIX } from "@mud-client/scripting/api/Reports";
 import type { FailureEvent, WidgetGesture } from "@mud-client/scripting/types/PluginFailure";
+import type { Setting } from "@mud-client/scripting/types/Settings";
 import { splitLines } from "../automation/Templates";
 import { gestureFeed, readGesture } from "./Gestures";
+import { readMapStep, readSettingStep, type SceneStep } from "./Scene";
 
 const MAX_WAIT = seconds(24 * 60 * 60);
 
 export type FeedStep
-	= | { readonly kind: "line" | "prompt" | "input"; readonly text: string }
+	= | { readonly kind: "line" | "prompt" | "input" | "link"; readonly text: string }
 		| { readonly kind: "gmcp"; readonly name: string; readonly body: string | null }
 		| { readonly kind: "wait"; readonly duration: Seconds }
+		| { readonly kind: "event"; readonly message: GameMessage }
 		| WidgetGesture
+		| SceneStep
 		| { readonly kind: "disconnect" | "connect" };
 
 export class FeedError extends Error {
@@ -34,7 +41,7 @@ function firstWord(text: string): [word: string, rest: string] {
 }
 
 /** Returns the reason when the line is not a step. */
-function readStep(line: string): FeedStep | string {
+function readStep(line: string, settings: readonly Setting[]): FeedStep | string {
 	if (!/^@[a-z]/i.test(line)) {
 		return { kind: "line", text: unescape(line.replace(/^@@/, "@")) };
 	}
@@ -53,6 +60,18 @@ function readStep(line: string): FeedStep | string {
 		case "hold":
 		case "swipe":
 			return readGesture(word, rest.trim()) ?? t(`status:trial.${word}Usage`);
+		case "link":
+			return subject ? { kind: word, text: rest.trim() } : t("status:trial.linkUsage");
+		case "event":
+			return subject ? { kind: word, message: { name: `${EVENT_PREFIX}.${subject}`, data: readGmcpBody(detail.trim()) } } : t("status:trial.eventUsage");
+		case "setting":
+			return readSettingStep(subject, detail.trim(), settings);
+		case "var":
+			return subject && detail.trim() ? { kind: word, name: subject, value: readGmcpBody(detail.trim())! } : t("status:trial.varUsage");
+		case "character":
+			return { kind: word, name: rest.trim() || null };
+		case "map":
+			return readMapStep(rest);
 		case "disconnect":
 		case "connect":
 			return { kind: word };
@@ -62,14 +81,14 @@ function readStep(line: string): FeedStep | string {
 }
 
 /** Throws a `FeedError` that names the first line at fault. */
-export function parseFeed(feed: string): FeedStep[] {
+export function parseFeed(feed: string, settings: readonly Setting[] = []): FeedStep[] {
 	const lines = splitLines(feed);
 	if (lines.at(-1) === "") {
 		lines.pop();
 	}
 	let waited = 0;
 	return lines.map((line, index) => {
-		const step = readStep(line);
+		const step = readStep(line, settings);
 		if (typeof step === "string") {
 			throw new FeedError(index + 1, step);
 		}
@@ -96,8 +115,10 @@ function messageFeed(name: string, body: string | null): string {
 			const { channel, from, ansi } = JSON.parse(body ?? "{}") as Record<string, string | undefined>;
 			return `@gmcp Comm.Channel.Text ${JSON.stringify({ channel, talker: from, text: ansi })}`;
 		}
-		default:
-			return `@gmcp ${name} ${body?.replace(/[\r\n]/g, " ") ?? ""}`.trimEnd();
+		default: {
+			const step = name.startsWith(EVENT_PREFIX) ? `@event ${name.slice(EVENT_PREFIX.length + 1)}` : `@gmcp ${name}`;
+			return `${step} ${body?.replace(/[\r\n]/g, " ") ?? ""}`.trimEnd();
+		}
 	}
 }
 
@@ -111,7 +132,7 @@ export function feedFor(event: FailureEvent): string {
 		case "message":
 			return messageFeed(event.name, event.body);
 		case "timer":
-			return `@wait ${event.seconds}`;
+			return `@wait ${Math.min(event.seconds, MAX_WAIT)}`;
 		case "tap":
 		case "hold":
 		case "swipe":

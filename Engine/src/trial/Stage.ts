@@ -2,10 +2,12 @@ import { t } from "@mud-client/locales";
 import { COMMAND, OPTION } from "@mud-client/protocol/constants/Telnet";
 import { gmcpFrame } from "@mud-client/protocol/gmcp/GmcpCodec";
 import { commandFrame } from "@mud-client/protocol/telnet/Frames";
+import type { Link } from "@mud-client/protocol/types/Span";
 import { encodeText } from "@mud-client/protocol/utils/TextCodec";
 import type { WidgetGesture } from "@mud-client/scripting/types/PluginFailure";
 import { unmeasuredSize } from "@mud-client/scripting/widgets/WidgetModel";
 import type { Session } from "../session/Session";
+import type { Line } from "../types/Session";
 import type { FeedStep } from "./Feed";
 import { performGesture } from "./Gestures";
 import { ScriptedTransport } from "./ScriptedTransport";
@@ -53,13 +55,34 @@ export class Stage {
 			case "hold":
 			case "swipe":
 				return this.touch(session, step);
+			case "link":
+				return this.tapLink(session, step.text);
+			case "event":
+				return session.raiseEvent(step.message);
 			case "disconnect":
 				return this.transport?.drop();
 			case "connect":
 				session.connect();
 				return await this.greet(session);
 			case "wait":
+			case "setting":
+			case "var":
+			case "map":
+			case "character":
 				return undefined;
+		}
+	}
+
+	/** Taps the newest link whose words include the text. */
+	private tapLink(session: Session, text: string): void {
+		const linkIn = ({ content }: Line): Link | null | undefined => content.spans().find(span => span.link && "command" in span.link && span.text.includes(text))?.link;
+		const line = session.output.get().findLast(linkIn);
+		const link = line && linkIn(line);
+		if (link && "command" in link) {
+			session.sendLink(link.command);
+		}
+		else {
+			session.notice(t("status:trial.noLink", { text }));
 		}
 	}
 

@@ -1,8 +1,7 @@
-import { t } from "@mud-client/locales";
 import { milliseconds, toMilliseconds } from "@mud-client/protocol/utils/Time";
+import { readSettings } from "@mud-client/scripting/settings/Settings";
 import type { PluginFailure } from "@mud-client/scripting/types/PluginFailure";
 import { enabledPlugin, unsavedClient } from "../client/Unsaved";
-import { unsavedProfile } from "../client/UnsavedProfile";
 import { SLICE } from "../clock/Scheduler";
 import { ScriptTime } from "../clock/ScriptTime";
 import { SimulatedClock } from "../clock/SimulatedClock";
@@ -11,6 +10,7 @@ import type { Clock } from "../types/Platform";
 import type { SessionEvent } from "../types/Session";
 import { RingBuffer } from "../utils/RingBuffer";
 import { parseFeed } from "./Feed";
+import { setScene } from "./Scene";
 import { Stage } from "./Stage";
 
 const MAX_KEPT_EVENTS = 5000;
@@ -38,16 +38,15 @@ export interface Trial {
 
 /** Runs a plugin against a feed on a simulated clock, saving nothing. Throws a `FeedError`, having run nothing, when the feed is invalid. */
 export async function runTrial({ name, source, feed, pace, cancelled, onEvent }: TrialOptions): Promise<Trial> {
-	const steps = parseFeed(feed);
+	const steps = parseFeed(feed, readSettings(source).settings);
 	const clock = new SimulatedClock(pace.now());
 	const stage = new Stage();
 	const scriptTime = new ScriptTime(pace, false);
 	const client = unsavedClient(clock, () => stage.openTransport(), { scriptTime });
 	const events = new RingBuffer<SessionEvent>(MAX_KEPT_EVENTS, Infinity, () => 0);
-	client.library.plugins.save(enabledPlugin({ id: "trial", name, source, priority: 0 }));
+	const profile = await setScene(client, enabledPlugin({ id: "trial", name, source, priority: 0 }), steps);
 
 	let stopListening = (): void => undefined;
-	const profile = unsavedProfile({ name: t("status:trial.name"), host: "localhost", port: 4000, encoding: "utf-8" });
 	const session = await client.openSession(profile, opening => {
 		stopListening = opening.events.on(event => {
 			events.push(event);

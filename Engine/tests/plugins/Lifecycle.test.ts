@@ -1,7 +1,7 @@
 import { describe, expect, it } from "vitest";
 import { SimulatedClock } from "../../src/clock/SimulatedClock";
 import { Library } from "../../src/storage/Library";
-import { aPlugin } from "../support/SampleRecords";
+import { aPlugin, aProfile } from "../support/SampleRecords";
 import { SqliteDatabase } from "../support/SqliteDatabase";
 import { connected, TestGame } from "../support/TestGame";
 
@@ -43,6 +43,39 @@ describe("a plugin that fails", () => {
 		expect(game.failures).toHaveLength(1);
 		await game.library.flush();
 		expect((await gameOn(database)).library.plugins.get(id)).toMatchObject({ enabled: false, lastError: { line: 1 } });
+	});
+});
+
+describe("a plugin that is saved with no session open", () => {
+	async function savedOn(source, fields = {}) {
+		const game = new TestGame();
+		game.library.profiles.saveAll([aProfile({ id: "bare" }), aProfile({ id: "played", characterName: null })]);
+		await game.client.saveVariable("played", "target", "rat");
+		game.client.plugins.save(aPlugin({ source, enabled: true, ...fields }));
+		const failedAtOnce = game.failures.length > 0;
+		await game.wait(0);
+		await game.wait(0);
+		const { variables } = await game.library.profileData("played");
+		return { failedAtOnce, ...game.library.plugins.get("plugin"), printed: game.client.plugins.console("plugin").get(), target: variables.get("target") };
+	}
+
+	it("stays on if it loads with one server's saved variables, and changes none", async () => {
+		const saved = await savedOn(`print("loading") print("Target: " .. getVar("target") .. getVar("$session").character) setVar("target", "cat")`);
+		expect(saved).toMatchObject({ enabled: true, lastError: null, printed: ["loading", "Target: ratPlayer"], target: "rat" });
+	});
+
+	it("stays on if it loads with one server's settings", async () => {
+		const source = `-- setting: key text ""\nassert(getVar("$settings").key ~= "")`;
+		expect(await savedOn(source, { settings: { played: { key: "x" } } })).toMatchObject({ enabled: true });
+	});
+
+	it("is switched off if it fails on each of its servers", async () => {
+		expect(await savedOn(`print(#getVar("target"))`, { profileIds: ["bare"] })).toMatchObject({ enabled: false, lastError: { line: 1 } });
+		expect(await savedOn(`print(#getVar("target"))\nerror("x")`, { profileIds: ["played"] })).toMatchObject({ enabled: false, lastError: { line: 2 } });
+	});
+
+	it("is switched off at once by an error that no variable could mend", async () => {
+		expect(await savedOn(`error("x")`)).toMatchObject({ failedAtOnce: true, enabled: false, lastError: { message: "x" } });
 	});
 });
 

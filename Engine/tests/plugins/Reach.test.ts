@@ -96,6 +96,13 @@ describe("reports", () => {
 		expect(printed()).toEqual(["1\tGate"]);
 	});
 
+	it("may come with every line of a flood", async () => {
+		const { game, player } = await running(`onLine("^(%d+)hp", function(_, line) setVar("$vitals", {hp = line.captures[1]}) end)`);
+		player.receive("7hp\r\n".repeat(3000));
+		await game.wait(0);
+		expect([game.failures, player.eventsOf("report").length]).toEqual([[], 3000]);
+	});
+
 	it("of rooms build a map that can be read and walked", async () => {
 		const { player, printed } = await running(`${CORRIDOR}
 			local hall = map:room(2)
@@ -157,6 +164,16 @@ describe("echo", () => {
 		const [first, second] = player.session.output.get().filter(line => line.origin === "plugin");
 		expect(first.content.spans()).toMatchObject([{ text: "Go ", bold: true, link: null }, { text: "north", bold: true, fg: "#ff0000", link: { command: "n" } }]);
 		expect(second.content.text()).toBe("7");
+	});
+
+	it("has links that a plugin can answer itself, and that are never sent as a password", async () => {
+		const { game, player, printed } = await running(`onLine({pattern = "^mine", source = "input", gag = true}, function(text) print(text) end)`);
+		player.session.sendLink("mine 1;look");
+		await game.wait(0);
+		player.receive(WILL_ECHO, "Password: ");
+		player.session.sendLink("north");
+		await game.wait(1);
+		expect([printed(), player.commands, player.session.history.get()]).toEqual([["mine 1"], ["look"], []]);
 	});
 
 	it("takes a line's own spans", async () => {

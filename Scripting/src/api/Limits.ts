@@ -1,9 +1,7 @@
 /** The bounds on what single calls may ask of the client. */
 export const CALL_LIMITS = {
 	eventBytes: 64 * 1024,
-
-	/** Events, vitals and rooms that one script has reported, and that handlers have yet to get. */
-	waitingReports: 1_000,
+	reportBurst: 1_000,
 	exits: 100,
 	inputCharacters: 4_096,
 	spans: 200,

@@ -4,7 +4,6 @@ import type { Arguments } from "../arguments/Arguments";
 import { aRoomReport, aVitalsReport } from "../arguments/GameReports";
 import { STEP_COSTS, stepsToCopy } from "../plugin/Costs";
 import type { Runtime } from "../plugin/Runtime";
-import { LimitError } from "../sandbox/Errors";
 import { CALL_LIMITS } from "./Limits";
 
 export const EVENT_PREFIX = "$event";
@@ -17,12 +16,9 @@ export function chargeSends<Result>({ script }: Runtime, act: () => Result): Res
 	return result;
 }
 
-/** Each report runs handlers, which may report again. Its cost makes such a loop pass the limit on sustained work. */
-function chargeReport({ script, sandbox }: Runtime): void {
+export function chargeReport({ script, sandbox }: Runtime): void {
 	sandbox.spend(STEP_COSTS.report);
-	if (script.host.waitingReports() >= CALL_LIMITS.waitingReports) {
-		throw new LimitError(`report limit passed: more than ${CALL_LIMITS.waitingReports} events, vitals and rooms are waiting for their handlers`);
-	}
+	script.reports.use(1);
 }
 
 export function reportVitals(args: Arguments, runtime: Runtime): void {

@@ -9,12 +9,12 @@ import { copyingVariable } from "../sandbox/values/ToJson";
 import type { Work } from "../sandbox/vm/Resumable";
 import type { Call } from "./Call";
 import { CLIENT_PREFIX } from "./ClientValues";
-import { reportRoom, reportVitals } from "./Reports";
+import { chargeReport, reportRoom, reportVitals } from "./Reports";
 
-const fillInput: Call = (args, { script, sandbox }) => {
+const fillInput: Call = (args, runtime) => {
 	const text = args.optional(2, aCommand) ?? "";
-	sandbox.spend(STEP_COSTS.report);
-	script.host.fillInput(text);
+	chargeReport(runtime);
+	runtime.script.host.fillInput(text);
 };
 
 /** What `setVar` can tell the client itself. */

@@ -1,3 +1,4 @@
+import { toMilliseconds } from "@mud-client/protocol/utils/Time";
 import { aBoolean } from "../arguments/Checks";
 import { HandlerRegistration } from "../plugin/HandlerRegistration";
 import type { Job } from "../plugin/JobQueue";
@@ -16,6 +17,7 @@ export const timer: Call = (args, runtime) => {
 
 	const registration = new HandlerRegistration(runtime, "timers", handler);
 	let isQueued = false;
+	let ticks = 0;
 	const job: Job = {
 		script: registration.script,
 		work() {
@@ -25,9 +27,13 @@ export const timer: Call = (args, runtime) => {
 			}
 			registration.fire([], !repeating, TICKED);
 		},
-		describe: () => ({ kind: "timer", seconds: interval })
+
+		// The time up to this tick, so that a replay reaches it.
+		describe: () => ({ kind: "timer", seconds: Math.round(toMilliseconds(interval) * ticks) / 1000 })
 	};
 	registration.onCancel(job.script.host.startTimer(interval, repeating, () => {
+		ticks++;
+
 		// A busy plugin's ticks don't pile up.
 		if (!isQueued) {
 			isQueued = true;

@@ -5,6 +5,7 @@ import type { LuaTable } from "../sandbox/values/LuaTable";
 import type { PluginHost } from "../types/PluginHost";
 import type { WidgetModel } from "../widgets/WidgetModel";
 import { BriefWork } from "./BriefWork";
+import { ReportRate } from "./ReportRate";
 import { SendRate } from "./SendRate";
 import { SustainedWork } from "./SustainedWork";
 
@@ -26,6 +27,8 @@ export class Script {
 
 	readonly sends: SendRate;
 
+	readonly reports: ReportRate;
+
 	readonly widgets = new Map<string, { readonly model: WidgetModel; readonly handle: LuaTable }>();
 
 	ended = false;
@@ -38,6 +41,7 @@ export class Script {
 		this.sustainedWork = new SustainedWork(host);
 		this.briefWork = new BriefWork(this.sustainedWork);
 		this.sends = new SendRate(host);
+		this.reports = new ReportRate(host);
 	}
 
 	beginEvent(): void {

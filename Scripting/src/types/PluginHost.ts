@@ -130,9 +130,6 @@ export interface PluginHost {
 	reportRoom(room: RoomReport): void;
 	reportEvent(message: GameMessage): void;
 
-	/** How many of this script's reports have yet to reach their handlers. */
-	waitingReports(): number;
-
 	fillInput(text: string): void;
 	notify(text: string): void;
 	echo(line: StyledText): void;

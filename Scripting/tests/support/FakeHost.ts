@@ -175,10 +175,6 @@ export class FakeHost implements PluginHost {
 		this.reports.push(message);
 	}
 
-	waitingReports() {
-		return 0;
-	}
-
 	fillInput(text: string) {
 		this.input = text;
 	}

@@ -12,7 +12,7 @@ import { useScrollAxis } from "@/hooks/UseScrollAxis";
 import { TrialResultView } from "./TrialResultView";
 import type { TrialControls } from "./UseTrial";
 
-const FEED_STEPS = ["gmcp", "input", "wait", "prompt", "tap", "hold", "swipe", "disconnect", "connect"] as const;
+const FEED_STEPS = ["gmcp", "input", "wait", "prompt", "tap", "hold", "swipe", "link", "event", "setting", "var", "map", "character", "disconnect", "connect"] as const;
 const RESULT_PREVIEW = 200;
 
 /** A feed holds JSON, which a phone's curly quotes would break. Pasted game text keeps its own. */
