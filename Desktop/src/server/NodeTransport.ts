@@ -1,9 +1,7 @@
 import { connect, type Socket } from "node:net";
 import { refusalError } from "@mud-client/engine/connection/Certificates";
+import { MAX_UNSENT_BYTES } from "@mud-client/engine/connection/TransportLimits";
 import type { MudTransport, TlsOptions } from "@mud-client/engine/types/Platform";
-
-/** A game that leaves this much unread has stopped listening, and more would only fill memory. */
-const MAX_UNSENT_BYTES = 16 * 1024 * 1024;
 
 /** When a host has several addresses and all of them fail, Node's error has a code and no message. */
 function withMessage(error: NodeJS.ErrnoException): Error {

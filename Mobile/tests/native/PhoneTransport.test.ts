@@ -1,5 +1,6 @@
 import { describe, expect, test } from "@jest/globals";
 import { Buffer } from "buffer";
+import { MAX_UNSENT_BYTES } from "@mud-client/engine/connection/TransportLimits";
 import { PhoneTransport } from "@/platform/phone/PhoneTransport";
 import { sockets } from "./support/FakeTcpModule";
 
@@ -40,6 +41,16 @@ describe("the phone's transport", () => {
 		transport.close();
 		transport.write(Uint8Array.of(2));
 		expect(socket.written).toEqual([]);
+	});
+
+	test.each([[true, []], [false, ["closed: ENOBUFS"]]])("gives up on a game only if it has stopped reading (reading: %p)", async (reading, closes) => {
+		const { transport, heard, socket } = await open();
+		socket.reading = reading;
+		transport.write(new Uint8Array(MAX_UNSENT_BYTES + 1));
+		await settle();
+		transport.write(Uint8Array.of(1));
+		await settle();
+		expect([heard, socket.state]).toEqual([closes, reading ? "open" : "closed"]);
 	});
 
 	test("rejects a refusal, and reports no close for it", async () => {

@@ -1,4 +1,5 @@
 import TcpSocket from "react-native-tcp-socket";
+import { MAX_UNSENT_BYTES } from "@mud-client/engine/connection/TransportLimits";
 import type { MudTransport, TlsOptions } from "@mud-client/engine/types/Platform";
 import { TransportListeners } from "../TransportListeners";
 import { Base64Packet } from "./Base64Packet";
@@ -11,6 +12,8 @@ export class PhoneTransport extends TransportListeners implements MudTransport {
 	private socket: TcpSocket.Socket | null = null;
 
 	private state: "opening" | "open" | "ending" | "closed" = "opening";
+
+	private unsentBytes = 0;
 
 	connect(host: string, port: number, tls?: TlsOptions): Promise<void> {
 		return new Promise((resolve, reject) => {
@@ -41,9 +44,19 @@ export class PhoneTransport extends TransportListeners implements MudTransport {
 	}
 
 	write(bytes: Uint8Array): void {
-		if (this.state === "open") {
-			this.socket?.write(bytes);
+		const { socket } = this;
+		if (this.state !== "open" || !socket) {
+			return;
 		}
+		if (this.unsentBytes > MAX_UNSENT_BYTES) {
+			socket.destroy();
+			this.finish(socket, new Error("ENOBUFS"));
+			return;
+		}
+		this.unsentBytes += bytes.length;
+		socket.write(bytes, undefined, () => {
+			this.unsentBytes -= bytes.length;
+		});
 	}
 
 	pause(): void {

@@ -9,6 +9,9 @@ export class FakeSocket {
 
 	noDelay = false;
 
+	/** A game that has stopped reading leaves every write unfinished. */
+	reading = true;
+
 	readonly written: Buffer[] = [];
 
 	constructor(readonly id: number, readonly host: string, readonly port: number, readonly options: object) {}
@@ -48,6 +51,13 @@ export class FakeSocket {
 		}
 	}
 
+	write(base64: string, msgId: number) {
+		this.written.push(Buffer.from(base64, "base64"));
+		if (this.reading) {
+			queueMicrotask(() => this.emit("written", { msgId }));
+		}
+	}
+
 	received() {
 		return Buffer.concat(this.written);
 	}
@@ -74,7 +84,7 @@ function call(id: number, action: (socket: FakeSocket) => unknown) {
 /** Stands in for react-native-tcp-socket's Java and Objective-C. */
 export const fakeTcpModule = {
 	connect: (id: number, host: string, port: number, options: object) => void sockets.push(new FakeSocket(id, host, port, options)),
-	write: (id: number, base64: string) => call(id, socket => socket.written.push(Buffer.from(base64, "base64"))),
+	write: (id: number, base64: string, msgId: number) => call(id, socket => socket.write(base64, msgId)),
 	setNoDelay: (id: number, noDelay: boolean) => call(id, socket => Object.assign(socket, { noDelay })),
 	pause: (id: number) => call(id, socket => Object.assign(socket, { paused: true })),
 	resume: (id: number) => call(id, socket => Object.assign(socket, { paused: false })),
