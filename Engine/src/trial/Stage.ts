@@ -36,8 +36,12 @@ export class Stage {
 		this.transport?.deliver(commandFrame(COMMAND.WILL, OPTION.GMCP));
 	}
 
+	/** Content is read as a screen would read it, since that is when the console learns what was left out. */
 	layOutWidgets(session: Session): void {
-		session.widgets.get().forEach(({ widget }) => widget.resize(unmeasuredSize(widget)));
+		session.widgets.get().forEach(({ widget }) => {
+			widget.resize(unmeasuredSize(widget));
+			widget.content();
+		});
 	}
 
 	async perform(step: FeedStep, session: Session): Promise<void> {

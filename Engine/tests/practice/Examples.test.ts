@@ -2,7 +2,8 @@ import { describe, expect, it } from "vitest";
 import { EXAMPLE_PLUGINS } from "@mud-client/scripting/reference/ExamplePlugins";
 import type { Widget } from "@mud-client/scripting/types/Widget";
 import { hitTest } from "@mud-client/scripting/widgets/HitTest";
-import { toPlainHtml } from "@mud-client/scripting/widgets/PlainHtml";
+import { start } from "@mud-client/scripting/tests/support/FakeHost";
+import { toPlainHtml } from "@mud-client/scripting/html/plain/PlainHtml";
 import { practise } from "../support/Practice";
 import { TestGame } from "../support/TestGame";
 
@@ -15,7 +16,7 @@ function readOut(widget: Widget) {
 	if (content.kind === "text") {
 		return content.lines.map(line => line.content.text()).join("\n");
 	}
-	return content.kind === "html" ? toPlainHtml(content.html).text : content.label;
+	return content.kind === "html" ? toPlainHtml(content.html).map(line => line.join("")).join("\n") : content.label;
 }
 
 function tapAt(widget: Widget, x: number, y: number) {
@@ -48,6 +49,12 @@ describe("the bundled examples", () => {
 		tapAt(widget("tabs"), 300, 20);
 		await type("say three", "gossip four");
 		expect(readOut(widget("chat"))).toBe("[gossip] Adventurer: two\n[gossip] Adventurer: four");
+	});
+
+	it("Tabbed chat gives each channel a tab, drops the quietest for a seventh, and cuts names between characters", () => {
+		const host = start(EXAMPLE_PLUGINS.find(example => example.name === "Tabbed chat")!.source);
+		["a", "b", "c", "d", "e", "f", "a", "переговоры"].forEach(channel => host.message("$chat", { channel, text: "hi", ansi: "hi" }));
+		expect(host.content("tabs").shapes.flatMap(shape => shape.text ?? [])).toEqual(["all", "a", "c", "d", "e", "f", "перего"]);
 	});
 
 	it("the Character sheet shows the character, and its actions work", async () => {

@@ -7,6 +7,7 @@ import { Library } from "@mud-client/engine/storage/Library";
 import { StorageError } from "@mud-client/engine/storage/StorageError";
 import { settleSettingDrafts } from "@/features/settings/SettingDrafts";
 import { setDatabaseAside } from "@/platform/DatabaseFile";
+import { guardDrawing } from "@/features/widgets/DrawingGuard";
 import { openDevice } from "@/platform/Device";
 import { asDatabase, openSqlite } from "@/platform/Sqlite";
 import { StartError } from "@/platform/StartError";
@@ -144,6 +145,7 @@ export class Lifecycle {
 		device.safeguard?.(library, sqlite);
 		reportLastRun(library);
 		void reviewRules(library, device.clock);
+		await guardDrawing(client);
 		followForeground(client);
 		keepScreenAwake(client);
 		return client;

@@ -1,5 +1,5 @@
 import { expect, it } from "vitest";
-import { playWithPlugins, widgetOf } from "./support/Widgets";
+import { dragBy, playWithPlugins, widgetOf } from "./support/Widgets";
 
 const LOG = `
 local w = widget{ id = "log", kind = "text", title = "Log", dock = "DOCK", height = 100, onResize = function(width, height) send(width .. "x" .. height) end }
@@ -9,13 +9,7 @@ end)`;
 
 const sizeOf = async (app, id) => await widgetOf(app, id).boundingBox();
 
-async function drag(app, dock, dx, dy) {
-	const { x, y, width, height } = await app.page.getByRole("slider", { name: `Resize ${dock} dock` }).boundingBox();
-	await app.page.mouse.move(x + width / 2, y + height / 2);
-	await app.page.mouse.down();
-	await app.page.mouse.move(x + width / 2 + dx, y + height / 2 + dy, { steps: 8 });
-	await app.page.mouse.up();
-}
+const drag = (app, dock, dx, dy) => dragBy(app, app.page.getByRole("slider", { name: `Resize ${dock} dock` }), dx, dy);
 
 it.each([["top", 0, 80, "height"], ["bottom", 0, -80, "height"], ["side", -30, 0, "width"]])("resizes the %s dock by dragging, and remembers it", async (dock, dx, dy, side) => {
 	const { app, game } = await playWithPlugins([LOG.replace("DOCK", dock)]);
@@ -70,4 +64,30 @@ it("keeps the output readable and the input in reach under 24 widgets at 320 poi
 	await app.page.setViewportSize({ width: 320, height: 310 });
 	await expect.poll(async () => (await app.field("Command").boundingBox()).y).toBeLessThan(310 - 44);
 	await expect.poll(async () => (await boxOf("dock-centre")).height - Math.min(96, (await boxOf("docks")).height)).toBeGreaterThanOrEqual(0);
+});
+
+it("leads to every widget that is out of sight, and opens over the output where there is no room", async () => {
+	const { app } = await playWithPlugins([`for n = 1, 4 do widget{ id = "w" .. n, kind = "canvas", height = 150 } end`]);
+	const inSight = async id => {
+		const [widget, bar] = [await sizeOf(app, id), await app.button("Collapse top dock").boundingBox()];
+		return widget.y + widget.height / 2 < bar.y;
+	};
+	await app.page.getByRole("button", { name: /^\d more$/ }).click();
+	await expect.poll(() => inSight("w4")).toBe(true);
+
+	await app.page.setViewportSize({ width: 568, height: 260 });
+	const barTop = async () => (await app.button("Collapse top dock").boundingBox()).y;
+	const outputTop = async () => (await app.page.getByTestId("dock-centre").boundingBox()).y;
+	await expect.poll(barTop).toBeLessThan(120);
+	await app.button("3 more").click();
+	await expect.poll(async () => await barTop() - await outputTop()).toBeGreaterThan(48);
+	await app.button("Collapse top dock").click();
+	await expect.poll(async () => await barTop() - await outputTop()).toBeLessThan(0);
+});
+
+it("shows a failure's toast below the top dock", async () => {
+	const { app, game } = await playWithPlugins([LOG.replace("DOCK", "top"), `onLine("^boom", function() error("x") end)`]);
+	const dock = await sizeOf(app, "log");
+	game.send("boom\r\n");
+	expect((await app.page.getByRole("alert").boundingBox()).y).toBeGreaterThan(dock.y + dock.height);
 });

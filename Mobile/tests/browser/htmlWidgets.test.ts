@@ -34,6 +34,15 @@ it("updates in place, keeping the scroll position, open sections and a click in 
 	expect(await page.locator("html").evaluate(root => [root.scrollTop, root.querySelector("details").open])).toEqual([300, true]);
 });
 
+it("leaves typing to the command field after a click in the page", async () => {
+	const { app, game } = await playWithPlugins([SHEET]);
+	await pageOf(app, "sheet").getByRole("link", { name: "Heal" }).click();
+	await app.page.keyboard.type("look\n");
+	await pageOf(app, "sheet").getByText("Health").click();
+	await app.page.keyboard.type("north\n");
+	await expect.poll(() => game.commands()).toEqual(["cast heal", "look", "north"]);
+});
+
 it("opens no connection, whichever way a page asks for one", async () => {
 	const listener = await startGame();
 	const url = `http://127.0.0.1:${listener.port}/x`;
@@ -76,7 +85,7 @@ it("shows plain text, buttons and a banner when the setting asks for it", async 
 	});
 	await app.connect("Cellar");
 	await app.text(/Health 12/).waitFor();
-	await app.text(/Restricted security mode is on/).waitFor();
+	await app.text(/“HTML widgets as plain text” is on in Settings/).waitFor();
 	expect(await app.page.locator("iframe").count()).toBe(0);
 	await app.button("Heal").click();
 	await expect.poll(() => game.commands()).toEqual(["cast heal"]);

@@ -1,6 +1,8 @@
 import { afterEach, beforeAll, describe, expect, it, jest } from "@jest/globals";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Platform } from "react-native";
+import { State } from "react-native-gesture-handler";
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { aPlugin } from "@mud-client/engine/tests/support/SampleRecords";
 import { retryEngine } from "@/features/widgets/html/WebEngine";
 import { addProfile, connect, play, press } from "./support/Harness";
@@ -31,6 +33,7 @@ async function show(source) {
 	await layOut("docks", 390, 600);
 	await screen.findByTestId("widget-w");
 	await layOut("widget-w", 390, 40);
+	await waitFor(() => expect(screen.getByTestId("widget-w").children).not.toEqual([]));
 	return session;
 }
 
@@ -55,6 +58,17 @@ describe("a canvas", () => {
 		await act(async () => fireEvent.press(picture, { currentTarget, nativeEvent: { pageX: 50, pageY: 120 } }));
 		await act(async () => fireEvent(picture, "accessibilityAction", { nativeEvent: { actionName: "bar" } }));
 		expect(sent(socket)).toBe("bar\r\nbar\r\n");
+	});
+
+	it("takes a hold and a swipe", async () => {
+		const { socket } = await show(`
+			widget{ id = "w", kind = "canvas", onHold = function(tap) send("hold " .. tap.id) end, onSwipe = function(tap, way) send(way .. " " .. tap.id) end }
+				:draw({ { shape = "rect", id = "bar", w = 99, h = 40 } }, { label = "Pad" })`);
+		await screen.findByLabelText("Pad");
+		const start = { x: 9, y: 9, absoluteX: 9, absoluteY: 109 };
+		await act(async () => fireGestureHandler(getByGestureTestId("hold-w"), [start, start, start]));
+		await act(async () => fireGestureHandler(getByGestureTestId("swipe-w"), [{ ...start, state: State.BEGAN }, { absoluteX: 9, absoluteY: 50, state: State.END }]));
+		await waitFor(() => expect(sent(socket)).toBe("hold bar\r\nup bar\r\n"));
 	});
 
 	it("takes nothing else down when it can't be drawn", async () => {
@@ -114,11 +128,14 @@ describe("an HTML widget", () => {
 	});
 
 	it.each([
-		["onError", /missing or restricted/],
-		[Platform.OS === "ios" ? "onContentProcessDidTerminate" : "onRenderProcessGone", /stopped the web engine/]
-	])("falls back to text and buttons after %s, until the player tries again", async (event, reason) => {
+		["onError", 1, /missing or restricted/],
+		[Platform.OS === "ios" ? "onContentProcessDidTerminate" : "onRenderProcessGone", 2, /stopped the web engine/]
+	])("falls back to text and buttons after %s comes %i times, until the player tries again", async (event, times, reason) => {
 		const { socket } = await show(SHEET);
-		await emit(webViews()[0], event, { url: "about:blank" });
+		for (let count = 0; count < times; count++) {
+			expect(screen.queryByText(reason)).toBeNull();
+			await emit(webViews()[0], event, { url: "about:blank" });
+		}
 		expect(screen.getByText(reason)).toBeTruthy();
 		expect(screen.getByText(/^Health 1/)).toBeTruthy();
 		expect(webViews()).toHaveLength(0);

@@ -8,6 +8,7 @@ import type { Sandbox } from "../sandbox/Sandbox";
 import type { LuaValue } from "../sandbox/values/Values";
 import type { Shape } from "../types/Widget";
 import { shorten } from "../utils/Shorten";
+import { boundPicture } from "../widgets/PictureBounds";
 import type { Method } from "./Call";
 
 export const DRAW_OPTIONS = { label: aText };
@@ -49,6 +50,7 @@ function bytesOf(shape: Shape): number {
 export const draw: Method = (widget, args, { sandbox }) => {
 	const shapes = readShapes(args, sandbox);
 	const { label } = args.options(2, DRAW_OPTIONS);
-	const content = { kind: "canvas", shapes, label: label === undefined ? null : shorten(label) } as const;
-	widget.show(() => content, shapes.reduce((bytes, shape) => bytes + bytesOf(shape), 0));
+	const spoken = label === undefined ? null : shorten(label);
+	const bytes = shapes.reduce((sum, shape) => sum + bytesOf(shape), 0);
+	widget.show(() => ({ kind: "canvas", shapes: boundPicture(shapes, message => widget.notes.add(message)), label: spoken }), bytes);
 };

@@ -1,14 +1,18 @@
 import { Buffer } from "buffer";
 import type { Arguments } from "../arguments/Arguments";
 import { aTable, aText, quote } from "../arguments/Checks";
-import { sanitiseHtml } from "../html/Sanitiser";
+import { PAGE_CUT } from "../html/Notes";
+import { sanitisePage } from "../html/Sanitiser";
 import { fillTemplate } from "../html/Template";
+import { type HtmlTree, parseTree } from "../html/Tree";
 import { MEMORY_COSTS, STEP_COSTS, stepsToSanitise } from "../plugin/Costs";
 import { LimitError } from "../sandbox/Errors";
 import { LIMITS } from "../sandbox/Limits";
 import type { Sandbox } from "../sandbox/Sandbox";
 import type { LuaTable } from "../sandbox/values/LuaTable";
 import { typeName } from "../sandbox/values/Values";
+import type { WidgetContent } from "../types/Widget";
+import type { WidgetModel } from "../widgets/WidgetModel";
 import type { Method } from "./Call";
 
 const BEYOND_ASCII = /[^\x00-\x7f]/;
@@ -16,6 +20,8 @@ const LIST_INDEX = /^\d+$/;
 
 /** The page is kept as it was given and as it is shown. */
 const COPIES_KEPT = 2;
+
+const STEPS_PER_ELEMENT = 20;
 
 function tooLarge(): LimitError {
 	return new LimitError(`HTML limit passed: more than ${LIMITS.htmlBytes / 1024} KiB of HTML in a widget`);
@@ -44,6 +50,12 @@ function fill(template: string, values: LuaTable, args: Arguments, sandbox: Sand
 	});
 }
 
+function contentOf(tree: HtmlTree, widget: WidgetModel): WidgetContent {
+	const { html, cost } = sanitisePage(tree, message => widget.notes.add(message, message === PAGE_CUT));
+	widget.cost = cost;
+	return { kind: "html", html };
+}
+
 export const setHtml: Method = (widget, args, { sandbox }) => {
 	const template = args.required(1, aText);
 	const values = args.optional(2, aTable);
@@ -51,7 +63,10 @@ export const setHtml: Method = (widget, args, { sandbox }) => {
 	checkSize(html);
 	sandbox.spend(stepsToSanitise(html));
 	if (html !== widget.htmlSource) {
+		// Parsing finds the errors, so it is done now. The rest is done only for the pages that are shown.
+		const tree = parseTree(html);
+		sandbox.spend(tree.elementCount * STEPS_PER_ELEMENT);
 		widget.htmlSource = html;
-		widget.show(() => ({ kind: "html", html: sanitiseHtml(html) }), html.length * MEMORY_COSTS.character * COPIES_KEPT);
+		widget.show(() => contentOf(tree, widget), html.length * MEMORY_COSTS.character * COPIES_KEPT);
 	}
 };

@@ -12,8 +12,7 @@ const TAGS_BY_ATTRIBUTES: readonly (readonly [tags: string, attributes: readonly
 	["a", ["href"]],
 	["details", ["open"]],
 	["font", ["color", "size", "face"]],
-	["img", ["src", "alt", "width", "height"]],
-	["style", ["media"]]
+	["img", ["src", "alt", "width", "height"]]
 ];
 
 /** The elements that a widget may hold, each with its attributes. */
@@ -23,5 +22,13 @@ export const ALLOWED_TAGS: ReadonlyMap<string, string[]> = new Map(
 
 /** Elements whose content is not text for a reader. Any other unknown element is dropped, and its content stays. */
 export const TAGS_DROPPED_WHOLE: ReadonlySet<string> = new Set(["script", "template", "title", "iframe", "noembed", "noframes", "svg", "math", "select"]);
+
+/** A whole document's frame, which is dropped without a note. */
+export const DOCUMENT_TAGS: ReadonlySet<string> = new Set(["html", "head", "body", "meta", "title"]);
+
+export const BLOCK_TAGS: ReadonlySet<string> = new Set([
+	"address", "article", "aside", "blockquote", "caption", "center", "dd", "details", "div", "dl", "dt", "fieldset", "figcaption", "figure",
+	"footer", "h1", "h2", "h3", "h4", "h5", "h6", "header", "hr", "legend", "li", "main", "nav", "ol", "p", "pre", "section", "summary", "table", "ul"
+]);
 
 export const VOID_TAGS: ReadonlySet<string> = new Set(["br", "col", "hr", "img", "wbr"]);

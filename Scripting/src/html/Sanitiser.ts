@@ -1,81 +1,49 @@
-import { Parser } from "htmlparser2";
-import { FilterXSS } from "xss";
-import { actionOf } from "./Actions";
-import { ALLOWED_TAGS, TAGS_DROPPED_WHOLE, VOID_TAGS } from "./AllowList";
-import { sanitiseCss } from "./Css";
+import { milliseconds, type Milliseconds } from "@mud-client/protocol/utils/Time";
+import { VOID_TAGS } from "./AllowList";
+import { writeDeclarations, writeRules } from "./css/PageStyles";
+import type { Effect } from "./css/Traits";
 import { escapeQuotedAttribute, escapeText } from "./Escape";
+import type { Note } from "./Notes";
+import { PageBuilder, type PageElement } from "./PageBuilder";
+import type { HtmlTree } from "./Tree";
 
-const EMBEDDED_IMAGE = /^data:image\//i;
+/** Shows the player that a page goes on. */
+const CUT_MARK = "<div>…</div>";
 
-function openingTag(tag: string, attributes: Readonly<Record<string, string>>, allowed: readonly string[]): string {
-	let html = `<${tag}`;
-	for (const name in attributes) {
-		if (allowed.includes(name)) {
-			const value = attributes[name]!.trim();
-			html += ` ${name}="${escapeQuotedAttribute(name === "style" ? sanitiseCss(value) : value)}"`;
+export interface SanitisedPage {
+	readonly html: string;
+
+	/** About how long a browser needs for it. */
+	readonly cost: Milliseconds;
+}
+
+function writeNodes(nodes: readonly (PageElement | string)[], dropped: ReadonlySet<Effect>, parts: string[]): void {
+	for (let index = 0; index < nodes.length; index++) {
+		const node = nodes[index]!;
+		if (typeof node === "string") {
+			parts.push(escapeText(node));
+			continue;
+		}
+		let opening = `<${node.tag}`;
+		for (const name in node.attributes) {
+			opening += name === "align" && dropped.has("floats") ? "" : ` ${name}="${escapeQuotedAttribute(node.attributes[name]!)}"`;
+		}
+		const style = node.declarations.length > 0 ? writeDeclarations(node.declarations, dropped) : "";
+		parts.push(style ? `${opening} style="${escapeQuotedAttribute(style)}">` : `${opening}>`);
+		if (!VOID_TAGS.has(node.tag)) {
+			writeNodes(node.children, dropped, parts);
+			parts.push(`</${node.tag}>`);
 		}
 	}
-	return `${html}>`;
 }
 
 /**
- * Rewrites any input as balanced markup with short tags, one spelling for each character, and clean CSS.
- * The filter needs that: it doesn't look into style sheets, and its time is quadratic in a tag's attributes.
+ * Writes a page anew from what is known to be safe and bounded: formatting, most CSS, small `data:` images and `action:` links.
+ * The result runs no script, navigates nowhere, makes no request, and is quick to show.
  */
-function normalise(html: string): string {
-	const parts: string[] = [];
-	let droppedDepth = 0;
-	let styleSheet: string | null = null;
-	new Parser({
-		onopentag(tag, attributes) {
-			const allowed = ALLOWED_TAGS.get(tag);
-			if (droppedDepth > 0 || TAGS_DROPPED_WHOLE.has(tag)) {
-				droppedDepth++;
-			}
-			else if (allowed && styleSheet === null) {
-				parts.push(openingTag(tag, attributes, allowed));
-				styleSheet = tag === "style" ? "" : null;
-			}
-		},
-		ontext(text) {
-			if (styleSheet !== null) {
-				styleSheet += text;
-			}
-			else if (droppedDepth === 0) {
-				parts.push(escapeText(text));
-			}
-		},
-		onclosetag(tag) {
-			if (droppedDepth > 0) {
-				droppedDepth--;
-			}
-			else if (styleSheet !== null) {
-				parts.push(sanitiseCss(styleSheet), "</style>");
-				styleSheet = null;
-			}
-			else if (ALLOWED_TAGS.has(tag) && !VOID_TAGS.has(tag)) {
-				parts.push(`</${tag}>`);
-			}
-		}
-	}).end(html);
-	return parts.join("");
-}
-
-const filter = new FilterXSS({
-	whiteList: Object.fromEntries(ALLOWED_TAGS),
-	stripIgnoreTag: true,
-	css: false,
-	onTagAttr(_tag, name, value) {
-		const leavesTheWidget = (name === "href" && actionOf(value) === null) || (name === "src" && !EMBEDDED_IMAGE.test(value));
-		return leavesTheWidget ? "" : undefined;
-	},
-	safeAttrValue: (_tag, _name, value) => value.replace(/"/g, "&quot;"),
-
-	// A style sheet needs its child combinators, and a ">" alone starts nothing.
-	escapeHtml: text => text.replace(/</g, "&lt;")
-});
-
-/** Keeps formatting, CSS, `data:` images and `action:` links. The result runs no script, navigates nowhere and makes no request. */
-export function sanitiseHtml(html: string): string {
-	return filter.process(normalise(html));
+export function sanitisePage(tree: HtmlTree, note: Note): SanitisedPage {
+	const { rules, body, droppedEffects, whole, cost } = new PageBuilder(tree, note).build();
+	const parts = rules.length > 0 ? [`<style>${writeRules(rules, droppedEffects)}</style>`] : [];
+	writeNodes(body, droppedEffects, parts);
+	return { html: parts.join("") + (whole ? "" : CUT_MARK), cost: milliseconds(cost / 1000) };
 }

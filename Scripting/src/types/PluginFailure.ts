@@ -13,7 +13,7 @@ export type FailureEvent
 		| { readonly kind: "message"; readonly name: string; readonly body: string | null }
 		| { readonly kind: "timer"; readonly seconds: number }
 		| WidgetGesture
-		| { readonly kind: "resize"; readonly widgetId: string };
+		| { readonly kind: "resize" | "draw"; readonly widgetId: string };
 
 export interface PluginFailure {
 	/** The bare message: `x` for `error("x")`. */

@@ -1,4 +1,5 @@
 import type { StyledText } from "@mud-client/protocol/ansi/StyledText";
+import type { Milliseconds } from "@mud-client/protocol/utils/Time";
 
 export const WIDGET_KINDS = ["canvas", "html", "text"] as const;
 export const DOCKS = ["top", "side", "bottom", "overlay"] as const;
@@ -84,6 +85,9 @@ export interface Widget {
 	readonly tappable: boolean;
 	readonly holdable: boolean;
 	readonly swipeable: boolean;
+
+	/** About how long a browser takes to lay out the last content that was read. It is 0 for all but a page. */
+	readonly cost: Milliseconds;
 
 	/** What to show now. It is the same object until the content changes, and its HTML is sanitised. */
 	content(): WidgetContent;

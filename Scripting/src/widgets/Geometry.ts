@@ -4,6 +4,7 @@ import { toHexWithAlpha } from "../utils/Colour";
 const DEFAULT_COLOUR = "#e6e6e6";
 const DEFAULT_TEXT_SIZE = 14;
 const DEFAULT_STROKE_WIDTH = 1;
+const MAX_DETAILED_STROKE = 64;
 
 export const FULL_TURN = 360;
 
@@ -84,10 +85,15 @@ function resolveColours({ shape, fill, stroke }: Shape): Pick<Paint, "fill" | "s
 	}
 }
 
+/** Each letter's and each segment's outline is painted by itself, and wide ones would each cover the canvas. */
+function widestStroke({ shape }: Shape): number {
+	return shape === "text" || shape === "path" ? MAX_DETAILED_STROKE : Infinity;
+}
+
 /** Percentages are of the width along x, of the height along y, and of the shorter side for radii, strokes and text sizes. */
 export function resolveShape(shape: Shape, size: WidgetSize): ResolvedShape {
 	return Object.assign(resolveOutline(shape, size), resolveColours(shape), {
-		strokeWidth: Math.max(0, points(shape.strokeWidth ?? DEFAULT_STROKE_WIDTH, Math.min(size.width, size.height))),
+		strokeWidth: Math.min(widestStroke(shape), Math.max(0, points(shape.strokeWidth ?? DEFAULT_STROKE_WIDTH, Math.min(size.width, size.height)))),
 		opacity: Math.min(1, Math.max(0, shape.opacity ?? 1)),
 		id: shape.id ?? null
 	});

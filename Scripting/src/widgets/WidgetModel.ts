@@ -1,4 +1,5 @@
 import type { Cancel } from "@mud-client/protocol/types/Cancel";
+import { milliseconds } from "@mud-client/protocol/utils/Time";
 import { STEP_COSTS } from "../plugin/Costs";
 import { Registration } from "../plugin/Registration";
 import type { Runtime } from "../plugin/Runtime";
@@ -7,6 +8,7 @@ import type { LuaInput } from "../sandbox/values/Values";
 import type { WidgetGesture } from "../types/PluginFailure";
 import type { Dock, SwipeDirection, Tap, Widget, WidgetContent, WidgetKind, WidgetSize } from "../types/Widget";
 import { TextLog } from "./TextLog";
+import { WidgetNotes } from "./WidgetNotes";
 
 const DEFAULT_DOCK_WIDTH = 360;
 const DEFAULT_OVERLAY_WIDTH = 160;
@@ -43,6 +45,10 @@ export class WidgetModel implements Widget {
 
 	readonly log: TextLog;
 
+	readonly notes: WidgetNotes;
+
+	cost = milliseconds(0);
+
 	title: string;
 
 	dock: Dock = "top";
@@ -74,6 +80,7 @@ export class WidgetModel implements Widget {
 		this.resizeDepth = runtime.resizeDepth;
 		this.log = new TextLog(runtime.sandbox);
 		this.registration = new Registration(runtime, "widgets");
+		this.notes = new WidgetNotes(id, text => this.registration.script.host.print(text));
 		this.registration.onCancel(() => this.discard());
 	}
 

@@ -7,7 +7,7 @@ import { MESSAGE_OPTIONS } from "../../src/api/Send";
 import { WIDGET_OPTIONS } from "../../src/api/Widget";
 import { SHAPE_KINDS } from "../../src/arguments/Shapes";
 import { hitTest } from "../../src/widgets/HitTest";
-import { toPlainHtml } from "../../src/widgets/PlainHtml";
+import { toPlainHtml } from "../../src/html/plain/PlainHtml";
 import { start } from "../support/FakeHost";
 
 const SETUP = `

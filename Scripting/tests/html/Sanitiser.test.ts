@@ -1,16 +1,20 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
-import { sanitiseHtml } from "../../src/html/Sanitiser";
+import { pngAddress } from "../support/CostlyPages";
+import { sanitise } from "../support/SanitiserWork";
 
 const URL = "//leak.invalid/x";
+const ICON = pngAddress(16, 16);
+
+const sanitiseHtml = (html: string) => sanitise(html).html;
 
 describe("sanitiseHtml", () => {
 	it.each([
 		`<h1 class="a" id="b">Title</h1><p style="color: red; margin: 0 auto">a &lt; b &amp; "c" <b>d</b><br></p>`,
 		`<style>@media (min-width: 9px) { ul > li:not(.a)::after { content: "\\2605 "; background: linear-gradient(red, rgba(0, 0, 0, .5)) } }</style>`,
 		`<table border="1"><tbody><tr><td colspan="2">a</td></tr></tbody></table><progress value="1" max="2"></progress>`,
-		`<a href="action:cast heal"><img src="data:image/png;base64,AA==" alt="Heal"></a>`,
-		`<style>p { background: url("data:image/png;base64,AA==") }</style>`
+		`<a href="action:cast heal"><img src="${ICON}" alt="Heal"></a>`,
+		`<style>p { background: url("${ICON}") }</style>`
 	])("keeps %s", html => {
 		expect(sanitiseHtml(html)).toBe(html);
 	});
@@ -44,7 +48,7 @@ describe("sanitiseHtml", () => {
 		];
 		fc.assert(fc.property(fc.array(fc.constantFrom(...fragments), { maxLength: 25, size: "max" }), parts => {
 			const html = sanitiseHtml(parts.join(""));
-			const withoutTags = html.replace(/<\/?(?:p|a|u|img|table|style)(?: (?:style="[^"<>]*"|style|src="data:image\/[^"<>]*"|href="action:[^"<>]*"))*>/g, "");
+			const withoutTags = html.replace(/<\/?(?:p|a|u|img|table|div|span|style)(?: (?:style="[^"<>]*"|style|src="data:image\/[^"<>]*"|href="action:[^"<>]*"))*>/g, "");
 			expect(withoutTags).not.toContain("<");
 			for (const [, sheet, attribute] of html.matchAll(/<style>([^<]*)|<\w+(?: \w+="[^"]*")*? style="([^"]*)"/g)) {
 				const css = (sheet ?? attribute!.replaceAll("&quot;", "\"")).replace(/url\("data:image\/[^"'()\\@]*"\)/g, " ");
@@ -53,7 +57,7 @@ describe("sanitiseHtml", () => {
 		}), { seed: 7, numRuns: 2000 });
 	});
 
-	it.each(["<b>", "<a x ", "<a id=\"", "<table><td>", "<li><div>", "</p>", "<style>url(\"", "<p style='/*'>", "<!--"])("copes with a full page of %s", unit => {
+	it.each(["<b></b>", "<a x ", "<a id=\"", "<tr><td>", "<li>", "</p>", "<style>a{", "<style>/*", "<style>url( ", "<style>url(\"", "<p style='/*'>", "<!--"])("copes with a full page of %s", unit => {
 		const html = unit.repeat(256 * 1024 / unit.length);
 		expect(sanitiseHtml(html).length).toBeLessThan(3 * html.length);
 	});

@@ -1,5 +1,5 @@
 import { EXAMPLE_PLUGINS } from "../../src/reference/ExamplePlugins";
-import { toPlainHtml } from "../../src/widgets/PlainHtml";
+import { toPlainHtml } from "../../src/html/plain/PlainHtml";
 import { FakeHost } from "./FakeHost";
 
 /** Runs every bundled example on a few events, and returns what they show. It runs on Hermes too. */

@@ -1,74 +1,109 @@
-import { AlphaType, ColorType, Skia, type SkSurface } from "@shopify/react-native-skia";
+import type { Cancel } from "@mud-client/protocol/types/Cancel";
+import { milliseconds, type Milliseconds } from "@mud-client/protocol/utils/Time";
+import type { WidgetSize } from "@mud-client/scripting/types/Widget";
+import { Skia, type SkSurface } from "@shopify/react-native-skia";
 import { onNextFrame } from "@/utils/Frames";
+import { takeTurn } from "@/utils/Turns";
 import type { SurfaceProps } from "./SurfaceProps";
 
 type Paint = SurfaceProps["paint"];
 
 const TRANSPARENT = Float32Array.of(0, 0, 0, 0);
 
-/** How long painting may hold the page. A picture that needs longer is finished over the next frames. */
-const SLICE_MS = 8;
+/** How long painting may hold the app. A picture that needs longer is finished over the next frames. */
+const SLICE = milliseconds(8);
 
-/** Rasters with a picture under way, in the order of their turns. They share one slice a frame. */
-const unfinished = new Set<Raster>();
+/** New pictures are begun at once until painting has taken this much of a frame. */
+const FRAME_SHARE = milliseconds(20);
 
-function giveTurn(): void {
-	const [next] = unfinished;
-	next?.work();
-	if (unfinished.size > 0) {
-		onNextFrame(giveTurn);
-	}
+/** Filling, clearing and copying a surface can't be paused, so a larger one is painted more coarsely. */
+const MAX_PIXELS = 1_500_000;
+
+const TURN_OWNER = "rasters";
+
+let spentThisFrame = 0;
+
+function beginFrame(): void {
+	spentThisFrame = 0;
 }
 
-/** Paints pictures into memory, and shows only whole ones. Of those that arrive meanwhile, it paints the last. */
+export interface PixelSize extends WidgetSize {
+	readonly scale: number;
+}
+
+export function pixelSizeOf({ width, height }: WidgetSize, screenScale: number): PixelSize {
+	const scale = Math.min(screenScale, Math.sqrt(MAX_PIXELS / (width * height)));
+	return { width: Math.ceil(width * scale), height: Math.ceil(height * scale), scale };
+}
+
+/** Paints pictures into memory, and presents only whole ones. Of those that arrive meanwhile, it paints the last. */
 export class Raster {
 	private readonly surface: SkSurface;
+
 	private steps: ReturnType<Paint> | null = null;
+
 	private waiting: Paint | null = null;
 
-	constructor(private readonly element: HTMLCanvasElement, scale: number, private readonly onError: (error: unknown) => void) {
-		this.surface = Skia.Surface.Make(element.width, element.height)!;
+	private cancelTurn: Cancel | null = null;
+
+	constructor(
+		{ width, height, scale }: PixelSize,
+		private readonly present: (surface: SkSurface) => void,
+		private readonly onError: (error: unknown) => void
+	) {
+		this.surface = Skia.Surface.Make(width, height)!;
 		this.surface.getCanvas().scale(scale, scale);
 	}
 
 	show(paint: Paint): void {
 		this.waiting = paint;
-		if (!unfinished.has(this)) {
+		if (this.cancelTurn === null && spentThisFrame < FRAME_SHARE) {
 			this.work();
+		}
+		else {
+			this.askForTurn();
 		}
 	}
 
-	work(): void {
-		unfinished.delete(this);
+	dispose(): void {
+		this.cancelTurn?.();
+		this.steps?.return();
+		this.surface.dispose();
+	}
+
+	private askForTurn(): void {
+		this.cancelTurn ??= takeTurn(TURN_OWNER, (): Milliseconds => {
+			this.cancelTurn = null;
+			this.work();
+			return milliseconds(0);
+		});
+	}
+
+	private work(): void {
+		const start = performance.now();
 		try {
-			this.paintSlice();
+			this.paintUntil(start + SLICE);
 		}
 		catch (error) {
 			this.onError(error);
 			return;
 		}
+		spentThisFrame += performance.now() - start;
+		onNextFrame(beginFrame);
 		if (this.steps ?? this.waiting) {
-			unfinished.add(this);
-			onNextFrame(giveTurn);
+			this.askForTurn();
 		}
 	}
 
-	dispose(): void {
-		unfinished.delete(this);
-		this.steps?.return();
-		this.surface.dispose();
-	}
-
-	private paintSlice(): void {
+	private paintUntil(deadline: number): void {
 		this.steps ??= this.begin();
-		const deadline = performance.now() + SLICE_MS;
 		while (!this.steps.next().done) {
 			if (performance.now() > deadline) {
 				return;
 			}
 		}
 		this.steps = null;
-		this.present();
+		this.present(this.surface);
 	}
 
 	private begin(): ReturnType<Paint> {
@@ -77,11 +112,5 @@ export class Raster {
 		const steps = this.waiting!(canvas);
 		this.waiting = null;
 		return steps;
-	}
-
-	private present(): void {
-		const { width, height } = this.element;
-		const pixels = this.surface.getCanvas().readPixels(0, 0, { width, height, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul })!;
-		this.element.getContext("2d")!.putImageData(new ImageData(new Uint8ClampedArray(pixels.buffer as ArrayBuffer), width), 0, 0);
 	}
 }

@@ -4,6 +4,7 @@ import { AccessibilityInfo, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useKeyboardHeight } from "@/hooks/UseKeyboardHeight";
 import { dismissToast, type Toast, useToasts } from "@/stores/Toasts";
+import { useToastTop } from "@/stores/ToastTop";
 import { themedStyles } from "@/theme/Theme";
 import { RADIUS, SHADOW, SPACE } from "@/theme/Tokens";
 import { AppText } from "../AppText";
@@ -48,8 +49,10 @@ export function ToastHost({ edge }: { edge: "top" | "bottom" }): ReactNode {
 	const toasts = useToasts(state => state.toasts);
 	const { top, bottom } = useSafeAreaInsets();
 	const keyboardHeight = useKeyboardHeight();
+	const wantedTop = useToastTop();
+	const fromTop = wantedTop === null ? BAR_CLEARANCE + top : wantedTop + SPACE.tight;
 	return (
-		<View style={[styles.host, { [edge]: BAR_CLEARANCE + (edge === "top" ? top : Math.max(bottom, keyboardHeight)) }]}>
+		<View style={[styles.host, edge === "top" ? { top: fromTop } : { bottom: BAR_CLEARANCE + Math.max(bottom, keyboardHeight) }]}>
 			{toasts.map(toast => <ToastView key={toast.id} toast={toast} />)}
 		</View>
 	);

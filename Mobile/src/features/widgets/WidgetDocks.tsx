@@ -1,11 +1,13 @@
 import type { Session } from "@mud-client/engine/session/Session";
+import type { EdgeDock } from "@mud-client/scripting/types/Widget";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useIsCramped } from "@/hooks/UseIsCramped";
 import { useLive } from "@/hooks/UseLive";
-import { shareArea } from "./docks/DockLayout";
+import { useToastAnchor } from "@/hooks/UseToastAnchor";
+import { BAR_THICKNESS, type DockRequests, preferenceFor, sizeDocks } from "./docks/DockLayout";
 import { DockView } from "./docks/DockView";
-import { useDock } from "./docks/UseDock";
+import { type DockState, useDock } from "./docks/UseDock";
 import { RestrictedBanner } from "./html/RestrictedBanner";
 import { Overlays } from "./overlays/Overlays";
 
@@ -13,25 +15,45 @@ import { Overlays } from "./overlays/Overlays";
 export function WidgetDocks({ session, children }: { session: Session; children: ReactNode }): ReactNode {
 	const widgets = useLive(session.widgets);
 	const cramped = useIsCramped();
+	const anchorToasts = useToastAnchor();
 	const [area, setArea] = useState({ width: 0, height: 0 });
-	const top = useDock("top", widgets, area);
-	const side = useDock("side", widgets, area);
-	const bottom = useDock("bottom", widgets, area);
+	const states = { top: useDock("top", widgets, area), side: useDock("side", widgets, area), bottom: useDock("bottom", widgets, area) };
+	const requestOf = (state: DockState): DockState | null => state.widgets.length > 0 && area.width > 0 ? state : null;
+	const requests: DockRequests = { top: requestOf(states.top), side: requestOf(states.side), bottom: requestOf(states.bottom) };
+	const sizes = sizeDocks(area, requests);
 	const floating = widgets.filter(({ widget }) => widget.dock === "overlay");
-	const sizes = shareArea(area, { top: top.wanted, side: side.wanted, bottom: bottom.wanted });
+
+	function dockAt(dock: EdgeDock): ReactNode {
+		const size = sizes[dock];
+		const state = states[dock];
+		const opened = { ...state, preference: { ...state.preference, collapsed: false } };
+		return size !== null && (
+			<DockView
+				state={state}
+				place={{
+					size,
+					openSize: sizeDocks(area, { ...requests, [dock]: opened })[dock] ?? 0,
+					coverSize: area.height - BAR_THICKNESS[dock],
+					controlsAtLeft: sizes.side !== null,
+					preferenceFor: to => preferenceFor(dock, to, area, requests)
+				}}
+			/>
+		);
+	}
+
 	return (
 		<View style={styles.fill}>
 			{!cramped && widgets.some(({ widget }) => widget.kind === "html") && <RestrictedBanner />}
 			<View testID="docks" style={styles.fill} onLayout={event => setArea(event.nativeEvent.layout)}>
-				{sizes.top !== null && <DockView state={top} size={sizes.top} />}
+				{dockAt("top")}
 				<View style={styles.middle}>
-					<View testID="dock-centre" style={styles.fill}>
+					<View testID="dock-centre" style={styles.fill} {...anchorToasts}>
 						{children}
 						{floating.length > 0 && <Overlays widgets={floating} />}
 					</View>
-					{sizes.side !== null && <DockView state={side} size={sizes.side} />}
+					{dockAt("side")}
 				</View>
-				{sizes.bottom !== null && <DockView state={bottom} size={sizes.bottom} />}
+				{dockAt("bottom")}
 			</View>
 		</View>
 	);

@@ -1,17 +1,16 @@
 import type { PlacedWidget } from "@mud-client/engine/types/Session";
-import { Live } from "@mud-client/engine/utils/Live";
 import { t } from "@mud-client/locales";
-import type { Widget, WidgetContent, WidgetSize } from "@mud-client/scripting/types/Widget";
-import { memo, type ReactNode, useEffect, useMemo, useState } from "react";
+import type { WidgetSize } from "@mud-client/scripting/types/Widget";
+import { memo, type ReactNode, useEffect, useState } from "react";
 import { ErrorBoundary } from "react-error-boundary";
 import { type LayoutChangeEvent, StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
-import { useLive } from "@/hooks/UseLive";
 import { SPACE } from "@/theme/Tokens";
 import { CanvasWidget } from "./canvas/CanvasWidget";
 import { CAPTION_HEIGHT } from "./docks/DockLayout";
 import { HtmlWidget } from "./html/HtmlWidget";
 import { TextWidget } from "./TextWidget";
+import { type Shown, useShownContent } from "./UseShownContent";
 import { WidgetNotice } from "./WidgetNotice";
 
 interface Props {
@@ -22,21 +21,23 @@ interface Props {
 	paused?: boolean;
 }
 
-function Content({ widget, content, size }: { widget: Widget; content: WidgetContent; size: WidgetSize }): ReactNode {
+function Content({ placed, content, size }: Shown & { placed: PlacedWidget }): ReactNode {
+	const { widget } = placed;
 	switch (content.kind) {
 		case "canvas":
-			return <CanvasWidget widget={widget} shapes={content.shapes} label={content.label} size={size} />;
+			return <CanvasWidget placed={placed} shapes={content.shapes} label={content.label} size={size} />;
 		case "text":
 			return <TextWidget widget={widget} content={content} />;
 		case "html":
-			return <HtmlWidget widget={widget} html={content.html} />;
+			return <HtmlWidget placed={placed} html={content.html} />;
 	}
 }
 
 /** One widget of any kind. It fills its parent, and tells the plugin the size that it got. */
-export const WidgetPanel = memo(function WidgetPanel({ placed: { widget, content: live }, captioned, paused }: Props): ReactNode {
-	const content = useLive(useMemo(() => paused ? new Live(() => live.get()) : live, [live, paused]));
+export const WidgetPanel = memo(function WidgetPanel({ placed, captioned, paused = false }: Props): ReactNode {
+	const { widget } = placed;
 	const [size, setSize] = useState<WidgetSize | null>(null);
+	const shown = useShownContent(placed, size, paused);
 
 	useEffect(() => {
 		if (size) {
@@ -56,8 +57,8 @@ export const WidgetPanel = memo(function WidgetPanel({ placed: { widget, content
 		<View style={styles.fill}>
 			{captioned && <AppText variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.caption}>{widget.title}</AppText>}
 			<View testID={`widget-${widget.id}`} style={styles.fill} onLayout={measure}>
-				<ErrorBoundary resetKeys={[content]} fallback={<WidgetNotice message={t("widgets:failed", { title: widget.title })} />}>
-					{size && <Content widget={widget} content={content} size={size} />}
+				<ErrorBoundary resetKeys={[shown?.content]} fallback={<WidgetNotice message={t("widgets:failed", { title: widget.title })} />}>
+					{shown && <View style={[styles.content, shown.size]}><Content placed={placed} {...shown} /></View>}
 				</ErrorBoundary>
 			</View>
 		</View>
@@ -66,5 +67,6 @@ export const WidgetPanel = memo(function WidgetPanel({ placed: { widget, content
 
 const styles = StyleSheet.create({
 	fill: { flex: 1, overflow: "hidden" },
+	content: { position: "absolute" },
 	caption: { height: CAPTION_HEIGHT, paddingTop: SPACE.tight, paddingHorizontal: SPACE.small, fontWeight: "600" }
 });

@@ -1,3 +1,4 @@
+import type { Locator } from "playwright-core";
 import { PNG } from "pngjs";
 import { aPlugin, aProfile } from "@mud-client/engine/tests/support/SampleRecords";
 import type { AppOptions, DrivenApp } from "./DrivenApp";
@@ -25,4 +26,18 @@ export const widgetOf = (app: DrivenApp, id: string) => app.page.getByTestId(`wi
 export async function coloursAt(app: DrivenApp, id: string, points: readonly (readonly number[])[]) {
 	const { data, width } = PNG.sync.read(await widgetOf(app, id).screenshot());
 	return points.map(([x, y]) => `#${data.toString("hex", 4 * (y * width + x), 4 * (y * width + x) + 3)}`);
+}
+
+/** Drags with the mouse from an element's middle. Playwright's own drag waits on a timer in every frame, and a widget's frame runs none. */
+export async function dragBy({ page }: DrivenApp, element: Locator, dx: number, dy: number) {
+	const { x, y, width, height } = (await element.boundingBox())!;
+	const devtools = await page.context().newCDPSession(page);
+	const mouse = (type, share: number) => devtools.send("Input.dispatchMouseEvent", {
+		type, x: x + width / 2 + share * dx, y: y + height / 2 + share * dy, button: "left", buttons: type === "mouseReleased" ? 0 : 1, clickCount: 1
+	});
+	await mouse("mousePressed", 0);
+	for (let step = 1; step <= 8; step++) {
+		await mouse("mouseMoved", step / 8);
+	}
+	await mouse("mouseReleased", 1);
 }

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
-import { BAR_THICKNESS, columnHeight, dealColumns, placeWidgets, shareArea, wantedSize } from "@/features/widgets/docks/DockLayout";
+import { BAR_THICKNESS, columnHeight, dealColumns, hiddenSlots, placeWidgets, preferenceFor, shareArea, sizeDocks, UNTOUCHED } from "@/features/widgets/docks/DockLayout";
 
 const docked = (kind, height, pluginId = "a") => ({ pluginId, widget: { kind, height } });
 
@@ -33,9 +33,24 @@ describe("sharing the area", () => {
 			expect(taken("side")).toBeLessThanOrEqual(area.width / 2);
 		}), { seed: 1, numRuns: 500 });
 	});
+});
 
-	it("never loses an open dock to a size remembered from larger widgets", () => {
-		expect(wantedSize(37, { collapsed: false, extra: -200 })).toBe(37);
+describe("dragging a dock", () => {
+	const area = { width: 390, height: 640 };
+	const top = (usual, preference = UNTOUCHED) => ({ top: { usual, preference }, side: null, bottom: null });
+	const sizesAfter = (size, usuals) => usuals.map(usual => sizeDocks(area, top(usual, preferenceFor("top", size, area, top(usuals[0])))).top);
+
+	it("enlarges a full one, which keeps that much extra when widgets go", () => {
+		expect(sizeDocks(area, top(500)).top).toBe(360);
+		expect(sizesAfter(400, [500, 140])).toEqual([400, 180]);
+	});
+
+	it("remembers no more than there was room for", () => {
+		expect(sizesAfter(5000, [500, 140])).toEqual([456, 236]);
+	});
+
+	it("keeps the size that it was dragged down to, unless its widgets need less", () => {
+		expect(sizesAfter(120, [500, 140, 37])).toEqual([120, 120, 37]);
 	});
 });
 
@@ -49,6 +64,11 @@ describe("placing widgets", () => {
 	it("lets text take and give room, while canvases keep their height", () => {
 		const column = [docked("canvas", 40), docked("text", 100)];
 		expect([0, 50, -30, -90].map(spare => heightsIn(column, spare))).toEqual([[40, 100], [40, 150], [40, 70], [40, 48]]);
+	});
+
+	it("counts the widgets that are mostly out of sight", () => {
+		const slots = placeWidgets([[docked("canvas", 39), docked("canvas", 99), docked("canvas", 299)]], 100, false, 0);
+		expect([0, 200].map(viewTop => hiddenSlots(slots, viewTop, 100).map(slot => slot.top))).toEqual([[140], [0, 40]]);
 	});
 
 	it("stretches a canvas only as far as the player dragged", () => {

@@ -1,7 +1,8 @@
-import type { Shape, Widget, WidgetSize } from "@mud-client/scripting/types/Widget";
+import type { PlacedWidget } from "@mud-client/engine/types/Session";
+import type { Shape, WidgetSize } from "@mud-client/scripting/types/Widget";
 
 export interface CanvasProps {
-	widget: Widget;
+	placed: PlacedWidget;
 	shapes: readonly Shape[];
 	label: string | null;
 	size: WidgetSize;

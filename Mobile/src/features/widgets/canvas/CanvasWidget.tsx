@@ -5,7 +5,7 @@ import { WidgetNotice } from "../WidgetNotice";
 import type { CanvasProps } from "./CanvasProps";
 
 /** Without a picture, its spoken label still tells the player what it would show. */
-function Undrawn({ widget, label }: CanvasProps): ReactNode {
+function Undrawn({ placed: { widget }, label }: CanvasProps): ReactNode {
 	return <WidgetNotice message={label ?? t("widgets:failed", { title: widget.title })} />;
 }
 

@@ -66,7 +66,7 @@ function drawShape(canvas: SkCanvas, shape: ResolvedShape, paint: SkPaint, style
 }
 
 /** Draws shapes in order, each filled and then stroked, and can be paused between them. */
-export function* paintShapes(canvas: SkCanvas, shapes: readonly ResolvedShape[], typefaces: Typefaces): Generator<void, void> {
+export function* paintShapes(canvas: SkCanvas, shapes: Iterable<ResolvedShape>, typefaces: Typefaces): Generator<void, void> {
 	const fill = Skia.Paint();
 	const stroke = Skia.Paint();
 	stroke.setStyle(PaintStyle.Stroke);

@@ -1,19 +1,31 @@
-import { resolveShape } from "@mud-client/scripting/widgets/Geometry";
+import type { PlacedWidget } from "@mud-client/engine/types/Session";
+import type { Shape, WidgetSize } from "@mud-client/scripting/types/Widget";
+import { type ResolvedShape, resolveShape } from "@mud-client/scripting/widgets/Geometry";
 import { hitTest } from "@mud-client/scripting/widgets/HitTest";
 import type { SkCanvas } from "@shopify/react-native-skia";
 import { type ReactNode, use, useCallback } from "react";
 import { View } from "react-native";
-import { Surface } from "@/components/canvas/Surface";
+import { RasterSurface } from "@/components/canvas/RasterSurface";
 import { TYPEFACES } from "@/components/canvas/Typefaces";
+import { markDrawing } from "../DrawingGuard";
 import { takesTouches, TapArea } from "../TapArea";
 import type { CanvasProps } from "./CanvasProps";
 import { paintShapes, pathContains } from "./Painter";
 import { spokenActions } from "./SpokenActions";
 
-export default function SkiaCanvas({ widget, shapes, label, size }: CanvasProps): ReactNode {
+/** A picture may take many frames, so each shape is resolved, and its widget marked, as it is reached. */
+function* resolveEach(placed: PlacedWidget, shapes: readonly Shape[], size: WidgetSize): Generator<ResolvedShape> {
+	for (const shape of shapes) {
+		markDrawing(placed);
+		yield resolveShape(shape, size);
+	}
+}
+
+export default function SkiaCanvas({ placed, shapes, label, size }: CanvasProps): ReactNode {
+	const { widget } = placed;
 	const typefaces = use(TYPEFACES);
-	const paint = useCallback((canvas: SkCanvas) => paintShapes(canvas, shapes.map(shape => resolveShape(shape, size)), typefaces), [shapes, size, typefaces]);
-	const picture = <Surface size={size} paint={paint} />;
+	const paint = useCallback((canvas: SkCanvas) => paintShapes(canvas, resolveEach(placed, shapes, size), typefaces), [placed, shapes, size, typefaces]);
+	const picture = <RasterSurface size={size} paint={paint} />;
 	const name = label ?? widget.title;
 	if (!takesTouches(widget)) {
 		return <View accessible role="img" aria-label={name}>{picture}</View>;

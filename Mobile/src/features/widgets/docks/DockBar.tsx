@@ -7,7 +7,8 @@ import { Touchable } from "@/components/Touchable";
 import { themedStyles } from "@/theme/Theme";
 import { RADIUS, SPACE, TOUCH_TARGET } from "@/theme/Tokens";
 import { DockGrip } from "./DockGrip";
-import { BAR_THICKNESS, MIN_DOCK_SIZE } from "./DockLayout";
+import { BAR_THICKNESS } from "./DockLayout";
+import { MORE_WIDTH, MoreButton } from "./MoreButton";
 import type { DockState } from "./UseDock";
 
 const ICON_SIZE = 18;
@@ -27,37 +28,37 @@ const REACH = {
 	bottom: { bottom: 0, paddingTop: TOUCH_TARGET - BAR_THICKNESS.bottom }
 };
 
+interface Props {
+	state: DockState;
+	size: number;
+	controlsAtLeft: boolean;
+	more: { count: number; onPress: () => void } | null;
+	onToggle: () => void;
+	onResize: (size: number, from: number) => void;
+}
+
 /** The edge between a dock and the output: its titles, a grip to drag, and a button that collapses it. */
-export function DockBar({ state, size }: { state: DockState; size: number }): ReactNode {
+export function DockBar({ state: { dock, widgets, captioned }, size, controlsAtLeft, more, onToggle, onResize }: Props): ReactNode {
 	const styles = useStyles();
-	const { dock, widgets, captioned, usual, preference, setPreference } = state;
 	const upright = dock === "side";
-	const toggle = preference.collapsed ? "expand" : "collapse";
-
-	/** Dragged shut, it opens again at the size that it had. */
-	function resize(to: number, from: number): void {
-		const collapsed = to < Math.min(usual, MIN_DOCK_SIZE);
-		const kept = from > 0 ? from - usual : preference.extra;
-		setPreference({ collapsed, extra: collapsed ? kept : to - usual });
-	}
-
+	const toggle = size === 0 ? "expand" : "collapse";
+	const hasMore = more !== null && more.count > 0;
+	const [near, far] = controlsAtLeft ? ["left", "right"] : ["right", "left"];
+	const controlsWidth = 2 * TOUCH_TARGET + (hasMore ? MORE_WIDTH : 0);
 	return (
 		<View style={[styles.bar, upright ? styles.upright : styles.level]}>
 			{!upright && (!captioned || size === 0) && (
-				<AppText variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.titles}>
+				<AppText variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.3} style={[styles.titles, { [near]: controlsWidth, [far]: SPACE.small }]}>
 					{widgets.map(({ widget }) => widget.title).join(TITLE_SEPARATOR)}
 				</AppText>
 			)}
-			<DockGrip dock={dock} size={size} onResize={resize} style={upright ? styles.uprightGrip : styles.levelGrip}>
-				<View style={[styles.control, REACH[dock], !upright && styles.atEnd]}>
+			<DockGrip dock={dock} size={size} onResize={onResize} style={upright ? styles.uprightGrip : [styles.levelGrip, { [near]: TOUCH_TARGET, [far]: 0 }]}>
+				<View style={[styles.control, REACH[dock], !upright && { [near]: 0 }]}>
 					<View style={[styles.pill, upright ? styles.uprightPill : styles.levelPill]} />
 				</View>
 			</DockGrip>
-			<Touchable
-				label={t(`widgets:${toggle}.${dock}`)}
-				onPress={() => setPreference({ ...preference, collapsed: !preference.collapsed })}
-				style={[styles.control, REACH[dock], upright ? styles.uprightToggle : styles.atEnd]}
-			>
+			{hasMore && <MoreButton {...more} style={[REACH[dock], { [near]: 2 * TOUCH_TARGET }]} />}
+			<Touchable label={t(`widgets:${toggle}.${dock}`)} onPress={onToggle} style={[styles.control, REACH[dock], upright ? styles.uprightToggle : { [near]: 0 }]}>
 				<Icon name={CHEVRONS[dock][toggle]} size={ICON_SIZE} />
 			</Touchable>
 		</View>
@@ -68,12 +69,11 @@ const useStyles = themedStyles(colours => ({
 	bar: { zIndex: 1, justifyContent: "center", backgroundColor: colours.card },
 	level: { height: BAR_THICKNESS.top },
 	upright: { width: BAR_THICKNESS.side },
-	titles: { marginLeft: SPACE.small, marginRight: 2 * TOUCH_TARGET, fontWeight: "600" },
-	levelGrip: { position: "absolute", top: 0, bottom: 0, left: 0, right: TOUCH_TARGET },
-	uprightGrip: { position: "absolute", top: SPACE.page + TOUCH_TARGET, bottom: 0, left: 0, right: 0, justifyContent: "center" },
+	titles: { position: "absolute", fontWeight: "600" },
+	levelGrip: { position: "absolute", top: 0, bottom: 0 },
+	uprightGrip: { position: "absolute", top: TOUCH_TARGET, bottom: 0, left: 0, right: 0, justifyContent: "center" },
 	control: { position: "absolute", width: TOUCH_TARGET, height: TOUCH_TARGET, alignItems: "center", justifyContent: "center" },
-	atEnd: { right: 0 },
-	uprightToggle: { top: SPACE.page },
+	uprightToggle: { top: 0 },
 	pill: { borderRadius: RADIUS.pill, backgroundColor: colours.outline },
 	levelPill: { width: PILL.length, height: PILL.thickness },
 	uprightPill: { width: PILL.thickness, height: PILL.length }

@@ -1,29 +1,28 @@
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { themedStyles } from "@/theme/Theme";
 import { WidgetPanel } from "../WidgetPanel";
-import { DIVIDER, placeWidgets } from "./DockLayout";
+import { DIVIDER } from "./DockLayout";
 import type { DockState } from "./UseDock";
+import type { DockScroll } from "./UseDockScroll";
 
 const SCROLL_REPORT_MS = 50;
 const FADE = 16;
 
 /** A dock's widgets, which scroll when they don't fit. They are placed side by side in one parent, so that a new layout reloads none. */
-export function DockContent({ state: { dock, columns, captioned, preference }, height }: { state: DockState; height: number }): ReactNode {
+export function DockContent({ state: { columns, captioned }, scroll, height }: { state: DockState; scroll: DockScroll; height: number }): ReactNode {
 	const styles = useStyles();
-	const [scrolled, setScrolled] = useState(0);
-	const slots = placeWidgets(columns, height, captioned, dock === "side" ? 0 : preference.extra);
-	const contentHeight = Math.max(...slots.map(slot => slot.top + slot.height));
-	const viewTop = Math.min(scrolled, Math.max(0, contentHeight - height));
+	const { view, slots, contentHeight, viewTop, onScroll } = scroll;
 	const share = 100 / columns.length;
 	return (
 		<>
 			<ScrollView
+				ref={view}
 				bounces={false}
 				persistentScrollbar
 				keyboardShouldPersistTaps="always"
 				scrollEventThrottle={SCROLL_REPORT_MS}
-				onScroll={event => setScrolled(event.nativeEvent.contentOffset.y)}
+				onScroll={event => onScroll(event.nativeEvent.contentOffset.y)}
 				contentContainerStyle={{ height: contentHeight }}
 			>
 				{columns.slice(1).map((_, index) => <View key={index} style={[styles.rule, { left: `${(index + 1) * share}%`, height: Math.max(height, contentHeight) }]} />)}

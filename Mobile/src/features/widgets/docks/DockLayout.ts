@@ -7,10 +7,11 @@ export const DIVIDER = 1;
 /** A dock smaller than this shows nothing useful. */
 export const MIN_DOCK_SIZE = 24;
 
-const MIN_OUTPUT = { height: 96, heightShare: 0.4, widthShare: 0.5 };
+const MIN_OUTPUT = { height: 96, heightShare: 0.4, draggedHeightShare: 0.25, widthShare: 0.5 };
 const SIDE = { usualShare: 0.34, usualMax: 320 };
 const MIN_COLUMN_WIDTH = 320;
 const MIN_TEXT_HEIGHT = 48;
+const MIN_LIMIT = 48;
 
 /** What layout needs to know of a placed widget. */
 export interface Docked {
@@ -22,9 +23,14 @@ export interface Docked {
 export interface DockPreference {
 	readonly collapsed: boolean;
 
-	/** How much larger than its usual size, so that a widget added later still gets its room. */
+	/** How much larger than it would be, so that a widget added later still gets its room. */
 	readonly extra: number;
+
+	/** The size that it was dragged down to, which holds however many widgets come and go. */
+	readonly limit: number | null;
 }
+
+export const UNTOUCHED: DockPreference = { collapsed: false, extra: 0, limit: null };
 
 export interface Slot<Item> {
 	readonly item: Item;
@@ -85,18 +91,15 @@ export function usualSideWidth(area: WidgetSize): number {
 	return Math.round(Math.min(SIDE.usualMax, area.width * SIDE.usualShare));
 }
 
-/** The size that a dock would like. */
-export function wantedSize(usual: number, { collapsed, extra }: DockPreference): number {
-	return collapsed ? 0 : Math.max(usual + extra, Math.min(usual, 2 * MIN_DOCK_SIZE));
-}
+type DockSizes = Record<EdgeDock, number | null>;
 
 /**
  * Shares the area between the docks, after the output has had its minimum. `wanted` is null for a dock without widgets.
  * Each result leaves out the dock's bar, and is null where even that is not shown.
  */
-export function shareArea(area: WidgetSize, wanted: Record<EdgeDock, number | null>): Record<EdgeDock, number | null> {
+export function shareArea(area: WidgetSize, wanted: DockSizes, outputShare = MIN_OUTPUT.heightShare): DockSizes {
 	const bars = (wanted.top === null ? 0 : BAR_THICKNESS.top) + (wanted.bottom === null ? 0 : BAR_THICKNESS.bottom);
-	const room = Math.floor(area.height - Math.max(MIN_OUTPUT.height, area.height * MIN_OUTPUT.heightShare) - bars);
+	const room = Math.floor(area.height - Math.max(MIN_OUTPUT.height, area.height * outputShare) - bars);
 	const share = (own: number | null, other: number | null): number | null => {
 		if (own === null || room < 0) {
 			return null;
@@ -110,4 +113,39 @@ export function shareArea(area: WidgetSize, wanted: Record<EdgeDock, number | nu
 		side: wanted.side === null ? null : Math.min(wanted.side, sideRoom),
 		bottom: share(wanted.bottom, wanted.top)
 	};
+}
+
+/** Null for a dock without widgets. */
+export type DockRequests = Record<EdgeDock, { readonly usual: number; readonly preference: DockPreference } | null>;
+
+function eachDock(size: (dock: EdgeDock) => number | null): DockSizes {
+	return { top: size("top"), side: size("side"), bottom: size("bottom") };
+}
+
+/** Docks first get what their widgets ask for, and then what the player added, for which the output gives up more. */
+export function sizeDocks(area: WidgetSize, requests: DockRequests): DockSizes {
+	const given = shareArea(area, eachDock(dock => {
+		const request = requests[dock];
+		return request && (request.preference.collapsed ? 0 : Math.min(request.usual, request.preference.limit ?? Infinity));
+	}));
+	const enlarged = eachDock(dock => {
+		const size = given[dock];
+		return size ? size + requests[dock]!.preference.extra : size;
+	});
+	return shareArea(area, enlarged, MIN_OUTPUT.draggedHeightShare);
+}
+
+/** The preference that gives a dock this size, or the nearest that it can have. */
+export function preferenceFor(dock: EdgeDock, size: number, area: WidgetSize, requests: DockRequests): DockPreference {
+	const sizeWith = (extra: number): number => sizeDocks(area, { ...requests, [dock]: { ...requests[dock], preference: { ...UNTOUCHED, extra } } })[dock] ?? 0;
+	const untouched = sizeWith(0);
+	if (size < untouched) {
+		return { ...UNTOUCHED, limit: Math.max(size, MIN_LIMIT) };
+	}
+	return { ...UNTOUCHED, extra: Math.min(size, sizeWith(Infinity)) - untouched };
+}
+
+/** The widgets that are mostly out of a dock's sight. */
+export function hiddenSlots<Item>(slots: readonly Slot<Item>[], viewTop: number, height: number): Slot<Item>[] {
+	return slots.filter(slot => Math.min(slot.top + slot.height, viewTop + height) - Math.max(slot.top, viewTop) < Math.min(slot.height, height) / 2);
 }

@@ -1,7 +1,7 @@
 import type { PlacedWidget } from "@mud-client/engine/types/Session";
 import type { EdgeDock, WidgetSize } from "@mud-client/scripting/types/Widget";
 import { useWindowShape } from "@/hooks/UseWindowShape";
-import { columnHeight, dealColumns, type DockPreference, usualSideWidth, wantedSize } from "./DockLayout";
+import { columnHeight, dealColumns, type DockPreference, usualSideWidth } from "./DockLayout";
 import { useDockPreference } from "./UseDockPreference";
 
 export interface DockState {
@@ -14,9 +14,6 @@ export interface DockState {
 
 	/** Its height, or the side dock's width, until the player changes it. */
 	readonly usual: number;
-
-	/** Null without widgets. */
-	readonly wanted: number | null;
 	readonly preference: DockPreference;
 	readonly setPreference: (preference: DockPreference) => void;
 }
@@ -28,6 +25,5 @@ export function useDock(dock: EdgeDock, all: readonly PlacedWidget[], area: Widg
 	const captioned = dock === "side" || (wide && !short && widgets.length > 1);
 	const columns = dealColumns(widgets, dock === "side" ? 0 : area.width, captioned);
 	const usual = dock === "side" ? usualSideWidth(area) : Math.max(0, ...columns.map(column => columnHeight(column, captioned)));
-	const wanted = widgets.length > 0 && area.width > 0 ? wantedSize(usual, preference) : null;
-	return { dock, widgets, columns, captioned, usual, wanted, preference, setPreference };
+	return { dock, widgets, columns, captioned, usual, preference, setPreference };
 }

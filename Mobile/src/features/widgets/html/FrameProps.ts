@@ -1,7 +1,7 @@
-import type { Widget } from "@mud-client/scripting/types/Widget";
+import type { PlacedWidget } from "@mud-client/engine/types/Session";
 
 export interface FrameProps {
-	widget: Widget;
+	placed: PlacedWidget;
 
 	/** Already sanitised. */
 	html: string;

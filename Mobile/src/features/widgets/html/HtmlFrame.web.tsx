@@ -1,5 +1,7 @@
 import morphdom from "morphdom";
 import { type ReactNode, type SyntheticEvent, useEffect, useLayoutEffect, useState } from "react";
+import { createStore, useStore } from "zustand";
+import { drawingTurns } from "../DrawingGuard";
 import type { FrameProps } from "./FrameProps";
 import { pageFor } from "./Page";
 import { watchGestures } from "./PageGestures";
@@ -24,8 +26,10 @@ function update(page: Document, html: string): void {
 }
 
 /** The frame loads once and runs no script. It shares the app's origin only so that the app can fill it and hear its clicks. */
-export function HtmlFrame({ widget, html, onLoad }: FrameProps): ReactNode {
-	const [page, setPage] = useState<Document | null>(null);
+export function HtmlFrame({ placed, html, onLoad }: FrameProps): ReactNode {
+	const { widget } = placed;
+	const [loaded] = useState(() => createStore<Document | null>(() => null));
+	const page = useStore(loaded);
 
 	useLayoutEffect(() => {
 		if (page) {
@@ -42,7 +46,7 @@ export function HtmlFrame({ widget, html, onLoad }: FrameProps): ReactNode {
 	function open({ currentTarget: { contentDocument } }: SyntheticEvent<HTMLIFrameElement>): void {
 		// A frame that the browser blocked still loads, with an error page that is not ours.
 		if (contentDocument) {
-			setPage(contentDocument);
+			drawingTurns(placed, () => loaded.setState(contentDocument, true))();
 			onLoad();
 		}
 		else {

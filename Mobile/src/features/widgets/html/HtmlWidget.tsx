@@ -1,4 +1,4 @@
-import type { Widget } from "@mud-client/scripting/types/Widget";
+import type { PlacedWidget } from "@mud-client/engine/types/Session";
 import { type ReactNode, useEffect, useState } from "react";
 import { ErrorBoundary } from "react-error-boundary";
 import { StyleSheet, View } from "react-native";
@@ -30,13 +30,14 @@ function WatchedFrame(props: Omit<FrameProps, "onLoad">): ReactNode {
 }
 
 /** A page in the web engine, or its plain text where that is restricted. A slow engine keeps loading, unseen. */
-export function HtmlWidget({ widget, html }: { widget: Widget; html: string }): ReactNode {
+export function HtmlWidget({ placed, html }: { placed: PlacedWidget; html: string }): ReactNode {
+	const { widget } = placed;
 	const restriction = useRestriction();
 	return (
 		<GestureArea widget={widget} tapAt={point => ({ id: null, ...point })}>
 			{(restriction === null || restriction === "slow") && (
 				<View collapsable={false} aria-hidden={restriction !== null} style={[StyleSheet.absoluteFill, restriction !== null && styles.unseen]}>
-					<WatchedFrame widget={widget} html={html} />
+					<WatchedFrame placed={placed} html={html} />
 				</View>
 			)}
 			{restriction !== null && <PlainHtmlView html={html} onTap={tap => widget.tap(tap)} />}

@@ -64,10 +64,13 @@ export function watchGestures(page: Document, widget: Widget): () => void {
 		claimed = false;
 	});
 
-	// After any other click in the page, a typed character hands the focus back, and the app's own listeners then place it.
-	on("keydown", ({ key, ctrlKey, metaKey }) => {
+	// After any other click in the page, a typed character goes to the app's listeners, and then into the field that they focus.
+	on("keydown", event => {
+		const { key, ctrlKey, metaKey } = event;
 		if (/^\S$/.test(key) && !ctrlKey && !metaKey) {
 			document.dispatchEvent(new KeyboardEvent("keydown", { key }));
+			event.preventDefault();
+			document.execCommand("insertText", false, key);
 		}
 	});
 

@@ -1,6 +1,7 @@
+import { milliseconds } from "@mud-client/protocol/utils/Time";
 import { actionOf } from "@mud-client/scripting/html/Actions";
-import { type ReactNode, useMemo, useState } from "react";
-import { StyleSheet } from "react-native";
+import { type ReactNode, useMemo, useRef, useState } from "react";
+import { AppState, StyleSheet } from "react-native";
 import { WebView } from "react-native-webview";
 import type { ShouldStartLoadRequest, WebViewErrorEvent } from "react-native-webview/lib/WebViewTypes";
 import { DARK_COLOURS } from "@/theme/Colours";
@@ -11,6 +12,7 @@ import { reportFault } from "./WebEngine";
 /** An address outside this list is handed to the system's browser, so the list lets all through to be refused here. */
 const EVERY_ORIGIN = ["*"];
 const OWN_ADDRESS = "about:blank";
+const SOON = milliseconds(60_000);
 
 /** The engine percent-encodes an address. */
 function decodeId(id: string): string {
@@ -23,8 +25,9 @@ function decodeId(id: string): string {
 }
 
 /** One web view, with scripts off and nowhere to go. */
-export function PhonePage({ widget, html, onLoad }: FrameProps): ReactNode {
+export function PhonePage({ placed: { widget }, html, onLoad }: FrameProps): ReactNode {
 	const [restarts, setRestarts] = useState(0);
+	const lastEnd = useRef(-Infinity);
 	const source = useMemo(() => ({ html: pageFor(html) }), [html]);
 
 	function mayLoad({ url }: ShouldStartLoadRequest): boolean {
@@ -43,6 +46,18 @@ export function PhonePage({ widget, html, onLoad }: FrameProps): ReactNode {
 		else {
 			setRestarts(restarts + 1);
 		}
+	}
+
+	/** The system routinely ends a web view's process in the background, so only one that ends again soon is given up. */
+	function restart(): void {
+		const now = Date.now();
+		if (now - lastEnd.current < SOON) {
+			reportFault("killed");
+		}
+		else {
+			setRestarts(restarts + 1);
+		}
+		lastEnd.current = AppState.currentState === "background" ? -Infinity : now;
 	}
 
 	return (
@@ -65,8 +80,8 @@ export function PhonePage({ widget, html, onLoad }: FrameProps): ReactNode {
 			nestedScrollEnabled
 			onLoad={onLoad}
 			onError={fail}
-			onRenderProcessGone={() => reportFault("killed")}
-			onContentProcessDidTerminate={() => reportFault("killed")}
+			onRenderProcessGone={restart}
+			onContentProcessDidTerminate={restart}
 			style={styles.page}
 		/>
 	);

@@ -1,0 +1,89 @@
+import type { Client } from "@mud-client/engine/client/Client";
+import type { PlacedWidget } from "@mud-client/engine/types/Session";
+import { t } from "@mud-client/locales";
+import type { Cancel } from "@mud-client/protocol/types/Cancel";
+import type { Milliseconds } from "@mud-client/protocol/utils/Time";
+import { AppState } from "react-native";
+import { readDrawingMark, writeDrawingMark } from "@/platform/DrawingMark";
+import { takeTurn } from "@/utils/Turns";
+
+// The last resort against a widget that stops the app. A mark is stored before each drawing and erased once the frame is out,
+// so a mark that is found at the next start names the widget.
+
+const MARK = /^([^\n]+)\n([^]*)$/;
+
+let stored = "";
+let drawnThisFrame = false;
+let watching = false;
+
+function store(mark: string): void {
+	if (mark !== stored) {
+		stored = mark;
+		try {
+			writeDrawingMark(mark);
+		}
+		catch {
+			// A full disk is no reason to draw nothing.
+		}
+	}
+}
+
+/** A timer that is set at the start of a frame fires once that frame has been painted. */
+function eraseAfterFrame(): void {
+	drawnThisFrame = false;
+	setTimeout(() => {
+		watching = drawnThisFrame;
+		if (watching) {
+			requestAnimationFrame(eraseAfterFrame);
+		}
+		else {
+			store("");
+		}
+	});
+}
+
+export function markDrawing({ pluginId, widget }: PlacedWidget): void {
+	if (AppState.currentState === "background" || AppState.currentState === "inactive") {
+		return;
+	}
+	store(`${pluginId}\n${widget.id}`);
+	drawnThisFrame = true;
+	if (!watching) {
+		watching = true;
+		requestAnimationFrame(eraseAfterFrame);
+	}
+}
+
+/** Returns the way to ask for a turn in which the widget is drawn. Asking twice before the turn draws once. */
+export function drawingTurns(placed: PlacedWidget, draw: () => void): () => Cancel {
+	function task(): Milliseconds {
+		markDrawing(placed);
+		draw();
+		return placed.widget.cost;
+	}
+	return () => takeTurn(placed.pluginId, task);
+}
+
+async function switchOffCulprit({ library, plugins }: Client): Promise<void> {
+	stored = readDrawingMark();
+	const [, id = "", widgetId = ""] = MARK.exec(stored) ?? [];
+	const plugin = library.plugins.get(id);
+	const script = plugin ?? library.triggers.get(id);
+	if (script?.enabled) {
+		const name = "pattern" in script ? script.pattern : script.name;
+		const message = t("widgets:stopped.message", { id: widgetId });
+		const failure = { message, line: null, traceback: "", hint: null, event: { kind: "draw", widgetId } } as const;
+		plugins.fail({ kind: plugin ? "plugin" : "trigger", id, name, failure });
+		library.notices.add(t("widgets:stopped.notice", { name }));
+		await library.flush();
+	}
+	store("");
+}
+
+/** Called at start-up. Leaving the foreground, which a page also does as it reloads, erases the mark: the system may end the app there. */
+export async function guardDrawing(client: Client): Promise<void> {
+	AppState.addEventListener("change", state => state !== "active" && store(""));
+
+	// A mark that can't be read must not keep the app from opening.
+	await switchOffCulprit(client).catch(() => undefined);
+}

@@ -1,0 +1,47 @@
+import type { Cancel } from "@mud-client/protocol/types/Cancel";
+import { milliseconds, type Milliseconds } from "@mud-client/protocol/utils/Time";
+import { onNextFrame } from "./Frames";
+
+/** A frame starts no further task once it has this much work. */
+const FRAME_SHARE = milliseconds(8);
+
+/** After a costly frame its owner rests for this many times as long, so that it gets at most a third of the time. */
+const REST_FACTOR = 2;
+
+/** Returns about how much work it has left for the rest of the frame, such as a page's layout. */
+type Task = () => Milliseconds;
+
+/** Tasks in the order of their turns, each with its owner. */
+const waiting = new Map<Task, string>();
+
+const restingUntil = new Map<string, number>();
+
+/** A frame serves one owner, so that costly work never adds up in a frame, and a frame that never ends has one to blame. */
+function serveFrame(): void {
+	const start = performance.now();
+	restingUntil.forEach((until, owner) => until <= start && restingUntil.delete(owner));
+	const served = [...waiting.values()].find(owner => !restingUntil.has(owner));
+	let deferred = 0;
+	const spent = (): number => performance.now() - start + deferred;
+	for (const [task, owner] of [...waiting]) {
+		if (owner === served && waiting.delete(task)) {
+			deferred += task();
+			if (spent() >= FRAME_SHARE) {
+				break;
+			}
+		}
+	}
+	if (served !== undefined && deferred > FRAME_SHARE) {
+		restingUntil.set(served, start + spent() * (1 + REST_FACTOR));
+	}
+	if (waiting.size > 0) {
+		onNextFrame(serveFrame);
+	}
+}
+
+/** Runs a task in a coming frame, after those that asked before it. A task asked for twice runs once. */
+export function takeTurn(owner: string, task: Task): Cancel {
+	waiting.set(task, owner);
+	onNextFrame(serveFrame);
+	return () => void waiting.delete(task);
+}

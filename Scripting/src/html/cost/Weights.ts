@@ -1,0 +1,75 @@
+// Each weight is about the microseconds that the thing takes Chromium at its worst, such as text in a column one letter wide.
+// `npm run bench -- widgets` measures the pages that come closest to the budgets.
+
+/** Work on the main thread: parsing, style, layout and recording what to paint. */
+export const LAYOUT = {
+	budget: 52_000,
+
+	element: 15,
+	textRun: 7,
+	character: 3,
+	wideCharacter: 4,
+
+	/** Right-to-left and joined scripts, combining marks and emoji. */
+	complexCharacter: 20,
+
+	/** The first use of a character outside ASCII may search the system's fonts. */
+	newCharacter: 24,
+	newFont: 250,
+	newFamily: 300,
+
+	/** For each character, since an inline element has a box on every line. */
+	inlineAncestor: 1.3,
+	paddedInlineAncestor: 10,
+
+	selectorTest: 0.15,
+	declaration: 0.3,
+	parsedDeclaration: 2,
+	variable: 3,
+	generatedBox: 30,
+	float: 25,
+	positioned: 15,
+	pinned: 50,
+	clip: 15,
+	scroller: 80,
+	layer: 12,
+	counter: 40,
+	grid: 30,
+	gridSpan: 60,
+	gridTrack: 0.3,
+	tableSlot: 0.35,
+
+	/** The share of a box's weight that is paid again each time it is tried in another gap between floats. */
+	retryShare: 0.5,
+
+	image: 100,
+	svgDocument: 1500,
+	svgElement: 20,
+	allImages: 30_000
+} as const;
+
+/** What these elements cost beyond any other. */
+export const TAG_WEIGHTS: ReadonlyMap<string, number> = new Map([
+	["button", 20], ["details", 110], ["fieldset", 30], ["hr", 5], ["img", 50], ["li", 45], ["meter", 100], ["progress", 40], ["q", 60], ["ruby", 20],
+	["summary", 30]
+]);
+
+/** A grid can lay its items out several times, so work multiplies with each grid inside another. Flex boxes and tables keep most results. */
+export const NESTING = { firstGrid: 1.2, innerGrid: 4, innerFlexible: 1.15, maxFactor: 40, maxDepth: 14 } as const;
+
+/** Filling pixels, for a box that is as large as its widget. */
+export const PAINT = {
+	budget: 100_000,
+
+	image: 150,
+	gradient: 400,
+	shadow: 500,
+	characterShadow: 8,
+	opacity: 250,
+	dashes: 400,
+	svgElement: 80,
+	svgDetail: 5
+} as const;
+
+/** A letter of `size` points adds (size / `size`)² to its weight, up to `most`, where it fills its widget. */
+export const LARGE_TEXT = { size: 48, most: 200 } as const;
