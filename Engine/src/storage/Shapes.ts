@@ -56,6 +56,7 @@ const FAILURE_EVENTS: { [Event in FailureEvent as Event["kind"]]: Fields<Omit<Ev
 	tap: GESTURE,
 	hold: GESTURE,
 	swipe: { ...GESTURE, direction: z.enum(SWIPE_DIRECTIONS) },
+	draw: { widgetId: text },
 	resize: { widgetId: text }
 };
 

@@ -4,7 +4,9 @@ import { Platform } from "react-native";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { aPlugin } from "@mud-client/engine/tests/support/SampleRecords";
+import { guardDrawing } from "@/features/widgets/DrawingGuard";
 import { retryEngine } from "@/features/widgets/html/WebEngine";
+import { phone } from "./support/FakePhone";
 import { addProfile, connect, play, press } from "./support/Harness";
 import { loadCanvasKit } from "./support/WebSkia";
 
@@ -80,6 +82,35 @@ describe("a canvas", () => {
 		expect(await screen.findByText("Half")).toBeTruthy();
 		await act(async () => socket.send("Still playing.\r\n"));
 		expect(await screen.findByText("Still playing.")).toBeTruthy();
+	});
+});
+
+describe("a widget that is being drawn", () => {
+	const mark = () => phone.files.get("file:///cache/drawing")?.toString();
+
+	it("is marked until its frame is out, or the app leaves the foreground", async () => {
+		const { socket } = await show('local w = widget{ id = "w", kind = "canvas" } onLine(function() w:draw{ { shape = "circle", r = 9 } } end)');
+		await waitFor(() => expect(mark()).toBe(""));
+		const { Skia } = require("@shopify/react-native-skia");
+		const { Color } = Skia;
+		const marks = [];
+		jest.spyOn(Skia, "Color").mockImplementation(colour => {
+			marks.push(mark());
+			phone.appStateListeners.forEach(listener => listener("background"));
+			marks.push(mark());
+			return Color(colour);
+		});
+		await act(async () => socket.send("draw\r\n"));
+		await waitFor(() => expect(marks).toEqual([`${aPlugin().id}\nw`, ""]));
+	});
+
+	it("has its plugin switched off when the next start finds the mark", async () => {
+		const { client } = await play();
+		await act(async () => client.plugins.save(aPlugin({ source: BAR })));
+		phone.files.set("file:///cache/drawing", Buffer.from(`${aPlugin().id}\nw`));
+		await act(() => guardDrawing(client));
+		expect(client.library.plugins.get(aPlugin().id)).toMatchObject({ enabled: false, lastError: { event: { kind: "draw", widgetId: "w" } } });
+		expect(mark()).toBe("");
 	});
 });
 

@@ -52,6 +52,14 @@ export class File {
 		return phone.files.get(this.uri);
 	}
 
+	textSync() {
+		return phone.files.get(this.uri)!.toString();
+	}
+
+	write(text: string) {
+		phone.files.set(this.uri, Buffer.from(text));
+	}
+
 	rename(name: string) {
 		const renamed = this.uri.replace(/[^/]*$/, name);
 		phone.files.set(renamed, phone.files.get(this.uri)!);
