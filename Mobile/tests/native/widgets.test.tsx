@@ -35,7 +35,7 @@ async function show(source) {
 	await layOut("docks", 390, 600);
 	await screen.findByTestId("widget-w");
 	await layOut("widget-w", 390, 40);
-	await waitFor(() => expect(screen.getByTestId("widget-w").children).not.toEqual([]));
+	await waitFor(() => expect(screen.getByTestId("widget-w")).not.toBeEmptyElement());
 	return session;
 }
 

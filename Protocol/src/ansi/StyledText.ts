@@ -49,13 +49,25 @@ export class StyledText {
 
 	/** Splits at line breaks, and colour carries over them. There is always a line, and a trailing break adds none. */
 	static parse(ansi: string): StyledText[] {
+		const parser = StyledText.parser();
+		parser.write(ansi);
+		return parser.end();
+	}
+
+	/** As `parse`, for text that is given in pieces. */
+	static parser(): { write(ansi: string): void; end(): StyledText[] } {
 		const parsed: StyledText[] = [];
 		const lines = new LineBuffer((clean, opening, links) => parsed.push(new StyledText(clean, opening, links)));
-		new TextScanner(lines).write(ansi);
-		if (lines.width > 0 || parsed.length === 0) {
-			lines.endLine("");
-		}
-		return parsed;
+		const scanner = new TextScanner(lines);
+		return {
+			write: ansi => scanner.write(ansi),
+			end() {
+				if (lines.width > 0 || parsed.length === 0) {
+					lines.endLine("");
+				}
+				return parsed;
+			}
+		};
 	}
 
 	/** How many characters it keeps in memory, colour codes and links included. */

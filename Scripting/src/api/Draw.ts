@@ -6,12 +6,15 @@ import { LimitError } from "../sandbox/Errors";
 import { LIMITS } from "../sandbox/Limits";
 import type { Sandbox } from "../sandbox/Sandbox";
 import type { LuaValue } from "../sandbox/values/Values";
+import type { Work } from "../sandbox/vm/Resumable";
 import type { Shape } from "../types/Widget";
 import { shorten } from "../utils/Shorten";
 import { boundPicture } from "../widgets/PictureBounds";
 import type { Method } from "./Call";
 
 export const DRAW_OPTIONS = { label: aText };
+
+const SHAPES_BETWEEN_PAUSES = 32;
 
 /** The list's items in order. Nil and false are gaps, so that `cond and shape` can stand in a picture. */
 function readList(args: Arguments): [number, LuaValue][] {
@@ -26,17 +29,20 @@ function readList(args: Arguments): [number, LuaValue][] {
 	return items.every((item, index) => item[0] === index + 1) ? items : items.sort((a, b) => a[0] - b[0]);
 }
 
-function readShapes(args: Arguments, sandbox: Sandbox): Shape[] {
+function* readShapes(args: Arguments, sandbox: Sandbox): Work<Shape[]> {
 	const items = readList(args);
-	sandbox.spend(items.length * STEP_COSTS.shape);
 	const shapes: Shape[] = [];
 	for (let index = 0; index < items.length; index++) {
+		sandbox.spend(STEP_COSTS.shape);
 		const shape = readShape(items[index]![1], sandbox);
 		if (shape instanceof Complaint) {
 			throw args.error(1, `shape ${items[index]![0]}: ${shape.reason}`);
 		}
 		if (shape) {
 			shapes.push(shape);
+		}
+		if (index % SHAPES_BETWEEN_PAUSES === SHAPES_BETWEEN_PAUSES - 1) {
+			yield;
 		}
 	}
 	return shapes;
@@ -47,8 +53,8 @@ function bytesOf(shape: Shape): number {
 	return MEMORY_COSTS.shape + (text.length + (shape.id?.length ?? 0)) * MEMORY_COSTS.character;
 }
 
-export const draw: Method = (widget, args, { sandbox }) => {
-	const shapes = readShapes(args, sandbox);
+export const draw: Method = function* (widget, args, { sandbox }) {
+	const shapes = yield* readShapes(args, sandbox);
 	const { label } = args.options(2, DRAW_OPTIONS);
 	const spoken = label === undefined ? null : shorten(label);
 	const bytes = shapes.reduce((sum, shape) => sum + bytesOf(shape), 0);

@@ -4,7 +4,7 @@ import { aTable, aText, quote } from "../arguments/Checks";
 import { PAGE_CUT } from "../html/Notes";
 import { sanitisePage } from "../html/Sanitiser";
 import { fillTemplate } from "../html/Template";
-import { type HtmlTree, parseTree } from "../html/Tree";
+import { type HtmlTree, TreeReader } from "../html/Tree";
 import { MEMORY_COSTS, STEP_COSTS, stepsToSanitise } from "../plugin/Costs";
 import { LimitError } from "../sandbox/Errors";
 import { LIMITS } from "../sandbox/Limits";
@@ -14,14 +14,13 @@ import { typeName } from "../sandbox/values/Values";
 import type { WidgetContent } from "../types/Widget";
 import type { WidgetModel } from "../widgets/WidgetModel";
 import type { Method } from "./Call";
+import { inPieces } from "./Pieces";
 
 const BEYOND_ASCII = /[^\x00-\x7f]/;
 const LIST_INDEX = /^\d+$/;
 
 /** The page is kept as it was given and as it is shown. */
 const COPIES_KEPT = 2;
-
-const STEPS_PER_ELEMENT = 20;
 
 function tooLarge(): LimitError {
 	return new LimitError(`HTML limit passed: more than ${LIMITS.htmlBytes / 1024} KiB of HTML in a widget`);
@@ -56,17 +55,22 @@ function contentOf(tree: HtmlTree, widget: WidgetModel): WidgetContent {
 	return { kind: "html", html };
 }
 
-export const setHtml: Method = (widget, args, { sandbox }) => {
+export const setHtml: Method = function* (widget, args, { sandbox }) {
 	const template = args.required(1, aText);
 	const values = args.optional(2, aTable);
 	const html = values ? fill(template, values, args, sandbox) : template;
 	checkSize(html);
-	sandbox.spend(stepsToSanitise(html));
-	if (html !== widget.htmlSource) {
-		// Parsing finds the errors, so it is done now. The rest is done only for the pages that are shown.
-		const tree = parseTree(html);
-		sandbox.spend(tree.elementCount * STEPS_PER_ELEMENT);
-		widget.htmlSource = html;
-		widget.show(() => contentOf(tree, widget), html.length * MEMORY_COSTS.character * COPIES_KEPT);
+	if (html === widget.htmlSource) {
+		return;
 	}
+
+	// Parsing finds the errors, so it is done now. The rest is done only for the pages that are shown.
+	const reader = new TreeReader();
+	yield* inPieces(html, piece => {
+		sandbox.spend(stepsToSanitise(piece));
+		reader.write(piece);
+	});
+	const tree = reader.end();
+	widget.htmlSource = html;
+	widget.show(() => contentOf(tree, widget), html.length * MEMORY_COSTS.character * COPIES_KEPT);
 };

@@ -51,9 +51,7 @@ function contentMethod(kind: WidgetKind, update: Method): Method {
 		if (model.kind !== kind) {
 			throw new ScriptError(`'${CONTENT_METHODS[kind]}' needs a widget of kind '${kind}', and this one is '${model.kind}': use '${CONTENT_METHODS[model.kind]}'`);
 		}
-		if (model.registration.active) {
-			update(model, args, runtime);
-		}
+		return model.registration.active ? update(model, args, runtime) : undefined;
 	};
 }
 

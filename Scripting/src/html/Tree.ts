@@ -16,62 +16,87 @@ export type HtmlNode = HtmlElement | string;
 
 export interface HtmlTree {
 	readonly nodes: readonly HtmlNode[];
-	readonly elementCount: number;
 
 	/** False when the source's end was not read. */
 	readonly whole: boolean;
 }
 
-function readableLength(source: string): number {
-	const markup = /[<&]/g;
-	for (let count = 0; markup.test(source); count++) {
-		if (count === MAX_MARKUP) {
-			return markup.lastIndex - 1;
-		}
-	}
-	return source.length;
+interface TreeOptions {
+	readonly xmlMode?: boolean;
+	readonly maxDepth?: number;
 }
 
-/** Parses HTML, or XML such as an SVG image. Throws a `LimitError` when elements nest too deeply. */
-export function parseTree(source: string, { xmlMode = false, maxDepth = LIMITS.htmlDepth }: { xmlMode?: boolean; maxDepth?: number } = {}): HtmlTree {
-	const open: HtmlNode[][] = [[]];
-	const length = readableLength(source);
-	let elementCount = 0;
-	let attributeCount = 0;
-	const parser = new Parser({
-		onattribute() {
-			if (++attributeCount > MAX_ATTRIBUTES) {
-				parser.pause();
-			}
-		},
-		onopentag(tag, attributes) {
-			if (open.length > maxDepth) {
-				throw new LimitError(`HTML depth limit passed: more than ${maxDepth} elements inside one another`);
-			}
-			const children: HtmlNode[] = [];
-			open[open.length - 1]!.push({ tag, attributes, children });
-			open.push(children);
-			elementCount++;
-		},
-		ontext(text) {
-			const siblings = open[open.length - 1]!;
-			const last = siblings[siblings.length - 1];
-			if (typeof last === "string") {
-				siblings[siblings.length - 1] = last + text;
-			}
-			else {
-				siblings.push(text);
-			}
-		},
-		onclosetag() {
+/** Parses HTML, or XML such as an SVG image, piece by piece. Throws a `LimitError` when elements nest too deeply. */
+export class TreeReader {
+	/** The children of each open element, after the roots. */
+	private readonly open: HtmlNode[][] = [[]];
+
+	private readonly parser: Parser;
+
+	private markupCount = 0;
+
+	private attributeCount = 0;
+
+	constructor({ xmlMode = false, maxDepth = LIMITS.htmlDepth }: TreeOptions = {}) {
+		this.parser = new Parser({
+			onattribute: () => void (++this.attributeCount > MAX_ATTRIBUTES && this.parser.pause()),
+			onopentag: (tag, attributes) => this.openElement({ tag, attributes, children: [] }, maxDepth),
+			ontext: text => this.addText(text),
+
 			// A tag that the source's end broke off is closed without having been opened.
-			if (open.length > 1) {
-				open.pop();
+			onclosetag: () => void (this.open.length > 1 && this.open.pop())
+		}, { xmlMode });
+	}
+
+	private get whole(): boolean {
+		return this.markupCount <= MAX_MARKUP && this.attributeCount <= MAX_ATTRIBUTES;
+	}
+
+	write(piece: string): void {
+		if (this.whole) {
+			this.parser.write(piece.slice(0, this.readableLength(piece)));
+		}
+	}
+
+	end(): HtmlTree {
+		this.parser.end();
+		return { nodes: this.open[0]!, whole: this.whole };
+	}
+
+	private readableLength(piece: string): number {
+		const markup = /[<&]/g;
+		while (markup.test(piece)) {
+			if (++this.markupCount > MAX_MARKUP) {
+				return markup.lastIndex - 1;
 			}
 		}
-	}, { xmlMode });
-	parser.end(source.slice(0, length));
-	return { nodes: open[0]!, elementCount, whole: length === source.length && attributeCount <= MAX_ATTRIBUTES };
+		return piece.length;
+	}
+
+	private openElement(element: HtmlElement, maxDepth: number): void {
+		if (this.open.length > maxDepth) {
+			throw new LimitError(`HTML depth limit passed: more than ${maxDepth} elements inside one another`);
+		}
+		this.open[this.open.length - 1]!.push(element);
+		this.open.push(element.children);
+	}
+
+	private addText(text: string): void {
+		const siblings = this.open[this.open.length - 1]!;
+		const last = siblings[siblings.length - 1];
+		if (typeof last === "string") {
+			siblings[siblings.length - 1] = last + text;
+		}
+		else {
+			siblings.push(text);
+		}
+	}
+}
+
+export function parseTree(source: string, options?: TreeOptions): HtmlTree {
+	const reader = new TreeReader(options);
+	reader.write(source);
+	return reader.end();
 }
 
 export function textOf({ children }: HtmlElement): string {

@@ -110,6 +110,12 @@ describe("a plugin", () => {
 		expect([host.printed, host.failure]).toEqual([["widget 'w': the CSS property 'columns' was left out"], undefined]);
 	});
 
+	it("gets the same page and text however the pieces fall", () => {
+		const host = start(String.raw`${HTML} w:setHtml(('<b title="é">😀&amp;</b>'):rep(500)) widget{id = "t", kind = "text"}:setText(("\27[31m😀\27[0mabc"):rep(900))`);
+		expect(host.content("w").html).toBe(`<b title="é">😀&amp;</b>`.repeat(500));
+		expect(host.content("t").lines[0].content.text()).toBe("😀abc".repeat(900));
+	});
+
 	it("fails on a page that is too deep", () => {
 		expect(errorOf(`${HTML} w:setHtml(("<b>"):rep(64))`)).toBeUndefined();
 		expect(errorOf(`${HTML} pcall(w.setHtml, w, ("<b>"):rep(80000))`)).toMatch(/^HTML depth limit passed: more than 64 elements/);
