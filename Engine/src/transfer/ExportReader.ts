@@ -1,5 +1,6 @@
 import { t } from "@mud-client/locales";
 import { isJsonObject, type Json, type JsonObject } from "@mud-client/protocol/types/Json";
+import { valuesOf } from "@mud-client/protocol/utils/Untrusted";
 import { MAX_ROOMS } from "../mapper/Limits";
 import { isDeviceKey } from "../storage/DevicePreferences";
 import { reshaped } from "../storage/Migrations";
@@ -17,7 +18,7 @@ const MAX_FIELD_SHOWN = 60;
 const MAX_DEPTH = 200;
 
 function nestsWithin(value: unknown, depth: number): boolean {
-	return typeof value !== "object" || value === null || (depth > 0 && Object.values(value).every(entry => nestsWithin(entry, depth - 1)));
+	return typeof value !== "object" || value === null || (depth > 0 && valuesOf(value as JsonObject).every(entry => nestsWithin(entry, depth - 1)));
 }
 
 /** Reads an exported file a piece at a time, and checks all of it. Its errors are for the player, and name the cause. */

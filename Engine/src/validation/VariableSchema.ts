@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { t } from "@mud-client/locales";
 import type { Json } from "@mud-client/protocol/types/Json";
+import { valuesOf } from "@mud-client/protocol/utils/Untrusted";
 import { LIMITS } from "@mud-client/scripting/sandbox/Limits";
 import { nameField, readNumber, refuse, textField } from "./Fields";
 
@@ -20,7 +21,7 @@ function withinLimits(table: Json): boolean {
 		if (typeof value !== "object" || value === null) {
 			return typeof value !== "number" || Number.isFinite(value);
 		}
-		return depth <= LIMITS.savedVariableDepth && Object.values(value).every(entry => fits(entry, depth + 1));
+		return depth <= LIMITS.savedVariableDepth && valuesOf(value).every(entry => fits(entry, depth + 1));
 	};
 	return fits(table, 1);
 }

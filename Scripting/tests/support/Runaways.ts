@@ -173,7 +173,7 @@ const DEEP: Record<string, string> = {
 };
 
 /** Undoes V8's hash of small integers, for results that share their low 16 bits. The large numbers invert its multipliers. */
-const COLLIDING_KEYS = [
+export const COLLIDING_KEYS = [
 	"local function times(a, b) return ((a >> 16) * b % 65536 * 65536 + (a & 65535) * b) & 0xffffffff end",
 	"local function unshift(h, by) local r = h for k = by, 31, by do r = r ~ (h >> k) end return r end",
 	"local t, first = {} for n = 1, 6000 do",
