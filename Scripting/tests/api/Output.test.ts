@@ -54,3 +54,9 @@ describe("print", () => {
 		expect(host.printed).toEqual(["false"]);
 	});
 });
+
+it("prints through the global tostring, as Lua 5.3 does", () => {
+	expect(start("function tostring(value) return type(value) end print(1, {})").printed).toEqual(["number\ttable"]);
+	expect(start("tostring = nil print(1)").failure?.message).toContain("attempt to call a nil value");
+	expect(start("function tostring() return {} end print(1)").failure?.message).toContain("must return a string");
+});
