@@ -52,6 +52,7 @@ export function restoreCopy({ library, clock }: Client, copy: SavedCopy, warning
 
 /** A copy that can't be used leads to the next. */
 export async function restoreNewestCopy(client: Client): Promise<void> {
+	let isAnyNewer = false;
 	for (const [skipped, copy] of (await listCopies()).entries()) {
 		try {
 			return await restoreCopy(client, copy, skipped > 0 ? [t("transfer:copies.skipped", { date: dateAndTime(copy.savedAt) })] : []);
@@ -60,7 +61,8 @@ export async function restoreNewestCopy(client: Client): Promise<void> {
 			if (!(error instanceof StorageError)) {
 				throw error;
 			}
+			isAnyNewer ||= error.kind === "newer";
 		}
 	}
-	throw new Error(t("transfer:copies.noneReadable"));
+	throw new Error(t(isAnyNewer ? "storage:newer" : "transfer:copies.noneReadable"));
 }
