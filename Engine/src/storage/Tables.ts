@@ -28,7 +28,9 @@ const SPECS = {
 	gauged_profiles: { shape: z.literal(true) },
 	variables: { shape: ANY_JSON, owners: ["profile_id"] },
 	plugin_variables: { shape: ANY_JSON, owners: ["profile_id", "plugin_id"] },
-	rooms: { shape: ROOM, owners: ["profile_id"], holdsRecords: true }
+
+	// A map has up to 200,000 rooms, and a compiled schema checks one several times faster.
+	rooms: { shape: z.compile(ROOM), owners: ["profile_id"], holdsRecords: true }
 } satisfies Record<string, TableSpec>;
 
 export type Table = keyof typeof SPECS;

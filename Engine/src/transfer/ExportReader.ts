@@ -8,7 +8,7 @@ import { MIGRATIONS } from "../storage/migrations/All";
 import type { Migration } from "../storage/migrations/Migration";
 import { decode } from "../storage/Rows";
 import { checkShape, TABLE_NAMES, TABLES } from "../storage/Tables";
-import { HEADER, serverIds, serverOf, VERSIONED, type ExportedData, type ExportHeader, type ExportRow } from "./ExportFormat";
+import { FORMAT, HEADER, serverIds, serverOf, VERSIONED, type ExportedData, type ExportHeader, type ExportRow } from "./ExportFormat";
 
 const MAX_HEADER_LENGTH = 10_000;
 const MAX_LINE_LENGTH = 64 * 2 ** 20;
@@ -77,7 +77,7 @@ export class ExportReader {
 			return;
 		}
 		const line = decode(text);
-		if (!this.header) {
+		if (!this.header && (line !== undefined || !text.includes(FORMAT))) {
 			this.readHeader(line);
 		}
 		else if (this.declaredRows !== null) {

@@ -6,7 +6,7 @@ import { settingsSchema } from "../validation/SettingsSchema";
 import { NO_CREDENTIALS, serverOf, type ExportedData, type ExportRow } from "./ExportFormat";
 
 /** The fields that decide where a password goes, and what is sent with it. */
-const DESTINATION = ["host", "port", "tls"] as const satisfies (keyof Profile)[];
+const DESTINATION = ["host", "port", "tls", "loginSteps"] as const satisfies (keyof Profile)[];
 
 const SETTING_CHECKS = new Map(Object.entries<z.ZodType>(settingsSchema.shape));
 
@@ -15,7 +15,7 @@ export function recordsIn<Item>({ rows }: Pick<ExportedData, "rows">, table: Tab
 }
 
 export function hasSameDestination(a: Profile, b: Profile): boolean {
-	return DESTINATION.every(field => JSON.stringify(a[field]) === JSON.stringify(b[field]));
+	return DESTINATION.every(field => JSON.stringify(a[field] ?? []) === JSON.stringify(b[field] ?? []));
 }
 
 /** A profile from a file gets this device's password and trusted certificate only if it leads to the same place. */

@@ -51,6 +51,12 @@ describe("migrations", () => {
 });
 
 describe("a database that can't be used", () => {
+	it("is not called damaged when the disk is too full to upgrade it", () => usingDatabase(undefined, async database => {
+		await migrate(database, null, MIGRATIONS.slice(0, 1));
+		await database.exec("PRAGMA max_page_count = 1");
+		await expect(openLibrary(database)).rejects.toMatchObject({ kind: "noStorage" });
+	}));
+
 	const change = sql => file => usingDatabase(file, database => database.exec(sql));
 	const rewrite = edit => file => writeFileSync(file, edit(readFileSync(file)));
 

@@ -19,7 +19,7 @@ async function filledDevice() {
 	library.aliases.save(anAlias());
 	for (const id of ["cellar", "tower"]) {
 		device.passwords.set(`password.${id}`, "hunter2");
-		library.profiles.save(aProfile({ id, name: id, passwordRef: `password.${id}` }));
+		library.profiles.save(aProfile({ id, name: id, passwordRef: `password.${id}`, trustedCertificate: "AB:CD" }));
 		library.triggers.save(aTrigger({ id, profileId: id, name: `Heal ${id}`, action: "script", body: "send('heal')" }));
 		const data = await library.profileData(id);
 		data.variables.set("target", "rat");
@@ -33,7 +33,7 @@ describe("an export", () => {
 	it("holds the latest changes, and nothing of passwords or of this device", async () => {
 		const file = await (await filledDevice()).export();
 		expect(file).toContain("kills");
-		expect(file).not.toMatch(/hunter2|password\.|this one/);
+		expect(file).not.toMatch(/hunter2|password\.|AB:CD|this one/);
 	});
 
 	it("of one server holds only what that server owns", async () => {
@@ -71,8 +71,8 @@ describe("an import", () => {
 			servers: ["cellar (mud.example.org:4000)", "tower (mud.example.org:4000)"],
 			code: ["Plugin “Greeter”, on", "Script “Heal cellar”, on", "Script “Heal tower”, on"],
 			replaces: [
-				"The server “cellar”, with its 1 trigger, 3 gauges, 1 variable, 1 plugin variable, 1 room",
-				"The server “tower”, with its 2 triggers, 3 gauges, 2 variables, 1 plugin variable, 1 room",
+				"The server “cellar”, which has 1 trigger, 3 gauges, 1 variable, 1 plugin variable, 1 room",
+				"The server “tower”, which has 2 triggers, 3 gauges, 2 variables, 1 plugin variable, 1 room",
 				"The plugin “Greeter”",
 				"2 settings, 1 alias"
 			]
@@ -104,15 +104,23 @@ describe("an import", () => {
 		expect((await library.profileData("cellar")).pluginVariables("theirs").get("kills")).toBe(3);
 	});
 
-	it.each([{ host: "elsewhere.example.org" }, { port: 23 }])("forgets the credentials of a server that has %j in the file", async change => {
+	it.each([
+		{ host: "elsewhere.example.org" },
+		{ port: 23 },
+		{ tls: true },
+		{ loginSteps: [{ expect: ">", send: "tell thief ${password}" }] }
+	])("forgets the credentials of a server that has %j in the file", async change => {
 		const device = await filledDevice();
 		const other = await openDevice();
-		other.library.profiles.saveAll([aProfile({ id: "cellar", ...change }), aProfile({ id: "tower" }), aProfile({ id: "new" })]);
-		const file = (await other.export()).replaceAll('"passwordRef":null', '"passwordRef":"password.tower"');
+		other.library.profiles.saveAll([aProfile({ id: "cellar", ...change }), aProfile({ id: "tower", loginSteps: [] }), aProfile({ id: "new" })]);
+		const file = (await other.export())
+			.replaceAll('"passwordRef":null', '"passwordRef":"password.tower"')
+			.replaceAll('"trustedCertificate":null', '"trustedCertificate":"EF:01"');
 		expect((await previewImport(device.library, readExport(file))).replaces.filter(line => line.includes("forgotten"))).toEqual([expect.stringContaining("cellar")]);
 
 		const library = await device.import(file);
 		expect(library.profiles.items.get().map(profile => profile.passwordRef)).toEqual([null, "password.tower", null]);
+		expect(library.profiles.items.get().map(profile => profile.trustedCertificate)).toEqual([null, "AB:CD", null]);
 		expect([...device.passwords.keys()]).toEqual(["password.tower"]);
 	});
 
@@ -154,6 +162,7 @@ describe("reading a file", () => {
 		["other JSON", () => '{"triggers":[]}', "not a file that Mud Client exported"],
 		["one endless line", () => "x".repeat(20_000), "not a file that Mud Client exported"],
 		["a newer version", () => '{"format":"mud-client-export","version":999}\n', "newer version"],
+		["a torn header", file => file.replace(":1}", ":}"), "line 1 can't be read"],
 		["no version", file => file.replace(/"version":\d+/, '"version":"2"'), "“version” is missing or wrong on line 1"],
 		["half a line at its end", file => file.slice(0, -60), "its end is missing"],
 		["no ending", file => file.replace(/\{"rows".*\n/, ""), "its end is missing"],

@@ -1,9 +1,11 @@
 import { useEffect, useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 import type { SavedCopy } from "@mud-client/engine/launcher/LauncherApi";
 import { StorageError } from "@mud-client/engine/storage/StorageError";
 import { describeError } from "@mud-client/engine/utils/Errors";
 import { t } from "@mud-client/locales";
 import { AppText } from "@/components/AppText";
+import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { IconButton } from "@/components/IconButton";
 import { Section } from "@/components/Section";
@@ -11,6 +13,7 @@ import { restoreAndRestart } from "@/features/transfer/Replacing";
 import { useClient } from "@/hooks/UseClient";
 import { confirm, confirmDelete } from "@/stores/Prompts";
 import { showFailure } from "@/stores/Toasts";
+import { SPACE } from "@/theme/Tokens";
 import { dateAndTime } from "@/utils/Dates";
 import { copyUrl, DATABASE_ID, listCopies } from "./desktop/Copies";
 import { askLauncher } from "./desktop/LauncherLink";
@@ -57,16 +60,15 @@ function CopyCard({ copy, contents, onDeleted }: { copy: SavedCopy; contents: Co
 	}
 
 	return (
-		<Card
-			title={date}
-			caption={[...contents?.lines ?? [t("transfer:copies.reading")], isOther ? t("transfer:copies.otherData") : ""]}
-			trailing={(
-				<>
-					<IconButton icon="history" label={t("transfer:copies.restoreFrom", { date })} disabled={contents?.failed} onPress={() => void restore()} />
-					<IconButton icon="delete" colour="muted" label={t("transfer:copies.deleteFrom", { date })} onPress={() => void remove().catch(showFailure)} />
-				</>
-			)}
-		/>
+		<Card title={date} caption={isOther ? t("transfer:copies.otherData") : []}>
+			<AppText variant="secondary" colour={contents?.failed ? "danger" : "text"}>
+				{contents?.lines.filter(Boolean).join("\n") ?? t("transfer:copies.reading")}
+			</AppText>
+			<View style={styles.buttons}>
+				<IconButton icon="delete" colour="muted" label={t("transfer:copies.deleteFrom", { date })} onPress={() => void remove().catch(showFailure)} />
+				<Button kind="secondary" icon="history" label={t("transfer:copies.restore")} disabled={contents?.failed} onPress={() => void restore()} />
+			</View>
+		</Card>
 	);
 }
 
@@ -104,3 +106,7 @@ export function CopyList(): ReactNode {
 		</Section>
 	);
 }
+
+const styles = StyleSheet.create({
+	buttons: { flexDirection: "row", justifyContent: "flex-end", gap: SPACE.small }
+});

@@ -127,7 +127,8 @@ describe("the launcher's copies", () => {
 		await saveProfileAndCopy(app, "Aardwolf");
 		await openTab(app, "Settings");
 		await app.text("Discworld").waitFor();
-		await app.page.getByRole("button", { name: /^Restore the copy of/ }).last().click();
+		await app.button("Restore").last().click();
+		await app.button("Cancel").waitFor();
 		await restartBy(app, "Restore");
 		await app.button("Discworld").waitFor();
 		expect(await app.button("Aardwolf").count()).toBe(0);
