@@ -18,11 +18,14 @@ const flag = z.boolean();
 const number = z.number();
 const duration = number.min(0).transform(seconds);
 
+/** A fraction of a second, or a time that overflows a timer, would flood the server. */
+const keepalive = z.int().min(0).max(86_400).transform(seconds);
+
 export const PROFILE = shapeOf<Profile>({
 	id: text,
 	name: text,
 	host: text,
-	port: z.int(),
+	port: z.int().min(1).max(65_535),
 	tls: flag,
 	trustedCertificate: text.nullable(),
 	tlsOffered: flag,
@@ -31,7 +34,7 @@ export const PROFILE = shapeOf<Profile>({
 	passwordRef: text.nullable(),
 	loginSteps: z.array(z.object({ expect: text, send: text })).optional(),
 	usesSeparator: flag.optional(),
-	keepaliveSec: duration,
+	keepaliveSec: keepalive,
 	autoReconnect: flag,
 	maxReconnectAttempts: z.int(),
 	lastConnectedAt: number.transform(milliseconds).nullable()
@@ -114,11 +117,11 @@ export const SETTINGS: Fields<Settings> = {
 	scrollbackLines: z.int().positive(),
 	localEcho: flag,
 	commandSeparator: text.min(1),
-	defaultKeepaliveSec: duration,
+	defaultKeepaliveSec: keepalive,
 	keepScreenAwake: flag,
 	fitText: flag,
 	plainHtmlWidgets: flag,
 	autoMap: flag,
-	mapGridSize: number.positive(),
+	mapGridSize: number.min(8).max(1024),
 	mapLabels: flag
 };
