@@ -1,9 +1,11 @@
-/** Text that changes more often than this can't be read anyway, and each paint costs as much as many lines. */
-const PACED_FRAME_GAP_MS = 66;
+/** A paint costs as much as many lines, and text that streams by can't be read. So the longer a stream lasts, the fewer paints it gets. */
+const PACED_GAP_MS = { least: 30, growth: 10, most: 130 };
 
 let due = new Set<() => void>();
-const waiting = new Set<() => void>();
-let resting = false;
+let paced = new Set<() => void>();
+
+/** Zero while nothing streams. */
+let gap = 0;
 
 /** Tasks share one frame callback, so that React renders all their changes together. A task asked for twice runs once. */
 export function onNextFrame(task: () => void): void {
@@ -17,19 +19,25 @@ export function onNextFrame(task: () => void): void {
 	due.add(task);
 }
 
-function runWaiting(): void {
-	resting = waiting.size > 0;
-	if (resting) {
-		waiting.forEach(onNextFrame);
-		waiting.clear();
-		setTimeout(runWaiting, PACED_FRAME_GAP_MS);
-	}
+function runPaced(): void {
+	const tasks = paced;
+	paced = new Set();
+	gap = Math.min(PACED_GAP_MS.most, Math.max(PACED_GAP_MS.least, gap + PACED_GAP_MS.growth));
+	setTimeout(() => {
+		if (paced.size > 0) {
+			onNextFrame(runPaced);
+		}
+		else {
+			gap = 0;
+		}
+	}, gap);
+	tasks.forEach(run => run());
 }
 
 /** For what a game can change without pause. After a quiet spell a task runs on the next frame, and in a stream they share a few frames a second. */
 export function onPacedFrame(task: () => void): void {
-	waiting.add(task);
-	if (!resting) {
-		runWaiting();
+	paced.add(task);
+	if (gap === 0) {
+		onNextFrame(runPaced);
 	}
 }

@@ -19,8 +19,8 @@ export function artTextStyle(fontSize: number): StyleProp<TextStyle> {
 }
 
 const styles = StyleSheet.create({
-	// Without this precision, some browsers round each glyph to whole pixels, and art could not be fitted to the width.
-	line: { ...MONOSPACE, writingDirection: "ltr", ...webStyle({ textRendering: "geometricPrecision" }) },
+	// A positioned row would be a paint layer of its own. Without the precision, some browsers round glyphs to whole pixels, and art could not be fitted.
+	line: { ...MONOSPACE, writingDirection: "ltr", ...webStyle({ position: "static", fontKerning: "none", textRendering: "geometricPrecision" }) },
 	art: webStyle({ whiteSpace: "pre" })
 });
 

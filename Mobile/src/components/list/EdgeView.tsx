@@ -1,5 +1,6 @@
 import { Fragment, type ReactNode, useLayoutEffect, useMemo, useRef } from "react";
 import { StyleSheet, View } from "react-native";
+import { webStyle } from "@/utils/WebStyle";
 import { type Edge, type EdgeRows, type ListItem, type ListRow, NO_EDGE_ROWS, type RowMaker, rowsAtEdge } from "./Rows";
 
 /** Blank room beyond the rows, so that a drag or a wheel has somewhere to start. */
@@ -31,15 +32,17 @@ export function EdgeView<Item extends ListItem, Row extends ListRow>({ items, ma
 	useLayoutEffect(() => latestOnGrow.current?.(), [growth, height]);
 
 	const atTop = edge === "start" || (fromTop && complete && onGrow);
-	const size = useMemo(() => onGrow ? complete ? { minHeight: height } : { height: height + RUNWAY } : { height }, [onGrow, complete, height]);
+	const drawn = rows.map(row => <Fragment key={row.key}>{maker.render(row)}</Fragment>);
+	const fitsRows = onGrow && complete;
 	return (
-		<View style={[styles.rows, !atTop && styles.atBottom, size]}>
-			{rows.map(row => <Fragment key={row.key}>{maker.render(row)}</Fragment>)}
+		<View style={fitsRows ? undefined : { height: onGrow ? height + RUNWAY : height }}>
+			<View style={[fitsRows ? { minHeight: height } : styles.window, !atTop && styles.atBottom]}>{drawn}</View>
 		</View>
 	);
 }
 
 const styles = StyleSheet.create({
-	rows: { overflow: "hidden" },
+	// Containment keeps a new line from laying out anything around it.
+	window: { position: "absolute", inset: 0, overflow: "hidden", ...webStyle({ contain: "strict" }) },
 	atBottom: { justifyContent: "flex-end" }
 });

@@ -1,9 +1,10 @@
 import type { GaugeReading } from "@mud-client/engine/gauges/GaugeReading";
 import type { Session } from "@mud-client/engine/session/Session";
 import { t } from "@mud-client/locales";
-import { memo, type ReactNode, useMemo, useState } from "react";
+import { createContext, memo, type ReactNode, useContext, useMemo, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { shallow } from "zustand/shallow";
 import { usePacedLive } from "@/hooks/UseLive";
 import { SPACE } from "@/theme/Tokens";
 import { dropLateClick } from "@/utils/LateClick";
@@ -15,17 +16,45 @@ const MENU_ACTIONS = [{ name: "longpress", label: t("gauges:menu") }, { name: "a
 /** Three fit a small phone. With more than fit, the row scrolls sideways, and the cut one says so. */
 const LEAST_WIDTH = 88;
 
-const PressableGauge = memo(function PressableGauge({ reading, onLongPress }: { reading: GaugeReading; onLongPress: (id: string) => void }): ReactNode {
-	const { id } = reading.bar;
-	const longPress = useMemo(() => Gesture.LongPress().runOnJS(true).onStart(() => onLongPress(id)), [id, onLongPress]);
+/** Readings reach the bars by context, since rendering a gesture detector again costs more than the bar inside it. */
+const Readings = createContext<readonly GaugeReading[]>([]);
+
+interface CellProps {
+	id: string;
+	onMenu: (id: string) => void;
+}
+
+const ThinGauge = memo(
+	function ThinGauge({ reading, onMenu }: { reading: GaugeReading; onMenu: CellProps["onMenu"] }): ReactNode {
+		return <Gauge thin reading={reading} accessibilityActions={MENU_ACTIONS} onAccessibilityAction={() => onMenu(reading.bar.id)} />;
+	},
+	({ reading: a }, { reading: b }) => a.bar === b.bar && a.value === b.value && a.max === b.max
+);
+
+function CurrentGauge({ id, onMenu }: CellProps): ReactNode {
+	const reading = useContext(Readings).find(({ bar }) => bar.id === id);
+	return reading && <ThinGauge reading={reading} onMenu={onMenu} />;
+}
+
+function Cell({ id, onMenu }: CellProps): ReactNode {
+	const longPress = useMemo(() => Gesture.LongPress().runOnJS(true).onStart(() => onMenu(id)), [id, onMenu]);
 	return (
 		<GestureDetector gesture={longPress} touchAction="pan-x">
-			<View collapsable={false} onTouchEnd={dropLateClick} style={styles.cell}>
-				<Gauge thin reading={reading} accessibilityActions={MENU_ACTIONS} onAccessibilityAction={() => onLongPress(id)} />
-			</View>
+			<View collapsable={false} onTouchEnd={dropLateClick} style={styles.cell}><CurrentGauge id={id} onMenu={onMenu} /></View>
 		</GestureDetector>
 	);
-}, ({ reading: a }, { reading: b }) => a.bar === b.bar && a.value === b.value && a.max === b.max);
+}
+
+const Cells = memo(
+	function Cells({ ids, onMenu }: { ids: readonly string[]; onMenu: CellProps["onMenu"] }): ReactNode {
+		return (
+			<ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="always" style={styles.strip} contentContainerStyle={styles.row}>
+				{ids.map(id => <Cell key={id} id={id} onMenu={onMenu} />)}
+			</ScrollView>
+		);
+	},
+	(a, b) => shallow(a.ids, b.ids)
+);
 
 /** The session's gauges, in one thin row. */
 export const GaugeStrip = memo(function GaugeStrip({ session }: { session: Session }): ReactNode {
@@ -37,9 +66,7 @@ export const GaugeStrip = memo(function GaugeStrip({ session }: { session: Sessi
 	}
 	return (
 		<>
-			<ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="always" style={styles.strip} contentContainerStyle={styles.row}>
-				{readings.map(reading => <PressableGauge key={reading.bar.id} reading={reading} onLongPress={setMenuId} />)}
-			</ScrollView>
+			<Readings value={readings}><Cells ids={readings.map(({ bar }) => bar.id)} onMenu={setMenuId} /></Readings>
 			{menuReading && <QuickGaugeMenu reading={menuReading} sessionId={session.id} onClose={() => setMenuId(null)} />}
 		</>
 	);

@@ -5,7 +5,7 @@ import { Platform, StyleSheet, type TextInput, type TextInputKeyPressEvent, View
 import { useStore } from "zustand";
 import { IconButton } from "@/components/IconButton";
 import { Input } from "@/components/Input";
-import { useLive } from "@/hooks/UseLive";
+import { useLive, usePacedLive } from "@/hooks/UseLive";
 import { viewOf } from "@/stores/SessionViews";
 import { SPACE, TOUCH_TARGET } from "@/theme/Tokens";
 import { usePastedLines } from "./UsePastedLines";
@@ -25,7 +25,7 @@ export function CommandField({ session, field, onSent }: Props): ReactNode {
 	const { draft } = viewOf(session);
 	const text = useStore(draft);
 	const prompted = useLive(session.passwordPrompt) !== null;
-	const masked = useLive(session.masksInput) && !prompted;
+	const masked = usePacedLive(session.masksInput) && !prompted;
 
 	// A password never enters the draft, and is gone as soon as the game stops asking.
 	const [password, setPassword] = useState("");
