@@ -7,7 +7,7 @@ import { WildcardPattern } from "./WildcardPattern";
 
 const tooLong = (): string => t("patterns:tooLong", { limit: MAX_PATTERN_LENGTH });
 
-/** JavaScript's syntax, with a leading `(?i)` to ignore letter case. Returns the reason when the regex is refused. */
+/** JavaScript's syntax, with the common forms of other dialects. Returns the reason when the regex is refused. */
 export function compileRegex(source: string): TextPattern | string {
 	if (source.length > MAX_PATTERN_LENGTH) {
 		return tooLong();

@@ -63,7 +63,7 @@ describe("a regex", () => {
 	});
 
 	it("gives an empty capture for a group that took no part", () => {
-		expect(compileRegex("(a)|(?<name>b)").match("b").captures).toEqual(["", "b"]);
+		expect([...compileRegex("(a)|(?<name>b)").match("b").captures]).toEqual(["", "b"]);
 	});
 
 	it.each([

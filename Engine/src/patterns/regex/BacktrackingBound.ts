@@ -4,19 +4,19 @@ import { AT_END, either, openingOf, type Opening } from "./Opening";
 import { reachOf } from "./Reach";
 import { canBeEmpty, NOTHING, period, sum, type RegexNode, type Repeat } from "./RegexTree";
 
-/** A repeat of at most this many rounds is counted by its rounds, and a longer one by the text. */
+/** A repeat such as `{1,20}` is priced by its maximum. Above this maximum, it is priced by the text's length, as `*` is. */
 const MAX_COUNTED_ROUNDS = 128;
 
-/** A lookbehind reads the text that the loops around it have passed, so their places are not picked in order. */
+/** A lookbehind reads text again that earlier loops have consumed, which `Growth` assumes never happens. This factor makes up for it. */
 const LOOKBEHIND_WEIGHT = 4;
 
-/** Trying a node and what follows it takes at most `steps`, plus `exits` times the most that what follows can take. */
+/** A node takes at most `steps` itself, and can succeed in `exits` ways. The rest of the regex is tried once for each. */
 interface Cost {
 	readonly steps: Growth;
 	readonly exits: Growth;
 }
 
-/** The search for a place to start is one more loop, before the regex. */
+/** An unanchored regex is tried at every position, as if it began with `.*?`. */
 const SEARCH: Repeat = { kind: "repeat", body: { kind: "set", set: ANY_CHARACTER }, min: 0, max: Infinity, greedy: false, captures: [0, 0] };
 
 /** The most steps that a backtracking engine can take to search any text. */
@@ -25,13 +25,13 @@ export function backtrackingBound(root: RegexNode): Growth {
 	return anchors < Infinity ? plus(attemptBound(root), [0, anchors]) : attemptBound({ kind: "sequence", items: [SEARCH, root] });
 }
 
-/** The same for a try at one place. */
+/** The most steps that one try, at one position, can take. */
 export function attemptBound(node: RegexNode): Growth {
 	const { steps, exits } = costOf(node, AT_END);
 	return plus(steps, exits);
 }
 
-/** How many `^` stop a try that is not at the start. Infinity if one can get past them. */
+/** How many alternatives begin with `^`, or Infinity if any doesn't. An anchored regex fails at once at every position but the first. */
 function anchorCount(node: RegexNode): number {
 	switch (node.kind) {
 		case "assertion":
@@ -87,7 +87,7 @@ function sequenceCost(items: readonly RegexNode[], rest: Opening): Cost {
 	return { steps, exits };
 }
 
-/** Options that can't begin with the same character never both get far. */
+/** Alternatives add up if they can begin with the same character. Otherwise only one gets past it, so the dearest counts. */
 function choiceCost(options: readonly RegexNode[], rest: Opening): Cost {
 	let steps: Growth = [0];
 	let exits: Growth = [0];
@@ -125,13 +125,14 @@ function repeatCost(repeat: Repeat, rest: Opening): Cost {
 		return { steps: times(rounds, roundSteps), exits: rounds };
 	}
 
-	// Text that follows fits only so often, and each character lies in at most one failed try for each time that the text's first character recurs.
+	// In `.*abc`, the rest of the regex is tried only where `abc` occurs, which is at most once in every three characters.
+	// A failed comparison is read again only from a repeat of its first character, so those add little.
 	const folded = rest.text.toUpperCase();
 	const failedTries = folded.split(folded[0]!).length - 1;
 	return { steps: times(rounds, plus(roundSteps, [failedTries])), exits: [1, 1 / period(rest.text)] };
 }
 
-/** A round that can end in several ways multiplies the paths, round after round. */
+/** When one round can match in several ways, as in `(a+)+`, the number of paths multiplies with each round. */
 function ambiguousPaths(repeat: Repeat, exitsPerRound: Growth): Growth {
 	if (repeat.max > MAX_COUNTED_ROUNDS || canBeEmpty(repeat.body)) {
 		return UNBOUNDED;

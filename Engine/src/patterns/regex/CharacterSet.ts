@@ -1,4 +1,5 @@
 import { casedCharacters, caseVariants } from "../LetterCase";
+import { LETTERS } from "./Letters";
 
 export type CharacterRange = readonly [first: number, last: number];
 
@@ -7,11 +8,11 @@ export type CharacterSet = readonly CharacterRange[];
 
 const LAST_ASCII = 0x7f;
 const LAST_CODE = 0xffff;
-const MAX_COVER_RANGES = 20;
+const MAX_COVER_RANGES = 48;
 
 export const ANY_CHARACTER: CharacterSet = [[0, LAST_CODE]];
 export const DIGITS: CharacterSet = [[0x30, 0x39]];
-export const WORD_CHARACTERS: CharacterSet = [[0x30, 0x39], [0x41, 0x5a], [0x5f, 0x5f], [0x61, 0x7a]];
+export const WORD_CHARACTERS = setOf([...DIGITS, [0x5f, 0x5f], ...LETTERS]);
 export const SPACES: CharacterSet = [
 	[0x09, 0x0d], [0x20, 0x20], [0xa0, 0xa0], [0x1680, 0x1680], [0x2000, 0x200a],
 	[0x2028, 0x2029], [0x202f, 0x202f], [0x205f, 0x205f], [0x3000, 0x3000], [0xfeff, 0xfeff]
@@ -32,7 +33,7 @@ export function setOf(ranges: readonly CharacterRange[]): CharacterSet {
 	return merged;
 }
 
-/** Holds both sets, and more where that keeps it small. */
+/** The union of both sets. One with many ranges is widened to fewer, which keeps later comparisons quick. */
 export function cover(a: CharacterSet, b: CharacterSet): CharacterSet {
 	return coarsen(setOf(coarsen(a).concat(coarsen(b))));
 }
@@ -50,6 +51,15 @@ export function complement(set: CharacterSet): CharacterSet {
 	}
 	gaps.push([next, LAST_CODE]);
 	return gaps.filter(([first, last]) => first <= last);
+}
+
+export function intersection(a: CharacterSet, b: CharacterSet): CharacterSet {
+	return complement(setOf([...complement(a), ...complement(b)]));
+}
+
+/** The set as the members of a JavaScript character class. */
+export function rangesSource(set: CharacterSet): string {
+	return set.map(range => range.map(code => `\\u${code.toString(16).padStart(4, "0")}`).join("-")).join("");
 }
 
 export function overlap(a: CharacterSet, b: CharacterSet): boolean {

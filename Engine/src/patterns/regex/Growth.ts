@@ -1,6 +1,6 @@
 /**
- * How a count grows with the length of the text.
- * Entry k weighs the ways to pick k places in the text in order, which is what k loops nested over one text try. Products keep that meaning.
+ * A number of steps as a polynomial in the text's length n. Entry k is the coefficient of C(n + k, k), which is about n^k / k!.
+ * That is how many ways k consecutive loops can split a text: `.*` gives [0, 1], and `.*.*` gives [0, 0, 1].
  */
 export type Growth = readonly number[];
 

@@ -1,7 +1,7 @@
 import { characterSet, type CharacterSet } from "./CharacterSet";
 import { canBeEmpty, period, sum, type RegexNode, type Repeat } from "./RegexTree";
 
-/** A regex in the terms in which RE2 and JavaScript agree. */
+/** A regex made only of parts that mean the same in RE2 and JavaScript. `width` is the most states that can be live at once. */
 export type LinearNode
 	= | { readonly kind: "sets"; readonly sets: readonly CharacterSet[]; readonly width: number }
 		| { readonly kind: "assertion"; readonly symbol: string; readonly width: number }
@@ -62,7 +62,7 @@ class Rewriter {
 			case "text": {
 				const sets = node.text.split("").map(character => characterSet(character.charCodeAt(0), node.ignoreCase));
 
-				// Only tries that began a recurrence of its first character apart can be inside the text at once.
+				// A second try can be under way inside the text only from a repeat of its first character, as in `abab`.
 				const folded = node.text.toUpperCase();
 				return { kind: "sets", sets, width: period(node.text) === 1 ? sets.length : folded.split(folded[0]!).length - 1 };
 			}

@@ -1,65 +1,63 @@
 import { RE2JS } from "re2js";
 import type { TextMatch } from "@mud-client/scripting/types/PluginHost";
-import type { CharacterSet } from "./CharacterSet";
+import { type CharacterSet, complement, intersection, rangesSource, setOf, WORD_CHARACTERS } from "./CharacterSet";
+import { NON_ASCII } from "./Letters";
 import type { LinearNode } from "./LinearProgram";
 
-const FIRST_SURROGATE = 0xd800;
-const LAST_SURROGATE = 0xdfff;
-const SURROGATES = /[\ud800-\udfff]/g;
+/** RE2 reads a surrogate pair as one character and JavaScript as two, so each half is moved up to a character of its own. */
+const SURROGATES: CharacterSet = [[0xd800, 0xdfff]];
+const SHIFT = 0x10000;
 
-/** RE2 reads a surrogate pair as one character and JavaScript as two, so each half is moved to a character of its own, this far up. */
-const SURROGATE_SHIFT = 0x10000;
-const SHIFTED_SURROGATES = /[\ud836\ud837][\udc00-\udfff]/g;
+/**
+ * RE2's `\b` knows only ASCII. Any other letter is moved up too, and put between underscores, which RE2 takes for word characters.
+ * A real underscore is wrapped in the same way, so that no part of the regex can match half a wrapper.
+ */
+const WIDE_LETTERS = intersection(WORD_CHARACTERS, [[0x5f, 0x5f], [0x80, 0xffff]]);
 
 const escaped = (code: number): string => `\\x{${code.toString(16)}}`;
+const printRanges = (set: CharacterSet, shift: number): string => set.map(([first, last]) => `${escaped(first + shift)}-${escaped(last + shift)}`).join("");
 
-function printSet(set: CharacterSet): string {
-	const ranges = set.flatMap(([first, last]) => [
-		[first, Math.min(last, FIRST_SURROGATE - 1)],
-		[Math.max(first, FIRST_SURROGATE) + SURROGATE_SHIFT, Math.min(last, LAST_SURROGATE) + SURROGATE_SHIFT],
-		[Math.max(first, LAST_SURROGATE + 1), last]
-	] as const).filter(([first, last]) => first <= last);
-	return ranges.length > 0 ? `[${ranges.map(([first, last]) => `${escaped(first)}-${escaped(last)}`).join("")}]` : "[^\\x{0}-\\x{10ffff}]";
-}
-
-/** Runs a regex on re2js, in time that is linear in the text, with the results of JavaScript's own engine. */
-export class LinearRegex {
+/** A regex compiled by re2js, and the way that a text is spelt for it. */
+class Program {
 	/** For each of RE2's groups, the captures that it sets. */
-	private readonly groups: (readonly [number, number])[] = [];
+	readonly groups: (readonly [number, number])[] = [];
 
-	private readonly engine: RE2JS;
+	readonly engine: RE2JS;
 
-	constructor(program: LinearNode, private readonly captureCount: number) {
-		this.engine = RE2JS.compile(this.print(program));
+	private readonly respelt: RegExp;
+
+	private readonly asTheyAre: CharacterSet;
+
+	constructor(root: LinearNode, private readonly wrapped: CharacterSet) {
+		const respelt = setOf([...SURROGATES, ...wrapped]);
+		this.respelt = new RegExp(`[${rangesSource(respelt)}]`, "g");
+		this.asTheyAre = complement(respelt);
+		this.engine = RE2JS.compile(this.print(root));
 	}
 
-	match(text: string): TextMatch | null {
-		const shifted = text.replace(SURROGATES, half => String.fromCodePoint(half.charCodeAt(0) + SURROGATE_SHIFT));
-
-		// One pass, where a Matcher makes two. Not `test` first: its DFA keeps megabytes for each regex, and answers wrongly on Hermes.
-		const bounds: readonly number[] | null = this.engine.re2().findSubmatchIndex(shifted);
-		if (!bounds) {
-			return null;
-		}
-		const offset = (position: number): number => shifted === text ? position : shifted.slice(0, position).replace(SHIFTED_SURROGATES, " ").length;
-
-		// Of the groups that set one capture, the last to have matched lies furthest on.
-		const spans = Array.from({ length: this.captureCount }, () => ({ start: 0, end: 0 }));
-		this.groups.forEach(([from, to], index) => {
-			const span = { start: bounds[index * 2 + 2]!, end: bounds[index * 2 + 3]! };
-			for (let capture = from; capture < to; capture++) {
-				if ((span.start - spans[capture]!.start || span.end - spans[capture]!.end) > 0) {
-					spans[capture] = span;
-				}
-			}
+	spell(text: string): string {
+		return text.replace(this.respelt, character => {
+			const moved = String.fromCodePoint(character.charCodeAt(0) + SHIFT);
+			return /[\ud800-\udfff]/.test(character) ? moved : `_${moved}_`;
 		});
-		return { start: offset(bounds[0]!), end: offset(bounds[1]!), captures: spans.map(span => text.slice(offset(span.start), offset(span.end))) };
+	}
+
+	/** The length of the text that has this spelling. */
+	lengthOf(spelt: string): number {
+		return spelt.replace(this.wrapped.length > 0 ? /[_\udc00-\udfff]/g : /[\udc00-\udfff]/g, "").length;
+	}
+
+	private printSet(set: CharacterSet): string {
+		const ranges = printRanges(intersection(set, this.asTheyAre), 0) + printRanges(intersection(set, SURROGATES), SHIFT);
+		const wrapped = printRanges(intersection(set, this.wrapped), SHIFT);
+		const single = ranges ? `[${ranges}]` : "[^\\x{0}-\\x{10ffff}]";
+		return wrapped ? `(?:${single}|_[${wrapped}]_)` : single;
 	}
 
 	private print(node: LinearNode): string {
 		switch (node.kind) {
 			case "sets":
-				return node.sets.map(printSet).join("");
+				return node.sets.map(set => this.printSet(set)).join("");
 			case "assertion":
 				return node.symbol;
 			case "sequence":
@@ -72,5 +70,51 @@ export class LinearRegex {
 			case "repeat":
 				return `(?:${this.print(node.body)}){${node.min},${node.max === Infinity ? "" : node.max}}${node.greedy ? "" : "?"}`;
 		}
+	}
+}
+
+/** Runs a regex on re2js, in time that is linear in the text, with the results of JavaScript's own engine. */
+export class LinearRegex {
+	private readonly plain: Program;
+
+	private readonly hasBoundaries: boolean;
+
+	private forEveryScript: Program | undefined;
+
+	constructor(private readonly root: LinearNode, private readonly captureCount: number) {
+		this.plain = new Program(root, []);
+		this.hasBoundaries = /\\b/i.test(this.plain.engine.pattern());
+	}
+
+	match(text: string): TextMatch | null {
+		const program = this.programFor(text);
+		const spelt = program.spell(text);
+
+		// This makes one pass, where a Matcher makes two. `test` is no shortcut: its DFA keeps megabytes for each regex, and answers wrongly on Hermes.
+		const bounds: readonly number[] | null = program.engine.re2().findSubmatchIndex(spelt);
+		if (!bounds) {
+			return null;
+		}
+		const offset = (position: number): number => spelt === text ? position : program.lengthOf(spelt.slice(0, position));
+
+		// Several groups may set one capture. The one that matched last is the furthest on in the text.
+		const spans = Array.from({ length: this.captureCount }, () => ({ start: 0, end: 0 }));
+		program.groups.forEach(([from, to], index) => {
+			const span = { start: bounds[index * 2 + 2]!, end: bounds[index * 2 + 3]! };
+			for (let capture = from; capture < to; capture++) {
+				if ((span.start - spans[capture]!.start || span.end - spans[capture]!.end) > 0) {
+					spans[capture] = span;
+				}
+			}
+		});
+		return { start: offset(bounds[0]!), end: offset(bounds[1]!), captures: spans.map(span => text.slice(offset(span.start), offset(span.end))) };
+	}
+
+	private programFor(text: string): Program {
+		if (!this.hasBoundaries || !NON_ASCII.test(text)) {
+			return this.plain;
+		}
+		this.forEveryScript ??= new Program(this.root, WIDE_LETTERS);
+		return this.forEveryScript;
 	}
 }

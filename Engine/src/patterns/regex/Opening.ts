@@ -1,9 +1,9 @@
 import { characterSet, cover, type CharacterSet } from "./CharacterSet";
 import { canBeEmpty, type RegexNode } from "./RegexTree";
 
-/** How the rest of a regex begins, which decides where trying it is cheap. */
+/** How the rest of a regex can begin. In `\w+ `, the rest begins with a space, so backtracking into the word fails at once. */
 export interface Opening {
-	/** Before any other character it is done within `quickSteps`. Never empty. */
+	/** The characters that it can begin with; never empty. On any other character, it fails within `quickSteps`. */
 	readonly first: CharacterSet;
 	readonly quickSteps: number;
 

@@ -1,4 +1,4 @@
-import type { CharacterSet } from "./CharacterSet";
+import { type CharacterSet, rangesSource } from "./CharacterSet";
 import { sum, type RegexNode, type Repeat } from "./RegexTree";
 
 /** Each measure reads the whole text. */
@@ -25,7 +25,7 @@ export function reachOf(node: RegexNode, roundsOf: (repeat: Repeat) => number): 
 	}
 }
 
-/** The same in this text, where a repeated set can't go round more often than the text's longest run of it. */
+/** The most characters that one try can read in this text. `\w+` reads no more than the text's longest word, for example. */
 export function reachIn(text: string, root: RegexNode): number {
 	let measured = 0;
 	const reach = reachOf(root, ({ body, max }) => body.kind === "set" && measured++ < MAX_MEASURED_REPEATS ? Math.min(max, longestRun(text, body.set)) : max);
@@ -33,7 +33,6 @@ export function reachIn(text: string, root: RegexNode): number {
 }
 
 function longestRun(text: string, set: CharacterSet): number {
-	const ranges = set.map(range => range.map(code => `\\u${code.toString(16).padStart(4, "0")}`).join("-"));
-	const runs: readonly string[] = text.match(new RegExp(`[${ranges.join("")}]+`, "g")) ?? [];
+	const runs: readonly string[] = text.match(new RegExp(`[${rangesSource(set)}]+`, "g")) ?? [];
 	return runs.reduce((longest, run) => Math.max(longest, run.length), 0);
 }

@@ -3,25 +3,31 @@ import type { TextMatch, TextPattern } from "@mud-client/scripting/types/PluginH
 import { ACCEPTED_MATCH_STEPS, GUARANTEED_LINE_LENGTH, LINEAR_STATE_STEPS, MAX_MATCH_STEPS, SMALL_MATCH_STEPS, STEPS_PER_PLUGIN_STEP } from "../Limits";
 import { attemptBound, backtrackingBound } from "./BacktrackingBound";
 import { valueAt, type Growth } from "./Growth";
+import { NON_ASCII } from "./Letters";
 import { linearProgram, type LinearNode } from "./LinearProgram";
 import { LinearRegex } from "./LinearRegex";
 import { reachIn } from "./Reach";
 import { readRegex } from "./RegexReader";
 import { RegexRefusal } from "./RegexRefusal";
+import { toJavaScript, withEveryScript } from "./RegexSource";
 import type { RegexTree } from "./RegexTree";
 import { requiredLiterals } from "./RequiredLiterals";
 
-const IGNORE_CASE = "(?i)";
 const MAX_LINEAR_WIDTH = ACCEPTED_MATCH_STEPS / LINEAR_STATE_STEPS / GUARANTEED_LINE_LENGTH;
 
 /**
- * A regex that runs on the platform's own engine while its worst case for the text is small, and otherwise on the linear one.
- * Where neither is safe, which takes a line beyond the guaranteed length, the line does not match.
+ * A regex that can't freeze the app. It runs on the platform's backtracking engine when its worst case on the text is cheap,
+ * and otherwise on a linear-time engine. If both could be too slow, which needs a very long line, the line does not match.
  */
 export class RegexPattern implements TextPattern {
 	readonly literals: readonly string[];
 
 	private readonly native: RegExp;
+
+	private readonly hasWordEscapes: boolean;
+
+	/** The slower form for a text that is not all ASCII. Compiled when first needed. */
+	private nativeForEveryScript: RegExp | undefined;
 
 	private readonly tree: RegexTree;
 
@@ -34,8 +40,7 @@ export class RegexPattern implements TextPattern {
 
 	/** Throws a RegexRefusal. */
 	constructor(source: string) {
-		const ignoreCase = source.startsWith(IGNORE_CASE);
-		const body = ignoreCase ? source.slice(IGNORE_CASE.length) : source;
+		const { body, ignoreCase } = toJavaScript(source);
 		try {
 			this.tree = readRegex(body, ignoreCase);
 			this.native = new RegExp(body, ignoreCase ? "i" : "");
@@ -43,6 +48,7 @@ export class RegexPattern implements TextPattern {
 		catch (error) {
 			throw error instanceof SyntaxError ? new RegexRefusal(t("patterns:invalid", { reason: error.message.split(": ").pop()!.toLowerCase() })) : error;
 		}
+		this.hasWordEscapes = /\\[wb]/i.test(body);
 		this.literals = requiredLiterals(this.tree.root);
 		this.bound = backtrackingBound(this.tree.root);
 		if (valueAt(this.bound, GUARANTEED_LINE_LENGTH) > ACCEPTED_MATCH_STEPS && !this.linearProgram()) {
@@ -99,8 +105,16 @@ export class RegexPattern implements TextPattern {
 		return text.length <= GUARANTEED_LINE_LENGTH ? anyText : Math.min(anyText, valueAt(attemptBound(root), reachIn(text, root)) * (text.length + 1));
 	}
 
+	private nativeFor(text: string): RegExp {
+		if (!this.hasWordEscapes || !NON_ASCII.test(text)) {
+			return this.native;
+		}
+		this.nativeForEveryScript ??= new RegExp(withEveryScript(this.native.source), this.native.flags);
+		return this.nativeForEveryScript;
+	}
+
 	private matchNatively(text: string): TextMatch | null {
-		const found = this.native.exec(text);
+		const found = this.nativeFor(text).exec(text);
 		if (!found) {
 			return null;
 		}

@@ -1,4 +1,5 @@
 import fc from "fast-check";
+import { withEveryScript } from "../../../src/patterns/regex/RegexSource";
 
 const ATOMS = ["a", "a", "b", "ab", "aab", "B", " ", "é", "😀", ".", "\\w", "\\W", "\\s", "\\d", "[ab]", "[^a]", "[A-Z]", "[à-ÿ]", "[b]", "[]", "[^]", "\\ude00"];
 const QUANTIFIERS = ["*", "+", "?", "*?", "+?", "??", "{2}", "{0,2}", "{1,3}?", "{2,}", "{0}"];
@@ -25,9 +26,9 @@ function regexSources(withBacktracking) {
 export const plainRegexes = regexSources(false);
 export const anyRegexes = regexSources(true);
 
-export const shortTexts = fc.array(fc.string({ unit: fc.constantFrom("a", "a", "a", "b", "b", "A", "B", " ", "1", "é", "É", "😀", "\n"), maxLength: 7 }), { minLength: 12, maxLength: 12 });
+export const shortTexts = fc.array(fc.string({ unit: fc.constantFrom("a", "a", "a", "b", "b", "A", "B", " ", "1", "_", "é", "É", "😀", "\n"), maxLength: 7 }), { minLength: 12, maxLength: 12 });
 
 export function nativeMatch({ source, ignoreCase }, text) {
-	const found = new RegExp(source, ignoreCase ? "i" : "").exec(text);
+	const found = new RegExp(withEveryScript(source), ignoreCase ? "i" : "").exec(text);
 	return found && { start: found.index, end: found.index + found[0].length, captures: found.slice(1).map(capture => capture ?? "") };
 }
