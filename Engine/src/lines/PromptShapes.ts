@@ -8,7 +8,7 @@ const MAX_PROMPT_LENGTH = 200;
 
 /** Lines are matched with their colour codes in, which spares building the plain text of each. */
 const COLOURS = "(?:\\x1b\\[[\\d;:]*m)*";
-const NUMBER = `-?${COLOURS}\\d{1,15}(?!\\d)`;
+const NUMBER = `(?:-${COLOURS})?\\d{1,15}(?!\\d)`;
 const TOKEN = /-?\d+| +(?=\S)|[^]/g;
 
 /** Text that ends in a letter or a digit is more likely the start of a split line. */
@@ -65,7 +65,7 @@ export class PromptShapes {
 		for (let start = 0; start < text.length;) {
 			const length = parts.length < MAX_PROMPTS_PER_LINE ? this.learnt.exec(text.slice(start))?.[0].length : undefined;
 			const end = length === undefined ? text.length : start + length;
-			parts.push({ content: slice(content, start, end), isPrompt: length !== undefined || endsInPrompt });
+			parts.push({ content: end - start === text.length ? content : slice(content, start, end), isPrompt: length !== undefined || endsInPrompt });
 			start = end;
 		}
 		return parts;

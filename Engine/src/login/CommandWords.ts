@@ -8,7 +8,7 @@ const GAME_COMMANDS = new Set(`l look i inv inventory sc score eq equipment exit
 const GENERAL_COMMANDS = new Set(["help", "who", "new", "guest", "news", "info", "motd", "commands", "create", "exit"]);
 
 const FAREWELL = /^\s*[@/]?(quit|qq|log ?(out|off)|rent|camp)\b/i;
-const ANSWER = /^\s*(yes|no|\w|\d\d)?\s*$/i;
+const ANSWER = /^(yes|no|\w|\d\d)?$/i;
 const YES = /^\s*y(es)?\s*$/i;
 
 function verbOf(command: string): string {
@@ -25,7 +25,7 @@ export function isFarewell(command: string): boolean {
 
 /** Whether it has the form of an answer to a yes-or-no question, a menu or "press return". */
 export function isShortAnswer(command: string): boolean {
-	return ANSWER.test(command);
+	return ANSWER.test(command.trim());
 }
 
 export function isYes(command: string): boolean {

@@ -8,7 +8,7 @@ export class ImitatedAsk {
 
 	/** Takes a line that a plugin made. If it replaced one that mentions a password itself, the server's own words decide. */
 	read(text: string, replaced?: StyledText): void {
-		if (mentionsPassword(text) && !mentionsPassword(replaced?.text() ?? "") && ((endsByAsking(text) && asksForPassword(text)) || lineAsksForPassword(text))) {
+		if ((endsByAsking(text) ? asksForPassword(text) : lineAsksForPassword(text)) && !mentionsPassword(replaced?.text() ?? "")) {
 			this.state = "standing";
 		}
 	}

@@ -130,7 +130,7 @@ export class Login {
 	/** Takes a line that plugins have changed, and what the server had sent. */
 	readChanged(line: LineInFlight, original: StyledText): void {
 		if (!line.gagged) {
-			this.host.session.imitation.read(line.appearance().content.text(), original);
+			this.host.session.imitation.read((line.lead?.text() ?? "") + (line.displayed?.text() ?? line.text), original);
 		}
 	}
 
@@ -170,9 +170,9 @@ export class Login {
 
 	end(): void {
 		const { session } = this.host;
-		session.wasCutShort = this.wantsPassword();
+		session.wasCutShort = this.asks.wantsPassword(this.recent.cue());
 		session.commands.disconnected();
-		session.imitation.answered();
+		session.imitation.bury();
 		this.runner.stop();
 		this.mask.lift();
 		this.asks.dismiss();

@@ -7,6 +7,7 @@ import type { PasswordAsks } from "./PasswordAsks";
 import { type PasswordMask, STARS } from "./PasswordMask";
 import { type Cue, isChoice, NO_CUE, type RecentText } from "./RecentText";
 import type { ScriptRunner } from "./ScriptRunner";
+import { hasLoginForm } from "./SecretCommands";
 import { isSameName, type SessionLogin } from "./SessionLogin";
 
 export interface Sending {
@@ -63,7 +64,11 @@ export class LoginCommands {
 		const secret = session.commands.find(text);
 		const cue = sender === "automation" && progress.stage === "playing" ? NO_CUE : recent.cue();
 		departure.commandSent(text, cue, sender === "player");
-		secret?.passwords.forEach(password => mask.add(password));
+
+		// A plugin knows what it sent, and could otherwise crowd the player's password out of the mask.
+		if (sender !== "automation") {
+			secret?.passwords.forEach(password => mask.add(password));
+		}
 		if (secret?.name) {
 			session.commands.triedAs(secret.name);
 			this.readName(secret.name, sender);
@@ -132,7 +137,9 @@ export class LoginCommands {
 			this.readName(text, sender);
 		}
 		else {
-			this.tellScript(isChoice(cue) ? "choice" : "other", sender);
+			// A one-line login may go ahead of the banner, and the game is then no longer at its login screen.
+			const isLogin = progress.stage === "greeting" && hasLoginForm(text);
+			this.tellScript(isLogin ? "otherName" : isChoice(cue) ? "choice" : "other", sender);
 		}
 		progress.commandSent(text, cue, { isName, byPlayer: sender === "player" });
 	}

@@ -10,4 +10,4 @@ const SPACED_WORDS = [
 const UNSPACED_WORDS = ["密码", "密碼", "口令", "パスワード", "ﾊﾟｽﾜｰﾄﾞ", "暗証番号", "合言葉", "비밀 ?번호", "암호", "패스워드", "รหัสผ่าน"];
 
 /** The word for a password in the languages of Europe and East Asia. In quotes it is a command's name, as in "type 'password' to reset it". */
-export const PASSWORD_WORD = `(?:(?:^|[^a-z'"])(?:${SPACED_WORDS.join("|")})(?![a-z'"])|${UNSPACED_WORDS.join("|")})`;
+export const PASSWORD_WORD = `(?:(?:^|[^a-z'"])(?:${SPACED_WORDS.join("|")})(?![a-z'"])|[a-z]passwor[dt](?![a-z'"])|${UNSPACED_WORDS.join("|")})`;

@@ -26,7 +26,7 @@ export function isChoice({ kind }: Cue): boolean {
 	return kind === "yesOrNo" || kind === "menu" || kind === "pause";
 }
 
-function kindOfLine(text: string): Cue["kind"] {
+function classifyLine(text: string): Cue["kind"] {
 	if (lineAsksForPassword(text)) {
 		return "password";
 	}
@@ -35,7 +35,7 @@ function kindOfLine(text: string): Cue["kind"] {
 	return question && (isRequest || question === "yesOrNo") ? question : "none";
 }
 
-function kindOfPrompt(text: string): Cue["kind"] {
+function classifyPrompt(text: string): Cue["kind"] {
 	if (asksForPassword(text)) {
 		return "password";
 	}
@@ -53,6 +53,8 @@ export class RecentText {
 	private form: LineForm = "finished";
 
 	private known: Cue | null = null;
+
+	private lastPrompt: { readonly shape: string; readonly kind: Cue["kind"] } = { shape: "", kind: "none" };
 
 	get isEmpty(): boolean {
 		return this.count === 0;
@@ -91,20 +93,29 @@ export class RecentText {
 		return this.known;
 	}
 
+	/** In play, one prompt differs from the last only in its digits, which no pattern tells apart. */
+	private kindOfPrompt(text: string): Cue["kind"] {
+		const shape = text.replace(/\d/g, "0");
+		if (shape !== this.lastPrompt.shape) {
+			this.lastPrompt = { shape, kind: classifyPrompt(text) };
+		}
+		return this.lastPrompt.kind;
+	}
+
 	private read(): Cue {
 		const { form } = this;
 		const [newest] = this.latest(1);
 		if (!newest) {
 			return NO_CUE;
 		}
-		const kind = form === "finished" ? kindOfLine(newest.text) : kindOfPrompt(newest.text);
+		const kind = form === "finished" ? classifyLine(newest.text) : this.kindOfPrompt(newest.text);
 		if (kind !== "none" && kind !== "question") {
 			return { ...newest, kind, form };
 		}
 
 		// A prompt with no words of its own belongs to the line above it.
 		const above = form === "finished" ? this.latest(2) : this.latest(3).slice(1);
-		const kindAbove = form !== "finished" && above[0] && BARE_PROMPT.test(newest.text) ? kindOfLine(above[0].text) : "none";
+		const kindAbove = form !== "finished" && above[0] && BARE_PROMPT.test(newest.text) ? classifyLine(above[0].text) : "none";
 		if (kindAbove !== "none") {
 			return { ...above[0]!, kind: kindAbove, form };
 		}

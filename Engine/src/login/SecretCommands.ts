@@ -2,7 +2,14 @@ import { STARS } from "./PasswordMask";
 
 /** A MUSH takes any start of `connect` or `create`, and `cd` and `ch` connect unseen. */
 const ONE_LINE_LOGIN = /^(\s*(?:c|co|con|conn|conne|connec|connect|cd|ch|cv|cr|cre|crea|creat|create)\s+("[^"]*"|\S+))(?:\s+(\S[^]*))?$/i;
-const PASSWORD_CHANGE = /^(\s*(?:(?:@?(?:passw(?:o|or|ord|d)?|(?:set|ch|change)pass(?:word)?)|@pass)\s+|@(?:newpass\w*|pcreate)\s[^=]+=))(\S[^]*|\s+\S[^]*)$/i;
+const PASSWORD_CHANGE = /^(\s*(?:(?:@?(?:passw(?:o|or|ord|d)?|(?:set|ch|change)pass(?:word)?)|@pass)\s+|@(?:newpass\w*|pcreate)\s[^=]+=))([^]+)$/i;
+
+/** The old one, and the new one twice. */
+const PASSWORDS_IN_A_CHANGE = 3;
+
+export function hasLoginForm(command: string): boolean {
+	return ONE_LINE_LOGIN.test(command.trimEnd());
+}
 
 export interface SecretCommand {
 	/** The command as it may be shown. */
@@ -37,9 +44,9 @@ export class SecretCommands {
 	}
 
 	find(command: string): SecretCommand | null {
-		const change = PASSWORD_CHANGE.exec(command);
+		const change = PASSWORD_CHANGE.exec(command.trimEnd());
 		if (change) {
-			return { shown: change[1] + STARS, passwords: change[2]!.trim().split(/[\s=]+/), name: null };
+			return { shown: change[1] + STARS, passwords: change[2]!.trim().split(/[\s=]+/, PASSWORDS_IN_A_CHANGE), name: null };
 		}
 		const login = this.form === "unseen" ? null : ONE_LINE_LOGIN.exec(command.trimEnd());
 		const name = login?.[2]!.replace(/"/g, "");

@@ -3,6 +3,7 @@ import type { Profile } from "../types/Records";
 import type { SessionEvent } from "../types/Session";
 import { Emitter } from "../utils/Emitter";
 import { Live } from "../utils/Live";
+import { isCommonCommand } from "./CommandWords";
 import { ImitatedAsk } from "./ImitatedAsk";
 import { PasswordPrompt } from "./PasswordPrompt";
 import { SecretCommands } from "./SecretCommands";
@@ -17,7 +18,7 @@ interface SessionLoginHost {
 
 	/** Whether no other tab played the profile's stored character when this one was opened. */
 	readonly opensAsStored: boolean;
-	wantsPassword(): boolean;
+	connectionWantsPassword(): boolean;
 }
 
 /** What a session knows about logging in, across its connections. */
@@ -46,7 +47,7 @@ export class SessionLogin {
 
 	constructor(private readonly host: SessionLoginHost) {
 		this.prompt = new PasswordPrompt(host.events);
-		this.masksInput = new Live(() => host.wantsPassword());
+		this.masksInput = new Live(() => this.wantsPassword());
 		host.events.on(event => {
 			if (event.type === "line" && event.line.origin === "plugin") {
 				this.imitation.read(event.line.content.text());
@@ -58,6 +59,10 @@ export class SessionLogin {
 	/** Whether this tab plays the profile's stored character. A tab keeps its character, whichever others close. */
 	logsIn({ characterName }: Profile): boolean {
 		return this.typedName === null || characterName === null ? this.host.opensAsStored : isSameName(this.typedName, characterName);
+	}
+
+	wantsPassword(): boolean {
+		return this.host.connectionWantsPassword() || this.imitation.state === "standing";
 	}
 
 	/** A password that can't be read counts as none. */
@@ -74,10 +79,12 @@ export class SessionLogin {
 		});
 	}
 
-	takeCutShort(): boolean {
-		const { wasCutShort } = this;
+	/** Whether a line that is typed with no connection answers an ask that the game or a plugin left on the screen. Either is forgotten. */
+	takeStrayAnswer(line: string): boolean {
+		const isStray = this.imitation.state === "standing" || ((this.wasCutShort || this.imitation.state === "buried") && !isCommonCommand(line));
 		this.wasCutShort = false;
-		return wasCutShort;
+		this.imitation.answered();
+		return isStray;
 	}
 
 	isStoredPassword(command: string): boolean {

@@ -126,7 +126,7 @@ export class Session {
 
 	/** Whether the next thing typed is a password. */
 	wantsPassword(): boolean {
-		return this.parts.connection.conversation?.login.wantsPassword() ?? false;
+		return this.parts.login.wantsPassword();
 	}
 
 	sendPassword(password: string): void {

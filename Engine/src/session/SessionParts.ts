@@ -104,7 +104,7 @@ export class SessionParts implements ScriptSurroundings {
 			secrets: services.secrets,
 			events: this.events,
 			opensAsStored: services.opensAsStored,
-			wantsPassword: () => this.connection.conversation?.login.wantsPassword() ?? false
+			connectionWantsPassword: () => this.connection.conversation?.login.wantsPassword() ?? false
 		});
 		const commands = this.commands = new Commands({
 			clock,

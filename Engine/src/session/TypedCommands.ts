@@ -66,6 +66,7 @@ export class TypedCommands {
 
 	sendPassword(password: string): void {
 		const refusal = this.host.refusal();
+		this.host.login.imitation.answered();
 		this.host.explain(refusal);
 		if (!refusal) {
 			const conversation = this.host.conversation()!;
@@ -103,7 +104,7 @@ export class TypedCommands {
 		const isVerbatim = kind === "verbatim";
 		const { login, rules } = this.host;
 		const conversation = this.host.conversation();
-		if (conversation?.takeTurn()) {
+		if (conversation ? conversation.takeTurn() : login.takeStrayAnswer(line)) {
 			this.sendPassword(line);
 			return null;
 		}
@@ -120,7 +121,7 @@ export class TypedCommands {
 
 		// A line that is refused at a login may hold a name and the word after it.
 		const isUnsent = refusal !== null || this.host.refusal() !== null;
-		const mayHoldSecret = login.takeCutShort() || (isUnsent && texts.length > 1 && conversation?.login.awaitsName === true);
+		const mayHoldSecret = isUnsent && texts.length > 1 && conversation?.login.awaitsName === true;
 		const outcome = refusal ? { refusal, guessed: false } : yield* this.runCommands(commands);
 		if (!mayHoldSecret && !outcome.guessed && commands.every(({ plan }) => plan !== null)) {
 			this.history.add(straighten(line));

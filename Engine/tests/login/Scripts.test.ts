@@ -90,6 +90,14 @@ describe("a banner that shows a one-line login", () => {
 		expect(player.commands).toEqual(["connect \"Old Bob\" pw"]);
 	});
 
+	it("gets nothing once a plugin has logged in ahead of it", async () => {
+		const { game, player } = await connected(STORED);
+		game.addPlugin(`send("connect Eve hers")`);
+		player.receive(BANNER);
+		await game.wait(5);
+		expect(player.commands).toEqual(["connect Eve hers"]);
+	});
+
 	it("is not a plugin's text, or another player's", async () => {
 		const { game, player } = await connected(STORED);
 		game.addPlugin(`echo("connect <name> <password>") onLine(function() return { replace = "connect <name> <password>" } end)`);

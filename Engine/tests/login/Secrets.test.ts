@@ -109,7 +109,7 @@ describe("the word after a name", () => {
 describe("a password prompt with no WILL ECHO", () => {
 	it.each([
 		"Password:\r\n", "Please enter your password.\r\n> ", "What is your password?\r\n\r\n: ", "Bitte Passwort eingeben.\r\n>",
-		"Kennwort: ", "Wachtwoord: ", "Mot de passe : ", "Contraseña: ", "Contrasen\u0303a: ", "Contrasena: ", "Senha: ", "Parola d'ordine: ", "Parolă: ",
+		"Kennwort: ", "Dein Charakterpasswort: ", "Wachtwoord: ", "Mot de passe : ", "Contraseña: ", "Contrasen\u0303a: ", "Contrasena: ", "Senha: ", "Parola d'ordine: ", "Parolă: ",
 		"Lösenord: ", "Losenord: ", "Passord: ", "Adgangskode: ", "Anna salasanasi: ", "Hasło: ", "Podaj haslo: ", "Heslo: ", "Jelszó: ", "Jelszo: ", "Lozinka: ",
 		"Slaptažodis: ", "Şifre: ", "Sifrenizi girin: ", "ПАРОЛЬ: ", "Κωδικός πρόσβασης: ", "请输入密码：", "請輸入您的密碼：\r\n", "パスワードを入力してください。\r\n> ", "비밀번호: ", "Mật khẩu: "
 	])("is known in %j", async prompt => {
@@ -171,11 +171,31 @@ describe("the stored password", () => {
 	});
 });
 
-it("keeps out of history what is typed just after a drop at a password prompt", async () => {
-	const { player } = await spiedOn("Password: ");
-	player.drop();
-	["nary", "look"].forEach(line => player.type(line));
-	expect([player.session.masksInput.get(), player.session.history.get()]).toEqual([false, ["look"]]);
+describe("with no connection", () => {
+	it("what is typed just after a drop at a password prompt is a secret", async () => {
+		const { player, leaks } = await spiedOn("Password: ");
+		player.drop();
+		expect(player.session.masksInput.get()).toBe(false);
+		["c4nary", "dance"].forEach(line => player.type(line));
+		expect([player.session.history.get(), leaks()]).toEqual([["dance"], false]);
+	});
+
+	it("the answer to a plugin's prompt is a secret", async () => {
+		const { game, player, leaks } = await spiedOn("Hello.\r\n");
+		player.drop();
+		game.addPlugin(`echo("Reconnecting. Password:")`);
+		expect(player.session.masksInput.get()).toBe(true);
+		player.type("c4nary two");
+		expect([player.session.masksInput.get(), leaks()]).toEqual([false, false]);
+	});
+});
+
+it("keeps masking a password, whatever password commands a plugin sends", async () => {
+	const { game, player, leaks } = await spiedOn(BANNER);
+	player.type("connect Bob c4nary");
+	game.addPlugin(`for n = 1, 100 do send("password a" .. n .. " b" .. n) end`);
+	player.receive("Huh? c4nary\r\n");
+	expect([player.commands.length, leaks()]).toEqual([101, false]);
 });
 
 it("stops masking a password after 30 s on a game that never prompts", async () => {
