@@ -82,3 +82,18 @@ test("a picked file that is not text is refused", async () => {
 	await screen.findByText(/Nothing was imported.*UTF-8/);
 	expect(library.plugins.items.get()).toEqual([]);
 });
+
+test("the settings form stores a server's own values, and Reset takes them back", async () => {
+	const client = await openPlugins();
+	await act(async () => client.plugins.save(aPlugin({ source: "-- setting: pause number 2 Seconds to wait" })));
+	const stored = () => Object.values(client.library.plugins.get("plugin")!.settings!);
+	await press("Settings of Greeter");
+	await fill("Seconds to wait", "0,5");
+	await press("Save");
+	expect(stored()).toEqual([{ pause: 0.5 }]);
+
+	await press("Settings of Greeter");
+	await press("Reset to the defaults");
+	await press("Save");
+	expect(stored()).toEqual([{}]);
+});

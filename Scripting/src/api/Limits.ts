@@ -2,6 +2,8 @@
 export const CALL_LIMITS = {
 	eventBytes: 64 * 1024,
 	reportBurst: 1_000,
+	reportsPerSecond: 20,
+	reportsPerServerEvent: 4,
 	exits: 100,
 	inputCharacters: 4_096,
 	spans: 200,

@@ -4,9 +4,7 @@ import { withCommas } from "../sandbox/Limits";
 import type { PluginHost } from "../types/PluginHost";
 import { TokenBucket } from "./TokenBucket";
 
-const { reportBurst } = CALL_LIMITS;
-const reportsPerSecond = 20;
-const reportsPerServerEvent = 4;
+const { reportBurst, reportsPerSecond, reportsPerServerEvent } = CALL_LIMITS;
 
 const REPORT_LIMIT = `report limit passed: more than ${withCommas(reportBurst)} events, vitals, rooms and $input at once, `
 	+ `or ${reportsPerSecond} a second and ${reportsPerServerEvent} for each line or message after that`;
