@@ -111,6 +111,11 @@ export class ScriptTime implements ScriptScheduler {
 			this.backlog.delete(workers[index]!);
 			this.giveTurn(workers[index]!, (end - this.restingSince) / (workers.length - index));
 		}
+
+		// The clock's whole milliseconds favour the first in a slice, so that place goes round.
+		if (this.backlog.delete(workers[0]!)) {
+			this.backlog.add(workers[0]!);
+		}
 	}
 
 	private runTasks(): void {

@@ -4,10 +4,10 @@ import { EVENT_PREFIX } from "@mud-client/scripting/api/Reports";
 import { MAX_NAME_LENGTH } from "@mud-client/scripting/arguments/Checks";
 import type { MessageHandler } from "@mud-client/scripting/types/PluginHost";
 import type { Delay } from "@mud-client/scripting/types/ScriptScheduler";
+import { jsonSize } from "@mud-client/scripting/utils/JsonSize";
 import { inTurn } from "../clock/InTurn";
 import type { ScriptOwner } from "../types/Session";
 import { BoundedMap } from "../utils/BoundedMap";
-import { jsonSize } from "../utils/JsonSize";
 import type { Registration, RunOrder } from "./PluginOrder";
 
 const REPLAY_LIMITS = { entries: 1000, bytes: 8 * 1024 * 1024 };

@@ -1,7 +1,7 @@
 import type { GameMessage } from "@mud-client/protocol/types/GameData";
 import { isJsonObject, type Json, type JsonObject } from "@mud-client/protocol/types/Json";
+import { jsonSize } from "@mud-client/scripting/utils/JsonSize";
 import { BoundedMap } from "../utils/BoundedMap";
-import { jsonSize } from "../utils/JsonSize";
 
 const MIB = 1024 * 1024;
 const VALUE_LIMITS = { entries: 20_000, bytes: 8 * MIB };

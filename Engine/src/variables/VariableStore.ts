@@ -1,19 +1,7 @@
 import type { Json } from "@mud-client/protocol/types/Json";
 import { LIMITS } from "@mud-client/scripting/sandbox/Limits";
+import { storedSize } from "@mud-client/scripting/utils/JsonSize";
 import type { SavedMap } from "../storage/SavedMap";
-import { jsonSize } from "../utils/JsonSize";
-
-/** A table is weighed before it is stored and again after, and is never changed in place. */
-const sizeOfTable = new WeakMap<object, number>();
-
-function sizeOf(value: Json): number {
-	if (typeof value !== "object" || value === null) {
-		return jsonSize(value);
-	}
-	const size = sizeOfTable.get(value) ?? jsonSize(value);
-	sizeOfTable.set(value, size);
-	return size;
-}
 
 /** Variables held to their size limit. */
 export class VariableStore {
@@ -34,7 +22,7 @@ export class VariableStore {
 			this.values.delete(name);
 			return true;
 		}
-		const growth = name.length + sizeOf(value) - (this.sizes.get(name) ?? 0);
+		const growth = name.length + storedSize(value) - (this.sizes.get(name) ?? 0);
 		if (growth > 0 && this.totalSize + growth > LIMITS.savedVariableBytes) {
 			return false;
 		}
@@ -49,7 +37,7 @@ export class VariableStore {
 			this.sizes.delete(name);
 			return;
 		}
-		const size = name.length + sizeOf(value);
+		const size = name.length + storedSize(value);
 		this.sizes.set(name, size);
 		this.totalSize += size;
 	}

@@ -8,13 +8,13 @@ const UNHARMED = { state: "connected", lastLine: "ping", commands: ["pong", "loo
 
 const HONEST = [
 	{
-		name: "sorts 1,000 entries on every line",
-		lines: 3,
+		name: "sorts 10,000 entries",
+		lines: 1,
 		source: `onLine("^go$", function()
 			local players = {}
-			for i = 1, 1000 do players[i] = { name = "player" .. i * 7919 % 1009, level = i * 31 % 50 } end
+			for i = 1, 10000 do players[i] = { name = "player" .. i * 7919 % 1009, level = i * 31 % 50 } end
 			table.sort(players, function(a, b) if a.level ~= b.level then return a.level > b.level end return a.name < b.name end)
-			for i = 2, 1000 do assert(players[i - 1].level >= players[i].level) end
+			for i = 2, 10000 do assert(players[i - 1].level >= players[i].level) end
 		end)`
 	},
 	{
@@ -62,6 +62,42 @@ const HONEST = [
 		end)`
 	},
 	{
+		name: "runs A* over 5,000 rooms with a sorted open list",
+		lines: 1,
+		source: `onLine("^go$", function()
+			local open, cost = { { id = 0, score = 0 } }, { [0] = 0 }
+			while open[1] and not cost[4999] do
+				local id = table.remove(open).id
+				for _, to in ipairs{ id + 1, id - 1, id + 50, id - 50 } do
+					if to >= 0 and to < 5000 and math.abs(to % 50 - id % 50) < 2 and not cost[to] then
+						cost[to] = cost[id] + 1
+						local entry, at = { id = to, score = cost[to] + (49 - to % 50) / 2 }, #open + 1
+						while at > 1 and open[at - 1].score < entry.score do at = at - 1 end
+						table.insert(open, at, entry)
+					end
+				end
+			end
+			assert(cost[4999] == 148)
+		end)`
+	},
+	{
+		name: "decodes 47 KB of JSON a character at a time, and saves it",
+		lines: 1,
+		source: `local text = "[" .. ('{"id":12,"name":"a rusty sword","tags":[1,2,3]}'):rep(1000, ",") .. "]"
+		local at = 0
+		local function take() at = at + 1 return text:sub(at, at) end
+		local function peek() return text:sub(at + 1, at + 1) end
+		local function value()
+			local first, t = take(), {}
+			if first == "[" then repeat t[#t + 1] = value() until take() == "]" return t end
+			if first == "{" then repeat local key = value() take() t[key] = value() until take() == "}" return t end
+			if first == '"' then while peek() ~= '"' do t[#t + 1] = take() end take() return table.concat(t) end
+			while peek():match("%d") do first = first .. take() end
+			return tonumber(first)
+		end
+		onLine("^go$", function() setVar("items", value()) assert(getVar("items")[1000].tags[3] == 3) end)`
+	},
+	{
 		name: "splits and rebuilds a 64 KiB text",
 		lines: 2,
 		source: `local text = ("the quick brown föx "):rep(3200)
@@ -98,6 +134,11 @@ describe.each(ENGINES)("on %s", engine => {
 			expect(aftermaths[index]).toMatchObject({ ...UNHARMED, failures: [{ message: expect.stringContaining("16 MiB"), line: 2 }] });
 		});
 	});
+
+	it("stops an endless loop at the real limit", async () => {
+		const [aftermath] = await program.call<Aftermath[]>(engine, "tryHandlers", { bodies: ["while true do ('x'):rep(10000) end"] });
+		expect(aftermath).toMatchObject({ ...UNHARMED, failures: [{ message: "step limit passed: more than 25,000,000 steps at once (line 2)" }] });
+	}, PATIENCE);
 
 	it.each(HONEST)("never stops a plugin that $name", async ({ source, lines }) => {
 		expect(await program.call(engine, "tryPlugin", { source, lines })).toMatchObject({ ...UNHARMED, failures: [] });

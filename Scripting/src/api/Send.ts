@@ -5,6 +5,9 @@ import { aBoolean, aJsonValue, aName, aText, Complaint, quote, type Check } from
 import { STEP_COSTS, stepsToCopy } from "../plugin/Costs";
 import type { Runtime } from "../plugin/Runtime";
 import { LuaTable } from "../sandbox/values/LuaTable";
+import { copyingMessage } from "../sandbox/values/ToJson";
+import type { LuaInput } from "../sandbox/values/Values";
+import type { Work } from "../sandbox/vm/Resumable";
 import type { Refusal } from "../types/PluginHost";
 import type { Call } from "./Call";
 import { reportEvent } from "./Reports";
@@ -18,8 +21,11 @@ const aProtocolName: Check<string> = (value, sandbox) => {
 	return typeof name !== "string" || PROTOCOL_NAME.test(name) ? name : new Complaint(`a name without spaces or control characters expected, got ${quote(name)}`);
 };
 
+/** A table is copied later, where that can be paused. */
+const someData: Check<Json | LuaTable | undefined> = (value, sandbox) => value instanceof LuaTable ? value : aJsonValue(value, sandbox);
+
 export const COMMAND_OPTIONS = { expand: aBoolean, echo: aBoolean };
-export const MESSAGE_OPTIONS = { gmcp: aProtocolName, msdp: aProtocolName, event: aProtocolName, data: aJsonValue, raw: aText };
+export const MESSAGE_OPTIONS = { gmcp: aProtocolName, msdp: aProtocolName, event: aProtocolName, data: someData, raw: aText };
 
 /** MSDP has no escapes, so its text goes on the wire as it is. */
 function holdsLineBreak(value: Json | undefined): boolean {
@@ -27,6 +33,10 @@ function holdsLineBreak(value: Json | undefined): boolean {
 		return entriesOf(value).some(([key, child]) => LINE_BREAK.test(key) || holdsLineBreak(child));
 	}
 	return typeof value === "string" && LINE_BREAK.test(value);
+}
+
+function resultsOf(refusal: Refusal): LuaInput[] {
+	return refusal === null ? [true] : [undefined, refusal];
 }
 
 function sendCommand(args: Arguments, { script, sandbox }: Runtime): Refusal {
@@ -42,9 +52,10 @@ function sendCommand(args: Arguments, { script, sandbox }: Runtime): Refusal {
 	return refusal;
 }
 
-function sendMessage(args: Arguments, runtime: Runtime): Refusal {
+function* sendingMessage(args: Arguments, runtime: Runtime): Work<LuaInput[]> {
 	const { script, sandbox } = runtime;
-	const { gmcp, msdp, event, data, raw } = args.options(1, MESSAGE_OPTIONS);
+	const { gmcp, msdp, event, data: given, raw } = args.options(1, MESSAGE_OPTIONS);
+	const data = given instanceof LuaTable ? yield* args.reading(1, copyingMessage(given), "option 'data': ") : given;
 	const destinations = [gmcp, msdp, event].filter(name => name !== undefined).length;
 	if (destinations !== 1) {
 		throw args.error(1, destinations === 0 ? "string expected, got table with none of 'gmcp', 'msdp' and 'event'" : "give only one of 'gmcp', 'msdp' and 'event'");
@@ -54,20 +65,17 @@ function sendMessage(args: Arguments, runtime: Runtime): Refusal {
 	}
 	if (event !== undefined) {
 		reportEvent({ name: event, data }, args, runtime);
-		return null;
+		return resultsOf(null);
 	}
 	const body = raw ?? (data === undefined ? null : JSON.stringify(data));
 	sandbox.spend(STEP_COSTS.send + stepsToCopy(body ?? ""));
 	if (holdsLineBreak(msdp === undefined ? raw : data)) {
-		return LINE_BREAK_REFUSAL;
+		return resultsOf(LINE_BREAK_REFUSAL);
 	}
 	script.sends.require(1);
 	const refusal = gmcp === undefined ? script.host.sendMsdp(msdp!, data) : script.host.sendGmcp(gmcp, body);
 	script.sends.use(refusal === null ? 1 : 0);
-	return refusal;
+	return resultsOf(refusal);
 }
 
-export const send: Call = (args, runtime) => {
-	const refusal = args.at(1) instanceof LuaTable ? sendMessage(args, runtime) : sendCommand(args, runtime);
-	return refusal === null ? [true] : [undefined, refusal];
-};
+export const send: Call = (args, runtime) => args.at(1) instanceof LuaTable ? sendingMessage(args, runtime) : resultsOf(sendCommand(args, runtime));

@@ -21,14 +21,7 @@ const fillInput: Call = (args, runtime) => {
 export const CLIENT_SETTERS = new Map<string, Call>([["$vitals", reportVitals], ["$room", reportRoom], ["$input", fillInput]]);
 
 function* storingTable(args: Arguments, table: LuaTable, store: (value: Json) => void): Work<void> {
-	let copy;
-	try {
-		copy = yield* copyingVariable(table);
-	}
-	catch (error) {
-		throw error instanceof ScriptError ? args.error(2, error.message) : error;
-	}
-	store(copy);
+	store(yield* args.reading(2, copyingVariable(table)));
 }
 
 export const setVar: Call = (args, runtime) => {

@@ -3,6 +3,7 @@ import { ScriptError } from "../sandbox/Errors";
 import type { Sandbox } from "../sandbox/Sandbox";
 import type { LuaTable } from "../sandbox/values/LuaTable";
 import { typeName, type LuaValue } from "../sandbox/values/Values";
+import type { Work } from "../sandbox/vm/Resumable";
 import { aTable, Complaint, unknownName, type Check } from "./Checks";
 
 /** A table's fields, each with its check. */
@@ -57,6 +58,16 @@ export class Arguments {
 
 	optional<Value>(position: number, check: Check<Value>): Value | undefined {
 		return this.at(position) === undefined ? undefined : this.required(position, check);
+	}
+
+	/** Does work on an argument that can be paused, and reports its errors as that argument's. */
+	* reading<Value>(position: number, work: Work<Value>, where = ""): Work<Value> {
+		try {
+			return yield* work;
+		}
+		catch (error) {
+			throw error instanceof ScriptError ? this.error(position, where + error.message) : error;
+		}
 	}
 
 	options<Fields extends Schema>(position: number, schema: Fields): FieldsOf<Fields> {

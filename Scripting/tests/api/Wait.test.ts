@@ -132,7 +132,7 @@ describe("handle:wait", () => {
 	it.each([
 		["timer(1).wait(5)", "calling 'wait' on bad self (write handle:wait(...), with a colon)"],
 		["timer(1):wait('5')", "bad argument #1 to 'wait' (number expected, got string)"],
-		["assert(load(function() timer(1):wait() end))", "attempt to wait inside a call that can't be paused"]
+		["error(setmetatable({}, {__tostring = function() return select(2, pcall(timer(1).wait, {})) end}))", "attempt to wait inside a call that can't be paused"]
 	])("%s raises", (source, message) => {
 		expect(errorOf(source)).toBe(message);
 	});

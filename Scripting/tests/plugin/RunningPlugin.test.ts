@@ -90,8 +90,8 @@ describe("limits", () => {
 	});
 
 	it("give a call that can't be paused 1,000,000", () => {
-		expect(errorOf(`load(function() ${burn(900_000)} end)`)).toBeUndefined();
-		expect(errorOf(`load(function() ${burn(1_100_000)} end)`)).toBe("step limit passed: more than 1,000,000 steps in one call that can't be paused (line 1)");
+		expect(errorOf(`load(("x = 1 "):rep(15000))`)).toBeUndefined();
+		expect(errorOf(`load(("x = 1 "):rep(50000))`)).toBe("step limit passed: more than 1,000,000 steps in one call that can't be paused (line 1)");
 	});
 
 	it("count what handlers hold as memory, until they are cancelled", () => {

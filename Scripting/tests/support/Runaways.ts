@@ -5,6 +5,8 @@ const MEBIBYTE = `local big = ("x"):rep(1 << 20) `;
 const HALF = `local half = ("x"):rep(1 << 19) `;
 const MANY = `local many = {} for i = 1, 20000 do many[i] = i end `;
 
+const looping = (metamethod: string) => `setmetatable({}, { ${metamethod} = function() while true do end end })`;
+
 const ENDLESS: Record<string, string> = {
 	"an empty loop": "while true do end",
 	"repeat": "repeat until false",
@@ -72,7 +74,19 @@ const ENDLESS: Record<string, string> = {
 	"metamethod calls": "local t = setmetatable({}, { __add = function() return 1 end }) while true do local _ = t + t end",
 	"a lying __len in table.insert": "table.insert(setmetatable({}, { __len = function() return 2e9 end }), 1, 0)",
 	"a lying __len in table.remove": "table.remove(setmetatable({}, { __len = function() return 2e9 end }), 1)",
-	"a lying __len in table.sort": "table.sort(setmetatable({}, { __len = function() return 2e9 end, __index = rawlen, __newindex = type }))",
+	"a lying __len in table.sort": "table.sort(setmetatable({}, { __len = function() return 2e9 end, __index = function() for _ = 1, 30 do end return 0 end }))",
+	"a looping __tostring": `tostring(${looping("__tostring")})`,
+	"a looping __tostring in format": `("%s"):format(${looping("__tostring")})`,
+	"a looping __pairs": `pairs(${looping("__pairs")})`,
+	"a looping __index in ipairs": `for _ in ipairs(${looping("__index")}) do end`,
+	"a looping __index in gsub": `("x"):gsub(".", ${looping("__index")})`,
+	"a looping __index in unpack": `table.unpack(${looping("__index")}, 1, 2)`,
+	"a looping __newindex in insert": `table.insert(${looping("__newindex")}, 1)`,
+	"a looping __len in concat": `table.concat(${looping("__len")})`,
+	"a looping __lt in sort": `local t = ${looping("__lt")} table.sort({ t, t })`,
+	"a looping __lt in math.max": `local t = ${looping("__lt")} pcall(math.max, t, t) while true do end`,
+	"a looping __eq in move": `table.move(${looping("__eq")}, 1, 2, 2, {})`,
+	"a reader that loops": "load(function() while true do end end)",
 	"a lying __len in table.concat": "table.concat(setmetatable({}, { __len = function() return 2e15 end, __index = function() return '' end }))",
 	"table.move over nothing": "table.move({}, 1, 2e9, 2)",
 	"a comparator that loops": "table.sort({ 3, 2, 1 }, function() while true do end end)",
@@ -193,6 +207,9 @@ const ENDLESS_CALLS: Record<string, string> = {
 	"setVar of colliding keys": `${COLLIDING_KEYS} while true do setVar('t', t) end`,
 	"setVar of new names": "for i = 1, 1e9 do setVar('v' .. i, i) end",
 	"print": "while true do print(1) end",
+	"print with a looping __tostring": `print(${looping("__tostring")})`,
+	"print of many values": `${MANY}while true do print(table.unpack(many)) end`,
+	"handles that are only waited for": "while true do local h = timer(1) h:cancel() h:wait() end",
 	"a refused message": "while true do send{ msdp = 'LIST' } end",
 	"a refused expansion": "while true do send('#set', { expand = true }) end",
 	"cancelled line handlers": "for i = 1, 1e9 do onLine('a long literal number ' .. i, print):cancel() end",
