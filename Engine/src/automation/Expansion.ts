@@ -1,25 +1,17 @@
 import { t } from "@mud-client/locales";
 import type { Json } from "@mud-client/protocol/types/Json";
-import type { Refusal } from "@mud-client/scripting/types/PluginHost";
+import { seconds, type Seconds } from "@mud-client/protocol/utils/Time";
 import type { Alias } from "../types/Records";
+import { readDecimal } from "../utils/Numbers";
+import { variableNameFault } from "../variables/VariableNames";
+import type { Action, Plan } from "./Actions";
 import { capturesOf, type RuleIndex } from "./RuleIndex";
 import { fillIn, MAX_COMMAND_LENGTH, splitCommands, splitLines } from "./Templates";
 
 const MAX_DEPTH = 10;
 const MAX_ACTIONS = 500;
-const SET_COMMAND = /^\s*#set(?:\s+|$)(\S*)\s*/i;
-
-/** A command to send, or a variable to save. */
-export type Action = string | { readonly name: string; readonly value: string };
-
-/** What a command stands for. A refused one has no actions. */
-export interface Plan {
-	readonly actions: readonly Action[];
-	readonly refusal: Refusal;
-
-	/** The values that were inserted. The plan holds for as long as they do. */
-	readonly variables: ReadonlyMap<string, Json | undefined>;
-}
+const MAX_WAIT_SECONDS = 3600;
+const CLIENT_COMMAND = /^\s*#(set|on|off|wait|\d+)(?:\s+|$)/i;
 
 export interface ExpansionRules {
 	readonly aliases: RuleIndex<Alias>;
@@ -39,22 +31,25 @@ class ExpansionRefused extends Error {}
 
 /**
  * Works out what one line stands for, without doing any of it. The limits are shared by all of the line's commands.
- * Only what the player wrote is read for separators, `#set` and placeholders. Inserted text goes on as text.
+ * Only what was written is read for separators, `#` commands and placeholders. Inserted text goes on as text.
  */
 export class Expansion {
 	private readonly actions: Action[] = [];
 
 	/** What the line's own `#set` commands will have saved by this point. */
-	private readonly assigned = new Map<string, string>();
+	private assigned = new Map<string, string>();
 
-	/** Bodies that expand to nothing count too, or they could branch without end. */
-	private deadEnds = 0;
+	/** Everything that counts towards the limit. A body that expands to nothing counts too, or it could branch without end. */
+	private size = 0;
+
+	private count = 0;
 
 	private charactersMade = 0;
 
 	private variables = new Map<string, Json | undefined>();
 
-	constructor(private readonly rules: ExpansionRules) {}
+	/** @param author Who wrote the outermost text. A plugin's own text may not switch the player's rules, though an alias that it uses may. */
+	constructor(private readonly rules: ExpansionRules, private readonly author: "player" | "plugin" = "player") {}
 
 	ofBody(body: string, captures: readonly string[] | null): Plan {
 		return this.collect(() => this.addBody(body, { ...OUTERMOST, captures }));
@@ -70,16 +65,17 @@ export class Expansion {
 		return this.collect(() => this.addText(text, OUTERMOST));
 	}
 
-	private collect(expand: () => void): Plan {
+	private collect(expand: () => Seconds | void): Plan {
 		const first = this.actions.length;
+		this.count = 0;
 		this.variables = new Map();
 		try {
-			expand();
-			return { actions: this.actions.slice(first), refusal: null, variables: this.variables };
+			const delay = expand() ?? null;
+			return { actions: this.actions.slice(first), refusal: null, count: this.count, delay, variables: this.variables };
 		}
 		catch (error) {
 			if (error instanceof ExpansionRefused) {
-				return { actions: [], refusal: error.message, variables: this.variables };
+				return { actions: [], refusal: error.message, count: 0, delay: null, variables: this.variables };
 			}
 			throw error;
 		}
@@ -88,45 +84,117 @@ export class Expansion {
 	private addBody(body: string, scope: Scope): void {
 		const lines = body.trim() ? splitLines(body).map(line => line.trim()).filter(Boolean) : [""];
 		const templates = lines.flatMap(line => splitCommands(line, this.rules.separator()));
-		templates.forEach(template => this.addTemplate(template, scope));
+		this.addList(templates, scope);
 		if (templates.length === 0) {
-			this.deadEnds++;
-			this.checkCount();
+			this.grow();
 		}
 	}
 
-	private addTemplate(template: string, scope: Scope): void {
-		const assignment = SET_COMMAND.exec(template);
-		if (!assignment) {
-			this.addText(this.fill(template, scope), scope);
-			return;
+	private addList(templates: readonly string[], scope: Scope): void {
+		for (let index = 0; index < templates.length; index++) {
+			const delay = this.addTemplate(templates[index]!, scope);
+			if (delay !== undefined) {
+				this.addDelayed(delay, templates.slice(index + 1), scope);
+				return;
+			}
 		}
-		const name = this.fill(assignment[1]!, scope);
-		const valueTemplate = template.slice(assignment[0].length).trimEnd();
-		if (!name || !valueTemplate) {
+	}
+
+	/** The rest is expanded now to check and count it, and again after the wait, when variables may have changed. */
+	private addDelayed(delay: Seconds, templates: readonly string[], scope: Scope): void {
+		const { rules, author, assigned } = this;
+		const rest = (): Plan => {
+			const later = new Expansion(rules, author);
+			return later.collect(() => later.addList(templates, scope));
+		};
+		this.add({ kind: "wait", delay, rest });
+		const kept = this.actions.length;
+		this.assigned = new Map(assigned);
+		this.addList(templates, scope);
+		this.assigned = assigned;
+		this.actions.length = kept;
+	}
+
+	/** Returns the delay if the command is a `#wait`. */
+	private addTemplate(template: string, scope: Scope): Seconds | void {
+		const [head, word] = CLIENT_COMMAND.exec(template) ?? [];
+		if (head === undefined) {
+			return this.addText(this.fill(template, scope), scope);
+		}
+		const argument = template.slice(head.length).trimEnd();
+		switch (word!.toLowerCase()) {
+			case "set":
+				return this.addAssignment(argument, scope);
+			case "on":
+				return this.addSwitch(argument, true, scope);
+			case "off":
+				return this.addSwitch(argument, false, scope);
+			case "wait":
+				return this.delayOf(argument, scope);
+			default:
+				return this.addRepeat(Number(word), argument, scope);
+		}
+	}
+
+	private addAssignment(argument: string, scope: Scope): void {
+		const [, nameTemplate, valueTemplate] = /^(\S+)\s+([^]+)/.exec(argument) ?? [];
+		if (valueTemplate === undefined) {
 			throw new ExpansionRefused(t("status:refusal.setUsage"));
+		}
+		const name = this.fill(nameTemplate!, scope);
+		const fault = variableNameFault(name);
+		if (fault !== null) {
+			throw new ExpansionRefused(fault);
 		}
 		const value = this.fill(valueTemplate, scope);
 		this.assigned.set(name, value);
-		this.add({ name, value });
+		this.add({ kind: "set", name, value });
+	}
+
+	private addSwitch(argument: string, isOn: boolean, scope: Scope): void {
+		const group = this.fill(argument, scope).trim();
+		if (this.author === "plugin" && scope.alias === null) {
+			throw new ExpansionRefused(t("automation:refusal.switchByPlugin"));
+		}
+		if (group === "") {
+			throw new ExpansionRefused(t("automation:refusal.switchUsage"));
+		}
+		this.add({ kind: "switch", group, isOn });
+	}
+
+	private delayOf(argument: string, scope: Scope): Seconds {
+		const delay = readDecimal(this.fill(argument, scope));
+		if (!(delay >= 0 && delay <= MAX_WAIT_SECONDS)) {
+			throw new ExpansionRefused(t("automation:refusal.waitUsage", { limit: MAX_WAIT_SECONDS }));
+		}
+		return seconds(delay);
+	}
+
+	private addRepeat(times: number, template: string, scope: Scope): void {
+		if (times < 1 || template === "" || CLIENT_COMMAND.test(template)) {
+			throw new ExpansionRefused(t("automation:refusal.repeatUsage"));
+		}
+		for (let round = 0; round < times; round++) {
+			this.addText(this.fill(template, scope), scope);
+		}
 	}
 
 	private addText(text: string, scope: Scope): void {
-		for (const { rule, pattern } of this.rules.aliases.candidates(text)) {
-			const match = pattern.match(text);
-			if (!match) {
-				continue;
-			}
-			if (rule === scope.alias) {
-				break;
-			}
-			if (scope.depth === MAX_DEPTH) {
-				throw new ExpansionRefused(t("status:refusal.tooDeep", { pattern: rule.pattern, limit: MAX_DEPTH }));
-			}
-			this.addBody(rule.body, { captures: capturesOf(text, match), alias: rule, depth: scope.depth + 1 });
-			return;
+		const found = this.rules.aliases.firstMatch(text);
+		if (!found || found.rule === scope.alias) {
+			this.count++;
+			this.add(text);
 		}
-		this.add(text);
+		else if (found.rule.action === "script") {
+			this.count++;
+			this.add({ kind: "script", alias: found.rule, text: found.text, captures: found.match.captures });
+		}
+		else if (scope.depth === MAX_DEPTH) {
+			throw new ExpansionRefused(t("status:refusal.tooDeep", { pattern: found.rule.pattern, limit: MAX_DEPTH }));
+		}
+		else {
+			this.addBody(found.rule.body, { captures: capturesOf(found.text, found.match), alias: found.rule, depth: scope.depth + 1 });
+		}
 	}
 
 	private fill(template: string, { captures }: Scope): string {
@@ -144,11 +212,11 @@ export class Expansion {
 
 	private add(action: Action): void {
 		this.actions.push(action);
-		this.checkCount();
+		this.grow();
 	}
 
-	private checkCount(): void {
-		if (this.actions.length + this.deadEnds > MAX_ACTIONS) {
+	private grow(): void {
+		if (++this.size > MAX_ACTIONS) {
 			throw new ExpansionRefused(t("status:refusal.tooMany", { limit: MAX_ACTIONS }));
 		}
 	}

@@ -50,6 +50,20 @@ export class RuleIndex<Kind extends Trigger | Alias> {
 		return this.current().candidates(text);
 	}
 
+	/** The first rule that matches a command, with or without the spaces around it, which a phone's keyboard adds. */
+	firstMatch(command: string): { readonly rule: Kind; readonly text: string; readonly match: TextMatch } | null {
+		const texts = new Set([command.trim(), command]);
+		for (const { rule, pattern } of this.candidates(command)) {
+			for (const text of texts) {
+				const match = pattern.match(text);
+				if (match) {
+					return { rule, text, match };
+				}
+			}
+		}
+		return null;
+	}
+
 	/** False once the rule has been edited, switched off or deleted. */
 	isCurrent(rule: Kind): boolean {
 		return this.saved.get(rule.id) === rule;

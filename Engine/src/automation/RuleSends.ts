@@ -16,21 +16,22 @@ type SendingRule = Omit<ScriptOwner, "kind"> & { readonly body: string };
 
 /** Runs the commands of a session's triggers and timers, and switches off a rule that sends too fast, such as a trigger that matches its own echo. */
 export class RuleSends {
-	/** An edit makes a new record, and so a fresh allowance. */
-	private readonly rates = new WeakMap<SendingRule, SendRate>();
+	/** By the rule's id, so that a rule which switches its own group off and on gets no fresh allowance. */
+	private readonly rates = new Map<string, SendRate>();
 
 	constructor(private readonly host: RuleSendsHost) {}
 
 	run(kind: "trigger" | "timer", rule: SendingRule, captures: readonly string[] | null, describe: () => FailureEvent): void {
 		const { clock, commands } = this.host;
-		const rate = this.rates.get(rule) ?? new SendRate(clock);
-		this.rates.set(rule, rate);
+		const rate = this.rates.get(rule.id) ?? new SendRate(clock);
+		this.rates.set(rule.id, rate);
 		const limit = rate.remaining();
 		const count = commands.runBody(rule.body, captures, limit);
 		if (count <= limit) {
 			rate.use(count);
 			return;
 		}
+		this.rates.delete(rule.id);
 		const message = t("status:sendsTooFast", { burst: LIMITS.sendBurst, rate: LIMITS.sendsPerSecond });
 		this.host.fail({ kind, id: rule.id, name: rule.name, failure: { message, line: null, traceback: "", hint: null, event: describe() } });
 	}

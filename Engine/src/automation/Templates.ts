@@ -2,7 +2,7 @@ import type { Json } from "@mud-client/protocol/types/Json";
 
 export const MAX_COMMAND_LENGTH = 64 * 1024;
 
-const PLACEHOLDER = /%(\d)|\$\{([^{}$]{1,200})\}/g;
+const PLACEHOLDER = /%(\d)|\$\{([^{}]{1,256})\}/g;
 const LINE_BREAKS = /\r\n|[\r\n]/g;
 
 /** A variable's table is never changed in place, and a large one is slow to write out. */

@@ -3,6 +3,7 @@ import type { ConnectedTimers } from "../clock/ConnectedTimers";
 import type { Collection } from "../storage/Collection";
 import type { Timer } from "../types/Records";
 import { runsFor } from "./RuleIndex";
+import type { RuleScripts } from "./RuleScripts";
 import type { RuleSends } from "./RuleSends";
 
 interface TimerRulesHost {
@@ -10,6 +11,7 @@ interface TimerRulesHost {
 	readonly saved: Collection<Timer>;
 	readonly timers: ConnectedTimers;
 	readonly sends: RuleSends;
+	readonly scripts: RuleScripts;
 }
 
 /** Runs a profile's saved timers. */
@@ -27,7 +29,7 @@ export class TimerRules {
 
 	/** A timer keeps its place in its interval unless its timing has changed. */
 	followChanges(): void {
-		const { profileId, saved, timers, sends } = this.host;
+		const { profileId, saved, timers } = this.host;
 		for (const [id, { timer, cancel }] of this.running) {
 			const now = saved.get(id);
 			if (!now || !runsFor(now, profileId) || now.intervalSec !== timer.intervalSec || now.repeat !== timer.repeat) {
@@ -37,10 +39,18 @@ export class TimerRules {
 		}
 		for (const timer of saved.items.get()) {
 			if (runsFor(timer, profileId) && !this.running.has(timer.id)) {
-				const tick = (): void => sends.run("timer", saved.get(timer.id)!, null, () => ({ kind: "timer", seconds: timer.intervalSec }));
-				const cancel = timers.start(timer.intervalSec, timer.repeat, tick);
+				const cancel = timers.start(timer.intervalSec, timer.repeat, () => this.tick(saved.get(timer.id)!));
 				this.running.set(timer.id, { timer, cancel });
 			}
+		}
+	}
+
+	private tick(timer: Timer): void {
+		if (timer.action === "script") {
+			this.host.scripts.runTimer(timer);
+		}
+		else {
+			this.host.sends.run("timer", timer, null, () => ({ kind: "timer", seconds: timer.intervalSec }));
 		}
 	}
 }

@@ -1,27 +1,24 @@
 import { t } from "@mud-client/locales";
-import { highlight } from "@mud-client/protocol/ansi/TextEdits";
+import type { Json } from "@mud-client/protocol/types/Json";
 import { describeLine } from "@mud-client/scripting/api/LineValue";
 import type { TextMatch } from "@mud-client/scripting/types/PluginHost";
 import type { Delay } from "@mud-client/scripting/types/ScriptScheduler";
-import { toHex } from "@mud-client/scripting/utils/Colour";
 import type { ChatLog } from "../chat/ChatLog";
 import { giveTurn } from "../lines/Deeds";
 import type { LineInFlight } from "../lines/LineInFlight";
 import { continueAfter, type LineRules, type Progress } from "../lines/LineRules";
-import { DEFAULT_HIGHLIGHT } from "../storage/Defaults";
 import type { Trigger } from "../types/Records";
 import type { SessionVariables } from "../variables/SessionVariables";
+import { highlightMatches, replaceMatches } from "./LineEdits";
 import { capturesOf, type CompiledRule, type RuleIndex } from "./RuleIndex";
+import type { RuleScripts } from "./RuleScripts";
 import type { RuleSends } from "./RuleSends";
-import type { ScriptTriggers } from "./ScriptTriggers";
 import { fillIn } from "./Templates";
-
-const MAX_HIGHLIGHTS_PER_LINE = 20;
 
 interface TriggersHost {
 	readonly index: RuleIndex<Trigger>;
 	readonly sends: RuleSends;
-	readonly scripts: ScriptTriggers;
+	readonly scripts: RuleScripts;
 	readonly chat: ChatLog;
 	readonly variables: SessionVariables;
 
@@ -31,6 +28,11 @@ interface TriggersHost {
 
 /** Runs every trigger that matches a line, by priority. */
 export class Triggers implements LineRules {
+	/** For each unfinished line, the chat message that each trigger has posted. */
+	private readonly postedByLine = new WeakMap<object, Map<Trigger, number>>();
+
+	private readonly variable = (name: string): Json | undefined => this.host.variables.get(name);
+
 	constructor(private readonly host: TriggersHost) {}
 
 	apply(line: LineInFlight, resume: () => void): Progress {
@@ -59,7 +61,13 @@ export class Triggers implements LineRules {
 			line.gagged = true;
 		}
 		else if (rule.action === "highlight") {
-			this.highlightAll(trigger, line, text, match);
+			highlightMatches(trigger, line);
+		}
+		else if (rule.action === "replace") {
+			replaceMatches(trigger, line, this.variable);
+		}
+		else if (rule.action === "chat") {
+			this.copyToChat(rule, line, capturesOf(text, match));
 		}
 		else {
 			const offer = (): boolean => {
@@ -71,30 +79,28 @@ export class Triggers implements LineRules {
 		return line.takeDelay();
 	}
 
-	private highlightAll({ rule, pattern }: CompiledRule<Trigger>, line: LineInFlight, text: string, first: TextMatch): void {
-		const colour = toHex(rule.colour ?? "") ?? DEFAULT_HIGHLIGHT;
-
-		// Later matches are sought in the rest of the line, where a ^ would hold falsely.
-		const limit = /(^|[^[])\^/.test(rule.pattern) ? 1 : MAX_HIGHLIGHTS_PER_LINE;
-		let match: TextMatch | null = first;
-		for (let offset = 0, count = 0; match && match.end > match.start && count < limit; count++) {
-			line.content = highlight(line.content, offset + match.start, offset + match.end, colour);
-			offset += match.end;
-			match = pattern.match(text.slice(offset));
+	private runBody(rule: Trigger, line: LineInFlight, text: string, match: TextMatch): void {
+		if (rule.action === "script") {
+			this.host.scripts.runTrigger(rule, line, match.captures);
+		}
+		else {
+			this.host.sends.run("trigger", rule, capturesOf(text, match), () => describeLine(line));
 		}
 	}
 
-	private runBody(rule: Trigger, line: LineInFlight, text: string, match: TextMatch): void {
-		const captures = capturesOf(text, match);
-		if (rule.action === "send") {
-			this.host.sends.run("trigger", rule, captures, () => describeLine(line));
+	/** An unfinished line is offered again as it grows, and its message in Chat grows with it. */
+	private copyToChat(rule: Trigger, line: LineInFlight, captures: readonly string[]): void {
+		const channel = fillIn(rule.body, captures, this.variable)?.trim() || t("status:defaultChannel");
+		const report = { channel, from: null, text: line.text, ansi: line.content.ansi() };
+		const posted = (line.deeds && this.postedByLine.get(line.deeds)) ?? new Map<Trigger, number>();
+		const earlierId = posted.get(rule);
+		if (earlierId !== undefined) {
+			this.host.chat.revise(earlierId, report);
+			return;
 		}
-		else if (rule.action === "script") {
-			this.host.scripts.run(rule, line, match.captures);
-		}
-		else {
-			const channel = fillIn(rule.body, captures, name => this.host.variables.get(name))?.trim() || t("status:defaultChannel");
-			this.host.chat.post({ channel, from: null, text: line.text, ansi: line.content.ansi() });
+		posted.set(rule, this.host.chat.post(report));
+		if (line.deeds) {
+			this.postedByLine.set(line.deeds, posted);
 		}
 	}
 }

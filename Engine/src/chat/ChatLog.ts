@@ -20,8 +20,15 @@ export class ChatLog {
 
 	constructor(private readonly sessionId: string, private readonly clock: Clock) {}
 
-	post(report: ChatReport): void {
-		this.buffer.push({ ...report, id: this.nextId++, sessionId: this.sessionId, ts: this.clock.now() });
+	/** Returns the message's id. */
+	post(report: ChatReport): number {
+		this.buffer.push({ ...report, id: this.nextId, sessionId: this.sessionId, ts: this.clock.now() });
+		this.messages.invalidate();
+		return this.nextId++;
+	}
+
+	revise(id: number, report: ChatReport): void {
+		this.buffer.replace(this.nextId - 1 - id, message => ({ ...message, ...report }));
 		this.messages.invalidate();
 	}
 }

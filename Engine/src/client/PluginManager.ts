@@ -1,3 +1,4 @@
+import { t } from "@mud-client/locales";
 import { milliseconds } from "@mud-client/protocol/utils/Time";
 import { checkSyntax } from "@mud-client/scripting/plugin/PluginSource";
 import type { PluginUsage } from "@mud-client/scripting/plugin/RunningPlugin";
@@ -7,9 +8,10 @@ import { PluginConsole } from "../plugins/PluginConsole";
 import { appliesTo } from "../plugins/PluginScope";
 import { Rehearsal } from "../plugins/Rehearsal";
 import type { Session } from "../session/Session";
+import type { Collection } from "../storage/Collection";
 import type { Library } from "../storage/Library";
 import type { Clock } from "../types/Platform";
-import type { Plugin } from "../types/Records";
+import type { Plugin, Rule } from "../types/Records";
 import type { ScriptFailure, ScriptOwner } from "../types/Session";
 import { Emitter } from "../utils/Emitter";
 import { Live } from "../utils/Live";
@@ -89,10 +91,10 @@ export class PluginManager {
 
 	/** Switching the script off stops it in the other sessions, so it fails only once. */
 	fail(report: ScriptFailure): void {
-		const { plugins, triggers, timers } = this.library;
-		const plugin = report.kind === "plugin" ? plugins.get(report.id) : undefined;
-		const trigger = report.kind === "trigger" ? triggers.get(report.id) : undefined;
-		const timer = report.kind === "timer" ? timers.get(report.id) : undefined;
+		const { plugins, triggers, aliases, timers } = this.library;
+		const rules: Pick<Collection<Rule>, "get" | "save"> | null = { plugin: null, trigger: triggers, alias: aliases, timer: timers }[report.kind];
+		const plugin = rules ? undefined : plugins.get(report.id);
+		const rule = rules?.get(report.id);
 		if (plugin?.enabled) {
 			const usage = this.usage(plugin.id);
 			if (usage) {
@@ -101,12 +103,9 @@ export class PluginManager {
 			plugins.save({ ...plugin, enabled: false, lastError: report.failure });
 			this.failures.emit(report);
 		}
-		else if (trigger?.enabled) {
-			triggers.save({ ...trigger, enabled: false });
-			this.failures.emit(report);
-		}
-		else if (timer?.enabled) {
-			timers.save({ ...timer, enabled: false });
+		else if (rules && rule?.enabled) {
+			const { line, message } = report.failure;
+			rules.save({ ...rule, enabled: false, lastError: line === null ? message : t("validation:scriptLine", { line, message }) });
 			this.failures.emit(report);
 		}
 	}

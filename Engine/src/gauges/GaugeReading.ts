@@ -1,5 +1,6 @@
 import { type Json, toNumber } from "@mud-client/protocol/types/Json";
 import type { GaugeBar } from "../types/Records";
+import { readWhole } from "../utils/Numbers";
 
 export interface GaugeReading {
 	readonly bar: GaugeBar;
@@ -18,17 +19,24 @@ function levelOf(percent: number | null, { warnPct, criticalPct }: GaugeBar["thr
 	return percent <= criticalPct ? "critical" : "warn";
 }
 
+/** A gauge's source is a number or a variable, and players write a variable as `maxhp` or as `${maxhp}`. */
+function variableOf(source: string): string {
+	return /^\$\{(.+)\}$/.exec(source)?.[1] ?? source;
+}
+
 export function readGauge(bar: GaugeBar, variable: (name: string) => Json | undefined): GaugeReading {
-	const value = toNumber(variable(bar.valueVar));
-	const max = toNumber(variable(bar.maxVar));
+	const read = (source: string): number | null => toNumber(variable(variableOf(source))) ?? (Number.isFinite(readWhole(source)) ? readWhole(source) : null);
+	const value = read(bar.valueVar);
+	const max = read(bar.maxVar);
 	const percent = value === null || max === null || max <= 0 ? null : Math.min(100, Math.max(0, 100 * value / max));
 	return { bar, value, max, percent, level: levelOf(percent, bar.thresholds) };
 }
 
 /** The message that would carry a gauge's variable, when it is named as MSDP's or GMCP's are. */
-export function messageCarrying(variable: string): string | null {
+export function messageCarrying(source: string): string | null {
+	const variable = variableOf(source);
 	if (/^[A-Z][A-Z\d_]+$/.test(variable)) {
 		return `MSDP.${variable}`;
 	}
-	return variable.includes(".") ? variable.slice(0, variable.lastIndexOf(".")) : null;
+	return /^[a-z].*\./i.test(variable) ? variable.slice(0, variable.lastIndexOf(".")) : null;
 }

@@ -8,3 +8,16 @@ export function straighten(text: string): string {
 		return CJK.test(neighbours) ? run : run.replace(/—/g, "--").replace(/–/g, "-").replace(/…/g, "...");
 	});
 }
+
+/** A Lua string or comment; a string in a phone's curly quotes; or a phone's dash or ellipsis among the code. */
+const LUA_PIECES = /"(?:\\[^]|[^"\\\n])*"|'(?:\\[^]|[^'\\\n])*'|(?:--)?\[(=*)\[[^]*?\]\1\]|--.*|([“”„][^“”\n]*[“”]|[‘’‚][^‘’\n]*[‘’])|—.*|[–…]/g;
+
+/** Undoes smart punctuation where it would be a syntax error. The inside of a string or a comment stays as it was written. */
+export function straightenLua(source: string): string {
+	return source.replace(LUA_PIECES, (piece: string, _level?: string, curly?: string) => {
+		if (curly !== undefined) {
+			return straighten(curly[0]!) + curly.slice(1, -1) + straighten(curly.slice(-1));
+		}
+		return straighten(piece[0]!) + piece.slice(1);
+	});
+}

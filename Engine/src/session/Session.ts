@@ -78,7 +78,7 @@ export class Session {
 			parts.shared.variables.values.changes.on(() => this.gauges.invalidate()),
 			library.gauges.changes.on(() => this.gaugesChanged()),
 			library.profiles.changes.on(() => parts.connection.profileChanged()),
-			library.triggers.changes.on(() => parts.scriptTriggers.forgetChanged()),
+			...[library.triggers, library.aliases, library.timers].map(rules => rules.changes.on(() => parts.ruleScripts.forgetChanged())),
 			library.timers.changes.on(() => parts.timerRules.followChanges()),
 			library.plugins.changes.on(() => this.pluginsChanged())
 		];
@@ -161,7 +161,7 @@ export class Session {
 		this.subscriptions.forEach(cancel => cancel());
 		this.parts.mapper.close();
 		this.parts.plugins.stopAll();
-		this.parts.scriptTriggers.stop();
+		this.parts.ruleScripts.stop();
 	}
 
 	private setConnected(connected: boolean): void {

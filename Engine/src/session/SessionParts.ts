@@ -1,8 +1,9 @@
 import type { LineSource } from "@mud-client/scripting/types/PluginHost";
 import type { PluginMap } from "@mud-client/scripting/types/PluginMap";
+import { switchGroup } from "../automation/RuleGroups";
 import { RuleIndex } from "../automation/RuleIndex";
+import { RuleScripts } from "../automation/RuleScripts";
 import { RuleSends } from "../automation/RuleSends";
-import { ScriptTriggers } from "../automation/ScriptTriggers";
 import { TimerRules } from "../automation/TimerRules";
 import { Triggers } from "../automation/Triggers";
 import { ChatLog } from "../chat/ChatLog";
@@ -70,7 +71,7 @@ export class SessionParts implements ScriptSurroundings {
 
 	readonly plugins: SessionPlugins;
 
-	readonly scriptTriggers: ScriptTriggers;
+	readonly ruleScripts: RuleScripts;
 
 	readonly timerRules: TimerRules;
 
@@ -106,7 +107,13 @@ export class SessionParts implements ScriptSurroundings {
 			opensAsStored: services.opensAsStored,
 			connectionWantsPassword: () => this.connection.conversation?.login.wantsPassword() ?? false
 		});
+		const scripts = new RuleScripts(library, profileId, hostFor);
+		this.ruleScripts = scripts;
 		const commands = this.commands = new Commands({
+			scripts,
+			timers,
+			afterScript: task => this.deliveries.add(task),
+			switchGroup: (name, isOn) => switchGroup(library, name, isOn, profileId),
 			clock,
 			output,
 			variables,
@@ -128,11 +135,10 @@ export class SessionParts implements ScriptSurroundings {
 		this.map = scriptMap(this.mapper);
 		this.messages = new GameMessages({ variables, mapper: this.mapper, chat, watchers: this.messageWatchers });
 		this.plugins = new SessionPlugins(library.plugins, profileId, hostFor);
-		const scripts = this.scriptTriggers = new ScriptTriggers(library.triggers, profileId, hostFor);
 		const sends = new RuleSends({ clock, commands, fail: failure => services.scripts.fail(failure) });
 		const index = new RuleIndex(library.triggers, { profileId, scope: "line", notice });
 		this.triggers = new Triggers({ index, sends, scripts, chat, variables, next: this.lineWatchers.server });
-		this.timerRules = new TimerRules({ profileId, saved: library.timers, timers, sends });
+		this.timerRules = new TimerRules({ profileId, saved: library.timers, timers, sends, scripts });
 		this.security = new Security({
 			notice,
 			profiles: library.profiles,

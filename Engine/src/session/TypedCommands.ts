@@ -1,7 +1,9 @@
 import { t } from "@mud-client/locales";
 import { StyledText } from "@mud-client/protocol/ansi/StyledText";
+import type { Seconds } from "@mud-client/protocol/utils/Time";
 import type { Refusal } from "@mud-client/scripting/types/PluginHost";
-import { type Action, Expansion, type ExpansionRules, type Plan } from "../automation/Expansion";
+import type { Action, Plan } from "../automation/Actions";
+import { Expansion, type ExpansionRules } from "../automation/Expansion";
 import { fillIn, splitCommands, splitLines } from "../automation/Templates";
 import type { Conversation } from "../connection/Conversation";
 import { LineInFlight } from "../lines/LineInFlight";
@@ -23,6 +25,7 @@ interface TypedCommandsHost {
 	/** Why nothing that the player types can be sent now, or null if it can. */
 	refusal(): Refusal;
 	perform(actions: readonly Action[]): Refusal;
+	wait(delay: Seconds, then: () => void): Refusal;
 	explain(refusal: Refusal): void;
 }
 
@@ -43,13 +46,18 @@ interface Command {
 
 	/** Null for a command that is sent as it is, unseen by aliases and plugins. */
 	readonly plan: Plan | null;
+
+	/** Set for a link's command, which is taken as written and never guessed to be a secret. */
+	readonly author?: "plugin";
 }
+
+const refusalOf = (commands: readonly Command[]): Refusal => commands.find(({ plan }) => plan?.refusal)?.plan?.refusal ?? null;
 
 /** Takes what the player types through plugins and aliases, in order, and secrets around them. Later lines queue behind one that waits for a plugin. */
 export class TypedCommands {
 	readonly history = new History();
 
-	private queue: Entry[] = [];
+	private queue: Generator<void, Refusal>[] = [];
 
 	/** Works through the queue, and yields whenever a command has to wait. */
 	private running: Generator<void, void> | null = null;
@@ -57,11 +65,7 @@ export class TypedCommands {
 	constructor(private readonly host: TypedCommandsHost) {}
 
 	submit(text: string, kind: EntryKind): void {
-		splitLines(text).forEach(line => this.queue.push({ line, kind }));
-		if (!this.running) {
-			this.running = this.runQueue();
-			this.resume();
-		}
+		this.enqueue(splitLines(text).map(line => kind === "link" ? this.runLink(line) : this.runEntry({ line, kind })));
 	}
 
 	sendPassword(password: string): void {
@@ -77,10 +81,18 @@ export class TypedCommands {
 
 	private readonly resume = (): void => void this.running?.next();
 
+	private enqueue(entries: readonly Generator<void, Refusal>[]): void {
+		entries.forEach(entry => this.queue.push(entry));
+		if (!this.running) {
+			this.running = this.runQueue();
+			this.resume();
+		}
+	}
+
 	private* runQueue(): Generator<void, void> {
 		try {
 			for (const entry of this.queue) {
-				this.host.explain(yield* (entry.kind === "link" ? this.runLink(entry.line) : this.runEntry(entry)));
+				this.host.explain(yield* entry);
 			}
 		}
 		finally {
@@ -90,14 +102,15 @@ export class TypedCommands {
 	}
 
 	private* runLink(line: string): Generator<void, Refusal> {
-		if (this.host.conversation()?.takeTurn()) {
-			return t("status:refusal.passwordWanted");
-		}
-		let refusal: Refusal = null;
-		for (const command of splitCommands(line, this.host.rules.separator())) {
-			refusal ??= yield* this.runCommand(command, new Expansion(this.host.rules).ofCommand(command));
-		}
-		return refusal;
+		const { rules } = this.host;
+		const expansion = new Expansion(rules, "plugin");
+		const commands = splitCommands(line, rules.separator()).map(raw => ({ raw, plan: expansion.ofCommand(raw), author: "plugin" as const }));
+		return refusalOf(commands) ?? (yield* this.runUnattended(commands));
+	}
+
+	/** For commands that the player is not typing right now, which must not answer a password prompt. */
+	private* runUnattended(commands: readonly Command[]): Generator<void, Refusal> {
+		return this.host.conversation()?.takeTurn() ? t("status:refusal.passwordWanted") : (yield* this.runCommands(commands)).refusal;
 	}
 
 	private* runEntry({ line, kind }: Entry): Generator<void, Refusal> {
@@ -117,7 +130,7 @@ export class TypedCommands {
 		// The whole line is expanded first, so that a fault anywhere in it sends nothing.
 		const expansion = new Expansion(rules);
 		const commands = texts.map(raw => ({ raw, plan: isVerbatim || this.isSecret(raw) ? null : expansion.ofCommand(straighten(raw)) }));
-		const refusal = commands.find(({ plan }) => plan?.refusal)?.plan?.refusal ?? null;
+		const refusal = refusalOf(commands);
 
 		// A line that is refused at a login may hold a name and the word after it.
 		const isUnsent = refusal !== null || this.host.refusal() !== null;
@@ -132,9 +145,12 @@ export class TypedCommands {
 	private* runCommands(commands: readonly Command[]): Generator<void, { refusal: Refusal; guessed: boolean }> {
 		let refusal: Refusal = null;
 		let guessed = false;
-		for (const { raw, plan } of commands) {
+		for (const [index, { raw, plan, author }] of commands.entries()) {
+			if (plan && plan.delay !== null) {
+				return { refusal: this.host.wait(plan.delay, () => this.enqueue([this.runUnattended(commands.slice(index + 1))])) ?? refusal, guessed };
+			}
 			const outgoing = this.host.conversation()?.login.commands;
-			if (outgoing?.guessesSecret(raw) && !this.isSecret(raw) && !this.isAlias(raw)) {
+			if (!author && outgoing?.guessesSecret(raw) && !this.isSecret(raw) && !this.isAlias(raw)) {
 				guessed = true;
 				refusal = this.host.refusal();
 				if (!refusal) {
@@ -142,13 +158,13 @@ export class TypedCommands {
 				}
 			}
 			else {
-				refusal = (plan ? yield* this.runCommand(straighten(raw), plan) : this.host.perform([raw])) ?? refusal;
+				refusal = (plan ? yield* this.runCommand(author ? raw : straighten(raw), plan, author) : this.host.perform([raw])) ?? refusal;
 			}
 		}
 		return { refusal, guessed };
 	}
 
-	private* runCommand(command: string, planned: Plan): Generator<void, Refusal> {
+	private* runCommand(command: string, planned: Plan, author: Command["author"]): Generator<void, Refusal> {
 		const { rules, watchers, clock } = this.host;
 		const content = StyledText.plain(fillIn(command, null, rules.variable) ?? command);
 		const input = new LineInFlight(content, "input", false, clock.now());
@@ -163,8 +179,8 @@ export class TypedCommands {
 			plan = new Expansion(rules).ofText(input.text);
 		}
 		else if ([...planned.variables].some(([name, value]) => rules.variable(name) !== value)) {
-			// A plugin has changed a variable that the command holds.
-			plan = new Expansion(rules).ofCommand(command);
+			// A variable that the command holds has changed since, during a wait or in a plugin.
+			plan = new Expansion(rules, author).ofCommand(command);
 		}
 		return plan.refusal ?? this.host.perform(plan.actions);
 	}
@@ -178,6 +194,6 @@ export class TypedCommands {
 	}
 
 	private isAlias(command: string): boolean {
-		return this.host.rules.aliases.candidates(command).some(({ pattern }) => pattern.match(command) !== null);
+		return this.host.rules.aliases.firstMatch(command) !== null;
 	}
 }

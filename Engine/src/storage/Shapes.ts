@@ -3,7 +3,7 @@ import { ENCODINGS } from "@mud-client/protocol/types/Encoding";
 import { milliseconds, seconds } from "@mud-client/protocol/utils/Time";
 import type { FailureEvent, PluginFailure } from "@mud-client/scripting/types/PluginFailure";
 import { SWIPE_DIRECTIONS } from "@mud-client/scripting/types/Widget";
-import { TRIGGER_ACTIONS, type Alias, type Exit, type GaugeBar, type Plugin, type Profile, type Room, type Rule, type Settings, type Timer, type Trigger } from "../types/Records";
+import { BODY_ACTIONS, TRIGGER_ACTIONS, type Alias, type Exit, type GaugeBar, type Plugin, type Profile, type Room, type Rule, type Settings, type Timer, type Trigger } from "../types/Records";
 
 // A stored row that doesn't fit its shape is set aside, so a shape asks only for what the code needs to run.
 // What a player may enter is narrower, and is declared in `validation`.
@@ -40,13 +40,23 @@ export const PROFILE = shapeOf<Profile>({
 	lastConnectedAt: number.transform(milliseconds).nullable()
 });
 
-const RULE: Fields<Rule> = { id: text, profileId: text.nullable(), body: text, priority: number, enabled: flag };
+const RULE: Fields<Rule> = {
+	id: text,
+	profileId: text.nullable(),
+	body: text,
+	priority: number,
+	enabled: flag,
+	group: text.optional(),
+	lastError: text.optional()
+};
+
+const bodyAction = z.enum(BODY_ACTIONS).optional();
 
 export const TRIGGER = shapeOf<Trigger>({ ...RULE, name: text, pattern: text, isRegex: flag, action: z.enum(TRIGGER_ACTIONS), colour: text.nullable() });
 
-export const ALIAS = shapeOf<Alias>({ ...RULE, pattern: text, isRegex: flag });
+export const ALIAS = shapeOf<Alias>({ ...RULE, action: bodyAction, pattern: text, isRegex: flag });
 
-export const TIMER = shapeOf<Timer>({ ...RULE, name: text, intervalSec: duration, repeat: flag });
+export const TIMER = shapeOf<Timer>({ ...RULE, action: bodyAction, name: text, intervalSec: duration, repeat: flag });
 
 const GESTURE = { widgetId: text, targetId: text.nullable() };
 

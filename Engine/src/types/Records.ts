@@ -48,16 +48,25 @@ export interface Rule {
 	/** A lower number runs first. */
 	readonly priority: number;
 	readonly enabled: boolean;
+
+	/** Rules with the same group are switched together. */
+	readonly group?: string;
+
+	/** Why the client switched the rule off, until the player switches it on again. */
+	readonly lastError?: string;
 }
 
-export const TRIGGER_ACTIONS = ["send", "script", "highlight", "gag", "chat"] as const;
+/** An alias or a timer with no action sends its body. */
+export const BODY_ACTIONS = ["send", "script"] as const;
+
+export const TRIGGER_ACTIONS = [...BODY_ACTIONS, "highlight", "replace", "gag", "chat"] as const;
 
 export interface Trigger extends Rule {
 	readonly name: string;
 	readonly pattern: string;
 	readonly isRegex: boolean;
 
-	/** The body is commands for `send`, Lua for `script`, and the channel for `chat`. */
+	/** The body is commands for `send`, Lua for `script`, the new text for `replace`, and the channel for `chat`. */
 	readonly action: typeof TRIGGER_ACTIONS[number];
 
 	/** The CSS colour of a highlight. */
@@ -65,11 +74,13 @@ export interface Trigger extends Rule {
 }
 
 export interface Alias extends Rule {
+	readonly action?: typeof BODY_ACTIONS[number];
 	readonly pattern: string;
 	readonly isRegex: boolean;
 }
 
 export interface Timer extends Rule {
+	readonly action?: typeof BODY_ACTIONS[number];
 	readonly name: string;
 	readonly intervalSec: Seconds;
 	readonly repeat: boolean;

@@ -39,9 +39,9 @@ export interface ChatMessage extends ChatReport {
 	readonly ts: Milliseconds;
 }
 
-/** A plugin or a script trigger. */
+/** A plugin, or a rule. */
 export interface ScriptOwner {
-	readonly kind: "plugin" | "trigger" | "timer";
+	readonly kind: "plugin" | "trigger" | "alias" | "timer";
 	readonly id: string;
 	readonly name: string;
 }

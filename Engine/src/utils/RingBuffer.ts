@@ -21,12 +21,24 @@ export class RingBuffer<Item> {
 		this.slots[(this.oldest + this.count++) % this.capacity] = item;
 	}
 
+	/** Replaces the item that this many newer ones follow, if it is still kept. */
+	replace(newerCount: number, change: (item: Item) => Item): void {
+		if (newerCount < this.count) {
+			const slot = (this.oldest + this.count - 1 - newerCount) % this.capacity;
+			const item = change(this.slots[slot]!);
+			this.weight += this.weigh(item) - this.weigh(this.slots[slot]!);
+			this.slots[slot] = item;
+		}
+	}
+
 	setCapacity(capacity: number): void {
 		if (capacity !== this.capacity) {
 			const items = this.toArray();
 			this.capacity = capacity;
 			this.slots = [];
-			this.oldest = this.count = this.weight = 0;
+			this.oldest = 0;
+			this.count = 0;
+			this.weight = 0;
 			items.forEach(item => this.push(item));
 		}
 	}

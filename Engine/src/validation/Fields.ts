@@ -1,33 +1,33 @@
 import { z } from "zod";
 import { t } from "@mud-client/locales";
 import { seconds, type Seconds } from "@mud-client/protocol/utils/Time";
+import { isAmbiguous, readDecimal, readWhole } from "../utils/Numbers";
 
 const MAX_NAME_LENGTH = 100;
 const KEEPALIVE = { min: 10, max: 600 };
 
-// A phone's decimal keypad offers only a comma in many languages.
-const DECIMAL = /^-?(?:\d+(?:[.,]\d*)?|[.,]\d+)(?:e[+-]?\d+)?$/;
-const THOUSANDS = /^[1-9]\d{0,2}(?:,\d{3})+$/;
-
-/** NaN when it isn't a number. */
-export function readNumber(input: string | number): number {
-	if (typeof input === "number") {
-		return input;
-	}
-	const text = input.trim();
-	if (THOUSANDS.test(text)) {
-		return Number(text.replace(/,/g, ""));
-	}
-	return DECIMAL.test(text) ? Number(text.replace(",", ".")) : NaN;
+/** Why text is no number for a field that takes fractions: `1,500` gets advice of its own. */
+export function decimalFault(text: string, otherwise: string): string {
+	return isAmbiguous(text) ? t("validation:ambiguous", { whole: readWhole(text), fraction: Number(text.replace(",", ".")) }) : otherwise;
 }
 
 /** A number as a file holds it, or as text from a form. */
-export function numberField(allows: (value: number) => boolean, error: string): z.ZodType<number, string | number> {
-	return z.union([z.string(), z.number()], { error }).transform(readNumber).refine(allows, { error });
+function numberField(read: (text: string) => number, allows: (value: number) => boolean, error: string): z.ZodType<number, string | number> {
+	return z.union([z.string(), z.number()], { error }).transform((input, context) => {
+		const value = typeof input === "number" ? input : read(input);
+		if (!allows(value)) {
+			context.addIssue({ code: "custom", message: Number.isNaN(value) ? decimalFault(String(input), error) : error, continue: true });
+		}
+		return value;
+	});
+}
+
+export function decimalField(min: number, max: number, error: string): z.ZodType<number, string | number> {
+	return numberField(readDecimal, value => value >= min && value <= max, error);
 }
 
 export function wholeNumberField(min: number, max: number): z.ZodType<number, string | number> {
-	return numberField(value => Number.isInteger(value) && value >= min && value <= max, t("validation:wholeNumber", { min, max }));
+	return numberField(readWhole, value => Number.isInteger(value) && value >= min && value <= max, t("validation:wholeNumber", { min, max }));
 }
 
 export const textField = z.string({ error: t("validation:text") });
@@ -41,6 +41,7 @@ export const optionalNameField = textField.trim()
 export const nameField = optionalNameField.min(1, t("validation:name", { max: MAX_NAME_LENGTH }));
 
 export const keepaliveField: z.ZodType<Seconds, string | number> = numberField(
+	readWhole,
 	value => value === 0 || (Number.isInteger(value) && value >= KEEPALIVE.min && value <= KEEPALIVE.max),
 	t("validation:keepalive", KEEPALIVE)
 ).transform(seconds);

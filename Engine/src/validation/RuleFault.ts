@@ -17,7 +17,7 @@ function firstFault(schema: z.ZodType, fields: object): string | null {
 export function ruleFault(schema: z.ZodType, rule: Rule): string | null {
 	if (!faults.has(rule)) {
 		// A rule without a name goes by its pattern or its body, which may be longer than a typed name.
-		const { id: _id, priority: _priority, name: _name, ...fields } = rule as Rule & { name?: string };
+		const { id: _id, priority: _priority, name: _name, lastError: _lastError, ...fields } = rule as Rule & { name?: string };
 		faults.set(rule, firstFault(schema, fields));
 	}
 	return faults.get(rule) ?? null;

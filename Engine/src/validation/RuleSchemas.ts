@@ -5,13 +5,14 @@ import { checkSyntax } from "@mud-client/scripting/plugin/PluginSource";
 import { toHex } from "@mud-client/scripting/utils/Colour";
 import { compileRule } from "../patterns/Patterns";
 import { DEFAULT_HIGHLIGHT } from "../storage/Defaults";
-import { TRIGGER_ACTIONS } from "../types/Records";
-import { numberField, optionalNameField, refuse, switchField, textField } from "./Fields";
+import { BODY_ACTIONS, TRIGGER_ACTIONS } from "../types/Records";
+import { decimalField, optionalNameField, refuse, switchField, textField } from "./Fields";
 
 /** The longest is a week, well inside the 24 days after which a JavaScript timer overflows. */
 const INTERVAL_SECONDS = { min: 0.1, max: 604_800 };
 
 const ownership = {
+	group: optionalNameField.optional().transform(group => group || undefined),
 	profileId: textField.nullable().default(null),
 	enabled: switchField.default(true)
 };
@@ -23,7 +24,11 @@ const matching = {
 };
 
 const name = optionalNameField.default("");
-const commands = textField.regex(/\S/, t("validation:commands"));
+const oneOf = <const Values extends readonly string[]>(values: Values): z.ZodEnum<{ [Value in Values[number]]: Value }> =>
+	z.enum(values, { error: t("validation:oneOf", { allowed: values.join(", ") }) });
+
+/** What an alias or a timer does. */
+const effect = { action: oneOf(BODY_ACTIONS).default("send"), body: textField };
 
 function patternFault(rule: { pattern: string; isRegex: boolean }, scope: "line" | "command"): string | null {
 	const compiled = rule.pattern.trim() === "" ? null : compileRule(rule, scope);
@@ -48,7 +53,7 @@ function scriptFault(source: string): string | null {
 export const triggerSchema = z.strictObject({
 	name,
 	...matching,
-	action: z.enum(TRIGGER_ACTIONS, { error: t("validation:oneOf", { allowed: TRIGGER_ACTIONS.join(", ") }) }),
+	action: oneOf(TRIGGER_ACTIONS),
 	body: textField.default(""),
 	colour: textField.trim().nullable().default(null),
 	...ownership
@@ -66,15 +71,23 @@ export const triggerSchema = z.strictObject({
 	colour: trigger.action === "highlight" ? trigger.colour || DEFAULT_HIGHLIGHT : null
 }));
 
-export const aliasSchema = z.strictObject({ ...matching, body: commands, ...ownership })
-	.superRefine((alias, context) => refuse(context, "pattern", patternFault(alias, "command")));
+function bodyFault({ action, body }: { action: string; body: string }): string | null {
+	if (action === "script") {
+		return scriptFault(body);
+	}
+	return body.trim() === "" ? t("validation:commands") : null;
+}
 
-/** A timer without a name goes by its commands. */
+export const aliasSchema = z.strictObject({ ...matching, ...effect, ...ownership }).superRefine((alias, context) => {
+	refuse(context, "pattern", patternFault(alias, "command"));
+	refuse(context, "body", bodyFault(alias));
+});
+
+/** A timer without a name goes by its body. */
 export const timerSchema = z.strictObject({
 	name,
-	intervalSec: numberField(value => value >= INTERVAL_SECONDS.min && value <= INTERVAL_SECONDS.max, t("validation:interval", INTERVAL_SECONDS))
-		.transform(seconds),
+	intervalSec: decimalField(INTERVAL_SECONDS.min, INTERVAL_SECONDS.max, t("validation:interval", INTERVAL_SECONDS)).transform(seconds),
 	repeat: switchField.default(false),
-	body: commands,
+	...effect,
 	...ownership
-}).transform(timer => ({ ...timer, name: timer.name || timer.body }));
+}).superRefine((timer, context) => refuse(context, "body", bodyFault(timer))).transform(timer => ({ ...timer, name: timer.name || timer.body }));

@@ -13,6 +13,7 @@ const FILE = z.strictObject({ triggers: LIST, aliases: LIST, timers: LIST, login
 /** What a form never asks for. An `id` is allowed, so that exported records load as they are, and is replaced. */
 const PLACEMENT = z.looseObject({
 	id: z.unknown().optional(),
+	lastError: z.unknown().optional(),
 	priority: z.int({ error: t("validation:file.priority") }).optional()
 }, { error: t("validation:file.object") });
 
@@ -44,7 +45,7 @@ function parse<Value>(schema: z.ZodType<Value>, input: unknown, place: (fault: s
 function parseRules<Fields>(kind: "trigger" | "alias" | "timer", schema: z.ZodType<Fields>, rules: readonly unknown[]): (Fields & Pick<Alias, "id" | "priority">)[] {
 	return rules.map((rule, position) => {
 		const place = (fault: string): string => t(`validation:file.${kind}`, { number: position + 1, fault });
-		const { id: _id, priority = position, ...fields } = parse(PLACEMENT, rule, place);
+		const { id: _id, lastError: _lastError, priority = position, ...fields } = parse(PLACEMENT, rule, place);
 
 		// The file's rules serve the one session that it is loaded into, whichever profile they were written for.
 		return { ...parse(schema, fields, place), id: newId(), priority, profileId: null };

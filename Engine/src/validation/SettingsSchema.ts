@@ -1,12 +1,13 @@
 import { z } from "zod";
 import { t } from "@mud-client/locales";
+import { withEveryScript } from "../patterns/regex/RegexSource";
 import { keepaliveField, switchField, textField, wholeNumberField } from "./Fields";
 
 export const FONT_SIZES = { min: 8, max: 32 };
 const SCROLLBACK_LINES = { min: 500, max: 50_000 };
 
 /** Letters, digits and the marks that mean something in a body would split ordinary commands. */
-const SEPARATOR = /^[^\w\s\\%$#{}]{1,3}$/;
+const SEPARATOR = new RegExp(withEveryScript("^[^\\w\\s\\\\%$#{}]{1,3}$"));
 
 /** The fields of the Settings screen. */
 export const settingsSchema = z.object({

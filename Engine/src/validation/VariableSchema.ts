@@ -3,7 +3,9 @@ import { t } from "@mud-client/locales";
 import type { Json } from "@mud-client/protocol/types/Json";
 import { valuesOf } from "@mud-client/protocol/utils/Untrusted";
 import { LIMITS } from "@mud-client/scripting/sandbox/Limits";
-import { nameField, readNumber, refuse, textField } from "./Fields";
+import { readDecimal } from "../utils/Numbers";
+import { variableNameFault } from "../variables/VariableNames";
+import { decimalFault, refuse, textField } from "./Fields";
 
 export const VARIABLE_TYPES = ["text", "number", "boolean", "table"] as const;
 
@@ -42,14 +44,19 @@ function readTable(text: string): Reading {
 
 const READERS: Record<VariableForm["type"], (text: string) => Reading> = {
 	text: value => ({ value }),
-	number: text => Number.isFinite(readNumber(text)) ? { value: readNumber(text) } : { fault: t("validation:variable.number") },
+	number: text => Number.isFinite(readDecimal(text)) ? { value: readDecimal(text) } : { fault: decimalFault(text, t("validation:variable.number")) },
 	boolean: text => /^(true|false)$/i.test(text.trim()) ? { value: /true/i.test(text) } : { fault: t("validation:boolean") },
 	table: readTable
 };
 
 export function variableSchema(isTaken: (name: string) => boolean): z.ZodType<{ name: string; value: Json }, VariableForm> {
 	return z.object({
-		name: nameField.refine(name => !name.startsWith("$"), t("validation:variable.reserved")).refine(name => !isTaken(name), t("validation:variable.taken")),
+		name: textField.trim().superRefine((name, context) => {
+			const message = variableNameFault(name) ?? (isTaken(name) ? t("validation:variable.taken") : null);
+			if (message !== null) {
+				context.addIssue({ code: "custom", message });
+			}
+		}),
 		type: z.enum(VARIABLE_TYPES),
 		value: textField.max(LIMITS.stringBytes, t("validation:variable.size", { mebibytes: LIMITS.stringBytes / 2 ** 20 }))
 	}).transform(({ name, type, value }, context) => {

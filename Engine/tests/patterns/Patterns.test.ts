@@ -142,7 +142,7 @@ describe("a regex", () => {
 
 	it.each([
 		["(rat", /not a valid regular expression: unterminated group/],
-		["a(?i)b", /not a valid regular expression/],
+		["a(?i)b", /at the start of the pattern/],
 		["^(a+)+\\1$", /could freeze the app, and its backreference/],
 		["(?=(\\w+\\s?)+$)x", /could freeze the app, and its backreference/],
 		["(?<=^(a|a)*)b", /could freeze the app, and its backreference/],

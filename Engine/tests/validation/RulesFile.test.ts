@@ -19,8 +19,8 @@ describe("a rules file", () => {
 		}));
 		expect(rules.triggers).toMatchObject([{ priority: -5, profileId: null }, { enabled: false }]);
 		expect(rules.triggers[0].id).not.toBe(rules.triggers[1].id);
-		expect(rules.aliases).toEqual([anAlias({ id: expect.any(String) })]);
-		expect(rules.timers).toEqual([aTimer({ id: expect.any(String) })]);
+		expect(rules.aliases).toEqual([anAlias({ id: expect.any(String), action: "send" })]);
+		expect(rules.timers).toEqual([aTimer({ id: expect.any(String), action: "send" })]);
 	});
 
 	it.each([
@@ -31,7 +31,7 @@ describe("a rules file", () => {
 		[{ triggers: {} }, /^"triggers": Must be a list/],
 		[{ triggers: [GAG, null] }, /^trigger 2: expected an object$/],
 		[{ triggers: [{ patern: "x", action: "gag" }] }, /^trigger 1: unknown field "patern"$/],
-		[{ triggers: [{ pattern: "x" }] }, /^trigger 1: "action" is missing.*send, script, highlight, gag, chat/],
+		[{ triggers: [{ pattern: "x" }] }, /^trigger 1: "action" is missing.*send, script, highlight, replace, gag, chat/],
 		[{ triggers: [{ ...GAG, isRegex: "yes" }] }, /^trigger 1: "isRegex": Must be true or false/],
 		[{ triggers: [{ ...GAG, priority: 1.5 }] }, /^trigger 1: "priority": Must be a whole number/],
 		[{ triggers: [{ ...GAG, pattern: "(\n", isRegex: true }] }, /^trigger 1: "pattern": [^\n]+$/],

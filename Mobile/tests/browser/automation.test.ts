@@ -174,3 +174,29 @@ describe("a long list", () => {
 		await expect.poll(() => game.commands()).toEqual(["say 2", "say 1", "say 0"]);
 	});
 });
+
+it("says why a script failed, offers to switch it on once mended, and switches and finds a group", async () => {
+	const game = await startGame("Welcome.\r\n");
+	const app = await openApp();
+	const rule = { profileId: null, isRegex: false, colour: null, enabled: true };
+	await app.seed(library => library.triggers.saveAll([
+		{ ...rule, id: "bad", name: "Faulty", pattern: "Welcome", action: "script", body: "error('oops')", priority: 0 },
+		...Array.from({ length: 11 }, (_, n) => ({ ...rule, id: `${n}`, name: `Hush ${n}`, pattern: `x${n}`, action: "gag", body: "", priority: 1, group: "quiet" }))
+	]));
+	await app.play(game);
+	await app.button("Show").click();
+	await app.text("Switched off by an error. Line 1: oops").waitFor();
+	await app.button("Faulty").click();
+	await app.text(/^Line 1: oops$/).waitFor();
+	await app.field("Body").fill("echo(“hi — there”) echo(\"“—”\")");
+	await app.button("Save").click();
+	await app.button("Switch on").click();
+	await app.page.getByRole("switch", { name: "Enable Faulty", checked: true }).waitFor();
+	await app.text("Script: echo(\"hi — there\") echo(\"“—”\")").waitFor();
+
+	await app.field("Search").fill("hush 7");
+	await app.button("Faulty").waitFor({ state: "hidden" });
+	await app.page.getByRole("switch", { name: "Group quiet" }).click();
+	await app.field("Search").fill("hush 3");
+	await app.page.getByRole("switch", { name: "Enable Hush 3", checked: false }).waitFor();
+});

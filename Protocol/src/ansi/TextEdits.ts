@@ -94,6 +94,13 @@ export function slice(content: StyledText, start: number, end: number): StyledTe
 	}));
 }
 
+/** Puts plain text in place of the text between two offsets, in the style that it began in. */
+export function splice(content: StyledText, start: number, end: number, text: string): StyledText {
+	const style = slice(content, start, end).runs()[0]?.style ?? DEFAULT_STYLE;
+	const inserted = { text: StyledText.plain(text).text(), style, link: null };
+	return fromRuns([...slice(content, 0, start).runs(), inserted, ...slice(content, end, Infinity).runs()]);
+}
+
 /** Where the word next occurs other than as part of a longer one, or -1. */
 export function indexOfWord(text: string, word: string, from = 0): number {
 	const isInsideWord = (offset: number): boolean => WORD_CHARACTERS.test(text.charAt(offset - 1) + text.charAt(offset));

@@ -1,7 +1,8 @@
 import { installApi } from "../api/Globals";
-import { applyResult, describeLine, type LineView, viewOf } from "../api/LineValue";
+import { applyResult, describeLine, viewOf } from "../api/LineValue";
 import type { Sandbox } from "../sandbox/Sandbox";
 import type { LuaFunction } from "../sandbox/values/LuaFunction";
+import type { FailureEvent } from "../types/PluginFailure";
 import type { LineEvent, PluginHost } from "../types/PluginHost";
 import type { Job } from "./JobQueue";
 import { Runtime } from "./Runtime";
@@ -16,12 +17,18 @@ export interface TriggerScript {
 	readonly host: PluginHost;
 }
 
+interface Hit {
+	readonly text: string;
+	readonly captures: readonly string[];
+	readonly describe: () => FailureEvent;
+}
+
 interface LoadedScript {
 	readonly script: Script;
 	body: LuaFunction | null;
 }
 
-/** All of a session's script triggers. They share one Lua state, because making a state for each is too slow for a thousand. */
+/** The scripts of all a session's triggers, aliases and timers. They share one Lua state, because making a state for each is too slow for a thousand. */
 export class TriggerScripts {
 	private readonly loaded = new Map<TriggerScript, LoadedScript>();
 
@@ -32,12 +39,18 @@ export class TriggerScripts {
 
 	run(trigger: TriggerScript, event: LineEvent, captures: readonly string[]): void {
 		const runtime = this.runtime ?? this.createRuntime();
-		const job = this.jobFor(runtime, trigger, viewOf(event), captures);
+		const line = viewOf(event);
+		const job = this.jobFor(runtime, trigger, { text: line.text, captures, describe: () => describeLine(line) });
 		job.finish = result => applyResult(result, event, runtime.sandbox);
 		const delay = runtime.handleAndHold(event, job);
 		if (delay) {
 			event.waitFor(delay);
 		}
+	}
+
+	/** For an alias or a timer, which has no line to change or to hold back. */
+	runWithoutLine(rule: TriggerScript, cause: FailureEvent & { kind: "input" | "timer" }, captures: readonly string[]): void {
+		this.queue(rule, { text: cause.kind === "input" ? cause.text : "", captures, describe: () => cause });
 	}
 
 	/** Removes all that one script registered. */
@@ -71,19 +84,21 @@ export class TriggerScripts {
 		return runtime;
 	}
 
-	private jobFor(runtime: Runtime, trigger: TriggerScript, line: LineView, captures: readonly string[]): Job {
+	private queue(rule: TriggerScript, hit: Hit): void {
+		const runtime = this.runtime ?? this.createRuntime();
+		runtime.handle(hit, this.jobFor(runtime, rule, hit));
+	}
+
+	private jobFor(runtime: Runtime, trigger: TriggerScript, hit: Hit): Job {
 		const entry = this.loadedFor(trigger);
 		return {
 			script: entry.script,
 			work: () => {
 				entry.body ??= this.compile(trigger.source, entry.script, runtime.sandbox);
-				entry.body.start([line.text, captures]);
+				entry.body.start([hit.text, hit.captures]);
 			},
-			retry: () => {
-				const next = this.runtime ?? this.createRuntime();
-				next.handle(line, this.jobFor(next, trigger, line, captures));
-			},
-			describe: () => describeLine(line)
+			retry: () => this.queue(trigger, hit),
+			describe: hit.describe
 		};
 	}
 

@@ -1,14 +1,16 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { straighten } from "@mud-client/engine/session/PhonePunctuation";
+import { straighten, straightenLua } from "@mud-client/engine/session/PhonePunctuation";
 import { newId } from "@mud-client/engine/storage/Ids";
 import { t } from "@mud-client/locales";
 import type { RouteProp } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 import { useForm } from "react-hook-form";
 import { Platform } from "react-native";
+import { Banner } from "@/components/Banner";
 import { DeleteButton } from "@/components/form/DeleteButton";
 import { FormScreen } from "@/components/form/FormScreen";
 import { useClient } from "@/hooks/UseClient";
+import { confirm } from "@/stores/Prompts";
 import type { AutomationRoutes } from "./Routes";
 import { RuleFormFields } from "./RuleFormFields";
 import { RULE_KINDS, type RuleByKind, type RuleFields, type RuleForm, type RuleKindName } from "./RuleKinds";
@@ -16,7 +18,17 @@ import { RULE_KINDS, type RuleByKind, type RuleFields, type RuleForm, type RuleK
 /** A trigger's pattern may be meant for a game's own curly quotes, so it is straightened only where the keyboard curls them. */
 function asTyped(kind: RuleKindName, { pattern, body = "", ...rest }: RuleForm): RuleForm {
 	const straightenPattern = kind === "alias" || Platform.OS === "ios";
-	return { ...rest, body: straighten(body), ...pattern !== undefined && { pattern: straightenPattern ? straighten(pattern) : pattern } };
+	const typedBody = rest.action === "script" ? straightenLua(body) : rest.action === "replace" ? body : straighten(body);
+	return { ...rest, body: typedBody, ...pattern !== undefined && { pattern: straightenPattern ? straighten(pattern) : pattern } };
+}
+
+function confirmSwitchOn(): Promise<boolean> {
+	return confirm({
+		title: t("automation:switchOn.title"),
+		message: t("automation:switchOn.message"),
+		confirmLabel: t("automation:switchOn.confirm"),
+		cancelLabel: t("automation:switchOn.cancel")
+	});
 }
 
 function RuleEditor<Kind extends RuleKindName>({ kind, id }: { kind: Kind; id?: string }): ReactNode {
@@ -29,8 +41,8 @@ function RuleEditor<Kind extends RuleKindName>({ kind, id }: { kind: Kind; id?: 
 		if (!rule) {
 			return blank;
 		}
-		const { id: _id, priority: _priority, ...fields } = rule;
-		return toForm(fields);
+		const { id: _id, priority: _priority, lastError: _lastError, ...fields } = rule;
+		return { action: "send", ...toForm(fields), group: rule.group ?? "" };
 	}
 
 	const form = useForm<RuleForm, unknown, RuleFields<RuleByKind[Kind]>>({
@@ -38,12 +50,20 @@ function RuleEditor<Kind extends RuleKindName>({ kind, id }: { kind: Kind; id?: 
 		resolver: (values, context, options) => zodResolver(schema)(asTyped(kind, values), context, options)
 	});
 
-	function save(fields: RuleFields<RuleByKind[Kind]>): void {
-		collection.save({ ...fields, id: rule?.id ?? newId(), priority: rule?.priority ?? collection.nextPriority() } as RuleByKind[Kind]);
+	const { isDirty } = form.formState;
+
+	async function save(fields: RuleFields<RuleByKind[Kind]>): Promise<void> {
+		const lastError = fields.enabled || isDirty ? undefined : rule?.lastError;
+		const saved = { ...fields, id: rule?.id ?? newId(), priority: rule?.priority ?? collection.nextPriority(), lastError } as RuleByKind[Kind];
+		collection.save(saved);
+		if (rule?.lastError !== undefined && isDirty && !saved.enabled && await confirmSwitchOn()) {
+			collection.save({ ...saved, enabled: true });
+		}
 	}
 
 	return (
 		<FormScreen title={t(rule ? `automation:${words}.edit` : `automation:${words}.new`)} form={form} onSave={save}>
+			{rule?.lastError !== undefined && <Banner tone="danger" title={t("automation:failed")} message={rule.lastError} />}
 			<RuleFormFields kind={kind} control={form.control} />
 			{rule && <DeleteButton name={nameOf(rule)} onDelete={() => collection.remove(rule.id)} />}
 		</FormScreen>

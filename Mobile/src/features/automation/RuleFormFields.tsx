@@ -1,4 +1,4 @@
-import { TRIGGER_ACTIONS } from "@mud-client/engine/types/Records";
+import { BODY_ACTIONS, TRIGGER_ACTIONS } from "@mud-client/engine/types/Records";
 import { t } from "@mud-client/locales";
 import type { ReactNode } from "react";
 import { type Control, useWatch } from "react-hook-form";
@@ -16,9 +16,8 @@ interface Props<Output> {
 	control: Control<RuleForm, unknown, Output>;
 }
 
-const ACTION_OPTIONS = TRIGGER_ACTIONS.map(value => ({ value, label: t(`automation:actions.${value}`) }));
+const SCRIPT_HINTS = { trigger: "script", alias: "aliasScript", timer: "timerScript" } as const;
 
-/** What a rule does. Aliases and timers have no action, and always send. */
 function EffectField<Output>({ kind, control }: Props<Output>): ReactNode {
 	const action = useWatch({ control, name: "action" }) ?? "send";
 	const separator = useLive(useClient().library.settings).commandSeparator;
@@ -30,12 +29,13 @@ function EffectField<Output>({ kind, control }: Props<Output>): ReactNode {
 	}
 	const hint = action === "send"
 		? t(kind === "timer" ? "automation:bodyHints.commands" : "automation:bodyHints.commandsWithCaptures", { separator })
-		: t(`automation:bodyHints.${action}`);
-	return <TextField control={control} name="body" label={t("automation:fields.body")} hint={hint} code multiline={action !== "chat"} />;
+		: t(`automation:bodyHints.${action === "script" ? SCRIPT_HINTS[kind] : action}`);
+	return <TextField control={control} name="body" label={t("automation:fields.body")} hint={hint} code multiline={action === "send" || action === "script"} />;
 }
 
 export function RuleFormFields<Output>({ kind, control }: Props<Output>): ReactNode {
 	const servers = [{ value: null, label: t("automation:everyServer") }, ...useServerOptions()];
+	const actions = (kind === "trigger" ? TRIGGER_ACTIONS : BODY_ACTIONS).map(value => ({ value, label: t(`automation:actions.${value}`) }));
 	const isRegex = useWatch({ control, name: "isRegex" });
 	return (
 		<>
@@ -59,8 +59,9 @@ export function RuleFormFields<Output>({ kind, control }: Props<Output>): ReactN
 							<SwitchField control={control} name="isRegex" label={t("automation:fields.isRegex")} />
 						</>
 					)}
-			{kind === "trigger" && <ChoiceField control={control} name="action" label={t("automation:fields.action")} options={ACTION_OPTIONS} />}
+			<ChoiceField control={control} name="action" label={t("automation:fields.action")} options={actions} />
 			<EffectField kind={kind} control={control} />
+			<TextField control={control} name="group" label={t("automation:fields.group")} hint={t("automation:fields.groupHint")} placeholder={t("automation:fields.optional")} />
 			<ChoiceField control={control} name="profileId" label={t("automation:fields.appliesTo")} options={servers} />
 			<SwitchField control={control} name="enabled" label={t("automation:fields.enabled")} />
 		</>

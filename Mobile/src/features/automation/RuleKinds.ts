@@ -15,9 +15,9 @@ export interface RuleByKind {
 export type RuleKindName = keyof RuleByKind;
 
 /** The values of the one form that edits every kind of rule. */
-export type RuleForm = Partial<z.input<typeof triggerSchema> & z.input<typeof timerSchema>>;
+export type RuleForm = Partial<z.input<typeof triggerSchema> & Omit<z.input<typeof timerSchema>, "action">>;
 
-export type RuleFields<Item> = Omit<Item, "id" | "priority">;
+export type RuleFields<Item> = Omit<Item, "id" | "priority" | "lastError">;
 
 interface RuleKind<Item extends RuleByKind[RuleKindName]> {
 	readonly schema: z.ZodType<RuleFields<Item>, RuleForm>;
@@ -28,20 +28,23 @@ interface RuleKind<Item extends RuleByKind[RuleKindName]> {
 	summarise(rule: Item): string[];
 }
 
-const BLANK = { body: "", profileId: null, enabled: true };
+const BLANK = { action: "send", body: "", group: "", profileId: null, enabled: true } as const;
 
 /** Keeps a caption short whatever the size of the body. */
 const preview = (body: string): string => body.slice(0, 200).replace(/\s+/g, " ").trim();
 
-function describeAction({ action, body }: Trigger): string {
+function describeAction({ action = "send", body }: Trigger | Alias | Timer): string {
 	const label = t(`automation:actions.${action}`);
 	return action === "gag" || action === "highlight" || preview(body) === "" ? label : t("automation:actionSummary", { action: label, body: preview(body) });
 }
 
+/** Commands speak for themselves, so only a script is labelled. */
+const describeBody = (rule: Alias | Timer): string => rule.action === "script" ? describeAction(rule) : preview(rule.body);
+
 export const RULE_KINDS: { readonly [Kind in RuleKindName]: RuleKind<RuleByKind[Kind]> } = {
 	trigger: {
 		schema: triggerSchema,
-		blank: { ...BLANK, name: "", pattern: "", isRegex: false, action: "send", colour: DEFAULT_HIGHLIGHT },
+		blank: { ...BLANK, name: "", pattern: "", isRegex: false, colour: DEFAULT_HIGHLIGHT },
 		collection: library => library.triggers,
 		toForm: trigger => ({ ...trigger, name: trigger.name === trigger.pattern ? "" : trigger.name, colour: trigger.colour ?? DEFAULT_HIGHLIGHT }),
 		nameOf: trigger => trigger.name,
@@ -53,7 +56,7 @@ export const RULE_KINDS: { readonly [Kind in RuleKindName]: RuleKind<RuleByKind[
 		collection: library => library.aliases,
 		toForm: alias => alias,
 		nameOf: alias => alias.pattern,
-		summarise: alias => [preview(alias.body)]
+		summarise: alias => [describeBody(alias)]
 	},
 	timer: {
 		schema: timerSchema,
@@ -62,7 +65,7 @@ export const RULE_KINDS: { readonly [Kind in RuleKindName]: RuleKind<RuleByKind[
 		toForm: timer => ({ ...timer, name: timer.name === timer.body ? "" : timer.name, intervalSec: String(timer.intervalSec) }),
 		nameOf: timer => preview(timer.name),
 		summarise: timer => [
-			timer.name === timer.body ? "" : preview(timer.body),
+			timer.name === timer.body ? "" : describeBody(timer),
 			t(timer.repeat ? "automation:timer.every" : "automation:timer.once", { seconds: timer.intervalSec })
 		]
 	}

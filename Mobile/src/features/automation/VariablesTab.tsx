@@ -11,6 +11,7 @@ import { Card } from "@/components/Card";
 import { Choice } from "@/components/Choice";
 import { EmptyState } from "@/components/EmptyState";
 import { CardList } from "@/components/list/CardList";
+import { useListSearch } from "@/components/list/UseListSearch";
 import { useClient } from "@/hooks/UseClient";
 import { useLive } from "@/hooks/UseLive";
 import { COLUMN, SPACE } from "@/theme/Tokens";
@@ -43,6 +44,7 @@ function useVariableRows(profileId: string, saved: SavedMap<Json>): VariableRow[
 function VariableList({ profileId, saved, onAdd }: Omit<Props, "onChooseServer"> & { saved: SavedMap<Json> }): ReactNode {
 	const navigation = useNavigation();
 	const rows = useVariableRows(profileId, saved);
+	const [found, searchField] = useListSearch(rows, row => "heading" in row ? "" : row.name);
 
 	function renderRow(row: VariableRow): ReactElement {
 		if ("heading" in row) {
@@ -60,7 +62,12 @@ function VariableList({ profileId, saved, onAdd }: Omit<Props, "onChooseServer">
 			</EmptyState>
 		);
 	}
-	return <CardList items={rows} keyOf={row => row.key} renderItem={renderRow} />;
+	return (
+		<>
+			{searchField}
+			{found.length === 0 ? <EmptyState icon="search" title={t("automation:noneFound")} /> : <CardList items={found} keyOf={row => row.key} renderItem={renderRow} />}
+		</>
+	);
 }
 
 export function VariablesTab({ profileId, onChooseServer, onAdd }: Props): ReactNode {

@@ -1,7 +1,8 @@
 import { appliesTo } from "@mud-client/engine/plugins/PluginScope";
 import { straighten } from "@mud-client/engine/session/PhonePunctuation";
 import type { Plugin } from "@mud-client/engine/types/Records";
-import { readNumber } from "@mud-client/engine/validation/Fields";
+import { readDecimal } from "@mud-client/engine/utils/Numbers";
+import { decimalFault } from "@mud-client/engine/validation/Fields";
 import { t } from "@mud-client/locales";
 import { CALL_LIMITS } from "@mud-client/scripting/api/Limits";
 import { settingValues } from "@mud-client/scripting/settings/Settings";
@@ -35,13 +36,14 @@ function readEntry({ type, initial }: Setting, entry: Entry): SettingValue | und
 	if (text === settingText(initial)) {
 		return initial;
 	}
-	return readSettingText(type, type === "number" ? String(readNumber(text)) : straighten(text));
+	return readSettingText(type, type === "number" ? String(readDecimal(text)) : straighten(text));
 }
 
 export function settingsSchema(settings: readonly Setting[]): z.ZodType<SettingsEntries, SettingsEntries> {
 	const entries = z.array(z.union([z.string(), z.boolean()])).superRefine((typed, context) => settings.forEach((setting, index) => {
 		if (readEntry(setting, typed[index]!) === undefined) {
-			context.addIssue({ code: "custom", path: [index], message: t(`plugins:settings.invalid.${setting.type}`, { limit: CALL_LIMITS.settingCharacters }) });
+			const message = t(`plugins:settings.invalid.${setting.type}`, { limit: CALL_LIMITS.settingCharacters });
+			context.addIssue({ code: "custom", path: [index], message: setting.type === "number" ? decimalFault(String(typed[index]), message) : message });
 		}
 	}));
 	return z.object({ everywhere: z.boolean(), servers: z.array(z.object({ profileId: z.string(), runs: z.boolean(), entries })) });
