@@ -51,3 +51,13 @@ it("spreads random numbers over a range that is wider than a double", () => {
 		end
 		return ones == math.maxinteger and zeros == -1`)).toBe(true);
 });
+
+it("counts only what is live after a collection", () => {
+	expect(valueOf(`
+		local big = ("x"):rep(500000)
+		collectgarbage()
+		local before = collectgarbage("count")
+		big = nil
+		collectgarbage()
+		return before - collectgarbage("count")`)).toBeCloseTo(500_000 / 1024, -1);
+});
