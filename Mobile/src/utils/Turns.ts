@@ -3,7 +3,7 @@ import { milliseconds, type Milliseconds } from "@mud-client/protocol/utils/Time
 import { onNextFrame } from "./Frames";
 
 /** A frame starts no further task once it has this much work. */
-const FRAME_SHARE = milliseconds(8);
+export const FRAME_SHARE = milliseconds(8);
 
 /** After a costly frame its owner rests for this many times as long, so that it gets at most a third of the time. */
 const REST_FACTOR = 2;

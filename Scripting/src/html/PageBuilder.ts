@@ -153,6 +153,9 @@ export class PageBuilder {
 		if (attributes.src !== undefined) {
 			this.admitImage(attributes);
 		}
+		if (place.tag === "img" && attributes.src === undefined) {
+			this.budget.addMissingImage(place);
+		}
 		if (attributes.alt) {
 			this.budget.addText(attributes.alt, place);
 		}

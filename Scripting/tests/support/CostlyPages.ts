@@ -36,6 +36,7 @@ export const COSTLY_PAGES: Record<string, () => string> = {
 	"nested grids": () => nested("div { display: grid; height: 100%; align-items: baseline; padding: 1% }", 40),
 	"grids in flex boxes": () => nested("div { display: grid; height: 100%; align-items: baseline; padding: 1% } nav { display: flex; height: 100% }", 20, "<div>a<nav>b"),
 	"nested flex boxes": () => nested("div { display: flex; flex-flow: column wrap; height: 100%; padding: 1% }", 60),
+	"nested scrolling flex boxes": () => nested("div { display: flex; flex-direction: column; min-width: max-content; padding: 1%; overflow: auto }", 60),
 	"nested tables": () => nested("table, td { height: 100% }", 15, "<table><td>a<td>"),
 	"nested scrollers": () => nested("div { overflow: auto; max-height: 99px; padding: 1%; float: left }", 60),
 	"nested boxes beside floats": () => nested("div { display: flow-root; min-width: 90% } i { float: left; clear: left; width: 30%; height: 5px }", 60, "<i></i><i></i><div>"),

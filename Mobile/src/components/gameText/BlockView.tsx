@@ -13,11 +13,17 @@ const GENEROUS_COLUMNS = 1.1;
 
 const COUNTED_CHARACTERS = /^[ -~]*$/;
 
+/** Other scripts have narrow letters and marks of no width, but not so many that a long line needs no room. */
+const LEAST_LETTER_SHARE = 0.2;
+
+const leastColumnsOf = (text: string): number => text.length * (COUNTED_CHARACTERS.test(text) ? 1 : LEAST_LETTER_SHARE);
+
 export function leastHeightOf(row: LineRow, metrics: TextMetrics): number {
 	if (row.fixed) {
 		return row.lines.length * artLineHeightOf(artSizeOf(row, metrics).size);
 	}
-	const length = row.piece === undefined ? row.lines.reduce((sum, { text }) => sum + (COUNTED_CHARACTERS.test(text) ? text.length : 0), 0) : 0;
+	const start = (row.piece ?? 0) * PIECE_LENGTH;
+	const length = row.lines.reduce((sum, { text }) => sum + leastColumnsOf(text.slice(start, start + PIECE_LENGTH)), 0);
 	return Math.max(1, Math.ceil(length * metrics.advance / (metrics.width * GENEROUS_COLUMNS))) * metrics.lineHeight;
 }
 

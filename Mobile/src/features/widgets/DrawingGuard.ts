@@ -5,7 +5,7 @@ import type { Cancel } from "@mud-client/protocol/types/Cancel";
 import type { Milliseconds } from "@mud-client/protocol/utils/Time";
 import { AppState } from "react-native";
 import { readDrawingMark, writeDrawingMark } from "@/platform/DrawingMark";
-import { takeTurn } from "@/utils/Turns";
+import { FRAME_SHARE, takeTurn } from "@/utils/Turns";
 
 // The last resort against a widget that stops the app. A mark is stored before each drawing and erased once the frame is out,
 // so a mark that is found at the next start names the widget.
@@ -59,7 +59,9 @@ export function drawingTurns(placed: PlacedWidget, draw: () => void): () => Canc
 	function task(): Milliseconds {
 		markDrawing(placed);
 		draw();
-		return placed.widget.cost;
+
+		// Text is rendered after the turn, at a cost that isn't known, so nothing joins it in its frame.
+		return placed.widget.kind === "text" ? FRAME_SHARE : placed.widget.cost;
 	}
 	return () => takeTurn(placed.pluginId, task);
 }

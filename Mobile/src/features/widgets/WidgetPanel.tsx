@@ -27,7 +27,7 @@ function Content({ placed, content, size }: Shown & { placed: PlacedWidget }): R
 		case "canvas":
 			return <CanvasWidget placed={placed} shapes={content.shapes} label={content.label} size={size} />;
 		case "text":
-			return <TextWidget widget={widget} content={content} />;
+			return <TextWidget widget={widget} content={content} height={size.height} />;
 		case "html":
 			return <HtmlWidget placed={placed} html={content.html} />;
 	}

@@ -104,6 +104,11 @@ export class PageBudget {
 		return fits;
 	}
 
+	/** In a picture's place, a browser builds a box with an icon and its text. */
+	addMissingImage({ style }: Place): void {
+		this.spent += LAYOUT.missingImage * style.factor;
+	}
+
 	/** Returns the start of the text that fits. */
 	addText(text: string, { style, fontId }: Place): string {
 		this.spent += LAYOUT.textRun * style.childFactor;

@@ -33,6 +33,7 @@ export interface Style {
 	readonly factor: number;
 	readonly childFactor: number;
 	readonly insideGrid: boolean;
+	readonly insideRelative: boolean;
 
 	/** How many grids, flex boxes, tables and scrollers it is in, itself included. */
 	readonly nesting: number;
@@ -55,6 +56,7 @@ export const ROOT_STYLE: Style = {
 	factor: 1,
 	childFactor: 1,
 	insideGrid: false,
+	insideRelative: false,
 	nesting: 0,
 	characterLayout: 0,
 	characterPaint: {},
@@ -103,7 +105,10 @@ function nestingFactor(box: number, parent: Style): number {
 	if (box & BOX.grid) {
 		return parent.insideGrid ? NESTING.innerGrid : NESTING.firstGrid;
 	}
-	return box & BOX.flexible && parent.nesting > 0 ? NESTING.innerFlexible : 1;
+	if (box & BOX.flexible && parent.nesting > 0) {
+		return box & BOX.relative || parent.insideRelative ? NESTING.innerRelative : NESTING.innerFlexible;
+	}
+	return 1;
 }
 
 function paintOfCharacters(paint: EffectCosts, inline: boolean, inherited: EffectCosts): EffectCosts {
@@ -135,6 +140,7 @@ export function styleOf(tag: string, sum: TraitSum, parent: Style): Style {
 		factor: parent.childFactor,
 		childFactor: parent.childFactor * nestingFactor(box, parent),
 		insideGrid: parent.insideGrid || (box & BOX.grid) !== 0,
+		insideRelative: parent.insideRelative || (parent.nesting > 0 && (box & BOX.relative) !== 0),
 		nesting: parent.nesting + (box & (BOX.flexible | BOX.grid) ? 1 : 0),
 		characterLayout: parent.characterLayout + (inline ? (box & BOX.padded ? LAYOUT.paddedInlineAncestor : LAYOUT.inlineAncestor) : 0),
 		characterPaint: paintOfCharacters(paint, inline, parent.characterPaint),

@@ -43,7 +43,8 @@ export const LAYOUT = {
 	retryShare: 0.5,
 
 	image: 100,
-	svgDocument: 1500,
+	missingImage: 150,
+	svgDocument: 1800,
 	svgElement: 20,
 	allImages: 30_000
 } as const;
@@ -55,7 +56,7 @@ export const TAG_WEIGHTS: ReadonlyMap<string, number> = new Map([
 ]);
 
 /** A grid can lay its items out several times, so work multiplies with each grid inside another. Flex boxes and tables keep most results. */
-export const NESTING = { firstGrid: 1.2, innerGrid: 4, innerFlexible: 1.15, maxFactor: 40, maxDepth: 14 } as const;
+export const NESTING = { firstGrid: 1.2, innerGrid: 4, innerFlexible: 1.15, innerRelative: 1.6, maxFactor: 40, maxDepth: 14 } as const;
 
 /** Filling pixels, for a box that is as large as its widget. */
 export const PAINT = {

@@ -62,6 +62,8 @@ const notInherited = (traits: Property["traits"]): Property["traits"] => value =
 const numbersIn = (value: string): number[] => (value.match(/[\d.]+(?:e[+-]?\d+)?/g) ?? []).map(Number);
 const dimensionsIn = (value: string): [amount: number, unit: string][] => [...value.matchAll(DIMENSION)].map(found => [Math.abs(Number(found[1])), found[2]!]);
 
+const relativeBit = (value: string): number => /%|var\(|inherit|stretch|fill/.test(value) ? BOX.relative : 0;
+
 function border(value: string): Traits {
 	return DASHED.test(value) ? { box: BOX.padded, effect: "dashed lines", paint: PAINT.dashes } : { box: BOX.padded };
 }
@@ -130,7 +132,7 @@ function display(value: string): Traits | null {
 
 /** A box that may gain a scroll bar is laid out again when it does. */
 function overflow(value: string): Traits {
-	return /auto|scroll|overlay/.test(value) ? { layout: LAYOUT.scroller, box: BOX.flexible } : { layout: LAYOUT.clip, box: BOX.context };
+	return /auto|scroll|overlay/.test(value) ? { layout: LAYOUT.scroller, box: BOX.flexible | BOX.relative } : { layout: LAYOUT.clip, box: BOX.context };
 }
 
 const weighing = (layout: number, traits: Traits = {}): Property["traits"] => notInherited(() => ({ layout, ...traits }));
@@ -143,7 +145,7 @@ function variable(value: string): Traits | null {
 
 const FREE_NAMES = [
 	"color|accent-color|color-scheme|background-(?:color|position(?:-[xy])?|size|repeat|origin)|visibility|cursor|pointer-events|z-index|clear",
-	"margin(?:-[a-z-]+)?|(?:min-|max-)?(?:width|height|inline-size|block-size)|box-sizing|aspect-ratio|inset(?:-[a-z-]+)?|top|right|bottom|left",
+	"margin(?:-[a-z-]+)?|(?:min-|max-)?(?:width|inline-size)|box-sizing|inset(?:-[a-z-]+)?|top|right|bottom|left",
 	"(?:grid-)?(?:row-|column-)?gap|flex(?:-[a-z]+)?|order|(?:align|justify|place)-(?:items|self)|justify-content|grid-auto-flow|transform-origin",
 	"vertical-align|text-(?:align|align-last|indent|transform|overflow)|white-space|word-(?:break|wrap|spacing)|overflow-wrap|letter-spacing",
 	"line-height|tab-size|direction|object-(?:fit|position)|image-rendering|table-layout|border-(?:collapse|spacing)|caption-side|empty-cells",
@@ -157,7 +159,9 @@ const PROPERTIES: readonly (readonly [names: RegExp, property: Property])[] = ([
 	[FREE_NAMES, property(COMPUTED, () => ({}))],
 	["(?:align|place)-content", property("", notInherited(() => ({ box: BOX.context })))],
 	["--[\\w-]+", property(COMPUTED, variable)],
-	[`padding${SIDE}`, property(COMPUTED, notInherited(() => ({ box: BOX.padded })))],
+	[`padding${SIDE}`, property(COMPUTED, notInherited(value => ({ box: BOX.padded | relativeBit(value) })))],
+	["(?:min-|max-)?(?:height|block-size)", property(COMPUTED, value => ({ box: relativeBit(value) }))],
+	["aspect-ratio", property(COMPUTED, () => ({ box: BOX.relative }))],
 	[`(?:border${SIDE}|outline)(?:-(?:width|style|color|offset))?`, property(COMPUTED, notInherited(border))],
 	["border(?:-[a-z]+-[a-z]+)?-radius", property(COMPUTED, notInherited(() => ({ box: BOX.rounded })))],
 	["background(?:-image|-clip)?", property(`${COMPUTED}|${GRADIENTS}|url`, notInherited(background))],

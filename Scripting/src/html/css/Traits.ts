@@ -3,8 +3,13 @@ export const EFFECTS = ["background images", "box shadows", "text shadows", "opa
 
 export type Effect = typeof EFFECTS[number];
 
-/** What a declaration may make of its element, as bits. A `context` lays its content out apart from the floats around it. */
-export const BOX = { grid: 1, flexible: 2, row: 4, cell: 8, inline: 16, notInline: 32, padded: 64, rounded: 128, floated: 256, context: 512 } as const;
+/**
+ * What a declaration may make of its element, as bits. A `context` lays its content out apart from the floats around it.
+ * A `relative` box's height or padding depends on its parent's size, or on a scroll bar, so a browser can't reuse its last layout.
+ */
+export const BOX = {
+	grid: 1, flexible: 2, row: 4, cell: 8, inline: 16, notInline: 32, padded: 64, rounded: 128, floated: 256, context: 512, relative: 1024
+} as const;
 
 /** How a declaration bears on what its element costs. */
 export interface Traits {

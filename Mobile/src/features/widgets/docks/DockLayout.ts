@@ -8,6 +8,9 @@ export const DIVIDER = 1;
 export const MIN_DOCK_SIZE = 24;
 
 const MIN_OUTPUT = { height: 96, heightShare: 0.4, draggedHeightShare: 0.25, widthShare: 0.5 };
+
+/** A phone on its side is always short, and not only while its keyboard is open. There the output gives up more, so that the docks' bars show. */
+const LANDSCAPE = { minWidth: 480, minOutputHeight: 44 };
 const SIDE = { usualShare: 0.34, usualMax: 320 };
 const MIN_COLUMN_WIDTH = 320;
 const MIN_TEXT_HEIGHT = 48;
@@ -100,8 +103,9 @@ type DockSizes = Record<EdgeDock, number | null>;
 export function shareArea(area: WidgetSize, wanted: DockSizes, outputShare = MIN_OUTPUT.heightShare): DockSizes {
 	const bars = (wanted.top === null ? 0 : BAR_THICKNESS.top) + (wanted.bottom === null ? 0 : BAR_THICKNESS.bottom);
 	const room = Math.floor(area.height - Math.max(MIN_OUTPUT.height, area.height * outputShare) - bars);
+	const hasBars = room >= 0 || (area.width >= LANDSCAPE.minWidth && area.height - bars >= LANDSCAPE.minOutputHeight);
 	const share = (own: number | null, other: number | null): number | null => {
-		if (own === null || room < 0) {
+		if (own === null || !hasBars) {
 			return null;
 		}
 		const size = Math.min(own, Math.max(Math.floor(room / 2), room - (other ?? 0)));
