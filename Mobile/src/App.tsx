@@ -3,17 +3,17 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/
 import { useFonts } from "expo-font";
 import { StatusBar } from "expo-status-bar";
 import { type ReactNode, useMemo, useState } from "react";
-import { Platform, StyleSheet, View } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
+import { LayerHost } from "@/components/overlay/LayerHost";
 import { PromptHost } from "@/components/overlay/PromptHost";
 import { ToastHost } from "@/components/overlay/ToastHost";
 import { FailureToasts } from "@/features/plugins/FailureToasts";
 import { ClientContext } from "@/hooks/UseClient";
 import { Navigator } from "@/navigation/Navigator";
 import { isAlwaysDark } from "@/navigation/Screens";
-import { useOpenDialogs } from "@/stores/OpenDialogs";
 import { FONT_FILES } from "@/theme/Fonts";
 import { ThemeProvider, useTheme } from "@/theme/Theme";
 
@@ -32,9 +32,6 @@ function Overlays({ inGame }: { inGame: boolean }): ReactNode {
 function Navigation(): ReactNode {
 	const { dark, colours } = useTheme();
 	const [onDarkScreen, setOnDarkScreen] = useState(false);
-
-	// A phone's modal hides what is behind it from screen readers by itself.
-	const covered = useOpenDialogs(count => count > 0) && Platform.OS === "web";
 	const theme = useMemo(() => ({
 		...dark ? DarkTheme : DefaultTheme,
 		colors: {
@@ -53,7 +50,7 @@ function Navigation(): ReactNode {
 			documentTitle={{ enabled: false }}
 			onStateChange={state => setOnDarkScreen(isAlwaysDark(state?.routes[state.index]?.name ?? ""))}
 		>
-			<View aria-hidden={covered} style={styles.fill}><Navigator /></View>
+			<LayerHost><Navigator /></LayerHost>
 			<FailureToasts />
 			<ThemeProvider dark={onDarkScreen}><Overlays inGame={onDarkScreen} /></ThemeProvider>
 		</NavigationContainer>

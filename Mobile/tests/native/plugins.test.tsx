@@ -1,10 +1,8 @@
-import { expect, jest, test } from "@jest/globals";
+import { expect, test } from "@jest/globals";
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { getDocumentAsync } from "expo-document-picker";
-import { shareAsync } from "expo-sharing";
 import { ScrollView, StyleSheet } from "react-native";
 import { aPlugin } from "@mud-client/engine/tests/support/SampleRecords";
-import { phone } from "./support/FakePhone";
+import { documentPicker, phone, shareSheet } from "./support/FakePhone";
 import { fill, mountApp, press } from "./support/Harness";
 
 async function openPlugins() {
@@ -23,7 +21,7 @@ async function typed(text: string) {
 
 async function pick(uri: string) {
 	const assets = [{ uri, name: "shared.lua", size: phone.files.get(uri)!.length, lastModified: 0 }];
-	jest.mocked(getDocumentAsync).mockResolvedValueOnce({ canceled: false, assets });
+	documentPicker.mockResolvedValueOnce({ canceled: false, assets });
 	await press("Import");
 }
 
@@ -68,7 +66,7 @@ test("an export goes to the share sheet, and importing it asks before it replace
 	await act(async () => library.plugins.save(aPlugin({ name: "A/B" })));
 	await press("Options for A/B");
 	await press("Export");
-	expect(shareAsync).toHaveBeenCalledWith("file:///cache/A B.lua", expect.anything());
+	expect(shareSheet).toHaveBeenCalledWith("file:///cache/A B.lua", expect.anything());
 
 	await pick("file:///cache/A B.lua");
 	await press("Replace");

@@ -2,9 +2,7 @@ import { expect, it, jest } from "@jest/globals";
 import { SqliteDatabase } from "@mud-client/engine/tests/support/SqliteDatabase";
 import { screen, waitFor } from "@testing-library/react-native";
 import { reloadAppAsync } from "expo";
-import { getDocumentAsync } from "expo-document-picker";
-import { shareAsync } from "expo-sharing";
-import { phone } from "./support/FakePhone";
+import { documentPicker, phone, shareSheet } from "./support/FakePhone";
 import { addProfile, mountApp, press, startApp } from "./support/Harness";
 
 jest.mock("expo", () => ({ ...jest.requireActual<object>("expo"), reloadAppAsync: jest.fn() }));
@@ -14,8 +12,8 @@ it("a server's export goes to the share sheet, and comes back after the database
 	await addProfile("Café/1", { "Character name": "Wren", "Password": "hunter2" });
 	await press("Options for Café/1");
 	await press("Export");
-	await waitFor(() => expect(shareAsync).toHaveBeenCalled());
-	const [uri] = jest.mocked(shareAsync).mock.lastCall!;
+	await waitFor(() => expect(shareSheet).toHaveBeenCalled());
+	const [uri] = shareSheet.mock.lastCall!;
 	expect(uri).toMatch(/^file:\/\/\/cache\/Café 1 \d{4}-\d\d-\d\d\.jsonl$/);
 	expect(phone.files.get(uri)!.toString()).not.toContain("hunter2");
 	screen.unmount();
@@ -25,7 +23,7 @@ it("a server's export goes to the share sheet, and comes back after the database
 	await startApp();
 	await screen.findByText("Your saved data can't be read");
 	phone.database = new SqliteDatabase();
-	jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets: [{ name: "mine.jsonl", uri, lastModified: 0 }] });
+	documentPicker.mockResolvedValue({ canceled: false, assets: [{ name: "mine.jsonl", uri, lastModified: 0 }] });
 	await press("Set aside and import a file");
 	await screen.findByText("• Café/1 (game.test:4000)");
 	expect([...phone.files.keys()]).toEqual([uri, expect.stringMatching(/SQLite\/mud-client-damaged-\d+\.db$/)]);

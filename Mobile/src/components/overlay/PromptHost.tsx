@@ -25,7 +25,7 @@ function MenuItem({ action }: { action: Action }): ReactNode {
 	);
 }
 
-/** Menus, questions and panels share one dialog, because iOS can't present a modal while another is leaving. */
+/** Shows the one menu, question or panel that is open. */
 export function PromptHost(): ReactNode {
 	const prompt = usePrompt();
 	if (!prompt) {

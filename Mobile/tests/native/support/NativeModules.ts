@@ -35,9 +35,10 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
 	};
 });
 
-jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
+jest.mock("react-native/Libraries/Modal/Modal", () => ({ __esModule: true, default: require("./FakeModal").FakeModal }));
+jest.mock("expo-document-picker", () => ({ getDocumentAsync: require("./FakeModal").presentedBySystem(require("./FakePhone").documentPicker) }));
 jest.mock("expo-file-system", () => require("./FakeFileSystem"));
-jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
+jest.mock("expo-sharing", () => ({ shareAsync: require("./FakeModal").presentedBySystem(require("./FakePhone").shareSheet) }));
 jest.mock("expo-keep-awake", () => ({
 	activateKeepAwakeAsync: async () => Object.assign(mockPhone, { awake: true }),
 	deactivateKeepAwake: async () => Object.assign(mockPhone, { awake: false })
