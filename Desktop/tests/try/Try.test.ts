@@ -58,3 +58,11 @@ it("reports a widget's last picture, once, ahead of the error that removed it", 
 	expect(await run.status).toBe(1);
 	expect(run.events().filter(event => event.plugin)).toMatchObject([{ type: "widget", html: "9" }, { type: "error" }]);
 });
+
+it("gives each line its layout, and keeps the game's own lines", async () => {
+	const lines = ["The lane bends round the foot of the hill, and then follows the brook to a", "ruined mill.", "Name      Level"];
+	const run = mudClient("try", scratchFile("a.lua", "print(1)"), scratchFile("feed.txt", lines.join("\n")), "--json");
+	expect(await run.status).toBe(0);
+	const shown = run.events("line").filter(event => event.origin === "server");
+	expect(shown.map(({ text, layout }) => [text, layout])).toEqual([[lines[0], "wraps"], [lines[1], "continues"], [lines[2], "fixed"]]);
+});

@@ -1,5 +1,5 @@
 /** No game draws wider than this, and the limit bounds what the patterns below can cost. */
-const MAX_COLUMNS = 250;
+export const MAX_ART_COLUMNS = 250;
 const SCREEN_COLUMNS = 80;
 
 /** Paragraphs and lists of items are indented by less. */
@@ -48,7 +48,7 @@ function isMostlySymbols(text: string): boolean {
  * @param text Without trailing spaces, as in the rest of this file.
  */
 export function isArt(text: string): boolean {
-	if (text.length > MAX_COLUMNS || text === "") {
+	if (text.length > MAX_ART_COLUMNS || text === "") {
 		return false;
 	}
 	return indentOf(text) >= ART_INDENT
@@ -78,15 +78,27 @@ function sharesCellStart(text: string, above: string): boolean {
 	return shared.some(start => text[start - 2] === " " && !/[.!?]/.test(text[start - 3] ?? "")) || (shared.length > 1 && shared.length === starts.length);
 }
 
-/** Whether a line that is not art by itself belongs to the art right above it. */
+/** Whether a few words with no full stop end within the first cell of the row above, as in a table's longer column. */
+function fillsFirstCell(text: string, above: string): boolean {
+	const secondCell = /^\S.*? {3,}(?=\S)/.exec(above)?.[0].length ?? 0;
+	return text.length < secondCell && /\w$/.test(text);
+}
+
+/** Whether a game filled a line with spaces to the screen's edge, as it does for the rows of a map that have no rooms. */
+export function isPadded(text: string, length: number): boolean {
+	return text !== "" && length - text.length >= ART_INDENT && length > SCREEN_COLUMNS - ART_INDENT && length <= SCREEN_COLUMNS;
+}
+
+/** Whether a line that is not art by itself belongs to the art above it. */
 export function extendsArt(text: string, above: string): boolean {
-	if (text.length > MAX_COLUMNS || text === "") {
+	if (text.length > MAX_ART_COLUMNS || text === "") {
 		return false;
 	}
 	return (indentOf(text) >= ROW_INDENT && (indentOf(text) > 2 * ROW_INDENT || !PLAIN_WORDS.test(text)))
 		|| isAllSymbols(text)
 		|| sharesColumn(text, above)
 		|| sharesCellStart(text, above)
+		|| fillsFirstCell(text, above)
 		|| (text.length === above.length && /[^\w.!?,'"]$/.test(text));
 }
 

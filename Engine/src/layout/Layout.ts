@@ -1,7 +1,8 @@
 import type { StyledText } from "@mud-client/protocol/ansi/StyledText";
+import type { Span } from "@mud-client/protocol/types/Span";
 import { milliseconds } from "@mud-client/protocol/utils/Time";
 import type { Line } from "../types/Session";
-import { extendsArt, extendsBanner, isArt } from "./Art";
+import { extendsArt, extendsBanner, isArt, isPadded, MAX_ART_COLUMNS } from "./Art";
 import { continuesProse } from "./Prose";
 
 /** A line starts a paragraph that wraps to the screen, continues the line before it, or keeps its columns. */
@@ -20,20 +21,20 @@ export interface LaidLine {
 	readonly line: ShownLine;
 	readonly layout: Layout;
 
-	/** The game's own text, without trailing spaces. */
+	/** The game's own text, without trailing spaces unless they are coloured. */
 	readonly text: string;
 
-	/** The text of this line if it is art, or of the art right above it if it is blank. */
+	/** For art, and a blank line right below some: the last row that was art by its own looks. */
 	readonly art: string | null;
 }
 
 const SAME_MESSAGE_WITHIN = milliseconds(250);
 
-function keepsColumns(text: string, above: LaidLine | null): boolean {
-	if (isArt(text)) {
-		return true;
-	}
-	return above?.art ? extendsBanner(text, above.art) || (above.layout === "fixed" && extendsArt(text, above.art)) : false;
+/** Spaces on a coloured ground are part of a picture. */
+export const isPainted = (span: Span | undefined): boolean => span !== undefined && (span.bg !== null || span.inverse);
+
+function belongsToArt(text: string, { art, layout }: LaidLine): boolean {
+	return art !== null && (extendsBanner(text, art) || (layout === "fixed" && extendsArt(text, art)));
 }
 
 function continues(line: ShownLine, text: string, above: LaidLine): boolean {
@@ -44,20 +45,26 @@ function continues(line: ShownLine, text: string, above: LaidLine): boolean {
 	return continuesProse({ text: above.text, continues: above.layout === "continues" }, text, together);
 }
 
-function layoutOf(line: ShownLine, text: string, above: LaidLine | null): Layout {
-	if (line.prompt || line.origin === "input" || line.origin === "client") {
-		return "wraps";
-	}
-	if (above && continues(line, text, above) && !isArt(text.trimStart())) {
-		return "continues";
-	}
-	return keepsColumns(text, above) ? "fixed" : "wraps";
-}
-
 /** Decides how a line is shown. It looks only upward, so a line's layout never changes once it is on screen. */
 export function layLine(line: ShownLine, above: LaidLine | null): LaidLine {
-	const text = (line.body ?? line.content).text().trimEnd();
-	const layout = layoutOf(line, text, above);
-	const artAbove = text === "" && above?.layout === "fixed" ? above.text : null;
-	return { line, layout, text, art: layout === "fixed" ? text : artAbove };
+	const content = line.body ?? line.content;
+	const whole = content.text();
+	const text = whole.trimEnd();
+	if (line.prompt || line.origin === "input" || line.origin === "client") {
+		return { line, layout: "wraps", text, art: null };
+	}
+	if (whole.length > text.length + 1 && whole.length <= MAX_ART_COLUMNS && isPainted(content.spans().at(-1))) {
+		return { line, layout: "fixed", text: whole, art: whole };
+	}
+	const padded = isPadded(text, whole.length);
+	if (above && !padded && continues(line, text, above) && !isArt(text.trimStart())) {
+		return { line, layout: "continues", text, art: null };
+	}
+	if (padded || isArt(text)) {
+		return { line, layout: "fixed", text, art: text };
+	}
+	if (above && belongsToArt(text, above)) {
+		return { line, layout: "fixed", text, art: above.art };
+	}
+	return { line, layout: "wraps", text, art: text === "" && above?.layout === "fixed" ? above.art : null };
 }

@@ -55,7 +55,9 @@ export function continuesProse({ text: above, continues }: OpenLine, text: strin
 	}
 	const inParagraph = continues || (!IS_SPEECH.test(above) && (/^ {2,4}[A-Z]/.test(above) || HAS_SENTENCE_BREAK.test(above)));
 	if (OPENS_IN_LOWER_CASE.test(words)) {
-		return ENDS_IN_WORD.test(above) ? together || inParagraph || ENDS_IN_LINK_WORD.test(above) : inParagraph && ENDS_IN_ASIDE.test(above);
+		// Speech often has no full stop, and some games open their events with "a rat".
+		const mayBeEvent = !together || (IS_SPEECH.test(above) && OPENS_WITH_ARTICLE.test(text));
+		return ENDS_IN_WORD.test(above) ? !mayBeEvent || inParagraph || ENDS_IN_LINK_WORD.test(above) : inParagraph && ENDS_IN_ASIDE.test(above);
 	}
 
 	// A capital may just as well open another message, so it takes more evidence.

@@ -29,6 +29,7 @@ describe("prose", () => {
 		["items", "a long sword with a hilt of twisted silver wire and a pommel of green jade", "the battered shield of a knight"],
 		["speakers", "ann: has anybody seen the key to the old mill since the weekend or is it", "bob: no"],
 		["speech and an event", "[chat] Ann: I went there. It was very good and I think you should go to", "Bob arrives from the north."],
+		["speech and an event in lower case", "Ann gossips: has anybody seen the key to the old mill since the weekend", "a rat scurries in."],
 		["a quoted message", "Ann tells you 'meet me by the well at dusk and bring the lantern with you'", "a rat scurries in."],
 		["a title", "The Long And Winding Road That Leads Between The Hills Of The North", "Heather grows on both sides."],
 		["short lines", "You see nothing but", "darkness"]
@@ -56,6 +57,8 @@ describe("art", () => {
 	it.each([
 		["a table whose cells nearly touch", "Moving:                       | Talking:", "NORTH SOUTH EAST WEST UP DOWN | SAY TELL", "-".repeat(40)],
 		["a list in columns", "Num          Name Unread", "( 1) Announcement [1000]"],
+		["a table with one longer column", "MOVING                    GROUPS", "north south               follow", "exits recall", "sleep wake"],
+		["a map's empty rows", "You stand at a crossing of two lanes, under a sign that has lost".padEnd(77), "its arms.".padEnd(77)],
 		["box drawing", "┌──────┐", "│ hall │", "└──────┘"],
 		["a frame", "*********************************", "* read the rules before you play *"],
 		["a banner", "                       T H E   M A R C H E S", "        founded by the guild of carters, and kept up by its friends"],
@@ -76,6 +79,10 @@ describe("art", () => {
 		"..."
 	])("is not found in %s", text => {
 		expect(of(text)).toBe("w");
+	});
+
+	it("may be nothing but coloured spaces", () => {
+		expect(layouts(StyledText.parse("\x1b[44m        \x1b[0m\n\x1b[34m        ").map((content, id) => ({ id, content })))).toBe("fw");
 	});
 
 	it("ends where prose resumes", () => {

@@ -3,38 +3,63 @@ import { t } from "@mud-client/locales";
 import { type ReactNode, useContext, useMemo } from "react";
 import { PixelRatio, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { webStyle } from "@/utils/WebStyle";
-import { ArtRows, columnsOf } from "./ArtRows";
+import { ArtRows, columnsOf, marginOf } from "./ArtRows";
 import { ActionsContext } from "./TextActions";
 import type { TextMetrics } from "./UseTextMetrics";
 
 const LEAST_FONT_SIZE = 7;
 
+/** Sizes are multiples of a tenth of a point, since each new one costs the platform a font. */
+const SIZE_STEPS = 10;
+
 /** Keeps rounding from pushing the last column out of sight. */
 const SPARE_WIDTH = 1;
 
-/** The size at which a block fits the width, or else the least that can be read. */
-export function artSizeOf(block: Block, { fontSize, width, advance }: TextMetrics): { size: number; shrunk: boolean; fits: boolean } {
+interface Fit {
+	readonly size: number;
+	readonly shrunk: boolean;
+	readonly scrolls: boolean;
+
+	/** How many points of empty margin are left out of sight. */
+	readonly shift: number;
+}
+
+const fits = new WeakMap<Block, { readonly metrics: TextMetrics; readonly fit: Fit }>();
+
+/** A block first gives up its empty margin, and then shrinks as far as can be read. */
+function fitFor(block: Block, { fontSize, width, advance }: TextMetrics): Fit {
 	const full = fontSize * PixelRatio.getFontScale();
-	const fitting = Math.floor(20 * full * (width - SPARE_WIDTH) / (columnsOf(block) * advance)) / 20;
-	const size = Math.min(full, Math.max(LEAST_FONT_SIZE, fitting));
-	return { size, shrunk: fitting < full, fits: fitting >= size };
+	const room = (width - SPARE_WIDTH) / advance;
+	const columns = columnsOf(block);
+	const skipped = columns > room ? Math.min(marginOf(block), Math.ceil(columns - room)) : 0;
+	const fitting = full * room / (columns - skipped);
+	const size = Math.min(full, Math.max(LEAST_FONT_SIZE, Math.floor(fitting * SIZE_STEPS) / SIZE_STEPS));
+	return { size, shrunk: fitting < full, scrolls: fitting < size, shift: skipped * advance * size / full };
+}
+
+export function fitOf(block: Block, metrics: TextMetrics): Fit {
+	const known = fits.get(block);
+	const fit = known?.metrics === metrics ? known.fit : fitFor(block, metrics);
+	fits.set(block, { metrics, fit });
+	return fit;
 }
 
 /** A table, map or banner. All its rows shrink alike, and past the least size it scrolls sideways. */
 export function ArtBlock({ block, metrics }: { block: Block; metrics: TextMetrics }): ReactNode {
 	const actions = useContext(ActionsContext);
-	const { size, shrunk, fits } = artSizeOf(block, metrics);
+	const { size, shrunk, scrolls, shift } = fitOf(block, metrics);
 	const { onEnlarge, onCommand, inert } = actions;
 	const linksOnly = useMemo(() => ({ onCommand, inert, passesTouches: true }), [onCommand, inert]);
 	if (!shrunk) {
-		return <View><ArtRows block={block} fontSize={size} actions={actions} /></View>;
+		return <View style={{ marginLeft: -shift }}><ArtRows block={block} fontSize={size} actions={actions} /></View>;
 	}
+	const style = [styles.rows, { marginLeft: -shift }];
 	const rows = <ArtRows block={block} fontSize={size} actions={linksOnly} />;
 	return (
-		<ScrollView horizontal nestedScrollEnabled showsHorizontalScrollIndicator={!fits} keyboardShouldPersistTaps="handled" indicatorStyle="white" style={styles.scroller}>
+		<ScrollView horizontal nestedScrollEnabled showsHorizontalScrollIndicator={scrolls} keyboardShouldPersistTaps="handled" indicatorStyle="white" style={styles.scroller}>
 			{onEnlarge
-				? <Pressable testID="art" accessibilityHint={t("reading:art.enlarge")} onPress={() => onEnlarge(block)} style={styles.rows}>{rows}</Pressable>
-				: <View style={styles.rows}>{rows}</View>}
+				? <Pressable testID="art" accessibilityHint={t("reading:art.enlarge")} onPress={() => onEnlarge(block)} style={style}>{rows}</Pressable>
+				: <View style={style}>{rows}</View>}
 		</ScrollView>
 	);
 }

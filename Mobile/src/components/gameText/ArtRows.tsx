@@ -1,5 +1,5 @@
 import type { Block } from "@mud-client/engine/layout/Blocks";
-import type { LaidLine } from "@mud-client/engine/layout/Layout";
+import { isPainted, type LaidLine } from "@mud-client/engine/layout/Layout";
 import { memo, type ReactNode, useContext } from "react";
 import { drawRuns } from "./DrawnRuns";
 import { artTextStyle } from "./GameTextStyle";
@@ -15,6 +15,15 @@ const shownTextOf = ({ line, text }: LaidLine): string => line.body ? line.conte
 
 export function columnsOf({ lines }: Block): number {
 	return Math.max(1, ...lines.map(shownTextOf).map(text => text.length + (text.match(WIDE)?.length ?? 0) - (text.match(COMBINING)?.length ?? 0)));
+}
+
+/** How many columns are empty at the left of every row. */
+export function marginOf({ lines }: Block): number {
+	const indents = lines.filter(laid => shownTextOf(laid) !== "").map(laid => {
+		const indent = shownTextOf(laid).search(/\S|$/);
+		return indent > 0 && sliceRuns(laid.line.content.spans(), 0, indent).some(isPainted) ? 0 : indent;
+	});
+	return indents.length > 0 ? Math.min(...indents) : 0;
 }
 
 interface Props {

@@ -1,6 +1,6 @@
 import { memo, type ReactNode, useContext } from "react";
 import { type LineRow, PIECE_LENGTH } from "../list/LineRows";
-import { ArtBlock, artSizeOf } from "./ArtBlock";
+import { ArtBlock, fitOf } from "./ArtBlock";
 import { drawRuns } from "./DrawnRuns";
 import { artLineHeightOf, gameTextStyle } from "./GameTextStyle";
 import { RowText } from "./RowText";
@@ -20,7 +20,7 @@ const leastColumnsOf = (text: string): number => text.length * (COUNTED_CHARACTE
 
 export function leastHeightOf(row: LineRow, metrics: TextMetrics): number {
 	if (row.fixed) {
-		return row.lines.length * artLineHeightOf(artSizeOf(row, metrics).size);
+		return row.lines.length * artLineHeightOf(fitOf(row, metrics).size);
 	}
 	const start = (row.piece ?? 0) * PIECE_LENGTH;
 	const length = row.lines.reduce((sum, { text }) => sum + leastColumnsOf(text.slice(start, start + PIECE_LENGTH)), 0);

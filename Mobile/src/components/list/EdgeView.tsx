@@ -1,4 +1,4 @@
-import { Fragment, type ReactNode, useLayoutEffect, useMemo, useRef } from "react";
+import { Fragment, type ReactNode, useLayoutEffect, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import { webStyle } from "@/utils/WebStyle";
 import { type Edge, type EdgeRows, type ListItem, type ListRow, NO_EDGE_ROWS, type RowMaker, rowsAtEdge } from "./Rows";
@@ -27,9 +27,7 @@ export function EdgeView<Item extends ListItem, Row extends ListRow>({ items, ma
 
 	const { rows, complete } = shown;
 	const growth = complete ? rows : height;
-	const latestOnGrow = useRef(onGrow);
-	latestOnGrow.current = onGrow;
-	useLayoutEffect(() => latestOnGrow.current?.(), [growth, height]);
+	useLayoutEffect(() => onGrow?.(), [onGrow, growth, height]);
 
 	const atTop = edge === "start" || (fromTop && complete && onGrow);
 	const drawn = rows.map(row => <Fragment key={row.key}>{maker.render(row)}</Fragment>);

@@ -1,5 +1,5 @@
 import type { FlashListRef } from "@shopify/flash-list";
-import { type RefObject, useLayoutEffect, useRef, useState } from "react";
+import { type RefObject, useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from "react";
 import { type NativeScrollEvent, Platform } from "react-native";
 import { type Aim, aimAtTop } from "./Aim";
 import { countUnseen, type HeldRows, holdAround, withEarlier, withLater } from "./HeldRows";
@@ -55,6 +55,9 @@ const MORE_WITHIN_SCREENS = 2;
 /** Reaching the end with no more unseen items than this counts as catching up, or nobody could in a busy game. */
 const CAUGHT_UP_WITHIN = 8;
 
+/** Lower than any real one, so that the next scroll event is never taken for the player scrolling up. */
+const UNKNOWN_OFFSET = -Infinity;
+
 const NO_ROWS: readonly never[] = [];
 
 let turns = 0;
@@ -79,27 +82,31 @@ export function useHolding<Item extends ListItem, Row extends ListRow>(
 
 	function pin(): void {
 		const scroller = list.current?.getNativeScrollRef();
-		if (!scroller || !view.resting || view.grabbed) {
+		if (!scroller || !view.resting || view.grabbed || (edge === "start" && view.offset === 0)) {
 			return;
 		}
 		if (edge === "end") {
 			scroller.scrollToEnd({ animated: false });
-			view.offset = Platform.OS === "web" ? scroller.getScrollableNode().scrollTop : view.offset;
 		}
-		else if (view.offset !== 0) {
+		else {
 			scroller.scrollTo({ y: 0, animated: false });
+		}
+
+		// A browser may report this scroll and the player's next as one.
+		if (Platform.OS === "web") {
+			view.offset = scroller.getScrollableNode().scrollTop;
 		}
 	}
 
 	const resting = !hold;
-	useLayoutEffect(() => {
+	const onRestChange = useEffectEvent(() => {
 		view.resting = resting;
 		if (resting) {
-			view.offset = -1;
+			view.offset = UNKNOWN_OFFSET;
 			pin();
 		}
-		// eslint-disable-next-line react-hooks/exhaustive-deps
-	}, [resting, edge]);
+	});
+	useLayoutEffect(() => onRestChange(), [resting, edge]);
 
 	useLayoutEffect(() => () => {
 		if (place) {
@@ -127,12 +134,26 @@ export function useHolding<Item extends ListItem, Row extends ListRow>(
 		setHold({ ...holdOf(where), drawn });
 	}
 
+	function growIfNearAnEnd(held: Hold<Item, Row>, offset: number): void {
+		const near = MORE_WITHIN_SCREENS * size.height;
+		const toEnd = (list.current?.getChildContainerDimensions().height ?? Infinity) - size.height - offset;
+		const longer = toEnd < near ? withLater(held, items, maker) : held;
+		const rows = offset < near ? withEarlier(longer, maker) : longer;
+		if (rows !== held) {
+			setHold(current => current === held ? { ...held, ...rows } : current);
+		}
+	}
+
+	// A list that is held at its very end can't be scrolled toward what arrives.
+	const onArrivals = useEffectEvent(() => hold && !hold.aim && growIfNearAnEnd(hold, list.current?.getAbsoluteLastScrollOffset() ?? 0));
+	useEffect(() => void onArrivals(), [items, hold?.aim]);
+
 	function scrollFromRest(offset: number, toEnd: number, height: number): void {
 		// A view that changes size scrolls by itself.
 		if (Math.abs(height - size.height) > END_SLACK) {
 			return;
 		}
-		if (edge === "start" && offset > END_SLACK && view.offset >= 0 && items[0]) {
+		if (edge === "start" && offset > END_SLACK && view.offset !== UNKNOWN_OFFSET && items[0]) {
 			holdAt({ items, aim: { id: items[0].id - 1, share: 0, top: -offset } }, -offset);
 		}
 		else if (edge === "end" && toEnd > END_SLACK && offset < view.offset && items[0]) {
@@ -146,11 +167,8 @@ export function useHolding<Item extends ListItem, Row extends ListRow>(
 		if (edge === "end" && goingDown && toEnd <= covered + END_SLACK && countUnseen(held, items) <= CAUGHT_UP_WITHIN) {
 			setHold(null);
 		}
-		else if (goingDown && toEnd < MORE_WITHIN_SCREENS * height) {
-			setHold(current => current && grown(current, withLater(current, items, maker)));
-		}
-		else if (offset < MORE_WITHIN_SCREENS * height) {
-			setHold(current => current && grown(current, withEarlier(current, maker)));
+		else {
+			growIfNearAnEnd(held, offset);
 		}
 	}
 
@@ -189,8 +207,4 @@ export function useHolding<Item extends ListItem, Row extends ListRow>(
 			pin();
 		}
 	};
-}
-
-function grown<Item, Row>(hold: Hold<Item, Row>, rows: HeldRows<Item, Row>): Hold<Item, Row> {
-	return rows === hold ? hold : { ...hold, ...rows };
 }
