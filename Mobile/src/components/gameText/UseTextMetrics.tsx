@@ -20,10 +20,10 @@ const RULER = "\u00a0".repeat(50);
 /** Measures game text with a ruler, which the caller renders. The system's text size and its rounding of glyphs both count. */
 export function useTextMetrics(fontSize: number, width: number | null): { metrics: TextMetrics; ruler: ReactNode } {
 	const [size, setSize] = useState<{ width: number; height: number } | null>(null);
-	const guessedWidth = useWindowDimensions().width;
+	const { width: guessedWidth, fontScale } = useWindowDimensions();
 	const measured = size !== null && width !== null;
 	const room = width ?? guessedWidth;
-	const advance = size ? size.width / RULER.length : fontSize * MONO_METRICS.advance;
+	const advance = size ? size.width / RULER.length : fontSize * fontScale * MONO_METRICS.advance;
 	const lineHeight = size?.height ?? lineHeightOf(fontSize);
 	const metrics = useMemo(() => ({ fontSize, width: room, advance, lineHeight, measured }), [fontSize, room, advance, lineHeight, measured]);
 	const ruler = useMemo(() => (
