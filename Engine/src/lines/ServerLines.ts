@@ -49,7 +49,8 @@ export class ServerLines {
 		this.parsed = content;
 	}
 
-	finish(content: StyledText, isPrompt: boolean, time: Milliseconds): void {
+	finish(unmasked: StyledText, isPrompt: boolean, time: Milliseconds): void {
+		const content = this.host.login.mask.hideInLine(unmasked);
 		const deeds = this.open?.deeds ?? null;
 		this.forgetOpenLine();
 		const parts = this.shapes.split(content, isPrompt);
@@ -100,12 +101,14 @@ export class ServerLines {
 
 	/** Nothing waits for a plugin once the connection is over. */
 	end(): void {
+		const { mask } = this.host.login;
 		this.commandSent();
 		this.stopWaiting();
 		if (this.open) {
-			this.finish(this.open.content, false, this.host.clock.now());
+			this.finish(mask.hideInOpenLine(this.open.content), false, this.host.clock.now());
 			this.stopWaiting();
 		}
+		mask.lift();
 	}
 
 	private readonly resume = (): void => {
@@ -124,7 +127,7 @@ export class ServerLines {
 	}
 
 	private start(content: StyledText, isPrompt: boolean, time: Milliseconds, deeds: Map<object, Deed> | null): void {
-		const line = new LineInFlight(this.host.login.mask.hideInLine(content), "server", isPrompt, time);
+		const line = new LineInFlight(content, "server", isPrompt, time);
 		line.deeds = deeds;
 		this.apply(line, false);
 	}

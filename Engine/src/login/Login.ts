@@ -174,7 +174,6 @@ export class Login {
 		session.commands.disconnected();
 		session.imitation.bury();
 		this.runner.stop();
-		this.mask.lift();
 		this.asks.dismiss();
 	}
 

@@ -3,7 +3,7 @@ const SPACED_WORDS = [
 	"pass ?(?:word|wd|phrase|code)", "passwor(?:te?s?|de?t?)", "passord(?:et)?", "kennworte?s?", "wachtwoord", "paswoord", "mot de passe",
 	"contrase(?:ñ|ny?)a", "contrasinal", "clave", "senha", "palavra[- ](?:passe|chave)", "pasahitz\\w*", "cyfrinair", "pasfhocal",
 	"parol[aăeiu]\\w*", "parool\\w*", "salasana\\w*", "l(?:[öøo]|oe)senord\\w*", "adgangskode\\w*", "kodeord\\w*", "lykilor(?:ð|dh?)\\w*",
-	"has[łl][oa]", "hesl[oa]", "geslo", "lozink[aeu]", "zapork[aeu]", "jelsz(?:[óo]|av)\\w*", "slapta[žz]od[įi]\\w*", "[şs]ifre\\w*", "fjal[ëe]kalim\\w*",
+	"has[łl][oa]", "hesl[oa]", "geslo", "lozink[aeu]", "zapork[aeu]", "jelsz(?:[óo]|av)\\w*", "slapta[žz]od[įi]\\w*", "[şs][iİ]fre\\w*", "fjal[ëe]kalim\\w*",
 	"парол[ьяаи][а-я]*", "лозинк[аеу]", "κωδικ[όο][ςυύ]?", "συνθηματικ[όο]", "m[aậâ]t kh[aẩâ]u"
 ];
 

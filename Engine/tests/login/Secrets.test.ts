@@ -190,6 +190,14 @@ describe("with no connection", () => {
 	});
 });
 
+it.each(["c4nary is wrong.", "Wrong: c4na"])("masks a password in %j, which the close leaves unfinished", async last => {
+	const { player, leaks } = await spiedOn("Password: ");
+	player.type("c4nary");
+	player.receive(last);
+	player.drop();
+	expect([player.screen().at(-1), leaks()]).toEqual([last.replace(/c4n\w+/, "********"), false]);
+});
+
 it("keeps masking a password, whatever password commands a plugin sends", async () => {
 	const { game, player, leaks } = await spiedOn(BANNER);
 	player.type("connect Bob c4nary");
