@@ -25,3 +25,11 @@ it("matches on Hermes as on Node", async () => {
 	expect(results).toEqual(matchAll(cases));
 	expect(results.slice(0, LONG_LINES.length).map(Boolean)).toEqual([false, true, true, true, true, true]);
 });
+
+it("has named groups on Hermes", async () => {
+	const program = await HermesProgram.bundle(new URL("./support/MatchAll.ts", import.meta.url));
+	const cases = [["(\\d)(?<who>(a)b)[(?<x>]\\k<who>1(?<=(?<last>.))", "7ab>ab1"]];
+	const [match] = await program.call(ENGINES.at(-1), "matchAll", cases);
+	expect(match.captures).toEqual(["7", "ab", "a", "1"]);
+	expect(matchAll(cases)[0].captures.groups).toEqual({ who: "ab", last: "1" });
+});

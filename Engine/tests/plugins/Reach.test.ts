@@ -133,7 +133,7 @@ describe("reports", () => {
 		[`setVar("$map", 1)`, "only $vitals, $room, $input can be set"],
 		[`setVar("$input", "a\\nb")`, "one line of up to 4096 characters"],
 		[`getVar("$map").room(1)`, "with a colon"],
-		[`getVar("$map"):near(1, 21)`, "0 to 20 cells"],
+		[`getVar("$map"):near(1, 11)`, "0 to 10 cells"],
 		[`send{event = "x", data = ("é"):rep(40000)}`, "may be 64 KiB"],
 		[`send{event = "x", gmcp = "y"}`, "give only one of"],
 		[`for _ = 1, 1001 do pcall(send, {event = "x"}) end`, "report limit passed"],

@@ -10,7 +10,7 @@ export const CALL_LIMITS = {
 	alertCharacters: 256,
 	alertsPerMinute: 10,
 	foundRooms: 100,
-	nearCells: 20,
+	nearCells: 10,
 	settings: 50,
 	settingCharacters: 2_000
 } as const;

@@ -43,7 +43,7 @@ export class RegexPattern implements TextPattern {
 		const { body, ignoreCase } = toJavaScript(source);
 		try {
 			this.tree = readRegex(body, ignoreCase);
-			this.native = new RegExp(body, ignoreCase ? "i" : "");
+			this.native = new RegExp(this.tree.unnamedSource, ignoreCase ? "i" : "");
 		}
 		catch (error) {
 			throw error instanceof SyntaxError ? new RegexRefusal(t("patterns:invalid", { reason: error.message.split(": ").pop()!.toLowerCase() })) : error;

@@ -2,6 +2,7 @@ import { RegExpParser, type AST } from "@eslint-community/regexpp";
 import { t } from "@mud-client/locales";
 import { MAX_GROUP_DEPTH, MAX_REGEX_WEIGHT } from "../Limits";
 import { complement, DIGITS, inAnyCase, LINE_CHARACTERS, setOf, SPACES, WORD_CHARACTERS, type CharacterSet } from "./CharacterSet";
+import { separateNames } from "./GroupNames";
 import { RegexRefusal } from "./RegexRefusal";
 import type { RegexNode, RegexTree } from "./RegexTree";
 
@@ -20,7 +21,7 @@ export function readRegex(source: string, ignoreCase: boolean): RegexTree {
 	const pattern = new RegExpParser({ ecmaVersion: ECMA_VERSION }).parsePattern(source, 0, source.length, { unicode: false });
 	const reader = new RegexReader(ignoreCase);
 	const root = reader.choice(pattern.alternatives);
-	return { root, captureCount: reader.captureCount, groupNames: reader.groupNames, needsBacktracking: reader.needsBacktracking };
+	return { root, captureCount: reader.captureCount, needsBacktracking: reader.needsBacktracking, ...separateNames(pattern) };
 }
 
 /** The parser recurses, so this comes before it. */
@@ -36,8 +37,6 @@ function refuseDeepNesting(source: string): void {
 
 class RegexReader {
 	captureCount = 0;
-
-	readonly groupNames: [string, number][] = [];
 
 	needsBacktracking = false;
 
@@ -114,9 +113,6 @@ class RegexReader {
 
 	private capture(group: AST.CapturingGroup): RegexNode {
 		const index = this.captureCount++;
-		if (group.name !== null) {
-			this.groupNames.push([group.name, index]);
-		}
 		const { backreferenceCount, weight } = this;
 		const body = this.choice(group.alternatives);
 		if (!this.backwards && this.backreferenceCount === backreferenceCount) {

@@ -30,6 +30,9 @@ export interface RegexTree {
 	/** The name of each group that has one, with its index. */
 	readonly groupNames: readonly (readonly [string, number])[];
 
+	/** The same regex with numbered groups alone. */
+	readonly unnamedSource: string;
+
 	/** Whether it has a backreference or a lookaround. */
 	readonly needsBacktracking: boolean;
 }
