@@ -3,6 +3,7 @@ import app from "../en/app.json";
 import automation from "../en/automation.json";
 import chat from "../en/chat.json";
 import command from "../en/command.json";
+import controls from "../en/controls.json";
 import editor from "../en/editor.json";
 import gauges from "../en/gauges.json";
 import hints from "../en/hints.json";
@@ -27,6 +28,7 @@ const english = {
 	automation,
 	chat,
 	command,
+	controls,
 	editor,
 	gauges,
 	hints,

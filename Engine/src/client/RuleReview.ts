@@ -7,7 +7,7 @@ import { nextTurn } from "../storage/RowReader";
 import type { Clock } from "../types/Platform";
 import type { Rule } from "../types/Records";
 import { ruleFault } from "../validation/RuleFault";
-import { aliasSchema, timerSchema, triggerSchema } from "../validation/RuleSchemas";
+import { aliasSchema, buttonSchema, timerSchema, triggerSchema } from "../validation/RuleSchemas";
 
 const SLICE = milliseconds(5);
 
@@ -35,7 +35,8 @@ async function review<Kind extends Rule>(rules: Collection<Kind>, schema: z.ZodT
 export async function reviewRules(library: Library, clock: Clock): Promise<void> {
 	const count = await review(library.triggers, triggerSchema, clock)
 		+ await review(library.aliases, aliasSchema, clock)
-		+ await review(library.timers, timerSchema, clock);
+		+ await review(library.timers, timerSchema, clock)
+		+ await review(library.buttons, buttonSchema, clock);
 	if (count > 0) {
 		library.notices.add(t("storage:rulesOff", { count }));
 	}

@@ -10,6 +10,8 @@ import type { ChatMessage, Line, PlacedWidget, SessionEvent, SessionStatus } fro
 import type { Emitter } from "../utils/Emitter";
 import { Live } from "../utils/Live";
 import type { SessionVariables } from "../variables/SessionVariables";
+import { complete, type Completion } from "./Completion";
+import { KnownExits } from "./KnownExits";
 import type { SessionParts } from "./SessionParts";
 
 /** One character's play, across any number of connections. This is all that a front end sees of it. */
@@ -32,6 +34,9 @@ export class Session {
 
 	/** Oldest first. */
 	readonly history: Live<readonly string[]>;
+
+	/** The directions that are known to lead out of the player's room. */
+	readonly exits: Live<readonly string[]>;
 
 	readonly widgets: Live<readonly PlacedWidget[]>;
 
@@ -65,6 +70,7 @@ export class Session {
 		this.passwordPrompt = parts.login.prompt.view;
 		this.masksInput = parts.login.masksInput;
 		this.history = parts.commands.typed.history.commands;
+		this.exits = new KnownExits(this.output, parts.mapper.lastReport).directions;
 		this.widgets = parts.widgets.placed;
 		this.chat = parts.chat.messages;
 		this.liveVariables = parts.variables.live;
@@ -104,7 +110,23 @@ export class Session {
 		this.parts.commands.typed.submit(lines, "verbatim");
 	}
 
-	/** Whether the game is at a login, a menu or a password, where a key or a button must not send a move. */
+	/** Sends the commands of a button, a key or a tap as if they were typed, but never as a password. `isKept` puts them in history. */
+	press(commands: string, { isKept = false } = {}): void {
+		this.parts.commands.typed.press(commands, isKept);
+	}
+
+	/** Ways to finish what has been typed, from history and the game's recent text. There are none for a password. */
+	complete(typed: string): Completion[] {
+		const { login } = this.parts;
+		if (login.wantsPassword() || login.commands.find(typed)?.passwords.length) {
+			return [];
+		}
+		const password = login.password?.trim().toLowerCase();
+		const holdsSecret = (text: string): boolean => Boolean(password && text.toLowerCase().includes(password));
+		return complete(typed, { history: this.history.get(), lines: this.output.get(), holdsSecret });
+	}
+
+	/** Whether the game is at a login, a menu or a password, where the number pad types and must not walk. */
 	isOutOfPlay(): boolean {
 		return this.parts.connection.conversation?.login.isOutOfPlay ?? false;
 	}

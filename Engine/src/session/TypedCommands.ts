@@ -47,8 +47,8 @@ interface Command {
 	/** Null for a command that is sent as it is, unseen by aliases and plugins. */
 	readonly plan: Plan | null;
 
-	/** Set for a link's command, which is taken as written and never guessed to be a secret. */
-	readonly author?: "plugin";
+	/** Set for a link's or a button's command, which is taken as written and never guessed to be a secret. */
+	readonly author?: "plugin" | "player";
 }
 
 const refusalOf = (commands: readonly Command[]): Refusal => commands.find(({ plan }) => plan?.refusal)?.plan?.refusal ?? null;
@@ -66,6 +66,11 @@ export class TypedCommands {
 
 	submit(text: string, kind: EntryKind): void {
 		this.enqueue(splitLines(text).map(line => kind === "link" ? this.runLink(line) : this.runEntry({ line, kind })));
+	}
+
+	/** Runs what a button, a key or a tap stands for. `isKept` puts it in history. */
+	press(commands: string, isKept: boolean): void {
+		this.enqueue([this.runPress(commands, isKept)]);
 	}
 
 	sendPassword(password: string): void {
@@ -108,6 +113,16 @@ export class TypedCommands {
 		return refusalOf(commands) ?? (yield* this.runUnattended(commands));
 	}
 
+	private* runPress(body: string, isKept: boolean): Generator<void, Refusal> {
+		const expansion = new Expansion(this.host.rules);
+		const commands = splitLines(body).map(line => line.trim()).filter(Boolean).flatMap(line => this.split(line))
+			.map(raw => ({ raw, plan: this.isSecret(raw) ? null : expansion.ofCommand(raw), author: "player" as const }));
+		if (isKept && commands.every(({ plan }) => plan !== null)) {
+			this.history.add(body);
+		}
+		return refusalOf(commands) ?? (yield* this.runUnattended(commands));
+	}
+
 	/** For commands that the player is not typing right now, which must not answer a password prompt. */
 	private* runUnattended(commands: readonly Command[]): Generator<void, Refusal> {
 		return this.host.conversation()?.takeTurn() ? t("status:refusal.passwordWanted") : (yield* this.runCommands(commands)).refusal;
@@ -121,11 +136,7 @@ export class TypedCommands {
 			this.sendPassword(line);
 			return null;
 		}
-		const judges = {
-			carriesPassword: (command: string) => login.commands.find(command) !== null,
-			isFamiliar: (command: string) => isCommonCommand(command) || this.isAlias(command)
-		};
-		const texts = isVerbatim || this.isKnownPassword(line) ? [line] : splitTyped(line, rules.separator(), judges);
+		const texts = isVerbatim ? [line] : this.split(line);
 
 		// The whole line is expanded first, so that a fault anywhere in it sends nothing.
 		const expansion = new Expansion(rules);
@@ -183,6 +194,14 @@ export class TypedCommands {
 			plan = new Expansion(rules, author).ofCommand(command);
 		}
 		return plan.refusal ?? this.host.perform(plan.actions);
+	}
+
+	private split(line: string): string[] {
+		const judges = {
+			carriesPassword: (command: string) => this.host.login.commands.find(command) !== null,
+			isFamiliar: (command: string) => isCommonCommand(command) || this.isAlias(command)
+		};
+		return this.isKnownPassword(line) ? [line] : splitTyped(line, this.host.rules.separator(), judges);
 	}
 
 	private isKnownPassword(text: string): boolean {

@@ -1,7 +1,7 @@
 import { t } from "@mud-client/locales";
 import type { Json } from "@mud-client/protocol/types/Json";
 import type { Clock, Database } from "../types/Platform";
-import type { Alias, GaugeBar, Plugin, Profile, Settings, Timer, Trigger } from "../types/Records";
+import type { Alias, CommandButton, GaugeBar, Plugin, Profile, Settings, Timer, Trigger } from "../types/Records";
 import type { Emitter } from "../utils/Emitter";
 import { Live } from "../utils/Live";
 import { Collection } from "./Collection";
@@ -36,6 +36,8 @@ export class Library {
 	readonly aliases: Collection<Alias>;
 
 	readonly timers: Collection<Timer>;
+
+	readonly buttons: Collection<CommandButton>;
 
 	readonly plugins: Collection<Plugin>;
 
@@ -94,6 +96,7 @@ export class Library {
 		this.triggers = owned("triggers");
 		this.aliases = owned("aliases");
 		this.timers = owned("timers");
+		this.buttons = owned("buttons");
 		this.gauges = owned("gauges");
 		this.plugins = new Collection<Plugin>(saved("plugins"));
 		this.profiles.removals.on(id => this.eraseProfile(id));

@@ -3,7 +3,7 @@ import { ENCODINGS } from "@mud-client/protocol/types/Encoding";
 import { milliseconds, seconds } from "@mud-client/protocol/utils/Time";
 import type { FailureEvent, PluginFailure } from "@mud-client/scripting/types/PluginFailure";
 import { SWIPE_DIRECTIONS } from "@mud-client/scripting/types/Widget";
-import { BODY_ACTIONS, TRIGGER_ACTIONS, type Alias, type Exit, type GaugeBar, type Plugin, type Profile, type Room, type Rule, type Settings, type Timer, type Trigger } from "../types/Records";
+import { BODY_ACTIONS, TRIGGER_ACTIONS, type Alias, type CommandButton, type Exit, type GaugeBar, type Plugin, type Profile, type Room, type Rule, type Settings, type Timer, type Trigger } from "../types/Records";
 
 // A stored row that doesn't fit its shape is set aside, so a shape asks only for what the code needs to run.
 // What a player may enter is narrower, and is declared in `validation`.
@@ -57,6 +57,8 @@ export const TRIGGER = shapeOf<Trigger>({ ...RULE, name: text, pattern: text, is
 export const ALIAS = shapeOf<Alias>({ ...RULE, action: bodyAction, pattern: text, isRegex: flag });
 
 export const TIMER = shapeOf<Timer>({ ...RULE, action: bodyAction, name: text, intervalSec: duration, repeat: flag });
+
+export const BUTTON = shapeOf<CommandButton>({ ...RULE, label: text, holdBody: text.optional(), key: text.optional() });
 
 const GESTURE = { widgetId: text, targetId: text.nullable() };
 

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { ALIAS, GAUGE, PLUGIN, PROFILE, ROOM, SETTINGS, TIMER, TRIGGER } from "./Shapes";
+import { ALIAS, BUTTON, GAUGE, PLUGIN, PROFILE, ROOM, SETTINGS, TIMER, TRIGGER } from "./Shapes";
 
 export type OwnerColumn = "profile_id" | "plugin_id";
 
@@ -23,6 +23,7 @@ const SPECS = {
 	triggers: { shape: TRIGGER, holdsRecords: true },
 	aliases: { shape: ALIAS, holdsRecords: true },
 	timers: { shape: TIMER, holdsRecords: true },
+	buttons: { shape: BUTTON, holdsRecords: true },
 	plugins: { shape: PLUGIN, holdsRecords: true },
 	gauges: { shape: GAUGE, holdsRecords: true },
 	gauged_profiles: { shape: z.literal(true) },

@@ -86,6 +86,17 @@ export interface Timer extends Rule {
 	readonly repeat: boolean;
 }
 
+/** A button by the command field. Its body is the commands that a tap sends. */
+export interface CommandButton extends Rule {
+	readonly label: string;
+
+	/** The commands for a long press. */
+	readonly holdBody?: string;
+
+	/** The key that presses it on a keyboard, such as `F1` or `Alt+K`. */
+	readonly key?: string;
+}
+
 export interface Plugin {
 	readonly id: string;
 	readonly name: string;

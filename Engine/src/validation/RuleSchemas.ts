@@ -7,9 +7,12 @@ import { compileRule } from "../patterns/Patterns";
 import { DEFAULT_HIGHLIGHT } from "../storage/Defaults";
 import { BODY_ACTIONS, TRIGGER_ACTIONS } from "../types/Records";
 import { decimalField, optionalNameField, refuse, switchField, textField } from "./Fields";
+import { keyName } from "./KeyNames";
 
 /** The longest is a week, well inside the 24 days after which a JavaScript timer overflows. */
 const INTERVAL_SECONDS = { min: 0.1, max: 604_800 };
+
+const MAX_LABEL_LENGTH = 20;
 
 const ownership = {
 	group: optionalNameField.optional().transform(group => group || undefined),
@@ -91,3 +94,11 @@ export const timerSchema = z.strictObject({
 	...effect,
 	...ownership
 }).superRefine((timer, context) => refuse(context, "body", bodyFault(timer))).transform(timer => ({ ...timer, name: timer.name || timer.body }));
+
+export const buttonSchema = z.strictObject({
+	label: optionalNameField.refine(label => label !== "" && [...label].length <= MAX_LABEL_LENGTH, t("validation:label", { max: MAX_LABEL_LENGTH })),
+	body: textField.regex(/\S/, t("validation:commands")),
+	holdBody: textField.optional().transform(body => body?.trim() ? body : undefined),
+	key: textField.trim().refine(key => key === "" || keyName(key) !== null, t("validation:key")).optional().transform(key => keyName(key ?? "") ?? undefined),
+	...ownership
+});

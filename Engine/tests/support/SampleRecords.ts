@@ -1,5 +1,5 @@
 import { seconds } from "@mud-client/protocol/utils/Time";
-import type { Alias, Plugin, Profile, Room, Timer, Trigger } from "../../src/types/Records";
+import type { Alias, CommandButton, Plugin, Profile, Room, Timer, Trigger } from "../../src/types/Records";
 
 export const aProfile = (fields: Partial<Profile> = {}): Profile => ({
 	id: "cellar",
@@ -28,6 +28,8 @@ export const anAlias = (fields: Partial<Alias> = {}): Alias => ({ ...RULE, id: "
 
 export const aTimer = (fields: Partial<Timer> = {}): Timer =>
 	({ ...RULE, id: "timer", name: "Autosave", intervalSec: seconds(300), repeat: true, body: "save", ...fields });
+
+export const aButton = (fields: Partial<CommandButton> = {}): CommandButton => ({ ...RULE, id: "button", label: "Flee", body: "flee", ...fields });
 
 export const aPlugin = (fields: Partial<Plugin> = {}): Plugin =>
 	({ id: "plugin", name: "Greeter", version: "1.0", source: 'echo("hello")', enabled: true, priority: 0, lastError: null, ...fields });

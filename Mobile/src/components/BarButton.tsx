@@ -3,7 +3,6 @@ import { StyleSheet } from "react-native";
 import type { IconName } from "@/constants/Icons";
 import { useWindowShape } from "@/hooks/UseWindowShape";
 import type { Colours } from "@/theme/Colours";
-import { SPACE } from "@/theme/Tokens";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import { Touchable, type TouchableProps } from "./Touchable";
@@ -32,7 +31,7 @@ export function BarButton({ icon, colour = "muted", iconOnly, ...rest }: Props):
 }
 
 const styles = StyleSheet.create({
-	button: { flexGrow: 1, flexShrink: 1, alignItems: "center", justifyContent: "center", gap: 1, paddingVertical: SPACE.tight },
+	button: { flexGrow: 1, flexShrink: 1, alignItems: "center", justifyContent: "center", gap: 1, paddingVertical: 2 },
 	wide: { flexDirection: "row", gap: 6 },
 	small: { fontSize: 11 }
 });

@@ -7,7 +7,7 @@ import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
 
-/** Four labels share the width of a small phone. */
+/** Five labels share the width of a small phone. */
 const MAX_LABEL_SCALE = 1.2;
 
 interface Props<Name> {
@@ -39,6 +39,6 @@ export function TopTabs<Name extends string>({ tabs, shown, onChange }: Props<Na
 const useStyles = themedStyles(colours => ({
 	bar: { borderBottomWidth: 1, borderBottomColor: colours.line },
 	tabs: { ...COLUMN, flexDirection: "row" },
-	tab: { flexGrow: 1, flexDirection: "row", alignItems: "center", justifyContent: "center", gap: 6, borderBottomWidth: 2, borderBottomColor: "transparent" },
+	tab: { flexGrow: 1, flexShrink: 1, flexDirection: "row", alignItems: "center", justifyContent: "center", gap: 6, borderBottomWidth: 2, borderBottomColor: "transparent" },
 	shown: { borderBottomColor: colours.accent }
 }));

@@ -1,20 +1,26 @@
 import type { ReactNode } from "react";
 import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
+import { useTapGuard } from "@/hooks/UseTapGuard";
 import { TOUCH_TARGET } from "@/theme/Tokens";
 
 export interface TouchableProps extends Omit<PressableProps, "style"> {
 	/** The whole accessible name. */
 	label: string;
 	style?: StyleProp<ViewStyle>;
+
+	/** Acts even on the second half of a double tap that brought it up. */
+	takesEveryTap?: boolean;
 }
 
 /** The base of everything that is tapped: named, large enough for a thumb, and dimmed while pressed. */
-export function Touchable({ label, style, ...rest }: TouchableProps): ReactNode {
+export function Touchable({ label, style, takesEveryTap, onPress, ...rest }: TouchableProps): ReactNode {
+	const isMeant = useTapGuard();
 	return (
 		<Pressable
 			role="button"
 			aria-label={label}
 			{...rest}
+			onPress={onPress && (event => (isMeant(event) || takesEveryTap) && onPress(event))}
 			style={({ pressed }) => [styles.target, style, pressed && styles.pressed, rest.disabled && styles.disabled]}
 		/>
 	);

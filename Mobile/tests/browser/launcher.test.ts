@@ -86,7 +86,7 @@ describe("the page and its launcher", () => {
 		await app.page.evaluate("window.locks = 0; navigator.wakeLock.request = async () => (locks++, { release: () => locks-- }); null");
 		await app.play(game);
 		await expect.poll(() => app.page.evaluate("locks")).toBe(1);
-		await app.button("Disconnect").click();
+		await app.disconnect();
 		await expect.poll(() => app.page.evaluate("locks")).toBe(0);
 	});
 

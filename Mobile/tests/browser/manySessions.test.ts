@@ -115,7 +115,7 @@ describe("many sessions", () => {
 		await app.button("Close session").click();
 		await app.button("Close").click();
 		await expect.poll(() => game.connected()).toEqual([first]);
-		await app.button("Disconnect").click();
+		await app.disconnect();
 		await app.button("Close session").click();
 		await app.button("Add").waitFor();
 	});

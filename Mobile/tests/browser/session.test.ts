@@ -47,7 +47,7 @@ describe("connecting", () => {
 
 	test("a tap on the server reuses a tab that was disconnected", async () => {
 		const { app, game } = await playing();
-		await app.button("Disconnect").click();
+		await app.disconnect();
 		await app.status("Test game", "disconnected").waitFor();
 		await app.button("Back").click();
 		await app.connect("Test game");

@@ -107,6 +107,7 @@ describe("without a network", () => {
 	test("Session says so, and Reconnect waits for its return", async () => {
 		await play();
 		await press("Disconnect");
+		await act(async () => fireEvent.press(screen.getAllByRole("button", { name: "Disconnect" }).at(-1)!));
 		await setOnline(false);
 		await screen.findByText("No network");
 		await screen.findByRole("button", { name: "Reconnect", disabled: true });

@@ -1,10 +1,10 @@
+import { wordAt } from "@mud-client/engine/layout/Words";
 import { t } from "@mud-client/locales";
 import { setStringAsync } from "expo-clipboard";
 import { type ReactNode, useRef } from "react";
 import { type GestureResponderEvent, Text, type TextLayoutLine } from "react-native";
 import { showFailure, showToast } from "@/stores/Toasts";
 import type { RowTextProps } from "./RowTextProps";
-import { wordAt } from "./Words";
 
 function wordUnder(laidOut: readonly TextLayoutLine[], { nativeEvent: { locationX, locationY } }: GestureResponderEvent): string | null {
 	const line = laidOut.find(({ y, height }) => locationY < y + height);

@@ -1,6 +1,6 @@
+import { wordAt } from "@mud-client/engine/layout/Words";
 import { type Ref, useEffect, useState } from "react";
 import type { TextActions } from "./TextActions";
-import { wordAt } from "./Words";
 
 const ROW = "div[dir=auto]";
 

@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
-import { Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { useIsCramped } from "@/hooks/UseIsCramped";
 import { themedStyles } from "@/theme/Theme";
 import { RADIUS, SHADOW, SPACE } from "@/theme/Tokens";
 import { AppText } from "../AppText";
+import { Scrim } from "./Scrim";
 
 export interface DialogBoxProps {
 	title: string;
@@ -26,7 +27,7 @@ export function DialogBox({ title, actions, scroll = true, onScrimPress, childre
 	const allScrolls = useIsCramped() && scroll;
 	return (
 		<View style={styles.scrim}>
-			{onScrimPress && <Pressable aria-hidden tabIndex={-1} onPress={onScrimPress} style={StyleSheet.absoluteFill} />}
+			{onScrimPress && <Scrim onPress={onScrimPress} />}
 			<View style={[styles.box, allScrolls && styles.tightBox]}>
 				{!allScrolls && heading}
 				{scroll

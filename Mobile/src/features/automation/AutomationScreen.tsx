@@ -17,7 +17,7 @@ import { VariablesTab } from "./VariablesTab";
 type TabName = RuleKindName | "variable";
 
 const Tab = createMaterialTopTabNavigator<Record<TabName, undefined>>();
-const RULE_TABS = ["trigger", "alias", "timer"] as const;
+const RULE_TABS = ["trigger", "alias", "timer", "button"] as const;
 const TABS = ([...RULE_TABS, "variable"] as const).map(name => ({ name, label: t(`automation:${name}.tab`) }));
 
 /** Outlives the screen, so that a trip to the game and back returns to the same tab. */

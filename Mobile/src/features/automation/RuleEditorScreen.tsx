@@ -16,10 +16,15 @@ import { RuleFormFields } from "./RuleFormFields";
 import { RULE_KINDS, type RuleByKind, type RuleFields, type RuleForm, type RuleKindName } from "./RuleKinds";
 
 /** A trigger's pattern may be meant for a game's own curly quotes, so it is straightened only where the keyboard curls them. */
-function asTyped(kind: RuleKindName, { pattern, body = "", ...rest }: RuleForm): RuleForm {
+function asTyped(kind: RuleKindName, { pattern, body = "", holdBody, ...rest }: RuleForm): RuleForm {
 	const straightenPattern = kind === "alias" || Platform.OS === "ios";
 	const typedBody = rest.action === "script" ? straightenLua(body) : rest.action === "replace" ? body : straighten(body);
-	return { ...rest, body: typedBody, ...pattern !== undefined && { pattern: straightenPattern ? straighten(pattern) : pattern } };
+	return {
+		...rest,
+		body: typedBody,
+		...pattern !== undefined && { pattern: straightenPattern ? straighten(pattern) : pattern },
+		...holdBody !== undefined && { holdBody: straighten(holdBody) }
+	};
 }
 
 function confirmSwitchOn(): Promise<boolean> {
@@ -42,7 +47,7 @@ function RuleEditor<Kind extends RuleKindName>({ kind, id }: { kind: Kind; id?: 
 			return blank;
 		}
 		const { id: _id, priority: _priority, lastError: _lastError, ...fields } = rule;
-		return { action: "send", ...toForm(fields), group: rule.group ?? "" };
+		return { ...toForm(fields), group: rule.group ?? "" };
 	}
 
 	const form = useForm<RuleForm, unknown, RuleFields<RuleByKind[Kind]>>({

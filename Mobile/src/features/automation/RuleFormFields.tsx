@@ -11,14 +11,16 @@ import { useLive } from "@/hooks/UseLive";
 import type { RuleForm, RuleKindName } from "./RuleKinds";
 import { useServerOptions } from "./UseServerOptions";
 
-interface Props<Output> {
-	kind: RuleKindName;
+interface Props<Output, Kind = RuleKindName> {
+	kind: Kind;
 	control: Control<RuleForm, unknown, Output>;
 }
 
+type ActingKind = Exclude<RuleKindName, "button">;
+
 const SCRIPT_HINTS = { trigger: "script", alias: "aliasScript", timer: "timerScript" } as const;
 
-function EffectField<Output>({ kind, control }: Props<Output>): ReactNode {
+function EffectField<Output>({ kind, control }: Props<Output, ActingKind>): ReactNode {
 	const action = useWatch({ control, name: "action" }) ?? "send";
 	const separator = useLive(useClient().library.settings).commandSeparator;
 	if (action === "gag") {
@@ -33,8 +35,21 @@ function EffectField<Output>({ kind, control }: Props<Output>): ReactNode {
 	return <TextField control={control} name="body" label={t("automation:fields.body")} hint={hint} code multiline={action === "send" || action === "script"} />;
 }
 
-export function RuleFormFields<Output>({ kind, control }: Props<Output>): ReactNode {
-	const servers = [{ value: null, label: t("automation:everyServer") }, ...useServerOptions()];
+function ButtonFields<Output>({ control }: Pick<Props<Output>, "control">): ReactNode {
+	const separator = useLive(useClient().library.settings).commandSeparator;
+	const optional = t("automation:fields.optional");
+	return (
+		<>
+			<TextField control={control} name="label" label={t("automation:button.label")} autoCapitalize="sentences" />
+			<TextField control={control} name="body" label={t("automation:button.commands")} hint={t("automation:bodyHints.commands", { separator })} code multiline />
+			<TextField control={control} name="holdBody" label={t("automation:button.hold")} placeholder={optional} code multiline />
+			<TextField control={control} name="key" label={t("automation:button.key")} hint={t("automation:button.keyHint")} placeholder={optional} />
+		</>
+	);
+}
+
+/** When a trigger, an alias or a timer acts, and what it does. */
+function ActingFields<Output>({ kind, control }: Props<Output, ActingKind>): ReactNode {
 	const actions = (kind === "trigger" ? TRIGGER_ACTIONS : BODY_ACTIONS).map(value => ({ value, label: t(`automation:actions.${value}`) }));
 	const isRegex = useWatch({ control, name: "isRegex" });
 	return (
@@ -61,6 +76,15 @@ export function RuleFormFields<Output>({ kind, control }: Props<Output>): ReactN
 					)}
 			<ChoiceField control={control} name="action" label={t("automation:fields.action")} options={actions} />
 			<EffectField kind={kind} control={control} />
+		</>
+	);
+}
+
+export function RuleFormFields<Output>({ kind, control }: Props<Output>): ReactNode {
+	const servers = [{ value: null, label: t("automation:everyServer") }, ...useServerOptions()];
+	return (
+		<>
+			{kind === "button" ? <ButtonFields control={control} /> : <ActingFields kind={kind} control={control} />}
 			<TextField control={control} name="group" label={t("automation:fields.group")} hint={t("automation:fields.groupHint")} placeholder={t("automation:fields.optional")} />
 			<ChoiceField control={control} name="profileId" label={t("automation:fields.appliesTo")} options={servers} />
 			<SwitchField control={control} name="enabled" label={t("automation:fields.enabled")} />

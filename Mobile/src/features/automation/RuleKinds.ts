@@ -1,8 +1,8 @@
 import type { Collection } from "@mud-client/engine/storage/Collection";
 import { DEFAULT_HIGHLIGHT } from "@mud-client/engine/storage/Defaults";
 import type { Library } from "@mud-client/engine/storage/Library";
-import type { Alias, Timer, Trigger } from "@mud-client/engine/types/Records";
-import { aliasSchema, timerSchema, triggerSchema } from "@mud-client/engine/validation/RuleSchemas";
+import type { Alias, CommandButton, Timer, Trigger } from "@mud-client/engine/types/Records";
+import { aliasSchema, buttonSchema, timerSchema, triggerSchema } from "@mud-client/engine/validation/RuleSchemas";
 import { t } from "@mud-client/locales";
 import type { z } from "zod";
 
@@ -10,12 +10,13 @@ export interface RuleByKind {
 	trigger: Trigger;
 	alias: Alias;
 	timer: Timer;
+	button: CommandButton;
 }
 
 export type RuleKindName = keyof RuleByKind;
 
 /** The values of the one form that edits every kind of rule. */
-export type RuleForm = Partial<z.input<typeof triggerSchema> & Omit<z.input<typeof timerSchema>, "action">>;
+export type RuleForm = Partial<z.input<typeof triggerSchema> & Omit<z.input<typeof timerSchema>, "action"> & z.input<typeof buttonSchema>>;
 
 export type RuleFields<Item> = Omit<Item, "id" | "priority" | "lastError">;
 
@@ -28,7 +29,8 @@ interface RuleKind<Item extends RuleByKind[RuleKindName]> {
 	summarise(rule: Item): string[];
 }
 
-const BLANK = { action: "send", body: "", group: "", profileId: null, enabled: true } as const;
+const BLANK_RULE = { body: "", group: "", profileId: null, enabled: true } as const;
+const BLANK = { ...BLANK_RULE, action: "send" } as const;
 
 /** Keeps a caption short whatever the size of the body. */
 const preview = (body: string): string => body.slice(0, 200).replace(/\s+/g, " ").trim();
@@ -54,7 +56,7 @@ export const RULE_KINDS: { readonly [Kind in RuleKindName]: RuleKind<RuleByKind[
 		schema: aliasSchema,
 		blank: { ...BLANK, pattern: "", isRegex: false },
 		collection: library => library.aliases,
-		toForm: alias => alias,
+		toForm: alias => ({ action: "send", ...alias }),
 		nameOf: alias => alias.pattern,
 		summarise: alias => [describeBody(alias)]
 	},
@@ -62,11 +64,23 @@ export const RULE_KINDS: { readonly [Kind in RuleKindName]: RuleKind<RuleByKind[
 		schema: timerSchema,
 		blank: { ...BLANK, name: "", intervalSec: "60", repeat: true },
 		collection: library => library.timers,
-		toForm: timer => ({ ...timer, name: timer.name === timer.body ? "" : timer.name, intervalSec: String(timer.intervalSec) }),
+		toForm: timer => ({ action: "send", ...timer, name: timer.name === timer.body ? "" : timer.name, intervalSec: String(timer.intervalSec) }),
 		nameOf: timer => preview(timer.name),
 		summarise: timer => [
 			timer.name === timer.body ? "" : describeBody(timer),
 			t(timer.repeat ? "automation:timer.every" : "automation:timer.once", { seconds: timer.intervalSec })
+		]
+	},
+	button: {
+		schema: buttonSchema,
+		blank: { ...BLANK_RULE, label: "", holdBody: "", key: "" },
+		collection: library => library.buttons,
+		toForm: button => ({ ...button, holdBody: button.holdBody ?? "", key: button.key ?? "" }),
+		nameOf: button => button.label,
+		summarise: ({ body, holdBody, key }) => [
+			preview(body),
+			holdBody === undefined ? "" : t("automation:button.holdSummary", { body: preview(holdBody) }),
+			key === undefined ? "" : t("automation:button.keySummary", { key })
 		]
 	}
 };

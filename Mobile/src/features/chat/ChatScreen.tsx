@@ -1,57 +1,54 @@
-import type { ChatMessage } from "@mud-client/engine/types/Session";
 import type { Session } from "@mud-client/engine/session/Session";
 import { t } from "@mud-client/locales";
 import type { RouteProp } from "@react-navigation/native";
-import { type ReactNode, useMemo, useState } from "react";
+import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { Choice } from "@/components/Choice";
-import { EmptyState } from "@/components/EmptyState";
+import { AppText } from "@/components/AppText";
 import { SessionPanel } from "@/components/SessionPanel";
-import { ExampleOffer } from "@/features/plugins/parts/ExampleOffer";
-import { useLive } from "@/hooks/UseLive";
-import { GAME_COLOURS } from "@/theme/Colours";
+import { useLive, usePacedLive } from "@/hooks/UseLive";
 import { COLUMN, SPACE } from "@/theme/Tokens";
-import { ChatList } from "./ChatList";
+import { PasswordPrompt } from "../session/PasswordPrompt";
+import { StatusBanner } from "../session/StatusBanner";
+import { CommandField } from "../session/typing/CommandField";
+import { CompletionRow } from "../session/typing/CompletionRow";
+import { useFieldFocus } from "../session/typing/UseFieldFocus";
+import { ChatMessages } from "./ChatMessages";
 import type { ChatRoutes } from "./Routes";
 
-/** A server could name a new channel in every message, and the filter is not virtualised. */
-const MAX_CHANNELS = 40;
-
-/** The channels last heard from, by name. The chosen one stays after its messages have been trimmed. */
-function channelsOf(messages: readonly ChatMessage[], chosen: string | null): string[] {
-	const channels = new Set(chosen === null ? [] : [chosen]);
-	for (let index = messages.length - 1; index >= 0 && channels.size < MAX_CHANNELS; index--) {
-		channels.add(messages[index]!.channel);
-	}
-	return [...channels].sort((a, b) => a.toLowerCase() < b.toLowerCase() ? -1 : 1);
+/** The first thing said after a command, such as "No one by that name here", which Chat would otherwise hide. */
+function Answer({ session, fromId }: { session: Session; fromId: number }): ReactNode {
+	const lines = usePacedLive(session.output);
+	const start = fromId - (lines[0]?.id ?? 0);
+	const answer = start < 0 ? undefined : lines.slice(start).find(line => line.origin !== "input" && !line.prompt && line.content.text().trim() !== "");
+	return <AppText variant="caption" numberOfLines={2} aria-live="polite" style={styles.answer}>{answer?.content.text().trim() ?? " "}</AppText>;
 }
 
-function Messages({ session }: { session: Session }): ReactNode {
-	const messages = useLive(session.chat);
-	const [channel, setChannel] = useState<string | null>(null);
-	const shown = useMemo(() => channel === null ? messages : messages.filter(message => message.channel === channel), [channel, messages]);
-
-	if (messages.length === 0) {
-		return <EmptyState icon="chat" title={t("chat:empty")} message={t("chat:about")}><ExampleOffer example="chat" profileId={session.profileId} /></EmptyState>;
-	}
-	const options = [{ value: null, label: t("chat:all") }, ...channelsOf(messages, channel).map(name => ({ value: name, label: name }))];
+function Conversation({ session }: { session: Session }): ReactNode {
+	const prompt = useLive(session.passwordPrompt);
+	const field = useFieldFocus(prompt !== null);
+	const [sentAtId, setSentAtId] = useState<number | null>(null);
 	return (
 		<>
-			<View style={styles.filter}><Choice oneRow label={t("chat:filter")} options={options} value={channel} onChange={setChannel} /></View>
-			<View style={styles.messages}>
-				{shown.length === 0
-					? <EmptyState icon="chat" title={t("chat:emptyChannel")} />
-					: <ChatList key={JSON.stringify(channel)} messages={shown} />}
+			<View aria-hidden={prompt !== null} style={styles.fill}>
+				<StatusBanner session={session} />
+				<View style={styles.fill}><ChatMessages session={session} /></View>
+				<View style={styles.reply}>
+					{sentAtId !== null && <Answer session={session} fromId={sentAtId} />}
+					<CompletionRow session={session} field={field} />
+					<CommandField session={session} field={field} onSent={() => setSentAtId((session.output.get().at(-1)?.id ?? -1) + 1)} />
+				</View>
 			</View>
+			{prompt && <PasswordPrompt session={session} text={prompt.text} />}
 		</>
 	);
 }
 
 export function ChatScreen({ route }: { route: RouteProp<ChatRoutes, "Chat"> }): ReactNode {
-	return <SessionPanel sessionId={route.params.sessionId} title={t("chat:title")}>{session => <Messages session={session} />}</SessionPanel>;
+	return <SessionPanel sessionId={route.params.sessionId} title={t("chat:title")}>{session => <Conversation session={session} />}</SessionPanel>;
 }
 
 const styles = StyleSheet.create({
-	filter: { ...COLUMN, paddingHorizontal: SPACE.page, paddingVertical: SPACE.small },
-	messages: { flex: 1, backgroundColor: GAME_COLOURS.background }
+	fill: { flex: 1 },
+	reply: { ...COLUMN, paddingVertical: SPACE.tight },
+	answer: { paddingHorizontal: SPACE.card }
 });

@@ -5,6 +5,7 @@ import { type ReactNode, useState } from "react";
 import { Banner } from "@/components/Banner";
 import { EmptyState } from "@/components/EmptyState";
 import { IconButton } from "@/components/IconButton";
+import { Panel } from "@/components/Panel";
 import { Screen } from "@/components/Screen";
 import { useLive } from "@/hooks/UseLive";
 import { useSession } from "@/hooks/UseSession";
@@ -29,7 +30,8 @@ export function MapScreen({ route }: { route: RouteProp<MapRoutes, "Map"> }): Re
 		: <Screen title={t("map:title")} onBack={goBack}><EmptyState icon="map" title={t("map:empty.title")} /></Screen>;
 }
 
-function SessionMap({ session, onBack }: { session: Session; onBack: () => void }): ReactNode {
+export function SessionMap({ session, besideGame = false, onBack }: { session: Session; besideGame?: boolean; onBack: () => void }): ReactNode {
+	const Frame = besideGame ? Panel : Screen;
 	const { mapper } = session;
 	const { map } = mapper;
 	const { isFull } = useLive(map.overview);
@@ -57,7 +59,7 @@ function SessionMap({ session, onBack }: { session: Session; onBack: () => void 
 	}
 
 	return (
-		<Screen
+		<Frame
 			fullWidth
 			title={t("map:title")}
 			subtitle={floor ? placeName(floor.area, floor.level) : undefined}
@@ -75,12 +77,12 @@ function SessionMap({ session, onBack }: { session: Session; onBack: () => void 
 			{floor && (view === "search"
 				? <RoomSearch map={map} onOpenRoom={openRoom} />
 				: <FloorView map={map} floor={floor} hereId={hereId} asList={view === "list"} onChoose={chooseFloor} onOpenRoom={openRoom} />)}
-			<WalkBanner session={session} showsLastLine />
+			{!besideGame && <WalkBanner session={session} showsLastLine />}
 			{movingRoom && <MoveBar map={map} room={movingRoom} onDone={closeRoom} />}
 			{settingsOpen && <MapSettings map={map} area={floor?.area} onChoose={chooseFloor} onClose={() => setSettingsOpen(false)} />}
 			{room && !movingRoom && (
 				<RoomDialog mapper={mapper} room={room} isHere={room.id === hereId} onMove={() => startMoving(room.id)} onGo={followWalk} onClose={closeRoom} />
 			)}
-		</Screen>
+		</Frame>
 	);
 }

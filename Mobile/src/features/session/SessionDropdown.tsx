@@ -1,6 +1,7 @@
 import type { Session } from "@mud-client/engine/session/Session";
 import type { ReactNode } from "react";
-import { Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, View } from "react-native";
+import { Scrim } from "@/components/overlay/Scrim";
 import { useBackButton } from "@/hooks/UseBackButton";
 import { useEscapeKey } from "@/hooks/UsePageKeys";
 import { themedStyles } from "@/theme/Theme";
@@ -20,7 +21,7 @@ export function SessionDropdown({ sessions, onSelect, onClose }: Props): ReactNo
 	useEscapeKey(onClose);
 	return (
 		<View style={styles.cover}>
-			<Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+			<Scrim onPress={onClose} />
 			<ScrollView role="tablist" keyboardShouldPersistTaps="handled" style={styles.menu} contentContainerStyle={styles.tabs}>
 				{sessions.map(session => <SessionTab key={session.id} session={session} onPress={() => onSelect(session)} />)}
 			</ScrollView>

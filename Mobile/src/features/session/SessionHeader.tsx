@@ -2,21 +2,18 @@ import type { Session } from "@mud-client/engine/session/Session";
 import { t } from "@mud-client/locales";
 import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { AppText } from "@/components/AppText";
-import { Icon } from "@/components/Icon";
 import { IconButton } from "@/components/IconButton";
-import { Touchable } from "@/components/Touchable";
 import { useClient } from "@/hooks/UseClient";
 import { useIsCramped } from "@/hooks/UseIsCramped";
 import { confirm } from "@/stores/Prompts";
 import { selectSession, viewOf } from "@/stores/SessionViews";
-import { themedStyles } from "@/theme/Theme";
-import { SPACE, TOUCH_TARGET } from "@/theme/Tokens";
+import { TOUCH_TARGET } from "@/theme/Tokens";
+import { MoreSessions } from "./MoreSessions";
 import { SessionDropdown } from "./SessionDropdown";
 import { SessionTab } from "./SessionTab";
-import { OVERFLOW_WIDTH, splitTabs, TAB_WIDTH } from "./TabLayout";
+import { splitTabs, TAB_WIDTH } from "./TabLayout";
 
 interface Props {
 	sessions: readonly Session[];
@@ -27,7 +24,6 @@ interface Props {
 }
 
 export function SessionHeader({ sessions, selected, children }: Props): ReactNode {
-	const styles = useStyles();
 	const client = useClient();
 	const navigation = useNavigation();
 	const [dropdownOpen, setDropdownOpen] = useState(false);
@@ -66,14 +62,10 @@ export function SessionHeader({ sessions, selected, children }: Props): ReactNod
 						<SessionTab key={session.id} session={session} selected={session === selected} onPress={() => select(session)} style={styles.tab} />
 					))}
 				</View>
-				{hidden.length > 0 && (
-					<Touchable label={t("session:more", { count: hidden.length })} aria-expanded={dropdownOpen} onPress={() => setDropdownOpen(!dropdownOpen)} style={styles.more}>
-						<AppText variant="label" colour="accent" maxFontSizeMultiplier={1.3}>+{hidden.length}</AppText>
-						<Icon name={dropdownOpen ? "collapse" : "expand"} size={20} colour="accent" />
-					</Touchable>
-				)}
+				{hidden.length > 0 && <MoreSessions hidden={hidden} isOpen={dropdownOpen} onPress={() => setDropdownOpen(!dropdownOpen)} />}
 				<IconButton icon="search" colour="muted" label={t("reading:search.open")} onPress={() => viewOf(selected).search.setState(query => query === null ? "" : null)} />
-				<IconButton icon="close" colour="muted" label={t("session:close.label")} onPress={() => void close()} />
+				{/* Each session has a button of its own, so that a double tap closes one. */}
+				<IconButton key={selected.id} icon="close" colour="muted" label={t("session:close.label")} onPress={() => void close()} />
 			</View>
 			<View style={styles.body}>
 				{dropdownOpen && hidden.length > 0 && <SessionDropdown sessions={hidden} onSelect={select} onClose={() => setDropdownOpen(false)} />}
@@ -83,11 +75,10 @@ export function SessionHeader({ sessions, selected, children }: Props): ReactNod
 	);
 }
 
-const useStyles = themedStyles(colours => ({
-	header: { flexDirection: "row", alignItems: "center", paddingVertical: SPACE.tight, borderBottomWidth: 1, borderBottomColor: colours.line },
+const styles = StyleSheet.create({
+	header: { flexDirection: "row", alignItems: "center", paddingVertical: 2 },
 	away: { display: "none" },
 	tabs: { flex: 1, flexDirection: "row" },
 	tab: { flex: 1, maxWidth: TAB_WIDTH.max },
-	more: { width: OVERFLOW_WIDTH, flexDirection: "row", alignItems: "center", justifyContent: "flex-end" },
 	body: { flex: 1 }
-}));
+});

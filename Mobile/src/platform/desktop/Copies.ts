@@ -28,8 +28,8 @@ export async function listCopies(): Promise<SavedCopy[]> {
 }
 
 /** Whether the player has made nothing that a restore would replace. */
-export function isEmpty({ profiles, triggers, aliases, timers, plugins }: Library): boolean {
-	return [profiles, triggers, aliases, timers, plugins].every(collection => collection.items.get().length === 0);
+export function isEmpty({ profiles, triggers, aliases, timers, buttons, plugins }: Library): boolean {
+	return [profiles, triggers, aliases, timers, buttons, plugins].every(collection => collection.items.get().length === 0);
 }
 
 /** Renews this visit's copy, and resolves to its size. An empty app sends none, so it is never the one on offer. */

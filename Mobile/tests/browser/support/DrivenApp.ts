@@ -116,6 +116,11 @@ export class DrivenApp {
 		await this.field("Command").press("Enter");
 	}
 
+	async disconnect() {
+		await this.button("Disconnect").click();
+		await this.page.getByRole("dialog").getByRole("button", { name: "Disconnect" }).click();
+	}
+
 	/** Gives an empty app more data than could be typed, by restoring it as a copy. It needs a profile, a rule or a plugin to stay. */
 	async seed(fill: (library: Library) => void | Promise<void>) {
 		const folder = join(this.launcher.dataFolder, "copies");

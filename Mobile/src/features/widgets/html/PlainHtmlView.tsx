@@ -42,7 +42,7 @@ export function PlainHtmlView({ html, onTap }: { html: string; onTap: (tap: Tap)
 				<View key={rowIndex} style={styles.row}>
 					{(typeof row === "string" ? [row] : row).map((part, index) => typeof part === "string"
 						? <PlainText key={index} text={part} />
-						: <Button key={index} kind="secondary" label={part.label} onPress={() => onTap({ id: part.id, x: 0, y: 0 })} style={styles.action} />)}
+						: <Button key={index} takesEveryTap kind="secondary" label={part.label} onPress={() => onTap({ id: part.id, x: 0, y: 0 })} style={styles.action} />)}
 				</View>
 			))}
 		</ScrollView>

@@ -1,27 +1,40 @@
 import type { Session } from "@mud-client/engine/session/Session";
 import { t } from "@mud-client/locales";
-import { type ReactNode, type RefObject, useRef, useState } from "react";
-import { Platform, StyleSheet, type TextInput, type TextInputKeyPressEvent, View } from "react-native";
+import { type ReactNode, type RefObject, useState } from "react";
+import { Platform, StyleSheet, type TextInput, View } from "react-native";
 import { useStore } from "zustand";
 import { IconButton } from "@/components/IconButton";
 import { Input } from "@/components/Input";
 import { useLive, usePacedLive } from "@/hooks/UseLive";
 import { viewOf } from "@/stores/SessionViews";
 import { SPACE, TOUCH_TARGET } from "@/theme/Tokens";
+import { useFieldKeys } from "./UseFieldKeys";
 import { usePastedLines } from "./UsePastedLines";
 
 interface Props {
 	session: Session;
 	field: RefObject<TextInput | null>;
 	onSent: () => void;
-}
 
-const HISTORY_STEPS: Record<string, number> = { ArrowUp: 1, ArrowDown: -1 };
+	/** A button before the field. */
+	leading?: ReactNode;
+}
 
 /** A phone's one-line field drops the line breaks of pasted text. */
 const KEEPS_LINE_BREAKS = Platform.OS !== "web";
 
-export function CommandField({ session, field, onSent }: Props): ReactNode {
+function RepeatButton({ session, onSent }: Pick<Props, "session" | "onSent">): ReactNode {
+	const last = useLive(session.history).at(-1);
+
+	function repeat(): void {
+		session.press(session.history.get().at(-1)!);
+		onSent();
+	}
+
+	return <IconButton icon="repeat" colour="muted" label={t("controls:repeat")} accessibilityHint={last} disabled={last === undefined} onPress={repeat} />;
+}
+
+export function CommandField({ session, field, onSent, leading }: Props): ReactNode {
 	const { draft } = viewOf(session);
 	const text = useStore(draft);
 	const prompted = useLive(session.passwordPrompt) !== null;
@@ -33,15 +46,8 @@ export function CommandField({ session, field, onSent }: Props): ReactNode {
 		setPassword("");
 	}
 
-	// How many commands back the arrow keys have gone, and what was being typed before they did.
-	const walk = useRef({ back: 0, typed: "" });
-
-	function type(typed: string): void {
-		walk.current.back = 0;
-		draft.setState(typed);
-	}
-
-	const change = usePastedLines({ session, field, setText: masked ? setPassword : type, onSent });
+	const change = usePastedLines({ session, field, setText: masked ? setPassword : draft.setState, onSent });
+	const pressKey = useFieldKeys(session);
 
 	function send(): void {
 		if (masked) {
@@ -50,28 +56,20 @@ export function CommandField({ session, field, onSent }: Props): ReactNode {
 		}
 		else {
 			const typed = draft.getState();
-			type("");
+			draft.setState("");
 			session.submit(typed);
 		}
-		field.current?.focus();
+
+		// A browser moves the focus to the button. A phone leaves its keyboard as it was, open or closed.
+		if (Platform.OS === "web") {
+			field.current?.focus();
+		}
 		onSent();
 	}
 
-	function walkHistory(event: TextInputKeyPressEvent): void {
-		const step = HISTORY_STEPS[event.nativeEvent.key];
-		if (step === undefined || masked) {
-			return;
-		}
-		event.preventDefault();
-		const history = session.history.get();
-		const typed = walk.current.back === 0 ? draft.getState() : walk.current.typed;
-		const back = Math.min(history.length, Math.max(0, walk.current.back + step));
-		walk.current = { back, typed };
-		draft.setState(history[history.length - back] ?? typed);
-	}
-
 	return (
-		<View style={styles.row}>
+		<View style={[styles.row, !leading && styles.fromEdge]}>
+			{leading}
 			<Input
 				ref={field}
 				code
@@ -81,18 +79,20 @@ export function CommandField({ session, field, onSent }: Props): ReactNode {
 				secureTextEntry={masked}
 				multiline={KEEPS_LINE_BREAKS && !masked}
 				onChangeText={change}
-				onKeyPress={walkHistory}
+				onKeyPress={masked ? undefined : pressKey}
 				onSubmitEditing={send}
 				returnKeyType="send"
 				staysFocused
 				style={styles.input}
 			/>
+			<RepeatButton session={session} onSent={onSent} />
 			<IconButton icon="send" label={t("session:send")} onPress={send} />
 		</View>
 	);
 }
 
 const styles = StyleSheet.create({
-	row: { flexDirection: "row", alignItems: "center", gap: SPACE.tight, padding: SPACE.tight, paddingLeft: SPACE.small },
-	input: { flex: 1, minHeight: TOUCH_TARGET, maxHeight: 2 * TOUCH_TARGET, textAlignVertical: "center" }
+	row: { flexDirection: "row", alignItems: "center", paddingTop: 2, paddingHorizontal: SPACE.tight },
+	fromEdge: { paddingLeft: SPACE.small },
+	input: { flex: 1, minHeight: TOUCH_TARGET, maxHeight: 2 * TOUCH_TARGET, marginHorizontal: 2, textAlignVertical: "center" }
 });

@@ -1,0 +1,56 @@
+import { DIRECTION_STEPS, longDirection } from "@mud-client/protocol/dialect/Directions";
+import type { RoomReport } from "@mud-client/protocol/types/GameData";
+import { wordsIn } from "../layout/Words";
+import type { Line } from "../types/Session";
+import { Live } from "../utils/Live";
+
+/** `[ Exits: n e ]`, `Obvious exits: north and east.` or `There are two obvious exits: up, down`. */
+const EXITS_LINE = /^\W*(?:there (?:are|is) \w+ )?(?:obvious |visible )?exits?\s*:(.*)/i;
+const MENTIONS_EXITS = /exit/i;
+const MAX_LINES_SEARCHED = 200;
+
+/** Null for any other line, and for the heading of a list that follows. */
+function exitsIn({ content, origin }: Line): string[] | null {
+	const listed = origin === "server" && MENTIONS_EXITS.test(content.clean) ? EXITS_LINE.exec(content.text())?.[1] : undefined;
+	const words = wordsIn(listed ?? "");
+	return words.length === 0 ? null : words.map(longDirection).filter(word => DIRECTION_STEPS.has(word));
+}
+
+/** The ways out of the player's room: those that the game reported, or else those in its newest line of exits. */
+export class KnownExits {
+	/** Long names. It stays the same array until the exits change. */
+	readonly directions = new Live<readonly string[]>(() => this.read());
+
+	private known: readonly string[] = [];
+
+	private written: readonly string[] = [];
+
+	/** The last line is searched again, since it may have been unfinished. */
+	private searchFrom = 0;
+
+	constructor(private readonly output: Live<readonly Line[]>, private readonly report: Live<RoomReport | null>) {
+		[output, report].forEach(source => source.watch(() => this.directions.invalidate()));
+	}
+
+	private read(): readonly string[] {
+		const report = this.report.get();
+		const exits = report && !report.omitsExits ? report.exits.map(({ direction }) => direction) : this.readText();
+		if (exits.join() !== this.known.join()) {
+			this.known = exits;
+		}
+		return this.known;
+	}
+
+	private readText(): readonly string[] {
+		const lines = this.output.get();
+		for (let index = lines.length - 1; index >= Math.max(0, lines.length - MAX_LINES_SEARCHED) && lines[index]!.id >= this.searchFrom; index--) {
+			const exits = exitsIn(lines[index]!);
+			if (exits) {
+				this.written = exits;
+				break;
+			}
+		}
+		this.searchFrom = lines.at(-1)?.id ?? 0;
+		return this.written;
+	}
+}

@@ -1,0 +1,69 @@
+import type { ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { AppText } from "@/components/AppText";
+import { Icon } from "@/components/Icon";
+import { Touchable, type TouchableProps } from "@/components/Touchable";
+import type { IconName } from "@/constants/Icons";
+import { themedStyles } from "@/theme/Theme";
+import { RADIUS, SPACE, TOUCH_TARGET } from "@/theme/Tokens";
+
+/** Half of the gap between keys. It lies inside each target, so that a thumb never falls between two. */
+const INSET = 2;
+const MAX_FONT_SCALE = 1.2;
+
+const LOOKS = {
+	plain: { ink: "text", type: "label" },
+	quiet: { ink: "muted", type: "secondary" },
+	lit: { ink: "accent", type: "label" },
+	code: { ink: "text", type: "code" }
+} as const;
+
+interface Props extends Omit<TouchableProps, "children"> {
+	/** What is written on the key, where that is shorter than its name. */
+	face?: string;
+	icon?: IconName;
+	look?: keyof typeof LOOKS;
+
+	/** Leaves no room beside the face, for a key whose width is set. */
+	tight?: boolean;
+}
+
+/** A key of the pad, a button, a completion or a thing to do with a word. */
+export function Key({ face, icon, look = "plain", tight, style, ...rest }: Props): ReactNode {
+	const styles = useStyles();
+	const { ink, type } = LOOKS[look];
+	return (
+		<Touchable {...rest} style={[styles.target, style]}>
+			<View style={[styles.cap, !tight && styles.roomy, look === "quiet" && styles.quiet, look === "lit" && styles.lit]}>
+				{icon && <Icon name={icon} size={16} colour={ink} />}
+				<AppText variant={type} colour={ink} numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.face}>{face ?? rest.label}</AppText>
+			</View>
+		</Touchable>
+	);
+}
+
+/** One row of keys, which scrolls sideways and leaves the keyboard open. */
+export function KeyRow({ label, children }: { label: string; children: ReactNode }): ReactNode {
+	return (
+		<ScrollView role="group" aria-label={label} horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="always" style={row.strip} contentContainerStyle={row.keys}>
+			{children}
+		</ScrollView>
+	);
+}
+
+/** Lines a group of keys up with the gauges and the game's text. */
+export const KEYS_MARGIN = SPACE.small - INSET;
+
+const row = StyleSheet.create({
+	strip: { flexGrow: 0, flexShrink: 0, height: TOUCH_TARGET },
+	keys: { flexGrow: 1, paddingHorizontal: KEYS_MARGIN }
+});
+
+const useStyles = themedStyles(colours => ({
+	target: { padding: INSET, maxWidth: 240, userSelect: "none" },
+	cap: { flex: 1, flexDirection: "row", alignItems: "center", justifyContent: "center", gap: SPACE.tight, borderRadius: RADIUS.row, backgroundColor: colours.dialog },
+	roomy: { paddingHorizontal: SPACE.card },
+	quiet: { backgroundColor: colours.card },
+	lit: { backgroundColor: colours.accentSoft, borderWidth: 1, borderColor: colours.accent },
+	face: { flexShrink: 1 }
+}));

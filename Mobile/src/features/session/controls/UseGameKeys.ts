@@ -1,0 +1,68 @@
+import type { Session } from "@mud-client/engine/session/Session";
+import type { CommandButton } from "@mud-client/engine/types/Records";
+import { keyName } from "@mud-client/engine/validation/KeyNames";
+import type { RefObject } from "react";
+import type { TextInput } from "react-native";
+import { usePageKeys } from "@/hooks/UsePageKeys";
+import { useOpenDialogs } from "@/stores/OpenDialogs";
+import { viewOf } from "@/stores/SessionViews";
+
+const NUMBER_PAD_SIGNS: Partial<Record<string, string>> = { NumpadAdd: "+", NumpadSubtract: "-", NumpadMultiply: "*", NumpadDivide: "/", NumpadDecimal: "." };
+
+const WALKS: Partial<Record<string, string>> = {
+	"Numpad8": "north",
+	"Numpad9": "northeast",
+	"Numpad6": "east",
+	"Numpad3": "southeast",
+	"Numpad2": "south",
+	"Numpad1": "southwest",
+	"Numpad4": "west",
+	"Numpad7": "northwest",
+	"Numpad5": "look",
+	"Numpad-": "up",
+	"Numpad+": "down"
+};
+
+/** A letter goes by what the layout calls it, and any other key by its place. */
+function nameOf({ key, code, ctrlKey, altKey, shiftKey }: KeyboardEvent): string | null {
+	const sign = NUMBER_PAD_SIGNS[code];
+	const bare = /^[a-z]$/i.test(key) ? key : sign ? `Numpad${sign}` : code.replace(/^(Key|Digit)/, "");
+	return keyName(`${ctrlKey ? "Ctrl+" : ""}${altKey ? "Alt+" : ""}${shiftKey ? "Shift+" : ""}${bare}`);
+}
+
+interface Options {
+	readonly session: Session;
+	readonly buttons: readonly CommandButton[];
+	readonly field: RefObject<TextInput | null>;
+	readonly onCommand: (commands: string) => void;
+}
+
+/** A browser's keyboard: the buttons' keys, the number pad, and typing, which goes to the field wherever the last click was. */
+export function useGameKeys({ session, buttons, field, onCommand }: Options): void {
+	function commandsFor(name: string): string | undefined {
+		const isTyping = name.startsWith("Numpad") && (viewOf(session).draft.getState() !== "" || session.isOutOfPlay());
+		return isTyping ? undefined : buttons.find(button => button.key === name)?.body ?? WALKS[name];
+	}
+
+	usePageKeys(event => {
+		const inOtherField = event.target instanceof HTMLInputElement && !Object.is(event.target, field.current);
+		if (inOtherField || event.metaKey || event.isComposing || session.passwordPrompt.get() || useOpenDialogs.getState() > 0) {
+			return;
+		}
+		const isAltGraph = event.getModifierState("AltGraph");
+		const name = isAltGraph ? null : nameOf(event);
+		const commands = name === null ? undefined : commandsFor(name);
+		if (commands !== undefined) {
+			event.preventDefault();
+			event.stopPropagation();
+
+			// A key that is held down would flood the game.
+			if (!event.repeat) {
+				onCommand(commands);
+			}
+		}
+		else if (/^\S$/.test(event.key) && (!event.ctrlKey || isAltGraph)) {
+			field.current?.focus();
+		}
+	});
+}

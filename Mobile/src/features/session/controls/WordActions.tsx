@@ -1,0 +1,32 @@
+import { t } from "@mud-client/locales";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { IconButton } from "@/components/IconButton";
+import { useEscapeKey } from "@/hooks/UsePageKeys";
+import { Key, KEYS_MARGIN } from "./Key";
+
+const VERBS = ["look", "get", "kill"] as const;
+
+interface Props {
+	word: string;
+	onInsert: () => void;
+	onCommand: (command: string) => void;
+	onClose: () => void;
+}
+
+/** What can be done with a tapped word. It is a row and no dialog, so that the game stays in view and in reach. */
+export function WordActions({ word, onInsert, onCommand, onClose }: Props): ReactNode {
+	useEscapeKey(onClose);
+	return (
+		<View role="group" aria-label={t("controls:word.label", { word })} style={styles.row}>
+			<Key look="lit" icon="edit" label={t("controls:word.insert", { word })} face={word} onPress={onInsert} style={styles.word} />
+			{VERBS.map(verb => <Key key={verb} label={t(`controls:word.${verb}`)} onPress={() => onCommand(`${verb} ${word.toLowerCase()}`)} />)}
+			<IconButton icon="close" colour="muted" label={t("app:dismiss")} onPress={onClose} />
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	row: { flexDirection: "row", paddingLeft: KEYS_MARGIN },
+	word: { flexGrow: 1, flexShrink: 1 }
+});
