@@ -1,4 +1,4 @@
-import { type TriggerScript, TriggerScripts } from "@mud-client/scripting/plugin/TriggerScripts";
+import { RuleRunner, type RuleScript } from "@mud-client/scripting/plugin/RuleRunner";
 import type { LineEvent, PluginHost } from "@mud-client/scripting/types/PluginHost";
 import type { Library } from "../storage/Library";
 import type { Alias, Timer, Trigger } from "../types/Records";
@@ -9,9 +9,9 @@ type ScriptRule = Trigger | Alias | Timer;
 
 /** The Lua bodies of a session's triggers, aliases and timers. */
 export class RuleScripts {
-	private readonly lua = new TriggerScripts();
+	private readonly lua = new RuleRunner();
 
-	private readonly scripts = new Map<string, TriggerScript & { saved(): ScriptRule | undefined }>();
+	private readonly scripts = new Map<string, RuleScript & { saved(): ScriptRule | undefined }>();
 
 	private stopped = false;
 
@@ -56,7 +56,7 @@ export class RuleScripts {
 		this.lua.stop();
 	}
 
-	private add(kind: "trigger" | "alias" | "timer", { id, body }: ScriptRule, name: string): TriggerScript {
+	private add(kind: "trigger" | "alias" | "timer", { id, body }: ScriptRule, name: string): RuleScript {
 		const rules = { trigger: this.library.triggers, alias: this.library.aliases, timer: this.library.timers }[kind];
 		const script = { source: body, host: this.hostFor({ kind, id, name }), saved: () => rules.get(id) };
 		this.scripts.set(id, script);

@@ -5,7 +5,7 @@ import { readFields, type FieldsOf } from "../arguments/Arguments";
 import { aBoolean, aColour, aCommand, aText, Complaint, expected, type Check } from "../arguments/Checks";
 import { STEP_COSTS, stepsToParse } from "../plugin/Costs";
 import type { Sandbox } from "../sandbox/Sandbox";
-import { LuaTable } from "../sandbox/values/LuaTable";
+import { LuaTable } from "../sandbox/values/Values";
 import { toHex } from "../utils/Colour";
 import { CALL_LIMITS } from "./Limits";
 

@@ -4,9 +4,7 @@ import { aFunction, type Check, Complaint, expected } from "../arguments/Checks"
 import type { HandlerRegistration } from "../plugin/HandlerRegistration";
 import type { Runtime } from "../plugin/Runtime";
 import { ScriptError } from "../sandbox/Errors";
-import type { LuaFunction } from "../sandbox/values/LuaFunction";
-import { LuaTable } from "../sandbox/values/LuaTable";
-import type { HostFunction, LuaInput } from "../sandbox/values/Values";
+import { type HostFunction, type LuaFunction, type LuaInput, LuaTable } from "../sandbox/values/Values";
 
 const SHORTEST_DELAY = 0.1;
 

@@ -1,9 +1,7 @@
 import { toSeconds } from "@mud-client/protocol/utils/Time";
 import { MEMORY_COSTS, stepsToParse } from "../plugin/Costs";
 import type { Sandbox } from "../sandbox/Sandbox";
-import { LazyTable } from "../sandbox/values/LazyTable";
-import { LuaTable } from "../sandbox/values/LuaTable";
-import { isNumber, type LuaInput, type LuaValue } from "../sandbox/values/Values";
+import { isNumber, LazyTable, type LuaInput, LuaTable, type LuaValue } from "../sandbox/values/Values";
 import type { FailureEvent } from "../types/PluginFailure";
 import type { LineEvent } from "../types/PluginHost";
 import { shorten } from "../utils/Shorten";

@@ -1,9 +1,7 @@
 import type { Arguments, FieldsOf } from "../arguments/Arguments";
 import { aBoolean, aString, oneOf } from "../arguments/Checks";
 import { HandlerRegistration } from "../plugin/HandlerRegistration";
-import { LuaFunction } from "../sandbox/values/LuaFunction";
-import { LuaTable } from "../sandbox/values/LuaTable";
-import { typeName } from "../sandbox/values/Values";
+import { LuaFunction, LuaTable, typeName } from "../sandbox/values/Values";
 import type { LineSource } from "../types/PluginHost";
 import type { Call } from "./Call";
 import { handleFor, handlerAt } from "./Handle";

@@ -4,8 +4,8 @@ import { aCommand, aJsonValue, aName, aScope, quote } from "../arguments/Checks"
 import { STEP_COSTS } from "../plugin/Costs";
 import { ScriptError } from "../sandbox/Errors";
 import { LIMITS } from "../sandbox/Limits";
-import { LuaTable } from "../sandbox/values/LuaTable";
 import { copyingVariable } from "../sandbox/values/ToJson";
+import { LuaTable } from "../sandbox/values/Values";
 import type { Work } from "../sandbox/vm/Resumable";
 import type { Call } from "./Call";
 import { CLIENT_PREFIX } from "./ClientValues";

@@ -2,10 +2,9 @@ import { Arguments } from "../arguments/Arguments";
 import { aBoolean, aFunction, aLabel, aName, aNumber, aTable, Complaint, oneOf, quote, type Check } from "../arguments/Checks";
 import { STEP_COSTS } from "../plugin/Costs";
 import type { Runtime } from "../plugin/Runtime";
+import type { Script } from "../plugin/Script";
 import { ScriptError } from "../sandbox/Errors";
-import { LuaFunction } from "../sandbox/values/LuaFunction";
-import { LuaTable } from "../sandbox/values/LuaTable";
-import type { LuaInput, LuaValue } from "../sandbox/values/Values";
+import { LuaFunction, type LuaInput, LuaTable, type LuaValue } from "../sandbox/values/Values";
 import { DOCKS, WIDGET_KINDS, type WidgetKind } from "../types/Widget";
 import { WidgetModel, type WidgetOptions } from "../widgets/WidgetModel";
 import type { Call, Method } from "./Call";
@@ -63,6 +62,16 @@ const METHODS: Readonly<Record<string, Method>> = {
 	remove: model => model.registration.cancel()
 };
 
+type WidgetsById = Map<string, { readonly model: WidgetModel; readonly handle: LuaTable }>;
+
+const widgetsByScript = new WeakMap<Script, WidgetsById>();
+
+function widgetsOf(script: Script): WidgetsById {
+	const widgets: WidgetsById = widgetsByScript.get(script) ?? new Map();
+	widgetsByScript.set(script, widgets);
+	return widgets;
+}
+
 function createHandle(model: WidgetModel, runtime: Runtime): LuaTable {
 	const methods: Record<string, LuaInput> = {};
 	for (const [name, method] of Object.entries(METHODS)) {
@@ -93,7 +102,7 @@ export const widget: Call = (args, runtime) => {
 	if (id === undefined) {
 		throw args.error(1, "option 'id': string expected, got nil");
 	}
-	const { widgets } = runtime.script;
+	const widgets = widgetsOf(runtime.script);
 	const existing = widgets.get(id);
 	if (existing) {
 		if (kind !== undefined && kind !== existing.model.kind) {

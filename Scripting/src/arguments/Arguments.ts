@@ -1,8 +1,7 @@
 import { STEP_COSTS } from "../plugin/Costs";
 import { ScriptError } from "../sandbox/Errors";
 import type { Sandbox } from "../sandbox/Sandbox";
-import type { LuaTable } from "../sandbox/values/LuaTable";
-import { typeName, type LuaValue } from "../sandbox/values/Values";
+import { type LuaTable, type LuaValue, typeName } from "../sandbox/values/Values";
 import type { Work } from "../sandbox/vm/Resumable";
 import { aTable, Complaint, unknownName, type Check } from "./Checks";
 

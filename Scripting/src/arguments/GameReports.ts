@@ -2,7 +2,7 @@ import { longDirection } from "@mud-client/protocol/dialect/Directions";
 import { labelOf } from "@mud-client/protocol/dialect/Fields";
 import type { RoomReport, Vitals } from "@mud-client/protocol/types/GameData";
 import { CALL_LIMITS } from "../api/Limits";
-import { LuaTable } from "../sandbox/values/LuaTable";
+import { LuaTable } from "../sandbox/values/Values";
 import { readFields } from "./Arguments";
 import { aLabel, aName, aNumber, aText, Complaint, expected, quote, type Check } from "./Checks";
 

@@ -1,6 +1,5 @@
 import type { Sandbox } from "../sandbox/Sandbox";
-import { LuaTable } from "../sandbox/values/LuaTable";
-import type { LuaValue } from "../sandbox/values/Values";
+import { LuaTable, type LuaValue } from "../sandbox/values/Values";
 import type { Length, Shape } from "../types/Widget";
 import { readFields, type Schema } from "./Arguments";
 import { isNumber } from "../sandbox/values/Values";

@@ -1,6 +1,5 @@
 import type { Seconds } from "@mud-client/protocol/utils/Time";
-import type { LuaFunction } from "../sandbox/values/LuaFunction";
-import type { LuaInput, Wait } from "../sandbox/values/Values";
+import type { LuaFunction, LuaInput, Wait } from "../sandbox/values/Values";
 import { Registration } from "./Registration";
 import type { Runtime } from "./Runtime";
 import type { Quota } from "./Script";

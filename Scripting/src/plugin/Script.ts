@@ -1,9 +1,7 @@
 import type { Cancel } from "@mud-client/protocol/types/Cancel";
 import { LimitError } from "../sandbox/Errors";
 import { LIMITS } from "../sandbox/Limits";
-import type { LuaTable } from "../sandbox/values/LuaTable";
 import type { PluginHost } from "../types/PluginHost";
-import type { WidgetModel } from "../widgets/WidgetModel";
 import { BriefWork } from "./BriefWork";
 import { ReportRate } from "./ReportRate";
 import { SendRate } from "./SendRate";
@@ -19,7 +17,7 @@ const QUOTA_NAMES = {
 
 export type Quota = keyof typeof QUOTA_NAMES;
 
-/** A plugin, or one trigger's script: what it has registered, and how much of each limit it uses. */
+/** A plugin, or one rule's script: what it has registered, and how much of each limit it uses. */
 export class Script {
 	readonly sustainedWork: SustainedWork;
 
@@ -28,8 +26,6 @@ export class Script {
 	readonly sends: SendRate;
 
 	readonly reports: ReportRate;
-
-	readonly widgets = new Map<string, { readonly model: WidgetModel; readonly handle: LuaTable }>();
 
 	ended = false;
 

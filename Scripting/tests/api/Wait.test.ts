@@ -1,5 +1,5 @@
 import { describe, expect, it } from "vitest";
-import { TriggerScripts } from "../../src/plugin/TriggerScripts";
+import { RuleRunner } from "../../src/plugin/RuleRunner";
 import { errorOf, FakeHost, FakeLine, start } from "../support/FakeHost";
 
 describe("handle:wait", () => {
@@ -106,7 +106,7 @@ describe("handle:wait", () => {
 	});
 
 	it("works in a trigger's script, until that trigger is forgotten", () => {
-		const scripts = new TriggerScripts();
+		const scripts = new RuleRunner();
 		const trigger = { source: "timer(1):wait() print(text)", host: new FakeHost() };
 		scripts.run(trigger, new FakeLine("first"), []);
 		trigger.host.wait(1);

@@ -2,7 +2,7 @@ import { describe, expect, it } from "vitest";
 import { LimitError, ScriptError } from "../../src/sandbox/Errors";
 import { LIMITS } from "../../src/sandbox/Limits";
 import { Sandbox } from "../../src/sandbox/Sandbox";
-import type { LuaFunction } from "../../src/sandbox/values/LuaFunction";
+import type { LuaFunction } from "../../src/sandbox/values/Values";
 import { failureOf, runIn, TEST_STEPS, valueOf } from "../support/RunLua";
 
 const MIB = 1024 * 1024;

@@ -1,6 +1,6 @@
 import { expect, it } from "vitest";
 import type { Table } from "../../../src/sandbox/tables/Table";
-import type { LuaTable } from "../../../src/sandbox/values/LuaTable";
+import type { LuaTable } from "../../../src/sandbox/values/Values";
 import { COLLIDING_KEYS } from "../../support/Runaways";
 import { valueOf } from "../../support/RunLua";
 

@@ -2,9 +2,8 @@ import type { Json } from "@mud-client/protocol/types/Json";
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { Sandbox } from "../../../src/sandbox/Sandbox";
-import { LazyTable } from "../../../src/sandbox/values/LazyTable";
 import { toJson } from "../../../src/sandbox/values/ToJson";
-import type { LuaInput } from "../../../src/sandbox/values/Values";
+import { LazyTable, type LuaInput } from "../../../src/sandbox/values/Values";
 import { runIn, valueOf } from "../../support/RunLua";
 
 /** What reaches the app when the source calls `save`. */

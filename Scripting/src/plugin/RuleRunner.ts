@@ -1,7 +1,7 @@
 import { installApi } from "../api/Globals";
 import { applyResult, describeLine, viewOf } from "../api/LineValue";
 import type { Sandbox } from "../sandbox/Sandbox";
-import type { LuaFunction } from "../sandbox/values/LuaFunction";
+import type { LuaFunction } from "../sandbox/values/Values";
 import type { FailureEvent } from "../types/PluginFailure";
 import type { LineEvent, PluginHost } from "../types/PluginHost";
 import type { Job } from "./JobQueue";
@@ -12,7 +12,7 @@ import { Script } from "./Script";
 const PREAMBLE = "local text, captures = ...; ";
 
 /** Scripts are told apart by object identity. */
-export interface TriggerScript {
+export interface RuleScript {
 	readonly source: string;
 	readonly host: PluginHost;
 }
@@ -28,19 +28,19 @@ interface LoadedScript {
 	body: LuaFunction | null;
 }
 
-/** The scripts of all a session's triggers, aliases and timers. They share one Lua state, because making a state for each is too slow for a thousand. */
-export class TriggerScripts {
-	private readonly loaded = new Map<TriggerScript, LoadedScript>();
+/** Runs the scripts of all a session's triggers, aliases and timers. They share one Lua state, because making a state for each is too slow for a thousand. */
+export class RuleRunner {
+	private readonly loaded = new Map<RuleScript, LoadedScript>();
 
 	/** By source: long lists of triggers repeat a few bodies, and compiling one costs as much as many runs of it. */
 	private readonly bodies = new Map<string, { readonly body: LuaFunction; users: number }>();
 
 	private runtime: Runtime | null = null;
 
-	run(trigger: TriggerScript, event: LineEvent, captures: readonly string[]): void {
+	run(rule: RuleScript, event: LineEvent, captures: readonly string[]): void {
 		const runtime = this.runtime ?? this.createRuntime();
 		const line = viewOf(event);
-		const job = this.jobFor(runtime, trigger, { text: line.text, captures, describe: () => describeLine(line) });
+		const job = this.jobFor(runtime, rule, { text: line.text, captures, describe: () => describeLine(line) });
 		job.finish = result => applyResult(result, event, runtime.sandbox);
 		const delay = runtime.handleAndHold(event, job);
 		if (delay) {
@@ -49,14 +49,14 @@ export class TriggerScripts {
 	}
 
 	/** For an alias or a timer, which has no line to change or to hold back. */
-	runWithoutLine(rule: TriggerScript, cause: FailureEvent & { kind: "input" | "timer" }, captures: readonly string[]): void {
+	runWithoutLine(rule: RuleScript, cause: FailureEvent & { kind: "input" | "timer" }, captures: readonly string[]): void {
 		this.queue(rule, { text: cause.kind === "input" ? cause.text : "", captures, describe: () => cause });
 	}
 
 	/** Removes all that one script registered. */
-	forget(trigger: TriggerScript): void {
-		this.loaded.get(trigger)?.script.end();
-		this.loaded.delete(trigger);
+	forget(rule: RuleScript): void {
+		this.loaded.get(rule)?.script.end();
+		this.loaded.delete(rule);
 	}
 
 	/** Discards the state, with every script's globals and registrations. The next hit makes a new one. */
@@ -68,11 +68,11 @@ export class TriggerScripts {
 	private discardState(): Job[] {
 		const unstarted = this.runtime?.close().filter(job => !job.script.ended) ?? [];
 		this.runtime = null;
-		this.loaded.forEach((_entry, trigger) => this.forget(trigger));
+		this.loaded.forEach((_entry, rule) => this.forget(rule));
 		return unstarted;
 	}
 
-	/** A passed limit ends the whole state. Other triggers' hits that were queued behind the culprit run in the next one. */
+	/** A passed limit ends the whole state. Other rules' hits that were queued behind the culprit run in the next one. */
 	private createRuntime(): Runtime {
 		const runtime = new Runtime("trigger", () => {
 			if (runtime.sandbox.stopped) {
@@ -84,20 +84,20 @@ export class TriggerScripts {
 		return runtime;
 	}
 
-	private queue(rule: TriggerScript, hit: Hit): void {
+	private queue(rule: RuleScript, hit: Hit): void {
 		const runtime = this.runtime ?? this.createRuntime();
 		runtime.handle(hit, this.jobFor(runtime, rule, hit));
 	}
 
-	private jobFor(runtime: Runtime, trigger: TriggerScript, hit: Hit): Job {
-		const entry = this.loadedFor(trigger);
+	private jobFor(runtime: Runtime, rule: RuleScript, hit: Hit): Job {
+		const entry = this.loadedFor(rule);
 		return {
 			script: entry.script,
 			work: () => {
-				entry.body ??= this.compile(trigger.source, entry.script, runtime.sandbox);
+				entry.body ??= this.compile(rule.source, entry.script, runtime.sandbox);
 				entry.body.start([hit.text, hit.captures]);
 			},
-			retry: () => this.queue(trigger, hit),
+			retry: () => this.queue(rule, hit),
 			describe: hit.describe
 		};
 	}
@@ -116,11 +116,11 @@ export class TriggerScripts {
 		return shared.body;
 	}
 
-	private loadedFor(trigger: TriggerScript): LoadedScript {
-		let entry = this.loaded.get(trigger);
+	private loadedFor(rule: RuleScript): LoadedScript {
+		let entry = this.loaded.get(rule);
 		if (!entry || entry.script.ended) {
-			entry = { script: new Script(trigger.host), body: null };
-			this.loaded.set(trigger, entry);
+			entry = { script: new Script(rule.host), body: null };
+			this.loaded.set(rule, entry);
 		}
 		return entry;
 	}

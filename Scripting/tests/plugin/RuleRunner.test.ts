@@ -1,15 +1,15 @@
 import { describe, expect, it } from "vitest";
-import { TriggerScripts } from "../../src/plugin/TriggerScripts";
+import { RuleRunner } from "../../src/plugin/RuleRunner";
 import { burn, FakeHost, FakeLine } from "../support/FakeHost";
 
 function setUp(...sources: string[]) {
-	const scripts = new TriggerScripts();
+	const scripts = new RuleRunner();
 	const triggers = sources.map(source => ({ source, host: new FakeHost() }));
 	const hit = (index: number, text = "line", captures: string[] = []) => scripts.run(triggers[index]!, new FakeLine(text), captures);
 	return { scripts, triggers, hit, hosts: triggers.map(trigger => trigger.host) };
 }
 
-describe("TriggerScripts", () => {
+describe("RuleRunner", () => {
 	it("sets text and captures, and a timer keeps its own", () => {
 		const { hit, hosts } = setUp("timer(1, function() print(text, captures[1]) end)");
 		hit(0, "first", ["a"]);
