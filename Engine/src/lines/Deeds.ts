@@ -2,7 +2,7 @@ import type { Deed, LineInFlight } from "./LineInFlight";
 
 /** A trigger or a plugin's handler. */
 export interface LineActor {
-	/** False for one that takes every line. */
+	/** False for a handler that receives every line. */
 	readonly hasPattern: boolean;
 
 	/** Acts on the line if it matches, and returns whether it did. */
@@ -11,9 +11,9 @@ export interface LineActor {
 }
 
 /**
- * An unfinished line can be offered several times: as a prompt, again when it has grown, and when it ends.
- * Each actor runs only once for it, so that its commands are sent once. On later offers, what it did to the line is replayed.
- * `identity` is what stays the same about the actor from one offer to the next.
+ * Runs a trigger or handler on a line. An unfinished line can be offered several times: as a prompt, again when it has grown, and when it ends.
+ * Each actor runs only once per line, so that its commands are sent once. On later offers, its recorded edits are replayed.
+ * @param identity The key that identifies the actor from one offer to the next.
  */
 export function giveTurn(line: LineInFlight, identity: object, actor: LineActor): void {
 	const { deeds } = line;
@@ -28,7 +28,7 @@ export function giveTurn(line: LineInFlight, identity: object, actor: LineActor)
 		line.gagged ||= earlier.gagged;
 	}
 	else if (earlier && actor.hasPattern) {
-		// The line has grown, and a replacement would now hide the new text.
+		// The line has grown, so replaying a replacement would hide the new text. Only a gag is carried over.
 		line.gagged ||= earlier.gagged && actor.matches(line);
 	}
 	else {

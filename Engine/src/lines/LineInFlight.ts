@@ -4,7 +4,7 @@ import type { Milliseconds } from "@mud-client/protocol/utils/Time";
 import type { LineEvent, LineSource } from "@mud-client/scripting/types/PluginHost";
 import type { Delay } from "@mud-client/scripting/types/ScriptScheduler";
 
-/** What one trigger or handler did to a line that was offered before it was finished. */
+/** A record of what one trigger or handler did to an unfinished line, so that it can be replayed when the line is offered again. */
 export interface Deed {
 	readonly text: string;
 	readonly edits: { readonly kind: "replace" | "display" | "prefix"; readonly ansi: string }[];
@@ -19,13 +19,13 @@ function oneLine(ansi: string): StyledText {
 export class LineInFlight implements LineEvent {
 	gagged = false;
 
-	/** Who has acted on earlier offers of this line. Null for a line that arrived whole, which is offered only once. */
+	/** What each trigger or handler did on earlier offers of this line. Null for a line that arrived whole, which is offered only once. */
 	deeds: Map<object, Deed> | null = null;
 
-	/** Where the doings of the trigger or handler whose turn it is are recorded, if the line may be offered again. */
+	/** The record for the trigger or handler that is running now. It is only kept if the line may be offered again. */
 	deed: Deed | null = null;
 
-	/** What handlers have put on the screen in place of the line, and in front of it. */
+	/** `displayed` is the text that handlers show in place of the line, and `lead` is the prefix that they put before it. */
 	displayed: StyledText | null = null;
 
 	lead: StyledText | null = null;
@@ -67,14 +67,14 @@ export class LineInFlight implements LineEvent {
 		this.delay = delay;
 	}
 
-	/** What the line must wait for before its next trigger or handler, if anything. */
+	/** Returns and clears the delay that must end before the next trigger or handler runs. */
 	takeDelay(): Delay | null {
 		const { delay } = this;
 		this.delay = null;
 		return delay;
 	}
 
-	/** What the screen shows, and the same without its prefix if it has one. */
+	/** `content` is what the screen shows. If the line has a prefix, `body` is the same text without it. */
 	appearance(): { content: StyledText; body?: StyledText } {
 		const body = this.displayed ?? this.content;
 		return this.lead ? { content: joined([this.lead, body]), body } : { content: body };

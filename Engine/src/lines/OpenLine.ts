@@ -8,15 +8,18 @@ const PROMPT_ENDING = /[>:?\]：？＞]$/;
 const SILENCE_AFTER_PROMPT_ENDING = milliseconds(300);
 const FURTHER_SILENCE_OTHERWISE = milliseconds(1700);
 
-/** A line that the server has begun and not ended. It may be a prompt, or only split between packets, and silence tells which. */
+/**
+ * A line that the server has started but not ended.
+ * It may be a prompt or a line split between packets, and it is treated as a prompt once the server goes quiet.
+ */
 export class OpenLine {
-	/** What became of the line when it was offered as a prompt. Null until then, and again once it changes. */
+	/** The line as it was offered to triggers and plugins as a prompt. Null before that, and again whenever the text changes. */
 	offered: LineInFlight | null = null;
 
-	/** A command has gone out since it was offered. */
+	/** Whether a command has been sent since the line was offered. */
 	isAnswered = false;
 
-	/** Who has acted on its offers, so that nobody acts twice on one line. */
+	/** What each trigger or handler has done to this line, so that none of them acts on it twice. */
 	deeds: Map<object, Deed> | null = null;
 
 	private readonly silence: Alarm;

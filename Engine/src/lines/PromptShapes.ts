@@ -6,15 +6,15 @@ const MAX_SHAPES = 16;
 const MAX_PROMPTS_PER_LINE = 16;
 const MAX_PROMPT_LENGTH = 200;
 
-/** Lines are matched with their colour codes in, which spares building the plain text of each. */
+/** Lines are matched with their colour codes still in them, which avoids building the plain text of every line. */
 const COLOURS = "(?:\\x1b\\[[\\d;:]*m)*";
 const NUMBER = `(?:-${COLOURS})?\\d{1,15}(?!\\d)`;
 const TOKEN = /-?\d+| +(?=\S)|[^]/g;
 
-/** Text that ends in a letter or a digit is more likely the start of a split line. */
+/** A learnt prompt needs a number and must end in punctuation. Text that ends in a letter or a digit is more likely the start of a split line. */
 const NUMBER_THEN_SIGN = /\d.*[^\sA-Za-z\d]\s*$/;
 
-/** The pattern of a prompt whose numbers, and the padding around them, may change. */
+/** Builds a regex for a prompt in which the numbers and padding may change, so that `<100hp 20mv>` also matches `<95hp  8mv>`. */
 function shapeOf(prompt: string): string {
 	return prompt.replace(TOKEN, (token: string, offset: number) => {
 		if (/\d/.test(token)) {
@@ -30,9 +30,9 @@ export interface LinePart {
 	readonly isPrompt: boolean;
 }
 
-/** Learns the prompts of a server that marks none, so that a reply which follows one starts a line of its own. */
+/** Learns the prompts of a server that sends no GA or EOR, so that text which follows a prompt can be put on a line of its own. */
 export class PromptShapes {
-	/** How often the player has answered each shape, with the latest last. */
+	/** How often the player has answered each prompt shape, with the most recent shape last. */
 	private readonly answers = new Map<string, number>();
 
 	private learnt: RegExp | null = null;
@@ -55,7 +55,7 @@ export class PromptShapes {
 		}
 	}
 
-	/** The learnt prompts that a line starts with, and then the rest of it. Null if it starts with none. */
+	/** Splits a line into the learnt prompts at its start and the text after them. Null if it doesn't start with a learnt prompt. */
 	split(content: StyledText, endsInPrompt: boolean): LinePart[] | null {
 		if (!this.learnt?.test(content.clean)) {
 			return null;

@@ -21,30 +21,30 @@ interface ServerLinesHost {
 	setWaiting(isWaiting: boolean): void;
 }
 
-/** Takes a server's lines, one at a time, through login, triggers and plugins to the screen. */
+/** Passes a server's lines, one at a time, through login, triggers and plugins to the screen. */
 export class ServerLines {
-	/** Counts finished lines, so an unfinished line already has the number that it will finish with. */
+	/** The number of the current line. It goes up when a line ends, so an unfinished line keeps its number when it finishes. */
 	private number = 0;
 
-	/** The parser's unfinished line. It is ahead of `open` while parsed events wait to be handled. */
+	/** The parser's unfinished line. It can be newer than `open` while parsed events are still queued. */
 	private parsed: StyledText | null = null;
 
 	private open: OpenLine | null = null;
 
-	/** The line that is with the rules. */
+	/** The line that triggers and plugins are processing. */
 	private current: LineInFlight | null = null;
 
-	/** What `current` held before the rules. */
+	/** The content of `current` before any trigger or plugin changed it. */
 	private original: StyledText | null = null;
 
-	/** The parts still to come of a line that started with a learnt prompt. */
+	/** The remaining parts of a line that was split at a learnt prompt. */
 	private parts: LinePart[] = [];
 
 	private readonly shapes = new PromptShapes();
 
 	constructor(private readonly host: ServerLinesHost) {}
 
-	/** Takes the parser's unfinished line each time that bytes have been parsed. */
+	/** Stores the parser's unfinished line. It is called after each chunk of bytes is parsed. */
 	setParsed(content: StyledText | null): void {
 		this.parsed = content;
 	}
@@ -63,7 +63,7 @@ export class ServerLines {
 		}
 	}
 
-	/** Every parsed event has been handled, so the parser's unfinished line is the next thing to show. */
+	/** Called when every parsed event has been handled, so the parser's unfinished line can now be shown. */
 	catchUp(): void {
 		const { parsed } = this;
 		if (parsed !== (this.open?.content ?? null)) {
@@ -78,7 +78,7 @@ export class ServerLines {
 		this.host.login.caughtUp();
 	}
 
-	/** What the player types ends the line on screen, whether or not it has been taken for a prompt yet. */
+	/** Called when the player sends a line. The unfinished line on screen is treated as a prompt and ended, without waiting for silence. */
 	playerAnswers(): void {
 		const { open } = this;
 		if (open && open.content === this.parsed && !open.isAnswered) {
@@ -88,7 +88,10 @@ export class ServerLines {
 		}
 	}
 
-	/** A command ends a prompt, but not a line that may only be split between packets. A prompt that is with the rules ends when they are done. */
+	/**
+	 * Sending a command ends the prompt on screen, but not a line that may only be split between packets.
+	 * If triggers or plugins are still processing the prompt, it ends when they finish.
+	 */
 	commandSent(): void {
 		const { open } = this;
 		if (open?.offered) {
@@ -99,7 +102,7 @@ export class ServerLines {
 		}
 	}
 
-	/** Nothing waits for a plugin once the connection is over. */
+	/** Finishes the remaining lines when the connection closes, without waiting for plugins. */
 	end(): void {
 		const { mask } = this.host.login;
 		this.commandSent();
@@ -196,7 +199,7 @@ export class ServerLines {
 		}
 	}
 
-	/** Returns false if bytes that extend or end the line have been parsed since it was shown. */
+	/** Ends the prompt's line. Returns false, and does nothing, if more of the line has been parsed since it was shown. */
 	private endAnsweredPrompt(open: OpenLine, line: LineInFlight): boolean {
 		if (open.content !== this.parsed) {
 			return false;

@@ -6,13 +6,17 @@ import { type Cue, isChoice } from "./RecentText";
 
 const SILENCE_BEFORE_NAME = milliseconds(3000);
 
-/** Lets the rest of a banner arrive, so that it is not taken for the reply. */
+/** This wait lets the rest of the banner arrive, so that it is not mistaken for the reply to the login command. */
 const SILENCE_AFTER_FORM = milliseconds(300);
 
-/** "form" is a banner that showed `connect <name> <password>`. "detour" is a question between the name and the password. */
+/**
+ * What the script sends next.
+ * - form: the one-line login, because the banner showed `connect <name> <password>`.
+ * - detour: the password, but the player has just answered another question, so only a prompt that says "password" counts.
+ */
 type AutoStage = "name" | "form" | "password" | "detour" | "over";
 
-/** Logs in with no set-up: the name once, and then the password once, or both on one line where the banner shows that form. */
+/** The default login script. It sends the name once and then the password once, or both on one line if the banner shows that form. */
 export class AutoLogin implements LoginScript {
 	readonly awaitsPasswordPrompt = false;
 
@@ -36,7 +40,7 @@ export class AutoLogin implements LoginScript {
 			case "form":
 				return cue.form === "finished" ? null : this.answerToSilence(cue)?.template ?? null;
 			case "password":
-				// With none stored, this opens the masked prompt, whatever words the game asks in.
+				// If no password is stored, any prompt at this stage opens the password dialog, however the game words it.
 				return isAsk || (this.lacksPassword() && cue.form === "prompt" && cue.kind !== "name" && cue.kind !== "status") ? PASSWORD : null;
 			case "detour":
 				return cue.kind === "password" && !asksForNewPassword(cue.text) ? PASSWORD : null;

@@ -23,7 +23,7 @@ export function isFarewell(command: string): boolean {
 	return FAREWELL.test(command);
 }
 
-/** Whether it has the form of an answer to a yes-or-no question, a menu or "press return". */
+/** Whether the command looks like an answer to a yes-or-no question, a menu or "press return". */
 export function isShortAnswer(command: string): boolean {
 	return ANSWER.test(command.trim());
 }

@@ -6,7 +6,7 @@ import { type Cue, isChoice, NO_CUE, type RecentText } from "./RecentText";
 
 const FAREWELL_LASTS = milliseconds(30_000);
 
-/** How long after a password, or after the server's last words, a close is put down to them. */
+/** A close within this time of a password is taken for a refused login, and one within this time of a takeover notice for a takeover. */
 const CLOSE_FOLLOWS_WITHIN = milliseconds(5000);
 const LAST_WORDS_LINES = 3;
 const LONGEST_NOTICE = 200;
@@ -19,14 +19,16 @@ const TAKEOVER = new RegExp([
 ].join("|"), "i");
 
 /**
- * - said: a farewell has gone, and the server has not replied.
- * - heard: the server has replied, and may yet close or show a menu.
- * - atMenu: the farewell led to a menu or a question, where it never lapses.
- * - chose: that has been answered.
+ * How far the player has got in leaving the game. A farewell is a command such as `quit`.
+ * - said: a farewell has been sent, and the server has not replied.
+ * - heard: the server has replied, and may still close or show a menu.
+ * - atMenu: the farewell led to a menu or a question. This state never times out.
+ * - chose: the player has answered that menu or question.
+ * - dismissed: the server has said that it is closing on purpose.
  */
 type Leaving = "staying" | "said" | "heard" | "atMenu" | "chose" | "dismissed";
 
-/** Decides whether a close is one that the player or the server meant, which no reconnect should follow. */
+/** Decides whether the player or the server closed the connection on purpose, in which case the client must not reconnect. */
 export class Departure {
 	private state: Leaving = "staying";
 
@@ -59,12 +61,12 @@ export class Departure {
 		}
 	}
 
-	/** The server has gone on after the password. */
+	/** Called when the server has carried on after the password, so a later close is not a refused login. */
 	passwordTaken(): void {
 		this.passwordSentAt = -Infinity;
 	}
 
-	/** Called when what the server sent has been read. */
+	/** Called after a prompt, and after each batch of the server's text. */
 	heardServer(): void {
 		const cue = this.recent.cue();
 		if (cue !== this.lastWords.cue) {
@@ -83,12 +85,12 @@ export class Departure {
 			this.enter("heard");
 		}
 		else if (cue.text !== "" && this.state === "said") {
-			// Some games show one more status prompt between the farewell and their menu, so that proves nothing yet.
+			// Some games show one more status prompt between `quit` and their menu, so a status prompt doesn't prove that the player is staying.
 			this.state = "heard";
 		}
 	}
 
-	/** A login screen counts as a menu. */
+	/** Records that leaving has led to a menu or a login screen. */
 	reachMenu(): void {
 		if (this.state === "chose" || (this.state !== "dismissed" && this.clock.now() <= this.lapsesAt)) {
 			this.enter("atMenu");

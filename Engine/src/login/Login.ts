@@ -14,11 +14,11 @@ import { ScriptRunner } from "./ScriptRunner";
 export interface LoginHost extends CommandOutlet {
 	readonly clock: Clock;
 
-	/** Whether the server has offered SUPPRESS-GO-AHEAD, as those do that echo each key themselves. */
+	/** Whether the server has offered SUPPRESS-GO-AHEAD, which is typical of servers that echo every key themselves. */
 	suppressesGoAhead(): boolean;
 }
 
-/** One connection's login. It reads each line before triggers and plugins do, and decides who answers the server. */
+/** Handles the login of one connection. It reads each line before triggers and plugins do, and decides whether the script or the player answers. */
 export class Login {
 	readonly mask: PasswordMask;
 
@@ -54,12 +54,12 @@ export class Login {
 		runner.awaitSilence(NO_CUE);
 	}
 
-	/** While this holds, a command from a plugin or a rule would be taken for the password. */
+	/** Whether the server is waiting for a password, and would take a command from a plugin or a rule as that password. */
 	get isAsking(): boolean {
 		return this.asks.isPending || this.runner.awaitsSecretStore;
 	}
 
-	/** Whether what is typed next answers a login, a menu or a question, and so is no move in the game. */
+	/** Whether the next typed line answers a login prompt, a menu or a question, and so is not a game command. */
 	get isOutOfPlay(): boolean {
 		const cue = this.recent.cue();
 		const { stage } = this.progress;
@@ -89,7 +89,10 @@ export class Login {
 		}
 	}
 
-	/** Takes a marked prompt, or an unfinished line that is being offered as one. The script leaves alone one that the player is answering. */
+	/**
+	 * Reads a prompt marked with GA or EOR, or an unfinished line that is being treated as a prompt.
+	 * @param isPlayersTurn The player is answering this prompt, so the script must not.
+	 */
 	readPrompt(line: LineInFlight, number: number, isPlayersTurn: boolean): void {
 		if (isHiddenInput(line.text)) {
 			return;
@@ -110,7 +113,8 @@ export class Login {
 		const script = isPlayersTurn ? null : this.runner.script;
 		const template = script?.readLine(line.text) ?? script?.answerTo(cue, isAsk) ?? null;
 
-		// A login's first prompt may look like a status prompt, and a step may answer the real one.
+		// If the script answers a prompt that looks like a status prompt, play must not start yet, because that would stop the script before it
+		// answers.
 		if (template === null || cue.kind !== "status") {
 			this.progress.readPrompt(cue);
 		}
@@ -127,21 +131,24 @@ export class Login {
 		}
 	}
 
-	/** Takes a line that plugins have changed, and what the server had sent. */
+	/** Checks whether plugins have turned the server's `original` line into a fake password prompt. */
 	readChanged(line: LineInFlight, original: StyledText): void {
 		if (!line.gagged) {
 			this.host.session.imitation.read((line.lead?.text() ?? "") + (line.displayed?.text() ?? line.text), original);
 		}
 	}
 
-	/** Takes word of a room, vitals or chat. Some servers report a room before any name, which must not stop a script. */
+	/**
+	 * Called when the server reports a room, vitals or chat, which means that play has begun.
+	 * Some servers report a room before they ask for a name, and that must not stop a login script.
+	 */
 	readGameFacts(): void {
 		if (this.progress.stage !== "greeting" || !this.runner.script) {
 			this.progress.take("play");
 		}
 	}
 
-	/** Everything that the server has sent has been read, so WILL ECHO and the text beside it can be judged together. */
+	/** Called when everything received so far has been read, so that WILL ECHO and the text around it can be judged together. */
 	caughtUp(): void {
 		const { asks, runner: { script } } = this;
 		const cue = this.recent.cue();

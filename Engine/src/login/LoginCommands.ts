@@ -24,7 +24,7 @@ export interface CommandOutlet {
 	/** Writes to the socket, and to nothing else. */
 	write(text: string): void;
 
-	/** Tells plugins and the screen of a command, in words that hold no secret. */
+	/** Tells plugins and the screen about a command. Any password has already been replaced with stars. */
 	announce(text: string, echo: boolean): void;
 }
 
@@ -37,13 +37,16 @@ interface LoginState {
 	readonly runner: ScriptRunner;
 }
 
-/** Every line for the server passes here, so the login sees each one, and a secret is taken out before anyone else is told. */
+/** Sends every outgoing line. The login sees each one, and passwords are removed before plugins or the screen are told. */
 export class LoginCommands {
 	private lastGuess: string | null = null;
 
 	constructor(private readonly outlet: CommandOutlet, private readonly state: LoginState) {}
 
-	/** Whether a command that no alias matches is likely a password, though nothing is known to ask for one. */
+	/**
+	 * Whether a command that matches no alias is probably a password, although no password prompt was recognised.
+	 * An example is one unknown word typed straight after the name.
+	 */
 	guessesSecret(command: string): boolean {
 		const { progress, recent } = this.state;
 		const isRetyped = command === this.lastGuess && progress.stage !== "playing";
@@ -65,7 +68,8 @@ export class LoginCommands {
 		const cue = sender === "automation" && progress.stage === "playing" ? NO_CUE : recent.cue();
 		departure.commandSent(text, cue, sender === "player");
 
-		// A plugin knows what it sent, and could otherwise crowd the player's password out of the mask.
+		// Passwords in automated commands are not masked.
+		// A plugin already knows what it sent, and could otherwise push the player's password out of the mask's short list.
 		if (sender !== "automation") {
 			secret?.passwords.forEach(password => mask.add(password));
 		}
@@ -83,14 +87,17 @@ export class LoginCommands {
 		this.outlet.announce(secret?.shown ?? text, echo);
 	}
 
-	/** Sends what the player gave as a password. */
+	/** Sends a password that the player typed. */
 	sendTyped(password: string): void {
 		const due = this.outlet.session.prompt.isOpen ? this.state.runner.due : null;
 		this.tellScript("password", "player");
 		this.sendWithPassword(due ?? PASSWORD, password);
 	}
 
-	/** A guess may be wrong, so it masks no later text and is no reason for the server to close. */
+	/**
+	 * Sends a word that is probably a password.
+	 * The guess may be wrong, so the word is not masked in later text, and a close after it still leads to a reconnect.
+	 */
 	sendGuess(word: string): void {
 		const { recent, asks, progress } = this.state;
 		if (recent.cue().form === "finished") {
@@ -102,7 +109,7 @@ export class LoginCommands {
 		this.writeCommand(word, "player");
 	}
 
-	/** Sends a script's answer that has no `${password}`. Written out at a password prompt, it is a password all the same. */
+	/** Sends a script's answer that has no `${password}`. Literal text that answers a password prompt is still treated as a password. */
 	sendPlain(template: string): void {
 		if (this.state.recent.cue().kind === "password" && template !== "" && !template.includes(NAME)) {
 			this.sendWithPassword(PASSWORD, template);
@@ -137,14 +144,15 @@ export class LoginCommands {
 			this.readName(text, sender);
 		}
 		else {
-			// A one-line login may go ahead of the banner, and the game is then no longer at its login screen.
+			// The player may send `connect name password` before the banner arrives.
+			// The script must then stop, as it does for another character's name.
 			const isLogin = progress.stage === "greeting" && hasLoginForm(text);
 			this.tellScript(isLogin ? "otherName" : isChoice(cue) ? "choice" : "other", sender);
 		}
 		progress.commandSent(text, cue, { isName, byPlayer: sender === "player" });
 	}
 
-	/** A name that comes later in a login is a character's on an account, and says nothing of whose login it is. */
+	/** Only the first name says whose login this is. A later name picks a character on that account. */
 	private readName(name: string, sender: Sending["sender"]): void {
 		const isFirst = this.state.progress.stage === "greeting";
 		if (isFirst && sender === "player") {

@@ -6,13 +6,13 @@ import { STARS } from "./PasswordMask";
 import { isSpeech, oneLineFormIn, refusesLogin } from "./PromptWords";
 import { type Cue, isChoice } from "./RecentText";
 
-/** A login speaks only when spoken to, so text this long after the last command comes from the game's world. */
+/** A login screen only prints in reply to a command, so text that arrives this long after the last command means that play has begun. */
 const LONGEST_REPLY = milliseconds(30_000);
 
-/** No banner is this long. It spares a game without a login from having every line read here. */
+/** No banner has this many lines. Without the limit, a game that has no login would have all its lines checked here. */
 const MAX_LINES_IN_REPLY = 1000;
 
-/** Follows a login's stage from what the server shows and what is sent to it. */
+/** Tracks the stage of a login from the server's text and the commands sent. */
 export class LoginProgress {
 	stage: LoginStage = "greeting";
 
@@ -20,7 +20,7 @@ export class LoginProgress {
 
 	private linesInReply = 0;
 
-	/** @param changed Hears of each event that moved the stage, and of every banner. */
+	/** @param changed Called for each event that changes the stage, and for every banner. */
 	constructor(private readonly clock: Clock, private readonly changed: (event: LoginEvent, from: LoginStage) => void) {}
 
 	take(event: LoginEvent): void {
@@ -31,7 +31,7 @@ export class LoginProgress {
 		}
 	}
 
-	/** Takes any text that arrives before play, ahead of `readPrompt`. */
+	/** Reads any line or prompt that arrives before play. For a prompt, call this before `readPrompt`. */
 	readText(text: string, time: Milliseconds): void {
 		const { stage } = this;
 		const isUnprompted = ++this.linesInReply > MAX_LINES_IN_REPLY || (stage !== "greeting" && time - this.sentAt > LONGEST_REPLY);

@@ -5,24 +5,27 @@ import type { Cue } from "./RecentText";
 export const NAME = "${name}";
 export const PASSWORD = "${password}";
 
-/** A way of logging in with no typing. Its answers are templates, so it never holds the password. */
+/** A way of logging in without typing. Its answers are templates such as `connect ${name} ${password}`, so a script never holds the password. */
 export interface LoginScript {
-	/** While this holds, a server that takes echo is not yet a reason to ask the player. */
+	/** Whether the script is waiting for its own password prompt. WILL ECHO alone does not open the password dialog meanwhile. */
 	readonly awaitsPasswordPrompt: boolean;
 
-	/** Takes each finished line and each prompt, and returns what to send at once. */
+	/** Reads each finished line and each prompt, and returns the template to send at once, if any. */
 	readLine(text: string): string | null;
 
-	/** What it would send now, without moving on. `isAsk` says that the server wants a password, whether by words or by taking echo. */
+	/**
+	 * The template that answers the cue, if any. Calling this does not advance the script.
+	 * @param isAsk The server wants a password, judging by its prompt or by WILL ECHO.
+	 */
 	answerTo(cue: Cue, isAsk: boolean): string | null;
 
-	/** What it sends if the server now goes quiet without prompting, and after how long. */
+	/** The template to send if the server now goes quiet without a prompt, and how long to wait first. */
 	answerToSilence(cue: Cue): { readonly template: string; readonly after: Milliseconds } | null;
 
-	/** Its last answer is on its way. */
+	/** Moves to the next step, because the last answer is being sent. */
 	advance(): void;
 
-	/** Takes a command that it did not send. Returns false if it can't go on after that. */
+	/** Tells the script about a command that someone else sent. Returns false if the script can't continue after it. */
 	survives(command: ForeignCommand): boolean;
 }
 

@@ -1,9 +1,10 @@
 /**
- * - greeting: the server has yet to be told who is there.
- * - named: one word has answered a name prompt.
- * - checking: a password has gone, and the server has yet to reply.
- * - lobby: menus and questions on either side of play.
- * - playing: other players can now put text on the screen.
+ * The stages of a login.
+ * - greeting: the server has not been given a name.
+ * - named: a name prompt has been answered with one word.
+ * - checking: a password has been sent, and the server has not replied.
+ * - lobby: the menus and questions before or after play.
+ * - playing: the character is in the game, so other players can put text on the screen.
  */
 export type LoginStage = "greeting" | "named" | "checking" | "lobby" | "playing";
 

@@ -3,7 +3,7 @@ import { type ForeignCommand, type LoginScript, PASSWORD } from "./LoginScript";
 import { isSpeech } from "./PromptWords";
 import type { Cue } from "./RecentText";
 
-/** A profile's own steps, in order and once each. */
+/** Runs the login steps that the player wrote in the profile, in order and once each. */
 export class LoginSteps implements LoginScript {
 	private position = 0;
 

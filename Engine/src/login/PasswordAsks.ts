@@ -3,10 +3,11 @@ import { asksAgain } from "./PromptWords";
 import { type Cue, isChoice } from "./RecentText";
 
 /**
- * Who echoes what the player types.
- * - taken: WILL ECHO has come, and has yet to be treated as an ask.
- * - held: it has been, and later prompts are asks too.
- * - permanent: the server echoes everything, so only words can ask.
+ * The state of the telnet ECHO option. Most servers send WILL ECHO to hide a password as it is typed.
+ * - ours: the client echoes, as usual.
+ * - taken: WILL ECHO has arrived, and has not yet been handled as a password request.
+ * - held: it has been handled, and further prompts are password requests too until WONT ECHO.
+ * - permanent: the server echoes all input, so only a prompt's wording can signal a password request.
  */
 type Echo = "ours" | "taken" | "held" | "permanent";
 
@@ -15,23 +16,24 @@ function hasPrompt(cue: Cue): boolean {
 }
 
 /**
- * Works out when the server is asking for a password.
- * An ask is known by the number of its prompt's line, which is how WILL ECHO and the prompt beside it count as one in either order.
+ * Detects the server's password requests, called "asks" here.
+ * A server may send WILL ECHO before or after its "Password:" prompt.
+ * Each request is identified by the line number of its prompt, so the two signals open only one dialog in either order.
  */
 export class PasswordAsks {
 	private echo: Echo = "ours";
 
-	/** The latest ask. It is "next" when WILL ECHO came ahead of its prompt. */
+	/** The latest password request. Its line is "next" when WILL ECHO has arrived and the prompt has not. */
 	private latest: { line: number | "next"; isAnswered: boolean } | null = null;
 
-	/** Nothing that the server showed has been answered yet. */
+	/** True until the first answer to the server's text has been sent. */
 	private isOpening = true;
 
 	private tookEchoAtOpening = false;
 
 	constructor(private readonly prompt: PasswordPrompt, private readonly suppressesGoAhead: () => boolean) {}
 
-	/** While this holds, a command from a plugin or a rule would be taken for the password. */
+	/** Whether the server is waiting for a password, and would take a command from a plugin or a rule as that password. */
 	get isPending(): boolean {
 		return this.prompt.isOpen || this.echo === "taken";
 	}
@@ -40,12 +42,12 @@ export class PasswordAsks {
 		return this.echo === "taken";
 	}
 
-	/** Whether new text may be the prompt of an ask that is already known. */
+	/** Whether the next text may be the prompt of a password request that is already recorded. */
 	get followsText(): boolean {
 		return this.prompt.isOpen || this.latest?.line === "next";
 	}
 
-	/** Words that ask still stand after Cancel. */
+	/** Whether the next typed line is a password. An unanswered "Password:" prompt still counts after the player has cancelled the dialog. */
 	wantsPassword(cue: Cue): boolean {
 		return this.isPending || (cue.kind === "password" && !(this.isKnown(cue) && this.latest?.isAnswered));
 	}
@@ -75,7 +77,7 @@ export class PasswordAsks {
 		}
 	}
 
-	/** WILL ECHO and WILL SGA from the start, in either order, mean that the server echoes everything. */
+	/** A server that sends both WILL ECHO and WILL SGA at the start, in either order, echoes all input and is not asking for a password. */
 	noticePermanentEcho(cue: Cue): void {
 		if (this.tookEchoAtOpening && this.echo !== "permanent" && this.suppressesGoAhead()) {
 			this.echo = "permanent";
@@ -85,13 +87,13 @@ export class PasswordAsks {
 		}
 	}
 
-	/** The player says that no password is wanted, so echo that the server holds is no sign of one. */
+	/** The player has cancelled the dialog. If the server still has ECHO on, that no longer signals a password request. */
 	cancel(): void {
 		this.echo = this.echo === "ours" ? "ours" : "permanent";
 		this.prompt.close();
 	}
 
-	/** WILL ECHO has been accounted for. */
+	/** Marks the last WILL ECHO as handled. */
 	settleEcho(): void {
 		this.echo = this.echo === "taken" ? "held" : this.echo;
 	}
@@ -105,7 +107,7 @@ export class PasswordAsks {
 		}
 	}
 
-	/** Opens the masked prompt. */
+	/** Opens the password dialog. */
 	open(cue: Cue): void {
 		this.record(hasPrompt(cue) ? cue.line : "next", false);
 		this.prompt.open(hasPrompt(cue) ? cue.text : "");
@@ -118,7 +120,7 @@ export class PasswordAsks {
 		this.prompt.close();
 	}
 
-	/** What may be a password has gone ahead of its prompt, so that prompt opens no dialog. */
+	/** Records that a likely password was sent before its prompt arrived, so that the prompt opens no dialog. */
 	typedAhead(): void {
 		this.record("next", false);
 	}

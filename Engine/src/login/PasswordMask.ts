@@ -9,19 +9,19 @@ import type { Clock } from "../types/Platform";
 
 export const STARS = "********";
 
-/** For games that never prompt. A password that is also a word would otherwise be given away by where its stars appear. */
+/** Masking ends after this time if no prompt comes. If the password is an ordinary word, stars in the game's later text would reveal it. */
 const LONGEST_MASKING = milliseconds(30_000);
 
-/** Each one costs a search of every line. */
+/** Each masked password adds a search of every line, so their number is limited. */
 const MAX_PASSWORDS = 32;
 const SHORTEST_HIDDEN_START = 2;
 
-/** How the text can look in a line, where controls vanish and a tab's width depends on its column. */
+/** Every form that the text can take on screen, where control characters vanish and a tab's width depends on its column. */
 function spellingsOf(text: string): string[] {
 	return Array.from({ length: TAB_STOP.length }, (_, column) => StyledText.plain(" ".repeat(column) + text).text().slice(column));
 }
 
-/** The longest start of the secret, short of all of it, that the text ends in. Empty if it is too short to hide. */
+/** The longest proper prefix of the secret that the text ends with, such as "hun" for "hunter2". Empty if the prefix is too short to hide. */
 function startAtEnd(text: string, secret: string): string {
 	let length = secret.length - 1;
 	while (length >= SHORTEST_HIDDEN_START && !text.endsWith(secret.slice(0, length))) {
@@ -32,14 +32,14 @@ function startAtEnd(text: string, secret: string): string {
 
 const longestFirst = (a: string, b: string): number => b.length - a.length;
 
-/** Hides the passwords just sent until the next prompt has ended, for servers that repeat what they are told. */
+/** Replaces recently sent passwords with stars until the next prompt has ended, because some servers echo them back. */
 export class PasswordMask {
 	private passwords: string[] = [];
 
-	/** Each way in which they can come back. The longest is first, or one that is part of it would leave its rest showing. */
+	/** Every form in which the passwords can be echoed. The longest comes first, because masking "pass" before "pass123" would leave "123" showing. */
 	private secrets: string[] = [];
 
-	/** The prompt whose end lifts the mask. */
+	/** The line number of the prompt after which masking stops. */
 	private lastLine: number | null = null;
 
 	private readonly expiry: Alarm;
@@ -57,7 +57,7 @@ export class PasswordMask {
 	}
 
 	add(password: string): void {
-		// Servers trim what they read, so that is the form that they would repeat.
+		// Servers trim their input, so they would echo the trimmed password.
 		const trimmed = password.trim();
 		this.lastLine = null;
 		this.expiry.set(LONGEST_MASKING, () => this.lift());
@@ -88,7 +88,7 @@ export class PasswordMask {
 		return this.secrets.length === 0 ? content : this.secrets.reduce((hidden, secret) => mask(hidden, secret), content);
 	}
 
-	/** An unfinished line may end in the first part of a password. */
+	/** Also hides a partial password at the end of an unfinished line. */
 	hideInOpenLine(content: StyledText): StyledText {
 		const hidden = this.hideInLine(content);
 		const [start] = this.secrets.map(secret => startAtEnd(hidden.text(), secret)).sort(longestFirst);
@@ -107,7 +107,7 @@ export class PasswordMask {
 			: Object.fromEntries(entriesOf(value).map(([key, item]) => [this.guards(key) ? this.hideInText(key) : key, this.hideInValue(item)]));
 	}
 
-	/** Colour codes may break a password up. */
+	/** Whether the text contains a password, even one with colour codes in the middle. */
 	private isIn(ansi: string): boolean {
 		const plain = StyledText.plain(ansi).text();
 		return this.secrets.some(secret => indexOfWord(ansi, secret) !== -1 || indexOfWord(plain, secret) !== -1);

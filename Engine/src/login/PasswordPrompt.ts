@@ -2,7 +2,7 @@ import type { SessionEvent } from "../types/Session";
 import type { Emitter } from "../utils/Emitter";
 import { Live } from "../utils/Live";
 
-/** The modal in which the player is asked for a password. */
+/** The state of the password dialog. */
 export class PasswordPrompt {
 	readonly view = new Live(() => this.text === null ? null : { text: this.text });
 

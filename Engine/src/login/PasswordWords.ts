@@ -1,4 +1,7 @@
-/** Each accented letter has its plain form beside it, since many servers send only ASCII. Stems take the endings of their language. */
+/**
+ * Words for "password" in languages that put spaces between words.
+ * Accented letters also match their plain forms, because many servers send only ASCII, and the stems allow for inflected endings.
+ */
 const SPACED_WORDS = [
 	"pass ?(?:word|wd|phrase|code)", "passwor(?:te?s?|de?t?)", "passord(?:et)?", "kennworte?s?", "wachtwoord", "paswoord", "mot de passe",
 	"contrase(?:ñ|ny?)a", "contrasinal", "clave", "senha", "palavra[- ](?:passe|chave)", "pasahitz\\w*", "cyfrinair", "pasfhocal",
@@ -9,5 +12,8 @@ const SPACED_WORDS = [
 
 const UNSPACED_WORDS = ["密码", "密碼", "口令", "パスワード", "ﾊﾟｽﾜｰﾄﾞ", "暗証番号", "合言葉", "비밀 ?번호", "암호", "패스워드", "รหัสผ่าน"];
 
-/** The word for a password in the languages of Europe and East Asia. In quotes it is a command's name, as in "type 'password' to reset it". */
+/**
+ * Matches the word for "password" in the languages of Europe and East Asia.
+ * A quoted word is skipped, because it names a command, as in "type 'password' to reset it".
+ */
 export const PASSWORD_WORD = `(?:(?:^|[^a-z'"])(?:${SPACED_WORDS.join("|")})(?![a-z'"])|[a-z]passwor[dt](?![a-z'"])|${UNSPACED_WORDS.join("|")})`;

@@ -1,6 +1,6 @@
 import { PASSWORD_WORD } from "./PasswordWords";
 
-/** Only a text's end is read, which also bounds the time that these patterns take. */
+/** Only this many characters of a text are checked, which bounds the time that the patterns below can take. */
 const PROMPT_LENGTH = 200;
 
 const ASIDE = /\([^)]*\)|\[[^\]]*\]/g;
@@ -36,7 +36,7 @@ function endOf(text: string): string {
 	return text.slice(-PROMPT_LENGTH).trim();
 }
 
-/** What a server shows for the password that it is given. It asks for nothing, however long it stays unfinished. */
+/** Whether the text is blank or only stars, which is how some servers echo a password. Such a line is never a prompt. */
 export function isHiddenInput(text: string): boolean {
 	return ONLY_STARS.test(text);
 }
@@ -59,7 +59,10 @@ export function asksForPassword(prompt: string): boolean {
 	return PASSWORD_IN_LAST_SENTENCE.test(words) && ![PASSWORD_REPORT, SPEECH, YES_OR_NO, INLINE_MENU].some(pattern => pattern.test(end));
 }
 
-/** Some servers end even their prompts with a line break. Most finished lines that mention a password are no prompts, so this is stricter. */
+/**
+ * Whether a finished line asks for a password, since some servers end their prompts with a line break.
+ * This is stricter than `asksForPassword`, because most finished lines that mention a password are not prompts.
+ */
 export function lineAsksForPassword(line: string): boolean {
 	const end = endOf(line);
 	const isRequest = LONE_LABEL.test(end) || (!/[:：]./.test(end) && (PASSWORD_ORDER.test(end) || FOREIGN_ORDER.test(end)));
@@ -74,7 +77,7 @@ export function asksAgain(prompt: string): boolean {
 	return AGAIN.test(endOf(prompt));
 }
 
-/** The question that a text puts, short of asking for a password. */
+/** The kind of question that the text asks, if any. Password prompts are detected separately. */
 export function questionIn(text: string): "yesOrNo" | "menu" | "name" | "pause" | null {
 	const end = endOf(text);
 	if (isSpeech(end)) {
@@ -93,22 +96,22 @@ export function questionIn(text: string): "yesOrNo" | "menu" | "name" | "pause" 
 	return CLOSED_QUESTION.test(end) ? "yesOrNo" : PAUSE.test(end) ? "pause" : CHOICE.test(end) ? "menu" : null;
 }
 
-/** Whether a prompt shows a character's condition, which only happens in play. */
+/** Whether a prompt shows a character's condition, such as `100hp 50mv>`, which only happens in play. */
 export function isStatus(prompt: string): boolean {
 	return STATUS.test(endOf(prompt));
 }
 
-/** What picks a line such as `0) Leave`, or null if it is no menu item. */
+/** The key of a menu item, such as "0" for `0) Leave`. Null if the line is not a menu item. */
 export function menuKeyOf(line: string): string | null {
 	return MENU_ITEM.exec(line.slice(0, PROMPT_LENGTH))?.[1] ?? null;
 }
 
-/** A count of earlier failed logins comes with a login that worked. */
+/** Whether the line reports a failed login. "3 failed attempts since your last login" follows a successful one, so it doesn't count. */
 export function refusesLogin(line: string): boolean {
 	return REFUSAL.test(endOf(line)) && !PAST_FAILURES.test(endOf(line));
 }
 
-/** The command of a banner's line such as `connect <name> <password>`, in lower case. */
+/** The command, in lower case, of a banner line such as `connect <name> <password>`. Null for any other line. */
 export function oneLineFormIn(line: string): string | null {
 	const command = ONE_LINE_FORM.exec(line.slice(0, PROMPT_LENGTH))?.[1];
 	return command && !isSpeech(line) ? command.toLowerCase() : null;

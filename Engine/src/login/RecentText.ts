@@ -1,7 +1,7 @@
 import type { StyledText } from "@mud-client/protocol/ansi/StyledText";
 import { asksForPassword, endsByAsking, isStatus, lineAsksForPassword, menuKeyOf, questionIn } from "./PromptWords";
 
-/** Enough for a menu. A power of two, so that a mask finds a line's slot. */
+/** Enough lines for a menu. It is a power of two so that a bit mask can index the ring buffer. */
 const KEPT_LINES = 16;
 const SLOT = KEPT_LINES - 1;
 const BARE_PROMPT = /^[>:?＞：\-=\s]*$/;
@@ -10,18 +10,18 @@ export type LineForm = "finished" | "open" | "prompt";
 
 /** What the server's newest text asks of the player. */
 export interface Cue {
-	/** "question" is any other prompt that ends in a colon or a question mark. "none" asks nothing. */
+	/** "question" is any other prompt that ends in a colon or a question mark. "none" is text that asks nothing. */
 	readonly kind: "password" | "name" | "yesOrNo" | "menu" | "pause" | "status" | "question" | "none";
 	readonly text: string;
 	readonly form: LineForm;
 
-	/** The number of its line. */
+	/** The line number of the text. */
 	readonly line: number;
 }
 
 export const NO_CUE: Cue = { kind: "none", text: "", form: "finished", line: -1 };
 
-/** Whether the player picks the answer, and a login then goes on. */
+/** Whether the cue is a yes-or-no question, a menu or a pause. The player answers these, and the login script continues afterwards. */
 export function isChoice({ kind }: Cue): boolean {
 	return kind === "yesOrNo" || kind === "menu" || kind === "pause";
 }
@@ -42,7 +42,7 @@ function classifyPrompt(text: string): Cue["kind"] {
 	return questionIn(text) ?? (isStatus(text) ? "status" : /[:?：？]$/.test(text) ? "question" : "none");
 }
 
-/** The last lines that the server has sent since the last command. Noting one is cheap, and they are only read when something asks. */
+/** The last few lines that the server has sent since the last command. Storing a line is cheap, because lines are only classified on demand. */
 export class RecentText {
 	private readonly lines = new Array<StyledText>(KEPT_LINES);
 
@@ -75,7 +75,7 @@ export class RecentText {
 		this.known = NO_CUE;
 	}
 
-	/** Newest first, trimmed, and without blank lines. */
+	/** The stored lines, newest first, trimmed and without blank ones. */
 	latest(limit = KEPT_LINES): { readonly text: string; readonly line: number }[] {
 		const found = [];
 		for (let back = 0; back < Math.min(this.count, KEPT_LINES) && found.length < limit; back++) {
@@ -93,7 +93,7 @@ export class RecentText {
 		return this.known;
 	}
 
-	/** In play, one prompt differs from the last only in its digits, which no pattern tells apart. */
+	/** Classifies a prompt and caches the result. In play, prompts usually differ only in their digits, which never change the result. */
 	private kindOfPrompt(text: string): Cue["kind"] {
 		const shape = text.replace(/\d/g, "0");
 		if (shape !== this.lastPrompt.shape) {
@@ -113,7 +113,7 @@ export class RecentText {
 			return { ...newest, kind, form };
 		}
 
-		// A prompt with no words of its own belongs to the line above it.
+		// A prompt with no words, such as `>`, takes its meaning from the line above it.
 		const above = form === "finished" ? this.latest(2) : this.latest(3).slice(1);
 		const kindAbove = form !== "finished" && above[0] && BARE_PROMPT.test(newest.text) ? classifyLine(above[0].text) : "none";
 		if (kindAbove !== "none") {

@@ -28,10 +28,10 @@ function scriptFor({ profile, session }: RunnerHost): LoginScript | null {
 
 /** Runs a connection's login script, and finds the password for the answers that need it. */
 export class ScriptRunner {
-	/** Null once play has begun, or the player has taken over. */
+	/** Null if there is no script, play has begun or the player has taken over. */
 	script: LoginScript | null;
 
-	/** The answer that waits for its password, from the secret store or the masked prompt. */
+	/** The template that is waiting for its password, from the secret store or the password dialog. */
 	due: string | null = null;
 
 	private readonly silence: Alarm;
@@ -71,7 +71,7 @@ export class ScriptRunner {
 		}
 	}
 
-	/** Takes a command that the script did not send. */
+	/** Handles a command that the script did not send. */
 	interrupt(command: ForeignCommand): void {
 		if (command.byPlayer) {
 			this.due = null;

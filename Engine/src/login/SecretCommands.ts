@@ -1,10 +1,10 @@
 import { STARS } from "./PasswordMask";
 
-/** A MUSH takes any start of `connect` or `create`, and `cd` and `ch` connect unseen. */
+/** A MUSH accepts any prefix of `connect` or `create`. Short forms such as `cd` and `ch` log in hidden from other players. */
 const ONE_LINE_LOGIN = /^(\s*(?:c|co|con|conn|conne|connec|connect|cd|ch|cv|cr|cre|crea|creat|create)\s+("[^"]*"|\S+))(?:\s+(\S[^]*))?$/i;
 const PASSWORD_CHANGE = /^(\s*(?:(?:@?(?:passw(?:o|or|ord|d)?|(?:set|ch|change)pass(?:word)?)|@pass)\s+|@(?:newpass\w*|pcreate)\s[^=]+=))([^]+)$/i;
 
-/** The old one, and the new one twice. */
+/** A password change has at most the old password and the new one twice. */
 const PASSWORDS_IN_A_CHANGE = 3;
 
 export function hasLoginForm(command: string): boolean {
@@ -12,21 +12,24 @@ export function hasLoginForm(command: string): boolean {
 }
 
 export interface SecretCommand {
-	/** The command as it may be shown. */
+	/** The command with its passwords replaced by stars. */
 	readonly shown: string;
 	readonly passwords: readonly string[];
 
-	/** Who it logs in as, if it is a login. */
+	/** The character's name, if the command is a login. */
 	readonly name: string | null;
 }
 
-/** Finds the commands that carry a password. It lasts for a session, so it knows a game's login form while disconnected too. */
+/**
+ * Recognises commands that contain a password, such as `connect bob secret`.
+ * One instance lasts for the session, so it remembers the game's login form while disconnected.
+ */
 export class SecretCommands {
 	private form: "unseen" | "shown" | "worked" = "unseen";
 
 	private lastName: string | null = null;
 
-	/** A banner has shown a one-line login. */
+	/** Called when a banner shows a one-line login. */
 	formShown(): void {
 		this.form = "shown";
 	}
@@ -51,7 +54,8 @@ export class SecretCommands {
 		const login = this.form === "unseen" ? null : ONE_LINE_LOGIN.exec(command.trimEnd());
 		const name = login?.[2]!.replace(/"/g, "");
 
-		// A refusal in unknown words passes for success, so a second try for the same character is always hidden.
+		// After a successful login, `connect` may be an ordinary command.
+		// A refusal in unfamiliar words looks like success, though, so another try with the same name is always hidden.
 		if (!login || name === undefined || (this.form === "worked" && name.toLowerCase() !== this.lastName)) {
 			return null;
 		}

@@ -2,14 +2,14 @@ import { DIRECTION_STEPS, type Step } from "@mud-client/protocol/dialect/Directi
 import type { Room } from "../types/Records";
 import type { Cell } from "./AreaGrid";
 
-/** Where a neighbour says that a new room should be, and the step from the neighbour to there. */
+/** A cell where a new room could go, judging by one neighbour, and the step from that neighbour to the cell. */
 export interface Anchor {
 	readonly neighbour: Room;
 	readonly cell: Cell;
 	readonly step: Step;
 }
 
-/** An exit such as `enter portal` only says that two rooms are close. */
+/** An exit such as `enter portal` has no direction, so it only says that two rooms are close. */
 export const NO_STEP: Step = { x: 0, y: 0, z: 0 };
 
 function anchorAt(neighbour: Room, direction: string, sign: 1 | -1): Anchor {
@@ -19,8 +19,8 @@ function anchorAt(neighbour: Room, direction: string, sign: 1 | -1): Anchor {
 }
 
 /**
- * The places where a new room could go, best first. They come from the room's own compass exits.
- * Failing those, they come from the previous room's compass exits to it, and last from exits such as `portal`.
+ * The cells where a new room could go, best first.
+ * The room's own compass exits are tried first, then the previous room's compass exits to it, and last exits such as `portal`.
  */
 export function anchorsOf(room: Pick<Room, "id" | "area" | "exits">, previous: Room | undefined, find: (id: string) => Room | undefined): Anchor[] {
 	const closeness = (neighbour: Room): number => Number(neighbour.area === room.area) * 2 + Number(neighbour.id === previous?.id);

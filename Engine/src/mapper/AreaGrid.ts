@@ -6,7 +6,7 @@ export interface Cell {
 	readonly z: number;
 }
 
-/** Unconnected rooms stand this far apart, in columns of this many, east of the rest. */
+/** A room with no mapped neighbour is an island. Islands go east of the other rooms, this many cells apart, in columns. */
 export const ISLAND_GAP = 3;
 const ISLANDS_PER_COLUMN = 32;
 
@@ -18,7 +18,7 @@ const keyOf = (cell: Cell): string => `${cell.x} ${cell.y} ${cell.z}`;
 
 /** Which room is in each cell of one area. Finding a free cell looks at a fixed number of cells, however many rooms there are. */
 export class AreaGrid {
-	/** No room has been further east than this. */
+	/** The largest x that any room in this area has had. */
 	eastEdge = -Infinity;
 
 	private readonly roomIdsByCell = new Map<string, string>();
@@ -33,7 +33,7 @@ export class AreaGrid {
 		return this.roomIdsByCell.values();
 	}
 
-	/** The ids in a square on the centre's level, row by row. */
+	/** The ids of the rooms within `cells` of the centre on its level, row by row. */
 	around(centre: Cell, cells: number): string[] {
 		const ids: string[] = [];
 		for (let y = centre.y - cells; y <= centre.y + cells; y++) {
@@ -64,7 +64,10 @@ export class AreaGrid {
 		this.roomIdsByCell.delete(keyOf(cell));
 	}
 
-	/** A free cell near a taken one that `step` led to. It is never straight ahead, because the link would then seem to end at the taken cell. */
+	/**
+	 * Finds a free cell near the `taken` cell that `step` led to.
+	 * The cell is never straight ahead, because the exit's line would then seem to end at the taken cell.
+	 */
 	offset(taken: Cell, step: Step): Cell {
 		const isLevel = step.x !== 0 || step.y !== 0;
 		for (const { x, y } of NEAREST_FIRST) {
@@ -77,7 +80,7 @@ export class AreaGrid {
 		return this.island(taken.z);
 	}
 
-	/** A free cell away from the area's rooms, of which there is at least one. */
+	/** Finds a free cell away from the area's other rooms. The area must have at least one room. */
 	island(z: number): Cell {
 		const below = this.lastIsland && { x: this.lastIsland.x, y: this.lastIsland.y + ISLAND_GAP, z };
 		const fits = below && below.x === this.eastEdge && below.y < ISLANDS_PER_COLUMN * ISLAND_GAP && this.isFree(below);

@@ -10,7 +10,7 @@ import { charactersOf, exitOf, factsAfter, isWellFormed, type RoomFacts, saysThe
 import { RouteFinder, type RouteStep } from "./RouteFinder";
 
 export interface MapOverview {
-	/** In no order. A game that names no areas has one, called "". */
+	/** The areas' names, in no order. A game that names no areas has one area, called "". */
 	readonly areas: readonly string[];
 
 	/** Whether a room was left out because the map is at its limit. */
@@ -18,7 +18,7 @@ export interface MapOverview {
 	readonly isLoading: boolean;
 }
 
-/** What the player may say of a room. `commands` holds, by direction, what a walk sends in place of the direction. */
+/** The parts of a room that the player can edit. `commands` maps a direction to the commands that a walk sends in its place. */
 export interface RoomEdits extends Pick<Room, "note" | "weight"> {
 	readonly commands?: ReadonlyMap<string, readonly string[]>;
 }
@@ -99,7 +99,7 @@ export class GameMap {
 		return found;
 	}
 
-	/** The rooms of the same area and level that are at most `cells` away along each axis, the room itself included. */
+	/** The rooms in the same area and level that are at most `cells` away along each axis, including the room itself. */
 	near(id: string, cells: number): Room[] {
 		const centre = this.saved.get(id);
 		return centre ? this.layout.grid(centre.area)!.around(centre, cells).map(other => this.saved.get(other)!) : [];
@@ -111,7 +111,7 @@ export class GameMap {
 
 	/**
 	 * Adds or updates a room. A malformed report changes nothing.
-	 * @param step The direction that led here from the previous room, where the game doesn't say where exits lead.
+	 * @param step The direction that led here from the previous room, for games that don't report where exits lead.
 	 */
 	record(report: RoomReport, previousId: string | null, step: string | null = null): void {
 		const { id } = report;
@@ -208,7 +208,7 @@ export class GameMap {
 	}
 
 	private joinParts(id: string): void {
-		// The room is read again for each exit, since the exit before may have moved it.
+		// The room is looked up again for each exit, because joining the previous exit may have moved it.
 		for (const exit of this.saved.get(id)?.exits ?? []) {
 			this.layout.join(this.saved.get(id)!, exit);
 		}

@@ -9,13 +9,13 @@ import type { RoomFacts } from "./RoomFacts";
 interface RoomStore {
 	find(id: string): Room | undefined;
 
-	/** Takes a room that the layout has moved. */
+	/** Saves a room that the layout has moved. */
 	save(room: Room): void;
 }
 
 const shifted = (room: Room, by: Cell): Room => ({ ...room, x: room.x + by.x, y: room.y + by.y, z: room.z + by.z });
 
-/** Decides where rooms stand. No two rooms of an area are in one cell. */
+/** Decides where rooms go on the map. Two rooms of one area never share a cell. */
 export class MapLayout {
 	private readonly grids = new Map<string, AreaGrid>();
 
@@ -37,7 +37,7 @@ export class MapLayout {
 		return this.grids.get(area)?.isFree(cell) ?? true;
 	}
 
-	/** Takes in a stored room, which is already in place beside its neighbours. */
+	/** Adds a stored room, keeping its saved position. */
 	restore(room: Room): void {
 		this.occupy(room);
 		for (const exit of room.exits) {
@@ -63,7 +63,7 @@ export class MapLayout {
 		}
 	}
 
-	/** For a room that is deleted, or that leaves its area. */
+	/** Removes a room that was deleted or has changed its area. */
 	remove(room: Room): void {
 		this.vacate(room);
 		this.parts.forget(room.id);
@@ -125,7 +125,7 @@ export class MapLayout {
 		return [this.parts.of(firstId), this.parts.of(secondId)].sort((a, b) => a.size - b.size).find(part => this.isMovable(part));
 	}
 
-	/** Two parts that grow into each other before they join would both be bent out of shape, so the smaller moves away. */
+	/** Moves the smaller part away when two unconnected parts grow into each other, which would distort both. Returns whether a part moved. */
 	private separate(roomId: string, blockerId: string | undefined): boolean {
 		const part = blockerId !== undefined && this.parts.of(roomId) !== this.parts.of(blockerId) && this.partToMove(roomId, blockerId);
 		if (part) {
@@ -134,7 +134,7 @@ export class MapLayout {
 		return Boolean(part);
 	}
 
-	/** Moves other parts off the cells that `moving` is about to take. A very large one stays, so that one report costs little. */
+	/** Moves other parts off the cells that `moving` is about to take. A very large part stays where it is, so that one room report stays cheap. */
 	private makeWay(moving: Part, by: Cell, staying: Part): void {
 		const rooms = this.roomsOf(moving);
 		const grid = this.grids.get(rooms[0]!.area)!;
@@ -146,7 +146,7 @@ export class MapLayout {
 		}
 	}
 
-	/** The gap is as wide as the part, so a part that keeps growing is moved less and less often. */
+	/** Moves a part east of its area. The gap is as wide as the part, so a part that keeps growing needs moving less and less often. */
 	private moveAway(part: Part, extraGap: number): void {
 		const rooms = this.roomsOf(part);
 		const west = rooms.reduce((least, room) => Math.min(least, room.x), Infinity);
@@ -155,7 +155,7 @@ export class MapLayout {
 		this.shift(part, { x: newWest - west, y: 0, z: 0 });
 	}
 
-	/** Rooms whose new cell is free go first, so that one which has to be offset takes no other's cell. */
+	/** Moves every room of a part. Rooms whose new cell is free are placed first, so that a displaced room can't take their cells. */
 	private shift(part: Part, by: Cell): void {
 		const rooms = this.roomsOf(part);
 		const grid = this.grids.get(rooms[0]!.area)!;

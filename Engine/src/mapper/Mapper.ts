@@ -21,7 +21,7 @@ export interface Position {
 interface Arrival {
 	readonly report: RoomReport;
 
-	/** The direction that led to the room, where the game leaves it unsaid. */
+	/** The direction that led to the room, for games that don't report where exits lead. */
 	readonly step: string | null;
 }
 
@@ -47,7 +47,7 @@ export class Mapper {
 
 	private readonly steps: StepTracker;
 
-	/** What came while the map was loading. Null marks a disconnection. */
+	/** The arrivals that came while the map was loading. Null marks a disconnection. */
 	private waiting: (Arrival | null)[] = [];
 
 	private readonly subscriptions: Cancel[];
@@ -67,7 +67,7 @@ export class Mapper {
 	}
 
 	enter(report: RoomReport): void {
-		// Looking around reports the same room again.
+		// A `look` reports the same room again, which is not a move.
 		const hasMoved = report.id === null || report.id !== this.report?.id;
 		const inferred = hasMoved ? this.steps.take(this.report, report) : null;
 		this.setReport(report);

@@ -1,19 +1,19 @@
-/** The ids of its rooms. */
+/** A group of connected rooms, as a set of their ids. */
 export type Part = ReadonlySet<string>;
 
 /**
- * Groups an area's rooms into parts whose places are right relative to each other.
- * A teleport starts a new part, and an exit between two parts makes them one.
+ * Groups an area's rooms into parts, like a union-find. The rooms in one part are correctly placed relative to each other.
+ * A teleport starts a new part, and an exit between two parts merges them.
  */
 export class Parts {
 	private readonly partsByRoomId = new Map<string, Set<string>>();
 
-	/** Rooms of one part get the same object. */
+	/** Returns the same object for all the rooms of one part. */
 	of(roomId: string): Part {
 		return this.partOf(roomId);
 	}
 
-	/** Takes time in proportion to the smaller part. */
+	/** Merges the parts of two rooms, in time proportional to the smaller part. */
 	join(firstId: string, secondId: string): void {
 		const first = this.partOf(firstId);
 		const second = this.partsByRoomId.get(secondId);

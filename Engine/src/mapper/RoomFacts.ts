@@ -2,10 +2,10 @@ import type { RoomReport } from "@mud-client/protocol/types/GameData";
 import type { Exit, Room } from "../types/Records";
 import { MAX_EXITS, MAX_FIELD_LENGTH } from "./Limits";
 
-/** The part of a room that the game reports. Its place, note and weight are the map's or the player's. */
+/** The fields of a room that the game reports. The map decides its position, and the player its note and weight. */
 export type RoomFacts = Pick<Room, "id" | "name" | "area" | "exits">;
 
-/** Each exit counts as this many characters beyond its text, so that many short ones can't outgrow the map's limit. */
+/** Each exit counts as this many characters on top of its text, so that many short exits still count towards the map's size limit. */
 const EXIT_CHARACTERS = 16;
 
 export const exitOf = <Way extends Exit>(room: { readonly exits: readonly Way[] }, direction: string): Way | undefined =>
@@ -26,7 +26,10 @@ export function saysTheSame(a: RoomFacts, b: RoomFacts): boolean {
 		&& a.exits.every((exit, index) => exit.direction === b.exits[index]!.direction && exit.toRoomId === b.exits[index]!.toRoomId);
 }
 
-/** Keeps the targets learnt by walking and the player's commands. An exit with commands stays even when unreported, as many games hide a closed door. */
+/**
+ * Merges reported exits with known ones, keeping the targets learnt by walking and the player's commands.
+ * An exit with commands is kept even if it is not reported, because many games hide closed doors.
+ */
 function mergeExits(known: Room, reported: readonly Exit[]): Exit[] {
 	const merged = reported.map(({ direction, toRoomId }) => {
 		const before = exitOf(known, direction);

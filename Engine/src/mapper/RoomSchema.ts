@@ -5,7 +5,7 @@ import { MAX_COMMANDS_LENGTH, MAX_NOTE_LENGTH, MAX_WEIGHT, MIN_WEIGHT } from "./
 
 const textOfAtMost = (max: number): z.ZodString => textField.trim().max(max, t("validation:tooLong", { max }));
 
-/** What the player may say of a room. `commands` has one entry for each exit. */
+/** The parts of a room that the player can edit. `commands` has one entry for each exit. */
 export const roomSchema = z.object({
 	note: textOfAtMost(MAX_NOTE_LENGTH).transform(note => note || null),
 	weight: wholeNumberField(MIN_WEIGHT, MAX_WEIGHT),

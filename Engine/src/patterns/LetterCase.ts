@@ -3,7 +3,10 @@ const CASE_BIT = 0x20;
 
 let nonAsciiVariants: Map<number, number[]> | undefined;
 
-/** Each character beyond ASCII that has another case, with all that a regex's `i` flag takes for it. Built on first use. */
+/**
+ * Maps each non-ASCII character that has another case to all the characters that a regex's `i` flag treats as equal to it.
+ * The map is built on first use.
+ */
 export function casedCharacters(): ReadonlyMap<number, readonly number[]> {
 	if (!nonAsciiVariants) {
 		nonAsciiVariants = new Map();

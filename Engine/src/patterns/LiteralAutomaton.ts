@@ -1,18 +1,18 @@
 import { ESC } from "@mud-client/protocol/ansi/Sgr";
 import { caseVariants } from "./LetterCase";
 
-/** Symbol 0 is for characters in no literal. This one starts a colour code, and never has a transition. */
+/** Symbol 0 stands for every character that is in no literal. Symbol 1 is the ESC that starts a colour code, and never has a transition. */
 const COLOUR_SYMBOL = 1;
 const FIRST_LETTER_SYMBOL = 2;
 
-/** Characters beyond this many share symbols, which can only add a false find. */
+/** If the literals have more distinct characters than this, some share a symbol. That can cause false positives, but never a missed match. */
 const LETTER_SYMBOLS = 254;
 const COLOUR_END = "m".charCodeAt(0);
 const FIRST_TABLE_SIZE = 1 << 12;
 const MAX_TABLE_SIZE = 1 << 21;
 const MAX_STATES = 40_000;
 
-/** From this depth, the rest of a branch's only literal is compared directly, which saves most states. */
+/** From this depth on, a branch with only one literal gets no more states. The rest of the literal, its tail, is compared directly. */
 const TAIL_DEPTH = 12;
 
 export interface Literal {
@@ -22,26 +22,26 @@ export interface Literal {
 interface State<Item> {
 	readonly depth: number;
 
-	/** Its first `depth` characters lead here. */
+	/** A literal whose first `depth` characters lead to this state. */
 	readonly spelling: string;
 
-	/** Where its transitions start in the table. */
+	/** The index in the table at which this state's transitions start. */
 	readonly row: number;
 
-	/** The state of the longest proper suffix. Null for the root. */
+	/** The failure link, which is the state of the longest proper suffix. Null for the root. */
 	readonly fallback: State<Item> | null;
 
-	/** By the next symbol: a state, or the literals that it will be made from. */
+	/** The child state for each next symbol. A child that has not been built yet is stored as the literals that pass through it. */
 	readonly branches: Map<number, State<Item> | Item[]> | null;
 
 	/** The literals that end here, or whose tails start here. */
 	readonly ending: readonly Item[];
 
-	/** The nearest fallback that has any of those. */
+	/** The output link, which is the nearest state along the failure links that has literals in `ending`. */
 	readonly nextEnding: State<Item> | null;
 }
 
-/** The index of a colour code's last character. A code is too short to repay a call to `indexOf`. */
+/** The index of a colour code's last character. Codes are so short that a loop is faster than `indexOf`. */
 function endOfColour(text: string, start: number): number {
 	let index = start + 2;
 	while (index < text.length && text.charCodeAt(index) !== COLOUR_END) {
@@ -51,15 +51,15 @@ function endOfColour(text: string, start: number): number {
 }
 
 /**
- * Aho-Corasick over a fixed set of literals, ignoring letter case and colour codes.
- * States and transitions are made when a text first needs them and dropped when there are too many, so memory is bounded whatever the literals.
+ * An Aho-Corasick automaton over a fixed set of literals, which ignores letter case and colour codes.
+ * States and transitions are built on demand and dropped when there are too many, so memory stays bounded.
  */
 export class LiteralAutomaton<Item extends Literal> {
 	private readonly symbols = new Uint8Array(0x10000);
 
 	private readonly rowLength: number;
 
-	/** The next state's row; negated if literals end there; 0 until it is known. */
+	/** The transition table. An entry is the next state's row, negated if a literal ends in that state, or 0 if it has not been computed yet. */
 	private table = new Int32Array(0);
 
 	private states: State<Item>[] = [];
@@ -193,7 +193,7 @@ export class LiteralAutomaton<Item extends Literal> {
 		}
 	}
 
-	/** Whether the text, from `start`, goes on as the literal does from `from`. */
+	/** Whether the text from index `start` matches the rest of the literal from index `from`. */
 	private hasTail(text: string, start: number, literal: string, from: number): boolean {
 		const { symbols } = this;
 		let matched = from;

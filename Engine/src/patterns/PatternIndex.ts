@@ -3,20 +3,23 @@ import type { StyledText } from "@mud-client/protocol/ansi/StyledText";
 import type { Cancel } from "@mud-client/protocol/types/Cancel";
 import { LiteralAutomaton, type Literal } from "./LiteralAutomaton";
 
-/** Only the start of a longer literal is looked for. */
+/** Longer literals are cut to this length for the search. */
 const MAX_LITERAL_LENGTH = 64;
 
-/** An item with more literals is cheaper to try on every text. */
+/** An item with more literals than this is not indexed, because trying it on every text is cheaper. */
 const MAX_LITERALS_PER_ITEM = 512;
 
-/** What searching one text for one literal on its own costs, and what any rebuild costs, in rebuilt literals. */
+/**
+ * The cost of one separate search for a literal, and the fixed cost of rebuilding the automaton.
+ * The unit is the cost of adding one literal to an automaton.
+ */
 const LONE_SEARCH_COST = 4;
 const REBUILD_OVERHEAD = 256;
 
-/** For this few literals, native searches are quicker than the automaton's loop. */
+/** With this many literals or fewer, native regex searches are faster than the automaton. */
 const MAX_LITERALS_WITHOUT_AUTOMATON = 2;
 
-/** A finder is slow to compile, so it looks for less of a literal than the automaton does. */
+/** A finder regex is slow to compile, so it covers a shorter prefix of the literal than the automaton does. */
 const MAX_FINDER_LENGTH = 16;
 const ANY_COLOUR_CODES = "(?:\x1b[^m]*m)*";
 
@@ -30,19 +33,22 @@ interface Posting<Item> extends Literal {
 	readonly entries: Entry<Item>[];
 	lastSearch: number;
 
-	/** Finds the literal until the automaton knows it. */
+	/** A regex that finds the literal until the automaton is rebuilt to include it. */
 	finder: RegExp | null;
 }
 
-/** It may also find a literal such as `1m` inside a colour code, which only adds a candidate. */
+/**
+ * Builds a regex that finds the literal across colour codes.
+ * It can also find a literal such as `1m` inside a code, which only adds a false candidate.
+ */
 function finderFor(literal: string): RegExp {
 	const characters = literal.slice(0, MAX_FINDER_LENGTH).split("");
 	return new RegExp(characters.map(character => character.replace(/[\\^$.*+?()[\]{}|]/, "\\$&")).join(ANY_COLOUR_CODES), "i");
 }
 
 /**
- * Picks the few items that could match a text, by the literals that each requires, in any letter case.
- * New literals are searched for one by one until that has cost as much as a new automaton, so a change on every line stays cheap.
+ * A prefilter that picks the few items that could match a text, using the literals that each item requires, in any letter case.
+ * New literals are searched for one by one until that has cost as much as rebuilding the automaton, so adding a pattern on every line stays cheap.
  */
 export class PatternIndex<Item> {
 	private readonly entries = new Set<Entry<Item>>();
@@ -92,7 +98,10 @@ export class PatternIndex<Item> {
 		};
 	}
 
-	/** In order. The list is never changed afterwards. A line is searched with its colours in, so most never have their plain text built. */
+	/**
+	 * The items that might match, in order. The returned list is never modified.
+	 * A line is searched with its colour codes in it, so most lines never need their plain text built.
+	 */
 	candidates(text: StyledText | string): readonly Item[] {
 		const coloured = typeof text === "string" ? text.replaceAll(ESC, " ") : text.clean;
 		this.search++;

@@ -7,7 +7,7 @@ import { WildcardPattern } from "./WildcardPattern";
 
 const tooLong = (): string => t("patterns:tooLong", { limit: MAX_PATTERN_LENGTH });
 
-/** JavaScript's syntax, with the common forms of other dialects. Returns the reason when the regex is refused. */
+/** Compiles a regex in JavaScript's syntax, with common PCRE and RE2 forms allowed too. Returns the reason as a string if the regex is refused. */
 export function compileRegex(source: string): TextPattern | string {
 	if (source.length > MAX_PATTERN_LENGTH) {
 		return tooLong();
@@ -23,7 +23,10 @@ export function compileRegex(source: string): TextPattern | string {
 	}
 }
 
-/** A plain pattern matches anywhere in a line, and the whole of a command. A regex says so itself. Returns the reason when the pattern is refused. */
+/**
+ * Compiles a trigger's or alias's pattern, or returns the reason why it is refused.
+ * A plain pattern can match anywhere in a line, but must match the whole of a command. A regex sets its own anchors.
+ */
 export function compileRule(rule: { readonly pattern: string; readonly isRegex: boolean }, scope: "line" | "command"): TextPattern | string {
 	if (rule.isRegex) {
 		return compileRegex(rule.pattern);

@@ -4,7 +4,8 @@ const CHARACTERS_PER_STEP = 8;
 
 /**
  * Plain text with `*` wildcards, matched in one pass.
- * A `*` takes as little as it can, so text that another player wrote can't move an earlier capture. The last takes the rest if nothing follows it.
+ * Each `*` matches as little as it can, so in `* says *` a speaker can't change the first capture by saying " says ".
+ * A `*` at the end of the pattern matches the rest of the text.
  */
 export class WildcardPattern implements TextPattern {
 	readonly literals: readonly string[];

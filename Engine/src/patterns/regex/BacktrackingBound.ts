@@ -4,13 +4,16 @@ import { AT_END, either, openingOf, type Opening } from "./Opening";
 import { reachOf } from "./Reach";
 import { canBeEmpty, NOTHING, period, sum, type RegexNode, type Repeat } from "./RegexTree";
 
-/** A repeat such as `{1,20}` is priced by its maximum. Above this maximum, it is priced by the text's length, as `*` is. */
+/**
+ * The cost of a repeat such as `{1,20}` depends on its maximum.
+ * If the maximum is above this limit, the cost depends on the text's length, as it does for `*`.
+ */
 const MAX_COUNTED_ROUNDS = 128;
 
 /** A lookbehind reads text again that earlier loops have consumed, which `Growth` assumes never happens. This factor makes up for it. */
 const LOOKBEHIND_WEIGHT = 4;
 
-/** A node takes at most `steps` itself, and can succeed in `exits` ways. The rest of the regex is tried once for each. */
+/** A node takes at most `steps` steps itself, and can match in `exits` ways. The rest of the regex is tried once for each of those ways. */
 interface Cost {
 	readonly steps: Growth;
 	readonly exits: Growth;
@@ -25,7 +28,7 @@ export function backtrackingBound(root: RegexNode): Growth {
 	return anchors < Infinity ? plus(attemptBound(root), [0, anchors]) : attemptBound({ kind: "sequence", items: [SEARCH, root] });
 }
 
-/** The most steps that one try, at one position, can take. */
+/** The most steps that one match attempt, at one position, can take. */
 export function attemptBound(node: RegexNode): Growth {
 	const { steps, exits } = costOf(node, AT_END);
 	return plus(steps, exits);
@@ -87,7 +90,10 @@ function sequenceCost(items: readonly RegexNode[], rest: Opening): Cost {
 	return { steps, exits };
 }
 
-/** Alternatives add up if they can begin with the same character. Otherwise only one gets past it, so the dearest counts. */
+/**
+ * The costs of alternatives that can start with the same character are added.
+ * Otherwise only one alternative gets past the first character, so the most costly one counts.
+ */
 function choiceCost(options: readonly RegexNode[], rest: Opening): Cost {
 	let steps: Growth = [0];
 	let exits: Growth = [0];
@@ -126,7 +132,7 @@ function repeatCost(repeat: Repeat, rest: Opening): Cost {
 	}
 
 	// In `.*abc`, the rest of the regex is tried only where `abc` occurs, which is at most once in every three characters.
-	// A failed comparison is read again only from a repeat of its first character, so those add little.
+	// A failed comparison is only re-read from a later copy of the literal's first character, so failures add little.
 	const folded = rest.text.toUpperCase();
 	const failedTries = folded.split(folded[0]!).length - 1;
 	return { steps: times(rounds, plus(roundSteps, [failedTries])), exits: [1, 1 / period(rest.text)] };

@@ -33,7 +33,7 @@ export function setOf(ranges: readonly CharacterRange[]): CharacterSet {
 	return merged;
 }
 
-/** The union of both sets. One with many ranges is widened to fewer, which keeps later comparisons quick. */
+/** A set that contains both sets. If the union has many ranges, it is widened into fewer to keep later comparisons fast. */
 export function cover(a: CharacterSet, b: CharacterSet): CharacterSet {
 	return coarsen(setOf(coarsen(a).concat(coarsen(b))));
 }

@@ -1,7 +1,7 @@
 import { type AST, visitRegExpAST } from "@eslint-community/regexpp";
 import type { RegexTree } from "./RegexTree";
 
-/** Takes the names out of a regex, since not every Hermes has named groups. */
+/** Rewrites named groups and their backreferences as numbered ones, because not every Hermes version has named groups. */
 export function separateNames(pattern: AST.Pattern): Pick<RegexTree, "groupNames" | "unnamedSource"> {
 	const groupNames: [string, number][] = [];
 	const named: (AST.CapturingGroup | AST.Backreference)[] = [];

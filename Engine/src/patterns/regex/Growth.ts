@@ -1,6 +1,7 @@
 /**
- * A number of steps as a polynomial in the text's length n. Entry k is the coefficient of C(n + k, k), which is about n^k / k!.
- * That is how many ways k consecutive loops can split a text: `.*` gives [0, 1], and `.*.*` gives [0, 0, 1].
+ * A bound on a number of steps, as a polynomial in the text's length n. Entry k is the coefficient of C(n + k, k), which is about n^k / k!.
+ * That is the number of ways in which k consecutive loops can split a text.
+ * For example, `.*` is [0, 1] (linear) and `.*.*` is [0, 0, 1] (quadratic).
  */
 export type Growth = readonly number[];
 
@@ -26,7 +27,7 @@ export function times(a: Growth, b: Growth): Growth {
 	const product = new Array<number>(degree + 1).fill(0);
 	for (let inA = 0; inA < a.length; inA++) {
 		for (let inB = 0; inB < b.length; inB++) {
-			// Zero times infinity is zero here.
+			// Zero times Infinity is NaN, which must count as zero.
 			product[inA + inB]! += a[inA]! * b[inB]! || 0;
 		}
 	}

@@ -1,6 +1,6 @@
 /**
- * The letters of every script, with their marks and digits, as blocks of Unicode less their common punctuation.
- * Not every Hermes has `\p{L}`, and a few wide ranges keep a regex quick to study and to run.
+ * The letters of every script, with their marks and digits, given as Unicode blocks without their common punctuation.
+ * Not every Hermes version has `\p{L}`, and a few wide ranges keep a regex fast to analyse and to run.
  */
 export const LETTERS: readonly (readonly [first: number, last: number])[] = [
 	[0x41, 0x5a], [0x61, 0x7a], [0xaa, 0xaa], [0xb5, 0xb5], [0xba, 0xba], [0xc0, 0xd6], [0xd8, 0xf6],

@@ -1,7 +1,7 @@
 import { characterSet, type CharacterSet } from "./CharacterSet";
 import { canBeEmpty, period, sum, type RegexNode, type Repeat } from "./RegexTree";
 
-/** A regex made only of parts that mean the same in RE2 and JavaScript. `width` is the most states that can be live at once. */
+/** A regex built only from parts that mean the same in RE2 and JavaScript. `width` is the most NFA states that can be active at once. */
 export type LinearNode
 	= | { readonly kind: "sets"; readonly sets: readonly CharacterSet[]; readonly width: number }
 		| { readonly kind: "assertion"; readonly symbol: string; readonly width: number }
@@ -9,7 +9,7 @@ export type LinearNode
 		| { readonly kind: "group"; readonly body: LinearNode; readonly captures: readonly [number, number]; readonly width: number }
 		| { readonly kind: "repeat"; readonly body: LinearNode; readonly min: number; readonly max: number; readonly greedy: boolean; readonly width: number };
 
-/** One way for a node to match, which either always or never takes a character. */
+/** One way in which a node can match. It either always matches the empty string (`empty`) or never does. */
 interface Way {
 	readonly node: LinearNode;
 	readonly empty: boolean;
@@ -20,7 +20,10 @@ const SKIP: Way = { node: EMPTY, empty: true };
 
 class TooWide extends Error {}
 
-/** Null if it has more than `maxWidth` states that can be live at once. The tree has no backreference or lookaround. */
+/**
+ * Rewrites a regex for the linear engine. Returns null if more than `maxWidth` states could be active at once.
+ * The tree must have no backreference or lookaround.
+ */
 export function linearProgram(root: RegexNode, maxWidth: number): LinearNode | null {
 	try {
 		return new Rewriter(maxWidth).rewrite(root);
@@ -34,8 +37,8 @@ export function linearProgram(root: RegexNode, maxWidth: number): LinearNode | n
 }
 
 /**
- * JavaScript differs from RE2 in two rules of a repeat, which are spelt out here:
- * an optional round may not be empty, and each round empties the captures inside it.
+ * Rewrites repeats so that RE2 gives JavaScript's results. The two differ in two rules: in JavaScript an optional iteration may not match the
+ * empty string, and each iteration clears the captures inside it.
  */
 class Rewriter {
 	private readonly rewritten = new Map<RegexNode, LinearNode>();
@@ -62,7 +65,7 @@ class Rewriter {
 			case "text": {
 				const sets = node.text.split("").map(character => characterSet(character.charCodeAt(0), node.ignoreCase));
 
-				// A second try can be under way inside the text only from a repeat of its first character, as in `abab`.
+				// A second match attempt can only overlap the first from a later copy of the literal's first character, as in `abab`.
 				const folded = node.text.toUpperCase();
 				return { kind: "sets", sets, width: period(node.text) === 1 ? sets.length : folded.split(folded[0]!).length - 1 };
 			}
@@ -106,14 +109,14 @@ class Rewriter {
 		return { kind: "repeat", body: round, min, max, greedy: repeat.greedy, width: (round.width + 1) * (max === Infinity ? Math.max(min, 1) : max) };
 	}
 
-	/** The rounds after the required ones. */
+	/** The iterations after the required ones, with their empty matches removed. */
 	private optionalRounds(repeat: Repeat, min: number): LinearNode {
 		const max = repeat.max - repeat.min;
 		const bodies = max === 0 ? [] : this.ways(repeat.body).filter(way => !way.empty).map(way => way.node);
 		return this.rounds(repeat, this.join("choice", bodies), min, max);
 	}
 
-	/** In the order in which a backtracking engine tries them. */
+	/** The ways in which the node can match, in the order that a backtracking engine tries them. */
 	private ways(node: RegexNode): readonly Way[] {
 		const ways = this.knownWays.get(node) ?? this.findWays(node);
 		this.knownWays.set(node, ways);

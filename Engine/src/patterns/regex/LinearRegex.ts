@@ -4,12 +4,15 @@ import { type CharacterSet, complement, intersection, rangesSource, setOf, WORD_
 import { NON_ASCII } from "./Letters";
 import type { LinearNode } from "./LinearProgram";
 
-/** RE2 reads a surrogate pair as one character and JavaScript as two, so each half is moved up to a character of its own. */
+/**
+ * RE2 reads a surrogate pair as one character, and JavaScript reads it as two.
+ * Each half is therefore shifted by `SHIFT` to a code point of its own.
+ */
 const SURROGATES: CharacterSet = [[0xd800, 0xdfff]];
 const SHIFT = 0x10000;
 
 /**
- * RE2's `\b` knows only ASCII. Any other letter is moved up too, and put between underscores, which RE2 takes for word characters.
+ * RE2's `\b` only knows ASCII letters. Other letters are therefore shifted too, and wrapped in underscores, which RE2 treats as word characters.
  * A real underscore is wrapped in the same way, so that no part of the regex can match half a wrapper.
  */
 const WIDE_LETTERS = intersection(WORD_CHARACTERS, [[0x5f, 0x5f], [0x80, 0xffff]]);
@@ -17,7 +20,7 @@ const WIDE_LETTERS = intersection(WORD_CHARACTERS, [[0x5f, 0x5f], [0x80, 0xffff]
 const escaped = (code: number): string => `\\x{${code.toString(16)}}`;
 const printRanges = (set: CharacterSet, shift: number): string => set.map(([first, last]) => `${escaped(first + shift)}-${escaped(last + shift)}`).join("");
 
-/** A regex compiled by re2js, and the way that a text is spelt for it. */
+/** A regex compiled by re2js, with the encoding (`spell`) that a text needs before it is matched. */
 class Program {
 	/** For each of RE2's groups, the captures that it sets. */
 	readonly groups: (readonly [number, number])[] = [];
@@ -42,7 +45,7 @@ class Program {
 		});
 	}
 
-	/** The length of the text that has this spelling. */
+	/** The original length of an encoded text. */
 	lengthOf(spelt: string): number {
 		return spelt.replace(this.wrapped.length > 0 ? /[_\udc00-\udfff]/g : /[\udc00-\udfff]/g, "").length;
 	}
@@ -90,14 +93,15 @@ export class LinearRegex {
 		const program = this.programFor(text);
 		const spelt = program.spell(text);
 
-		// This makes one pass, where a Matcher makes two. `test` is no shortcut: its DFA keeps megabytes for each regex, and answers wrongly on Hermes.
+		// `findSubmatchIndex` makes one pass, where a Matcher makes two.
+		// `test` is avoided because its DFA keeps megabytes for each regex, and gives wrong answers on Hermes.
 		const bounds: readonly number[] | null = program.engine.re2().findSubmatchIndex(spelt);
 		if (!bounds) {
 			return null;
 		}
 		const offset = (position: number): number => spelt === text ? position : program.lengthOf(spelt.slice(0, position));
 
-		// Several groups may set one capture. The one that matched last is the furthest on in the text.
+		// Several RE2 groups may stand for one capture. The group that matched furthest into the text is the latest, so it wins.
 		const spans = Array.from({ length: this.captureCount }, () => ({ start: 0, end: 0 }));
 		program.groups.forEach(([from, to], index) => {
 			const span = { start: bounds[index * 2 + 2]!, end: bounds[index * 2 + 3]! };

@@ -1,17 +1,17 @@
 import { characterSet, cover, type CharacterSet } from "./CharacterSet";
 import { canBeEmpty, type RegexNode } from "./RegexTree";
 
-/** How the rest of a regex can begin. In `\w+ `, the rest begins with a space, so backtracking into the word fails at once. */
+/** Describes how the rest of a regex can start. In `\w+ `, the rest starts with a space, so backtracking into the word fails at once. */
 export interface Opening {
-	/** The characters that it can begin with; never empty. On any other character, it fails within `quickSteps`. */
+	/** The characters that the rest can start with. The set is never empty. On any other character, the match fails within `quickSteps` steps. */
 	readonly first: CharacterSet;
 	readonly quickSteps: number;
 
-	/** The text that it must begin with, or none. */
+	/** The literal that the rest must start with, or "" if there is none. */
 	readonly text: string;
 }
 
-/** The end of the text counts as one more character. */
+/** A code outside UTF-16 that stands for the end of the text. */
 const END = 0x10000;
 const MAX_TEXT_LENGTH = 16;
 
@@ -22,7 +22,7 @@ export function either(a: Opening, b: Opening): Opening {
 	return { first: cover(a.first, b.first), quickSteps: a.quickSteps + b.quickSteps, text: "" };
 }
 
-/** How the node begins when `rest` comes after it. */
+/** How a match can start when `node` is followed by `rest`. */
 export function openingOf(node: RegexNode, rest: Opening): Opening {
 	switch (node.kind) {
 		case "text":

@@ -1,10 +1,10 @@
 import { type CharacterSet, rangesSource } from "./CharacterSet";
 import { sum, type RegexNode, type Repeat } from "./RegexTree";
 
-/** Each measure reads the whole text. */
+/** Measuring a repeat scans the whole text, so only this many are measured. */
 const MAX_MEASURED_REPEATS = 12;
 
-/** The most characters that one try of the node can read, given how many rounds each repeat can make. */
+/** The most characters that one match attempt of the node can read, given the most iterations that each repeat can make. */
 export function reachOf(node: RegexNode, roundsOf: (repeat: Repeat) => number): number {
 	switch (node.kind) {
 		case "text":
@@ -25,7 +25,7 @@ export function reachOf(node: RegexNode, roundsOf: (repeat: Repeat) => number): 
 	}
 }
 
-/** The most characters that one try can read in this text. `\w+` reads no more than the text's longest word, for example. */
+/** The most characters that one match attempt can read in this text. For example, `\w+` reads no more than the text's longest word. */
 export function reachIn(text: string, root: RegexNode): number {
 	let measured = 0;
 	const reach = reachOf(root, ({ body, max }) => body.kind === "set" && measured++ < MAX_MEASURED_REPEATS ? Math.min(max, longestRun(text, body.set)) : max);

@@ -26,19 +26,19 @@ export class RegexPattern implements TextPattern {
 
 	private readonly hasWordEscapes: boolean;
 
-	/** The slower form for a text that is not all ASCII. Compiled when first needed. */
+	/** A slower version of `native` whose `\w` and `\b` know non-ASCII letters. It is compiled on first use. */
 	private nativeForEveryScript: RegExp | undefined;
 
 	private readonly tree: RegexTree;
 
 	private readonly bound: Growth;
 
-	/** Null if the linear engine can't run it. Worked out when first needed. */
+	/** The regex rewritten for the linear engine, or null if that engine can't run it. It is built on first use. */
 	private program: LinearNode | null | undefined;
 
 	private linear: LinearRegex | undefined;
 
-	/** Throws a RegexRefusal. */
+	/** @throws RegexRefusal if the regex is invalid or could be too slow. */
 	constructor(source: string) {
 		const { body, ignoreCase } = toJavaScript(source);
 		try {
@@ -98,7 +98,7 @@ export class RegexPattern implements TextPattern {
 		return (this.linearProgram()?.width ?? Infinity) * (textLength + 1) * LINEAR_STATE_STEPS;
 	}
 
-	/** A long line of ordinary words is still cheap for `(\w+) \1`, since no try gets far. */
+	/** The native engine's worst case on this text. For example, `(\w+) \1` is cheap on a long line of short words, because no attempt reads far. */
 	private nativeStepsOn(text: string): number {
 		const { root } = this.tree;
 		const anyText = valueAt(this.bound, text.length);

@@ -9,13 +9,13 @@ import type { RegexNode, RegexTree } from "./RegexTree";
 /** The newest syntax that every platform's own engine runs. */
 const ECMA_VERSION = 2018;
 
-/** What finding the other cases of a range's letters adds to a regex's weight. */
+/** Case folding a range adds one unit to the regex's weight for every this many characters. */
 const CHARACTERS_PER_WEIGHT = 32;
 const MAX_RANGE_WEIGHT = 64;
 
 const ESCAPE_SETS = { digit: DIGITS, space: SPACES, word: WORD_CHARACTERS };
 
-/** Throws a SyntaxError or a RegexRefusal. */
+/** Parses a regex into a tree for analysis. Throws a SyntaxError or a RegexRefusal. */
 export function readRegex(source: string, ignoreCase: boolean): RegexTree {
 	refuseDeepNesting(source);
 	const pattern = new RegExpParser({ ecmaVersion: ECMA_VERSION }).parsePattern(source, 0, source.length, { unicode: false });
@@ -24,7 +24,7 @@ export function readRegex(source: string, ignoreCase: boolean): RegexTree {
 	return { root, captureCount: reader.captureCount, needsBacktracking: reader.needsBacktracking, ...separateNames(pattern) };
 }
 
-/** The parser recurses, so this comes before it. */
+/** Checks the nesting depth before parsing, because the parser is recursive and could overflow the stack. */
 function refuseDeepNesting(source: string): void {
 	let depth = 0;
 	for (const token of source.match(/\\[^]|\[(?:\\[^]|[^\\\]])*\]?|[()]/g) ?? []) {
@@ -42,7 +42,10 @@ class RegexReader {
 
 	private backwards = false;
 
-	/** The groups that were read forwards and hold no backreference, so that following a backreference ends there. */
+	/**
+	 * The groups that an analysis may follow a backreference into.
+	 * They were read forwards and contain no backreference, so following one can't loop.
+	 */
 	private readonly plainGroups = new Map<unknown, { readonly body: RegexNode; readonly weight: number }>();
 
 	private backreferenceCount = 0;

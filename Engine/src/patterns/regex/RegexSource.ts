@@ -8,11 +8,11 @@ const TOKEN = /\\Q[^]*?(?:\\E|$)|\\[pPx]\{[^}]*\}|\\[^]|\[:\^?[a-z]+:\]|\(\?P<|\
 const IGNORE_CASE = /^(\^|\\A)?\(\?i\)/;
 const UNKNOWN_ESCAPE = /^\\[^bBcdDfknrsStuvwWx\W\d_]/;
 
-/** `\d` and `\s` at the ends keep a dash beside the members from making a range. */
+/** The `\d` at each end stops a neighbouring dash, as in `[\w-x]`, from forming a range. `\s` does the same in `WIDENED_MEMBERS`. */
 const WORD_MEMBERS = `\\d${rangesSource(WORD_CHARACTERS)}\\d`;
 const WORD = `[${WORD_MEMBERS}]`;
 
-/** What PCRE and RE2 write for a set of characters, as the members of a JavaScript class. */
+/** Character classes of PCRE and RE2, each with its equivalent inside JavaScript's brackets. */
 const MEMBERS = new Map([
 	["\\h", " \\t\\xa0"],
 	["\\p{L}", rangesSource(LETTERS)],
@@ -83,14 +83,14 @@ function translateGroup(token: string): string {
 }
 
 /**
- * Turns what players write for other clients into JavaScript's syntax, or throws a RegexRefusal that says what to write.
- * JavaScript would read most of it as plain letters, so that `\A` would quietly never match.
+ * Translates the regex syntax of other MUD clients into JavaScript's, or throws a RegexRefusal that says what to write.
+ * JavaScript would read most of that syntax as plain letters. For example, `\A` would silently match an "A".
  */
 export function toJavaScript(source: string): { body: string; ignoreCase: boolean } {
 	return { body: rewrite(source.replace(IGNORE_CASE, "$1"), translate), ignoreCase: IGNORE_CASE.test(source) };
 }
 
-/** The same regex with `\w` and `\b` spelt out, since the platform's engine knows only ASCII letters by them. */
+/** Expands `\w` and `\b` to cover the letters of every script, because the native engine only treats ASCII letters as word characters. */
 export function withEveryScript(body: string): string {
 	return rewrite(body, (token, isInClass) => (isInClass ? WIDENED_MEMBERS : WIDENED).get(token) ?? token);
 }

@@ -7,11 +7,14 @@ export interface Repeat {
 	readonly max: number;
 	readonly greedy: boolean;
 
-	/** The captures inside, from the first to before the second. Each round of the repeat empties them. */
+	/** The half-open range of capture indexes inside the repeat. Each iteration clears these captures. */
 	readonly captures: readonly [number, number];
 }
 
-/** A regex reduced to what its analyses tell apart. Inside a lookbehind, sequences are reversed, as they are run. */
+/**
+ * A simplified regex tree with only the details that the analyses need.
+ * Sequences inside a lookbehind are reversed, because the engine runs them backwards.
+ */
 export type RegexNode
 	= | { readonly kind: "text"; readonly text: string; readonly ignoreCase: boolean }
 		| { readonly kind: "set"; readonly set: CharacterSet }
@@ -30,7 +33,7 @@ export interface RegexTree {
 	/** The name of each group that has one, with its index. */
 	readonly groupNames: readonly (readonly [string, number])[];
 
-	/** The same regex with numbered groups alone. */
+	/** The regex's source with its named groups turned into numbered ones. */
 	readonly unnamedSource: string;
 
 	/** Whether it has a backreference or a lookaround. */
@@ -59,7 +62,7 @@ export function canBeEmpty(node: RegexNode): boolean {
 	}
 }
 
-/** The least distance between two places where the text occurs, in any letter case. */
+/** The smallest distance between two occurrences of the text, ignoring case. For example, it is 2 for "abab" and 3 for "abc". */
 export function period(text: string): number {
 	const folded = text.toUpperCase();
 	if (folded.length !== text.length) {

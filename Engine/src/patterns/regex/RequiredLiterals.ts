@@ -1,15 +1,15 @@
 import type { CharacterSet } from "./CharacterSet";
 import { sum, type RegexNode } from "./RegexTree";
 
-/** Neighbouring choices are multiplied out only this far. */
+/** Adjacent choices are expanded into at most this many literals. For example, `(a|b)(c|d)` gives four. */
 const MAX_SPELLINGS = 16;
 const MAX_SET_SIZE = 12;
 
 interface Knowledge {
-	/** Every text that the node can match, where they are few. */
+	/** Every string that the node can match, or null if there are too many. */
 	readonly spellings: readonly string[] | null;
 
-	/** Each match holds one of these. The empty string says nothing. */
+	/** Every match contains at least one of these strings. An empty string among them means that nothing is known. */
 	readonly required: readonly string[];
 }
 
@@ -18,7 +18,10 @@ const UNKNOWN: Knowledge = { spellings: null, required: EMPTY };
 
 const exactly = (spellings: readonly string[]): Knowledge => ({ spellings, required: spellings });
 
-/** Literals of which any matching text holds one, letter case aside. Empty when there are none. */
+/**
+ * Literals of which every match contains at least one, ignoring case. For example, `(cat|dog)\w*` gives "cat" and "dog".
+ * The list is empty if there are none.
+ */
 export function requiredLiterals(root: RegexNode): readonly string[] {
 	const { required } = study(root);
 	return required.includes("") ? [] : required;
@@ -53,7 +56,7 @@ function study(node: RegexNode): Knowledge {
 	}
 }
 
-/** A few digits or marks are worth looking for, since most lines of a game have none. Letters are in every line. */
+/** A small set of digits or punctuation makes a useful filter, because most game lines have none. A set with letters or a space does not. */
 function studySet(set: CharacterSet): Knowledge {
 	if (sum(set, ([first, last]) => last - first + 1) > MAX_SET_SIZE) {
 		return UNKNOWN;

@@ -3,7 +3,7 @@ import type { Point } from "@mud-client/scripting/widgets/HitTest";
 
 export const distanceBetween = (a: Point, b: Point): number => Math.hypot(a.x - b.x, a.y - b.y);
 
-/** Of at least one room. */
+/** `rooms` must not be empty. */
 export function nearestRoom(rooms: readonly Room[], point: Point): Room {
 	return rooms.reduce((nearest, room) => distanceBetween(room, point) < distanceBetween(nearest, point) ? room : nearest);
 }

@@ -19,7 +19,7 @@ function Undrawn(props: FloorProps): ReactNode {
 
 const MapCanvas = lazySkia(() => import("./canvas/MapCanvas"), Undrawn);
 
-/** A floor as a picture or as a list, with the way to the levels above and below. */
+/** Shows a floor as a picture or a list, with buttons for the levels above and below. */
 export function FloorView({ asList, ...props }: FloorProps & { asList: boolean }): ReactNode {
 	const { area, above, below } = props.floor;
 	return (

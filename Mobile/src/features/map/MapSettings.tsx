@@ -31,7 +31,7 @@ export function MapSettings({ map, area, onChoose, onClose }: Omit<AreaProps, "a
 	const settings = useLive(library.settings);
 	const { areas } = useLive(map.overview);
 
-	/** The rooms are listed again after the question, since a walk may have added some. */
+	/** `rooms` is called again after the player confirms, because a walk may have added rooms meanwhile. */
 	async function clear(title: string, rooms: () => readonly Room[]): Promise<void> {
 		if (await confirm({ title, message: t("map:clear.message", { count: rooms().length }), confirmLabel: t("map:clear.confirm"), destructive: true })) {
 			map.delete(rooms());

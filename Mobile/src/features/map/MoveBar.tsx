@@ -9,7 +9,7 @@ import { roomName } from "./Names";
 
 const ARROWS = [["west", "left"], ["north", "collapse"], ["south", "expand"], ["east", "right"], ["up", "up"], ["down", "down"]] as const;
 
-/** Arrows that shift one room across the map, which shows each move at once. */
+/** Arrow buttons that move one room across the map. Each press shows on the map at once. */
 export function MoveBar({ map, room, onDone }: { map: GameMap; room: Room; onDone: () => void }): ReactNode {
 	return (
 		<>

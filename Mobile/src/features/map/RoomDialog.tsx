@@ -22,7 +22,7 @@ interface Props {
 	isHere: boolean;
 	onMove: () => void;
 
-	/** A walk to the room has started. */
+	/** Called when a walk to the room has started. */
 	onGo: () => void;
 	onClose: () => void;
 }
@@ -31,7 +31,7 @@ export function RoomDialog({ mapper, room, isHere, onMove, onGo, onClose }: Prop
 	const { library } = useClient();
 	const separator = library.settings.get().commandSeparator;
 
-	// The game may report other exits while the form is open, and each field must stay with its own.
+	// The exits are fixed when the form opens. The game may report different ones later, and each field must stay with its exit.
 	const [exits] = useState(room.exits);
 	const [showsCommands, setShowsCommands] = useState(exits.some(exit => exit.commands));
 	const [refusal, setRefusal] = useState<string | null>(null);
@@ -50,7 +50,7 @@ export function RoomDialog({ mapper, room, isHere, onMove, onGo, onClose }: Prop
 			mapper.map.edit(room.id, { ...values, commands: byDirection });
 			reset(getValues());
 
-			// Rooms are stored in batches, and what the player typed should not wait for one.
+			// Rooms are normally saved in batches, but the player's edits are saved at once.
 			await library.flush();
 		}
 		next();
@@ -118,7 +118,7 @@ export function RoomDialog({ mapper, room, isHere, onMove, onGo, onClose }: Prop
 }
 
 const styles = StyleSheet.create({
-	// It stays with the buttons, where scrolling can't hide it.
+	// The error sits with the buttons, where scrolling can't hide it.
 	refusal: { width: "100%" },
 	row: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.item },
 	grows: { flexGrow: 1 }

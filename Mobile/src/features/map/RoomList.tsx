@@ -8,7 +8,7 @@ import { distanceBetween } from "./Distance";
 import type { FloorProps } from "./FloorProps";
 import { describeExits, roomName } from "./Names";
 
-/** The floor's rooms, nearest first: the map for a screen reader or a keyboard. */
+/** Lists the floor's rooms, nearest first. This is the map for players who use a screen reader or a keyboard. */
 export function RoomList({ map, floor, hereId, onOpenRoom }: FloorProps): ReactNode {
 	const rooms = useMemo(() => [...floor.rooms].sort((a, b) => distanceBetween(a, floor.focus) - distanceBetween(b, floor.focus)), [floor]);
 	return (

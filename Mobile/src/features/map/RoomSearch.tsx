@@ -19,7 +19,7 @@ export function RoomSearch({ map, onOpenRoom }: { map: GameMap; onOpenRoom: (roo
 	const wanted = useDeferredValue(typed.trim());
 	const overview = useLive(map.overview);
 
-	// The overview is a new object after every change, so an edited room shows as it is now.
+	// `overview` is a new object after every change to the map, so depending on it refreshes the results after an edit.
 	const rooms = useMemo(() => wanted && overview.areas.length > 0 ? map.find(wanted, MAX_RESULTS) : [], [map, overview, wanted]);
 	return (
 		<>

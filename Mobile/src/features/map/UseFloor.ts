@@ -9,10 +9,10 @@ export interface Floor {
 	readonly area: string;
 	readonly level: number;
 
-	/** Never empty. */
+	/** The rooms on this level. There is always at least one. */
 	readonly rooms: readonly Room[];
 
-	/** The room to centre on: the player's, or else the one nearest to it. */
+	/** The room to centre on. It is the player's room, or on another level the room nearest to that position. */
 	readonly focus: Room;
 
 	/** The nearest levels that have rooms. */
@@ -20,7 +20,7 @@ export interface Floor {
 	readonly below: number | undefined;
 }
 
-/** An area with no level means the level that the player was last on, or else its ground level. */
+/** Without a `level`, the view shows the player's last level if they were in this area, and otherwise the ground level. */
 export interface FloorChoice {
 	readonly area: string;
 	readonly level?: number;
@@ -47,8 +47,8 @@ function floorOf(roomsByLevel: ReadonlyMap<number, readonly Room[]>, chosenLevel
 }
 
 /**
- * The floor on show, which is null while the map is empty, and a function that chooses another.
- * Choosing null follows the player again. While `movingRoom` is given, the view follows that room instead.
+ * Returns the floor to show (null while the map is empty) and a function that chooses another floor.
+ * Choosing null makes the view follow the player again. While `movingRoom` is set, the view follows that room instead.
  */
 export function useFloor({ map, position }: Mapper, movingRoom: Room | undefined): [Floor | null, (choice: FloorChoice | null) => void] {
 	const { areas } = useLive(map.overview);
@@ -58,7 +58,7 @@ export function useFloor({ map, position }: Mapper, movingRoom: Room | undefined
 	const chosen = !movingRoom && choice && areas.includes(choice.area) ? choice : null;
 	const area = chosen?.area ?? lastRoom?.area ?? areas[0] ?? "";
 
-	// `areas` is a new list after every change to the map, and a step between known rooms changes nothing.
+	// `areas` is a new array after every change to the map, so this is recomputed then, but not when the player steps between known rooms.
 	const roomsByLevel = useMemo(() => levelsOf(areas.length > 0 ? map.roomsIn(area) : []), [map, areas, area]);
 	return [useMemo(() => floorOf(roomsByLevel, chosen?.level, lastRoom), [roomsByLevel, chosen, lastRoom]), choose];
 }

@@ -7,17 +7,17 @@ import { useLive } from "@/hooks/UseLive";
 import { showToast } from "@/stores/Toasts";
 import { roomName } from "./Names";
 
-/** How far back to look for a line that says something. */
+/** How many lines to search back for one that isn't blank or a prompt. */
 const LINES_SEARCHED = 20;
 
 interface Props {
 	session: Session;
 
-	/** For a screen that hides the game's text, where the player would otherwise miss "The door is closed". */
+	/** Also shows the game's last line. A screen that hides the output needs this, or the player would miss "The door is closed". */
 	showsLastLine?: boolean;
 }
 
-/** Shows a walk while it lasts. A screen that hides the game's text also says how the walk ended. */
+/** Shows a walk's progress, and a toast on arrival. With `showsLastLine`, a failed walk gets a toast too. */
 export function WalkBanner({ session, showsLastLine = false }: Props): ReactNode {
 	const { walker } = session.mapper;
 	const progress = useLive(walker.progress);

@@ -3,11 +3,11 @@ import { DIRECTION_STEPS } from "@mud-client/protocol/dialect/Directions";
 import type { Point } from "@mud-client/scripting/widgets/HitTest";
 import { distanceBetween } from "../Distance";
 
-/** A line across more cells than this would hide more than it shows. */
+/** An exit that spans more cells than this is drawn as a stub, because its line would cross too many other rooms. */
 const MAX_LINK_LENGTH = 6;
 const STUB_LENGTH = 0.48;
 
-/** In cells. A stub is an exit whose other end is not drawn: unexplored, far away, or on another floor. */
+/** A line for an exit, in cell coordinates. A stub is an exit whose other end is not drawn, because it is unexplored, far away or on another floor. */
 export interface Link {
 	readonly kind: "twoWay" | "oneWay" | "stub";
 	readonly from: Point;

@@ -16,7 +16,7 @@ export interface MapLook {
 	readonly typeface: SkTypeface;
 }
 
-/** Below these cell sizes, names and then marks and outlines are too small to read. */
+/** Room names are left out below the first cell size, and marks and outlines below the second, because they would be too small to read. */
 const LABELS_FROM = 56;
 const DETAIL_FROM = 24;
 
@@ -27,7 +27,10 @@ const PLAIN_ROOM = { x: 0.25, y: 0.25 };
 const LABEL_LINES = 3;
 const LABEL_LINE_SPACING = 1.25;
 
-/** Draws rooms and links with the origin at cell 0, 0. Skia's objects live outside the JavaScript heap, so each painter serves once. */
+/**
+ * Draws rooms and links with the origin at cell (0, 0).
+ * A painter is used once, because it frees its Skia objects, which live outside the JavaScript heap, when it finishes.
+ */
 export class MapPainter {
 	private readonly paints = new Map<string, SkPaint>();
 

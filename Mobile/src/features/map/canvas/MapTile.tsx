@@ -26,7 +26,7 @@ function TilePicture({ drawing, look, hereId, column, row }: Props): ReactNode {
 	return <View style={{ position: "absolute", left, top }}><Surface size={SIZE} paint={paint} /></View>;
 }
 
-/** A step or a new room repaints only the tiles that it shows in. A tile never changes its place. */
+/** Repaints a tile only when its own contents change. Its column and row are not compared, because they never change. */
 const LastingPicture = memo(TilePicture, (a, b) => a.look === b.look && a.hereId === b.hereId && isSameDrawing(a.drawing, b.drawing));
 
 export function MapTile({ drawing, look, hereId, column, row }: Props): ReactNode {

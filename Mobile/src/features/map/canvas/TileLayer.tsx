@@ -7,7 +7,10 @@ import { MapTile } from "./MapTile";
 import type { Drawing } from "./Tiles";
 import type { Camera, TileWindow } from "./UseCamera";
 
-/** The camera scales from this cell size and the tiles scale to it, so neither thread waits for the other when the zoom changes. */
+/**
+ * The layer is laid out at this fixed cell size.
+ * The UI thread scales from it to the current zoom, and React scales the tiles to it, so neither thread waits for the other during a zoom.
+ */
 const UNIT_CELL_SIZE = 64;
 
 interface Props {

@@ -2,7 +2,7 @@ import type { Room } from "@mud-client/engine/types/Records";
 import type { Point } from "@mud-client/scripting/widgets/HitTest";
 import type { Link } from "./Links";
 
-/** The map is painted in squares of this many points, which are then only moved, so panning paints next to nothing. */
+/** The map is painted in square tiles of this many points. Panning only moves the tiles, so it repaints very little. */
 export const TILE_SIZE = 256;
 
 export interface Drawing {
@@ -17,7 +17,7 @@ export function isSameDrawing(a: Drawing, b: Drawing): boolean {
 		&& a.links.length === b.links.length && a.links.every((link, index) => isSameLink(link, b.links[index]!));
 }
 
-/** What shows in one tile, when a cell is `cellSize` points wide. */
+/** The rooms and links that overlap one tile, when a cell is `cellSize` points wide. */
 export function drawingIn({ rooms, links }: Drawing, column: number, row: number, cellSize: number): Drawing {
 	const cells = TILE_SIZE / cellSize;
 	const [left, right, top, bottom] = [column * cells - 0.5, (column + 1) * cells + 0.5, row * cells - 0.5, (row + 1) * cells + 0.5];

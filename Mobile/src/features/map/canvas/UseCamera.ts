@@ -10,7 +10,7 @@ const CELL_SIZES = { min: 16, max: 200 };
 /** Tiles are painted this many points before they come into view. */
 const LOOK_AHEAD = 64;
 
-/** While a zoom goes on, tiles are only stretched, until they are this far from their true size. */
+/** During a zoom, tiles are stretched and not repainted until their scale is off by this factor. */
 const MAX_STRETCH = 1.5;
 
 export interface Camera {
@@ -25,10 +25,10 @@ export interface Camera {
 	/** The cell under a point of the view. */
 	toCell(point: Point): Point;
 
-	/** Keeps what is under the point in place. Follow the last call with `settle`. */
+	/** Zooms while keeping the map under `around` in place. Call `settle` when the gesture ends. */
 	zoom(factor: number, around: Point): void;
 
-	/** Has the tiles painted at the size that they are shown at. */
+	/** Repaints the tiles at the current zoom, so that they are sharp. */
 	settle(): void;
 }
 
@@ -41,7 +41,7 @@ export interface TileWindow {
 	readonly bottom: number;
 }
 
-/** Moves on the UI thread, and tells React only when other tiles are needed. */
+/** The camera moves on the UI thread, and only re-renders React when different tiles are needed. */
 export function useCamera(start: Point, gridSize: number, { width, height }: WidgetSize): [Camera, TileWindow | null] {
 	const x = useSharedValue(start.x);
 	const y = useSharedValue(start.y);

@@ -5,7 +5,10 @@ import type { Camera } from "./UseCamera";
 const ZOOM_PER_PIXEL = { wheel: 0.002, pinch: 0.01 };
 const SETTLE_AFTER_MS = 120;
 
-/** Props for the view. The listener is not React's, which could not keep a pinch from zooming the page. */
+/**
+ * Returns props that make the view zoom with the mouse wheel.
+ * It adds its own listener, because React's is passive and can't stop a pinch from zooming the page.
+ */
 export function useWheelZoom(camera: Camera): { ref: Ref<HTMLElement> } {
 	const [element, setElement] = useState<HTMLElement | null>(null);
 	useEffect(() => {
