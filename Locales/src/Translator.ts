@@ -1,4 +1,5 @@
 import { createInstance } from "i18next";
+import alerts from "../en/alerts.json";
 import app from "../en/app.json";
 import automation from "../en/automation.json";
 import chat from "../en/chat.json";
@@ -24,6 +25,7 @@ import validation from "../en/validation.json";
 import widgets from "../en/widgets.json";
 
 const english = {
+	alerts,
 	app,
 	automation,
 	chat,

@@ -2,7 +2,7 @@ import type { Client } from "@mud-client/engine/client/Client";
 import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { useFonts } from "expo-font";
 import { StatusBar } from "expo-status-bar";
-import { type ReactNode, useMemo, useState } from "react";
+import { type ReactNode, useEffect, useMemo } from "react";
 import { Platform, StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
@@ -11,9 +11,12 @@ import { LayerHost } from "@/components/overlay/LayerHost";
 import { PromptHost } from "@/components/overlay/PromptHost";
 import { ToastHost } from "@/components/overlay/ToastHost";
 import { FailureToasts } from "@/features/plugins/FailureToasts";
+import { TelnetLinks } from "@/features/profiles/TelnetLinks";
 import { ClientContext } from "@/hooks/UseClient";
 import { Navigator } from "@/navigation/Navigator";
 import { isAlwaysDark } from "@/navigation/Screens";
+import { Visits } from "@/navigation/Visits";
+import { useShownScreen } from "@/stores/Visits";
 import { FONT_FILES } from "@/theme/Fonts";
 import { ThemeProvider, useTheme } from "@/theme/Theme";
 
@@ -31,7 +34,8 @@ function Overlays({ inGame }: { inGame: boolean }): ReactNode {
 
 function Navigation(): ReactNode {
 	const { dark, colours } = useTheme();
-	const [onDarkScreen, setOnDarkScreen] = useState(false);
+	const onDarkScreen = useShownScreen(name => isAlwaysDark(name ?? ""));
+	useEffect(() => () => useShownScreen.setState(null), []);
 	const theme = useMemo(() => ({
 		...dark ? DarkTheme : DefaultTheme,
 		colors: {
@@ -48,10 +52,12 @@ function Navigation(): ReactNode {
 		<NavigationContainer
 			theme={theme}
 			documentTitle={{ enabled: false }}
-			onStateChange={state => setOnDarkScreen(isAlwaysDark(state?.routes[state.index]?.name ?? ""))}
+			onStateChange={state => useShownScreen.setState(state?.routes[state.index]?.name ?? null)}
 		>
 			<LayerHost><Navigator /></LayerHost>
 			<FailureToasts />
+			<TelnetLinks />
+			<Visits />
 			<ThemeProvider dark={onDarkScreen}><Overlays inGame={onDarkScreen} /></ThemeProvider>
 		</NavigationContainer>
 	);

@@ -35,6 +35,8 @@ function describe(event: SessionEvent): string | null {
 		case "notify":
 		case "input":
 			return t(`command:report.${event.type}`, { plugin: event.plugin, text: event.text });
+		case "alert":
+			return t("command:report.alert", { text: event.text });
 		case "report":
 			return t("command:report.report", { text: reportText(event) });
 		default:
@@ -53,7 +55,7 @@ export function remarkOnChat({ channel, from, text }: ChatMessage): string {
 
 /** Whether it is worth words in the middle of play. A trial tells of the other events too. */
 export function concernsPlayer({ type }: SessionEvent): boolean {
-	return type === "print" || type === "error" || type === "notify";
+	return type === "print" || type === "error" || type === "notify" || type === "alert";
 }
 
 /** An event other than a line, in words. */

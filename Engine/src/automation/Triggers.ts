@@ -24,6 +24,7 @@ interface TriggersHost {
 
 	/** What the line goes through after the triggers. */
 	readonly next: LineRules;
+	alert(trigger: string, text: string): void;
 }
 
 /** Runs every trigger that matches a line, by priority. */
@@ -82,6 +83,9 @@ export class Triggers implements LineRules {
 	private runBody(rule: Trigger, line: LineInFlight, text: string, match: TextMatch): void {
 		if (rule.action === "script") {
 			this.host.scripts.runTrigger(rule, line, match.captures);
+		}
+		else if (rule.action === "alert") {
+			this.host.alert(rule.name, fillIn(rule.body, capturesOf(text, match), this.variable)?.trim() || text);
 		}
 		else {
 			this.host.sends.run("trigger", rule, capturesOf(text, match), () => describeLine(line));

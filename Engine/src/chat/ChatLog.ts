@@ -18,12 +18,13 @@ export class ChatLog {
 
 	private nextId = 0;
 
-	constructor(private readonly sessionId: string, private readonly clock: Clock) {}
+	constructor(private readonly sessionId: string, private readonly clock: Clock, private readonly onPost: (report: ChatReport) => void) {}
 
 	/** Returns the message's id. */
 	post(report: ChatReport): number {
 		this.buffer.push({ ...report, id: this.nextId, sessionId: this.sessionId, ts: this.clock.now() });
 		this.messages.invalidate();
+		this.onPost(report);
 		return this.nextId++;
 	}
 

@@ -1,5 +1,6 @@
 import { t } from "@mud-client/locales";
 import type { Json } from "@mud-client/protocol/types/Json";
+import type { Alert } from "../alerts/SessionAlerts";
 import { Scheduler } from "../clock/Scheduler";
 import { ScriptTime } from "../clock/ScriptTime";
 import type { GameMap } from "../mapper/GameMap";
@@ -12,7 +13,7 @@ import type { ProfileData } from "../storage/ProfileData";
 import type { Clock, MudTransport, SecretStore } from "../types/Platform";
 import type { Profile } from "../types/Records";
 import type { ScriptFailure } from "../types/Session";
-import type { Emitter } from "../utils/Emitter";
+import { Emitter } from "../utils/Emitter";
 import { Live } from "../utils/Live";
 import { OpenProfile } from "./OpenProfile";
 import { PluginManager } from "./PluginManager";
@@ -43,6 +44,8 @@ export class Client {
 
 	/** Fires once for each plugin, trigger or timer that fails, however many sessions run it. */
 	readonly failures: Emitter<ScriptFailure>;
+
+	readonly alerts = new Emitter<{ readonly session: Session; readonly alert: Alert }>();
 
 	private open: readonly Session[] = [];
 
@@ -77,6 +80,7 @@ export class Client {
 			online: () => isPractice || this.hasNetwork,
 			opensAsStored: !this.sessionsOf(profile.id).some(other => other.logsIn())
 		}, profile, shared));
+		session.alerts.raised.on(alert => this.alerts.emit({ session, alert }));
 		this.setSessions([...this.open, session]);
 		prepare?.(session);
 		shared.loadMap(clock).catch(() => session.notice(t("map:unreadable")));
@@ -120,7 +124,8 @@ export class Client {
 		}
 	}
 
-	returnToForeground(): void {
+	/** For when sockets may have died without a word: in the background, or on a move to another network. */
+	probeSockets(): void {
 		this.open.forEach(session => session.probe());
 	}
 

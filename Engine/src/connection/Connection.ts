@@ -27,6 +27,9 @@ interface ConnectionHost {
 	converse(socket: Socket): Conversation;
 	notice(text: string): void;
 	stateChanged(state: SessionState, reason: string | null): void;
+
+	/** The connection ended when nobody meant it to, or the attempts to restore it have run out. */
+	dropped(reason: string): void;
 }
 
 /** A session's connection state: dialling, bounded reconnects, keepalive and the network's comings and goings. */
@@ -158,6 +161,9 @@ export class Connection {
 		const expected = this.conversation?.login.departure.expectsClose() ?? false;
 		const reason = failureReason(expected && error?.message !== BROKEN_COMPRESSION ? null : error, profile);
 		const refusal = readRefusal(error);
+		if (this.conversation && !expected) {
+			this.host.dropped(reason);
+		}
 		this.hangUp();
 		if (refusal) {
 			// Another attempt would meet the same certificate.
@@ -168,7 +174,9 @@ export class Connection {
 			this.stop(expected || !error ? "disconnected" : "error", reason);
 		}
 		else if (this.attempt >= profile.maxReconnectAttempts) {
-			this.stop("error", `${reason} ${t("status:gaveUp", { count: this.attempt })}`);
+			const words = `${reason} ${t("status:gaveUp", { count: this.attempt })}`;
+			this.host.dropped(words);
+			this.stop("error", words);
 		}
 		else {
 			this.host.notice(reason);

@@ -87,6 +87,11 @@ export class SessionLogin {
 		return isStray;
 	}
 
+	holdsPassword(text: string): boolean {
+		const password = this.password?.trim().toLowerCase() ?? "";
+		return password !== "" && text.toLowerCase().includes(password);
+	}
+
 	isStoredPassword(command: string): boolean {
 		return this.password !== null && command.trim() === this.password.trim();
 	}

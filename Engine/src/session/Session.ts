@@ -1,6 +1,7 @@
 import type { Cancel } from "@mud-client/protocol/types/Cancel";
 import type { GameMessage } from "@mud-client/protocol/types/GameData";
 import type { Json } from "@mud-client/protocol/types/Json";
+import type { SessionAlerts } from "../alerts/SessionAlerts";
 import type { Security } from "../connection/Security";
 import { type GaugeReading, messageCarrying, readGauge } from "../gauges/GaugeReading";
 import type { Mapper } from "../mapper/Mapper";
@@ -52,6 +53,8 @@ export class Session {
 
 	readonly security: Security;
 
+	readonly alerts: SessionAlerts;
+
 	readonly plugins: SessionPlugins;
 
 	private readonly subscriptions: Cancel[];
@@ -77,9 +80,10 @@ export class Session {
 		this.variables = parts.variables;
 		this.mapper = parts.mapper;
 		this.security = parts.security;
+		this.alerts = parts.alerts;
 		this.plugins = parts.plugins;
 		this.subscriptions = [
-			parts.events.on(event => event.type === "state" && this.setConnected(event.state === "connected")),
+			parts.events.on(event => event.type === "state" ? this.setConnected(event.state === "connected") : parts.alerts.readEvent(event)),
 			parts.variables.changes.on(() => this.gauges.invalidate()),
 			parts.shared.variables.values.changes.on(() => this.gauges.invalidate()),
 			library.gauges.changes.on(() => this.gaugesChanged()),

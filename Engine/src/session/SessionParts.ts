@@ -1,6 +1,7 @@
 import type { LineSource } from "@mud-client/scripting/types/PluginHost";
 import type { PluginMap } from "@mud-client/scripting/types/PluginMap";
 import { switchGroup } from "../automation/RuleGroups";
+import { SessionAlerts } from "../alerts/SessionAlerts";
 import { RuleIndex } from "../automation/RuleIndex";
 import { RuleScripts } from "../automation/RuleScripts";
 import { RuleSends } from "../automation/RuleSends";
@@ -46,6 +47,8 @@ export class SessionParts implements ScriptSurroundings {
 	readonly output: Output;
 
 	readonly variables: SessionVariables;
+
+	readonly alerts: SessionAlerts;
 
 	readonly chat: ChatLog;
 
@@ -94,7 +97,12 @@ export class SessionParts implements ScriptSurroundings {
 
 		const output = this.output = new Output(clock, library.settings, this.events);
 		const variables = this.variables = new SessionVariables(shared.variables);
-		const chat = this.chat = new ChatLog(this.id, clock);
+		this.alerts = new SessionAlerts({
+			clock,
+			characterName: () => this.login.typedName ?? this.profile().characterName,
+			holdsSecret: text => this.login.holdsPassword(text) || (this.connection.conversation?.login.mask.hideInValue(text) ?? text) !== text
+		});
+		const chat = this.chat = new ChatLog(this.id, clock, report => this.alerts.readChat(report));
 		const timers = this.timers = new ConnectedTimers(clock);
 		this.lineWatchers = { server: new LineWatchers(order), input: new LineWatchers(order), sent: new LineWatchers(order) };
 		this.deliveries = new Deliveries(services.scheduler, clock);
@@ -137,7 +145,8 @@ export class SessionParts implements ScriptSurroundings {
 		this.plugins = new SessionPlugins(library.plugins, profileId, hostFor);
 		const sends = new RuleSends({ clock, commands, fail: failure => services.scripts.fail(failure) });
 		const index = new RuleIndex(library.triggers, { profileId, scope: "line", notice });
-		this.triggers = new Triggers({ index, sends, scripts, chat, variables, next: this.lineWatchers.server });
+		const alert = (trigger: string, text: string): void => this.events.emit({ type: "alert", trigger, text });
+		this.triggers = new Triggers({ index, sends, scripts, chat, variables, alert, next: this.lineWatchers.server });
 		this.timerRules = new TimerRules({ profileId, saved: library.timers, timers, sends, scripts });
 		this.security = new Security({
 			notice,
@@ -159,6 +168,7 @@ export class SessionParts implements ScriptSurroundings {
 				this.login.readPassword(this.profile());
 				return services.openTransport();
 			},
+			dropped: reason => this.alerts.connectionLost(reason),
 			converse: socket => this.converse(socket),
 			stateChanged: (state, reason) => this.events.emit({ type: "state", state, reason })
 		});

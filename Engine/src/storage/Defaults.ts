@@ -11,6 +11,7 @@ export const DEFAULT_SETTINGS: Settings = {
 	commandSeparator: ";",
 	defaultKeepaliveSec: seconds(60),
 	keepScreenAwake: true,
+	stayConnected: true,
 	plainHtmlWidgets: false,
 	autoMap: true,
 	mapGridSize: 88,

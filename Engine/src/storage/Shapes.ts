@@ -131,6 +131,7 @@ export const SETTINGS: Fields<Settings> = {
 	commandSeparator: text.min(1),
 	defaultKeepaliveSec: keepalive,
 	keepScreenAwake: flag,
+	stayConnected: flag,
 	fitText: flag,
 	plainHtmlWidgets: flag,
 	autoMap: flag,

@@ -59,7 +59,7 @@ export interface Rule {
 /** An alias or a timer with no action sends its body. */
 export const BODY_ACTIONS = ["send", "script"] as const;
 
-export const TRIGGER_ACTIONS = [...BODY_ACTIONS, "highlight", "replace", "gag", "chat"] as const;
+export const TRIGGER_ACTIONS = [...BODY_ACTIONS, "highlight", "replace", "gag", "chat", "alert"] as const;
 
 export interface Trigger extends Rule {
 	readonly name: string;
@@ -161,6 +161,9 @@ export interface Settings {
 	readonly commandSeparator: string;
 	readonly defaultKeepaliveSec: Seconds;
 	readonly keepScreenAwake: boolean;
+
+	/** Keeps a phone's sessions running in the background. */
+	readonly stayConnected: boolean;
 
 	/** Shows HTML widgets as plain text, as a device's restricted security mode does. */
 	readonly plainHtmlWidgets: boolean;

@@ -68,6 +68,7 @@ export type SessionEvent
 		| { readonly type: "password"; readonly open: boolean }
 		| { readonly type: "print"; readonly plugin: string; readonly text: string }
 		| { readonly type: "notify"; readonly plugin: string; readonly text: string }
+		| { readonly type: "alert"; readonly trigger: string; readonly text: string }
 		| { readonly type: "input"; readonly plugin: string; readonly text: string }
 		| { readonly type: "report"; readonly plugin: string; readonly name: string; readonly data: Json | undefined }
 		| { readonly type: "widget"; readonly placed: PlacedWidget }

@@ -18,5 +18,6 @@ export const settingsSchema = z.object({
 	commandSeparator: textField.trim().regex(SEPARATOR, t("validation:separator")),
 	defaultKeepaliveSec: keepaliveField,
 	keepScreenAwake: switchField,
+	stayConnected: switchField,
 	plainHtmlWidgets: switchField
 });

@@ -141,7 +141,7 @@ describe("the network", () => {
 		player.drop();
 		await game.wait(2);
 		game.clock.suspend(300_000);
-		game.client.returnToForeground();
+		game.client.probeSockets();
 		expect(player.server.nops).toBe(1);
 		player.drop(new Error("ECONNRESET"));
 		expect(player.session.status.get()).toMatchObject({ state: "reconnecting", attempt: 1 });
@@ -177,7 +177,7 @@ describe("thousands of random events", () => {
 		quit: ({ player }) => player.type("quit"),
 		prompt: ({ player }) => player.receive("Name: "),
 		ask: ({ player }) => player.receive(WILL_ECHO),
-		suspend: ({ game }) => game.clock.suspend(300_000) ?? game.client.returnToForeground(),
+		suspend: ({ game }) => game.clock.suspend(300_000) ?? game.client.probeSockets(),
 		settle: () => settlePromises(),
 		second: ({ game }) => game.wait(1),
 		minute: ({ game }) => game.wait(60)

@@ -141,7 +141,7 @@ export class Lifecycle {
 				return device.openTransport();
 			}
 		});
-		device.watchNetwork(online => client.setOnline(online));
+		device.watchNetwork(online => client.setOnline(online), () => client.probeSockets());
 		device.safeguard?.(library, sqlite);
 		reportLastRun(library);
 		void reviewRules(library, device.clock);

@@ -4,10 +4,19 @@ import { phoneSecrets } from "./phone/PhoneSecrets";
 import { PhoneTransport } from "./phone/PhoneTransport";
 import type { Device } from "./Types";
 
-function watchNetwork(listener: (online: boolean) => void): void {
+function watchNetwork(listener: (online: boolean) => void, onSwitch: () => void): void {
+	let lastRoute: string | null = null;
+
 	// By default the library probes an outside address, and this app contacts only the player's servers.
 	NetInfo.configure({ reachabilityShouldRun: () => false });
-	NetInfo.addEventListener(state => listener(state.isConnected !== false));
+	NetInfo.addEventListener(({ isConnected, type, details }) => {
+		const route = isConnected ? `${type} ${details && "ipAddress" in details ? details.ipAddress : ""}` : null;
+		listener(isConnected !== false);
+		if (route !== null && lastRoute !== null && route !== lastRoute) {
+			onSwitch();
+		}
+		lastRoute = route;
+	});
 }
 
 /** `onWaiting` is for a device that can run the app twice, which a phone can't. */

@@ -10,8 +10,8 @@ export interface Device {
 	readonly secrets: SecretStore;
 	openTransport(): MudTransport;
 
-	/** The listener is also told the present state. */
-	watchNetwork(listener: (online: boolean) => void): void;
+	/** The listener is also told the present state. `onSwitch` is for a move from one network straight to another. */
+	watchNetwork(listener: (online: boolean) => void, onSwitch: () => void): void;
 
 	/** What the last run had no time to write. */
 	readonly unwritten?: Unwritten | null;

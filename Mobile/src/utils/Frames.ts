@@ -7,14 +7,28 @@ let paced = new Set<() => void>();
 /** Zero while nothing streams. */
 let gap = 0;
 
+let framesPaused = false;
+
+function runDue(): void {
+	if (!framesPaused) {
+		const tasks = due;
+		due = new Set();
+		tasks.forEach(run => run());
+	}
+}
+
+/** A phone that keeps timers running in the background also runs frame callbacks there, for a screen that nobody sees. */
+export function setFramesPaused(paused: boolean): void {
+	framesPaused = paused;
+	if (!paused && due.size > 0) {
+		requestAnimationFrame(runDue);
+	}
+}
+
 /** Tasks share one frame callback, so that React renders all their changes together. A task asked for twice runs once. */
 export function onNextFrame(task: () => void): void {
 	if (due.size === 0) {
-		requestAnimationFrame(() => {
-			const tasks = due;
-			due = new Set();
-			tasks.forEach(run => run());
-		});
+		requestAnimationFrame(runDue);
 	}
 	due.add(task);
 }

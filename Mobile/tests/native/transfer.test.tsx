@@ -2,6 +2,7 @@ import { expect, it, jest } from "@jest/globals";
 import { SqliteDatabase } from "@mud-client/engine/tests/support/SqliteDatabase";
 import { screen, waitFor } from "@testing-library/react-native";
 import { reloadAppAsync } from "expo";
+import { setPrompt } from "@/stores/Prompts";
 import { documentPicker, phone, shareSheet } from "./support/FakePhone";
 import { addProfile, mountApp, press, startApp } from "./support/Harness";
 
@@ -32,6 +33,9 @@ it("a server's export goes to the share sheet, and comes back after the database
 	await press("Import");
 	await waitFor(() => expect(reloadAppAsync).toHaveBeenCalled());
 	screen.unmount();
+
+	// A real reload forgets the dialog.
+	setPrompt(null);
 	await mountApp();
 	await screen.findByText("Café/1");
 	await screen.findByText("Imported mine.jsonl");

@@ -1,8 +1,9 @@
 import { t } from "@mud-client/locales";
 import { useNavigation } from "@react-navigation/native";
-import { type ReactNode, useRef, useState } from "react";
+import { type ReactNode, useEffect, useRef, useState } from "react";
 import { useBackButton } from "@/hooks/UseBackButton";
 import { confirmDiscard } from "@/stores/Prompts";
+import { useHasUnsavedEdits } from "@/stores/Visits";
 import { describeError } from "@mud-client/engine/utils/Errors";
 import { Banner } from "../Banner";
 import { Button } from "../Button";
@@ -51,6 +52,10 @@ export function EditorScreen({ dirty, onSave, onDiscard, actions, banner, ...scr
 	}
 
 	useBackButton(() => void cancel());
+	useEffect(() => {
+		useHasUnsavedEdits.setState(dirty);
+		return () => useHasUnsavedEdits.setState(false);
+	}, [dirty]);
 
 	return (
 		<Screen

@@ -23,8 +23,10 @@ import { TrustedCertificate } from "./TrustedCertificate";
 const NEW_PROFILE = { name: "", host: "", port: 23, tls: false, encoding: "utf-8", characterName: null, autoReconnect: true, maxReconnectAttempts: 5 } as const;
 const ENCODING_OPTIONS = ENCODINGS.map(value => ({ value, label: t(`profiles:encodings.${value}`) }));
 
-function formOf(profile: Profile | undefined, settings: Settings): ProfileForm {
-	const fields = profile ?? { ...NEW_PROFILE, keepaliveSec: settings.defaultKeepaliveSec };
+type Params = ProfileRoutes["ProfileEditor"];
+
+function formOf(profile: Profile | undefined, settings: Settings, link: Params["link"]): ProfileForm {
+	const fields = profile ?? { ...NEW_PROFILE, ...link && { name: link.host, host: link.host, port: link.port }, keepaliveSec: settings.defaultKeepaliveSec };
 	return {
 		name: fields.name,
 		host: fields.host,
@@ -41,11 +43,14 @@ function formOf(profile: Profile | undefined, settings: Settings): ProfileForm {
 	};
 }
 
-export function ProfileEditorScreen({ route }: { route: RouteProp<ProfileRoutes, "ProfileEditor"> }): ReactNode {
+export function ProfileEditorScreen({ route: { params } }: { route: RouteProp<ProfileRoutes, "ProfileEditor"> }): ReactNode {
+	return <ProfileEditor key={params.link?.id} {...params} />;
+}
+
+function ProfileEditor({ profileId, link }: Params): ReactNode {
 	const client = useClient();
-	const { profileId } = route.params;
 	const profile = profileId === undefined ? undefined : client.library.profiles.get(profileId);
-	const form = useForm({ resolver: zodResolver(profileSchema), defaultValues: formOf(profile, client.library.settings.get()) });
+	const form = useForm({ resolver: zodResolver(profileSchema), defaultValues: formOf(profile, client.library.settings.get(), link) });
 	const { control } = form;
 
 	// A stored password is never read back into the form, so an empty field means "keep it" until the player says otherwise.

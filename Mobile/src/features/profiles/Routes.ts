@@ -3,7 +3,9 @@ import { ServersScreen } from "./ServersScreen";
 
 export type ProfileRoutes = {
 	Servers: undefined;
-	ProfileEditor: { profileId?: string };
+
+	/** Each link that is followed has an `id` of its own, and so gets a fresh form. */
+	ProfileEditor: { profileId?: string; link?: { id: string; host: string; port: number } };
 };
 
 export const PROFILE_SCREENS = { Servers: ServersScreen, ProfileEditor: ProfileEditorScreen };

@@ -1,9 +1,29 @@
 import type { Clock } from "@mud-client/engine/types/Platform";
+import type { Cancel } from "@mud-client/protocol/types/Cancel";
 import { milliseconds } from "@mud-client/protocol/utils/Time";
 
 /** How long a busy screen may keep the engine waiting. */
 const LONGEST_WAIT_MS = 30;
 
+/** A timer can wait for the next frame, and setImmediate gives touches no turn. React Native ignores an idle callback's timeout, so a timer races it. */
+function whenIdle(task: () => void): Cancel {
+	const callback = requestIdleCallback(run);
+	const timer = setTimeout(run, LONGEST_WAIT_MS);
+
+	function cancel(): void {
+		cancelIdleCallback(callback);
+		clearTimeout(timer);
+	}
+
+	function run(): void {
+		cancel();
+		task();
+	}
+
+	return cancel;
+}
+
+/** On Android, timers run in the background only while `AndroidService` does. */
 export const phoneClock: Clock = {
 	now: () => milliseconds(Date.now()),
 
@@ -12,9 +32,6 @@ export const phoneClock: Clock = {
 			const timer = setTimeout(task, delay);
 			return () => clearTimeout(timer);
 		}
-
-		// A timer can wait for the next frame, and setImmediate gives touches no turn.
-		const callback = requestIdleCallback(() => task(), { timeout: LONGEST_WAIT_MS });
-		return () => cancelIdleCallback(callback);
+		return whenIdle(task);
 	}
 };

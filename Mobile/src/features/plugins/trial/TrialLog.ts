@@ -28,6 +28,8 @@ function linesOf(event: SessionEvent): StyledText[] {
 		case "notify":
 		case "input":
 			return tagged(event.type, event.text);
+		case "alert":
+			return tagged("notify", event.text);
 		case "report":
 			return tagged("report", reportText(event));
 		default:
