@@ -73,10 +73,10 @@ program.command("try")
 	.option("--json", t("command:json"))
 	.action(async (file: string, feed: string | undefined, options: { json?: boolean }) => (await import("./try/Try")).tryPlugin(file, feed, options));
 
-// Set last, so that the commands don't inherit it: the action names a stray word, which Commander would only count.
+// This is set last so that subcommands don't inherit it. It lets the action name an unknown argument, where Commander would only give a count.
 program.allowExcessArguments();
 
-// A reader such as `head` may stop reading, which is no fault.
+// A reader such as `head` may close the pipe early, which is not an error.
 process.stdout.on("error", (error: NodeJS.ErrnoException) => process.exit(error.code === "EPIPE" ? 0 : 1));
 
 try {

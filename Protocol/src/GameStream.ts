@@ -88,8 +88,8 @@ export class GameStream {
 	}
 
 	/**
-	 * Returns how many of the bytes it took. The caller passes the rest again when it is ready for more events,
-	 * so that compressed bytes wait as they came, however large they would grow.
+	 * Parses bytes, and returns how many it consumed.
+	 * The caller passes the rest again when it is ready for more events, so waiting data stays compressed.
 	 */
 	receive(bytes: Uint8Array): number {
 		this.receivedAt = this.options.now();
@@ -107,7 +107,7 @@ export class GameStream {
 		return this.text.openLine();
 	}
 
-	/** Ends the unfinished line without telling the listener. A line break straight after adds no blank line. */
+	/** Ends the unfinished line without telling the listener. If a line break comes next, it adds no blank line. */
 	finishOpenLine(): StyledText | null {
 		return this.text.finishOpenLine();
 	}
@@ -129,12 +129,12 @@ export class GameStream {
 		this.outbox.write(msdpCommandFrame(command, value, this.text.encoding));
 	}
 
-	/** Asks for a package once: now if GMCP is on, and with every handshake. */
+	/** Subscribes to a package. The request is sent now if GMCP is on, and again with every handshake. */
 	requestGmcp(packageName: string): void {
 		this.gmcp.request(packageName);
 	}
 
-	/** Asks for a variable's reports once: now if MSDP is on, and with every handshake. */
+	/** Subscribes to a variable. The request is sent now if MSDP is on, and again with every handshake. */
 	requestMsdp(variable: string): void {
 		this.msdp.request(variable);
 	}

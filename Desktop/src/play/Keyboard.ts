@@ -21,7 +21,7 @@ export class Keyboard {
 
 	private muted = false;
 
-	/** While a password is being typed, what was being typed before it. */
+	/** The text that was in the editor when a password prompt appeared. Null at other times. */
 	private setAside: string | null = null;
 
 	constructor(private readonly input: NodeJS.ReadStream, private readonly screen: NodeJS.WriteStream) {}
@@ -41,7 +41,7 @@ export class Keyboard {
 			followPassword();
 		});
 		this.input.prependListener("keypress", (_character, key: Key) => {
-			// The editor would remember every line, and only the session knows which of them hold a secret.
+			// The editor's history is replaced with the session's, because only the session knows which lines contain passwords.
 			history.splice(0, Infinity, ...session.history.get().toReversed());
 			if (key.name === "escape") {
 				session.cancelPassword();
@@ -59,7 +59,8 @@ export class Keyboard {
 		}
 		this.screen.write(cursorUp(editor?.getCursorPos().rows ?? 0) + CLEAR_DOWN + text + (editor ? "" : prompt));
 		if (editor) {
-			// A redraw starts by moving up over the rows of the one before, so one is made unseen and its rows are put there.
+			// Readline starts a redraw by moving up over the previous one's rows.
+			// A muted redraw finds that row count, and blank rows are written to match it.
 			editor.setPrompt(prompt);
 			this.muted = true;
 			editor.prompt(true);

@@ -24,12 +24,15 @@ import { skipOutputProcessing, TerminalReporter } from "./TerminalReporter";
 /** The terminal keeps the scrollback. */
 const SCROLLBACK_LINES = 1;
 
-/** By default V8 inlines the whole path of a line into each of its steps, and compiling those costs more than the first 100,000 lines gain. */
+/**
+ * By default, V8 inlines the whole per-line path into each of its functions.
+ * Compiling all that costs more than it saves over the first 100,000 lines.
+ */
 const LIGHT_INLINING = "--max-inlined-bytecode-size-cumulative=100";
 
 const PASSWORD_VARIABLE = "MUD_PASSWORD";
 
-/** A password in the arguments would show in the process list and the shell's history. */
+/** The password comes from the environment, because an argument would show in the process list and the shell's history. */
 const ENVIRONMENT: SecretStore = { ...NO_SECRETS, read: name => Promise.resolve(process.env[name] ?? null) };
 
 export interface PlayOptions {
@@ -67,7 +70,7 @@ function followWindowSize(session: Session): void {
 	}
 }
 
-/** The end of piped input ends nothing: the server's answers are still to come. */
+/** Sends piped input to the game. The session stays open when the input ends, because the server's replies are still to come. */
 function readPipedInput(session: Session): void {
 	createInterface({ input: process.stdin, crlfDelay: Infinity }).on("line", line => session.submit(line));
 }
@@ -131,7 +134,7 @@ export async function play(address: { readonly host: string; readonly port: numb
 	if (failure) {
 		process.exitCode = 1;
 
-		// The other reporters have shown it already, as a line from the client.
+		// The other reporters have already shown the failure as a client line.
 		if (options.json) {
 			process.stderr.write(`${failure}\n`);
 		}

@@ -7,8 +7,8 @@ import type { Reporter } from "../terminal/Reporter";
 import type { Keyboard } from "./Keyboard";
 
 /**
- * A terminal's driver would take a fifth of a flood's time to turn each LF into CR LF. The reporter's lines have both already, so that is
- * switched off, as full-screen programs do. Call this in raw mode, because leaving that is what switches it back on.
+ * Switches off the terminal driver's conversion of LF to CR LF, which would take a fifth of a flood's time. The reporter already writes CR LF.
+ * Call this in raw mode, because leaving raw mode restores the setting.
  */
 export function skipOutputProcessing(): void {
 	spawnSync("stty", ["-opost"], { stdio: ["inherit", "ignore", "ignore"] });

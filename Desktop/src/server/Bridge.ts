@@ -13,7 +13,7 @@ export function bridge(page: WebSocket, host: string, parameters: URLSearchParam
 	const end = (error: Error | null): void => {
 		notify({ type: "closed", error: error && error.message });
 
-		// The page hangs up once it has read everything: a close from here would time out on a page that is busy.
+		// The WebSocket is left for the page to close once it has read everything. Closing it here would time out on a busy page.
 		game.close();
 	};
 

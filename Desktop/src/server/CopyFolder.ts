@@ -8,8 +8,8 @@ const COPIES_KEPT = 5;
 const EXTENSION = ".sqlite";
 
 /**
- * Copies of the browsers' databases. Each database has a folder of its own, so that its copies never push out another's,
- * with one copy for each of its last few visits, so that a busy hour doesn't push out the rest.
+ * Stores backup copies of the browsers' databases. Each database has its own folder, so its copies never evict another's.
+ * There is one copy for each of the last few visits, so one long visit doesn't evict the older ones.
  */
 export class CopyFolder {
 	constructor(private readonly folder: string) {}
@@ -34,7 +34,7 @@ export class CopyFolder {
 		const path = this.pathOf(name);
 		await mkdir(dirname(path), { recursive: true, mode: 0o700 });
 
-		// Renamed into place, so that a full disk or a power cut leaves the last copy whole.
+		// The copy is written to a temporary file and renamed, so that a full disk or a power cut leaves the previous copy intact.
 		const unfinished = join(dirname(path), `${randomUUID()}.part`);
 		try {
 			await writeFile(unfinished, content, { mode: 0o600, flush: true });

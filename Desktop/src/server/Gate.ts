@@ -6,7 +6,7 @@ const SECRET_BYTES = 24;
 
 /** Decides which requests come from the player's own page. */
 export class Gate {
-	/** New on every run, so an old link in a browser's history opens nothing. */
+	/** The secret is new on every run, so an old link in a browser's history doesn't work. */
 	private readonly secret = randomBytes(SECRET_BYTES).toString("hex");
 
 	constructor(readonly address: URL) {}
@@ -15,13 +15,13 @@ export class Gate {
 		return `${this.address.href}?${SECRET_PARAMETER}=${this.secret}`;
 	}
 
-	/** The request's URL, or null when it names another host, as a site does that has pointed its own name at this machine. */
+	/** The request's URL, or null if its Host header names another host, as it does in a DNS rebinding attack. */
 	locate(request: IncomingMessage): URL | null {
 		const target = request.url ?? "";
 		return request.headers.host === this.address.host && target.startsWith("/") ? new URL(this.address.origin + target) : null;
 	}
 
-	/** Browsers name the origin on every WebSocket, and leave it out of a page's own GET. */
+	/** Checks the request's origin and secret. Browsers send Origin with every WebSocket, but not with a same-origin GET. */
 	admits(request: IncomingMessage, url: URL): boolean {
 		const { origin, upgrade } = request.headers;
 		const fromOwnPage = origin === this.address.origin || (origin === undefined && upgrade === undefined);

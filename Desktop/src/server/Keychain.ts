@@ -4,7 +4,7 @@ import type { SecretStore } from "@mud-client/engine/types/Platform";
 const SERVICE = "mud-client";
 const PROBE_KEY = "availability";
 
-/** The page waits for the answer before it opens. */
+/** The probe has a time limit, because the page waits for its result before it opens. */
 const PROBE_TIMEOUT_MS = 5000;
 
 /** The system's keychain, or null where there is none that answers. */
@@ -16,7 +16,7 @@ async function probeKeychain(): Promise<SecretStore | null> {
 	try {
 		const { AsyncEntry } = await import("@napi-rs/keyring");
 
-		// Left to choose, Linux falls back to the kernel's keyring, which forgets at the next restart.
+		// The store is named because Linux would otherwise fall back to the kernel's keyring, which is cleared on reboot.
 		const entry = (key: string): InstanceType<typeof AsyncEntry> => new AsyncEntry(SERVICE, key, { linux: { store: "secret-service" } });
 
 		await entry(PROBE_KEY).getSecret();

@@ -55,7 +55,7 @@ export async function startLauncher({ port, webFolder, dataFolder, keychain }: L
 		}
 	}
 
-	// Every game ends with the launcher, so a request that fails must end only itself.
+	// Errors are caught per request, because a crash of the launcher would disconnect every game.
 	server.on("request", (request: IncomingMessage, response: ServerResponse) => void answer(request, response).catch((error: unknown) => {
 		if (response.headersSent) {
 			response.destroy();

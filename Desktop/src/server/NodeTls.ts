@@ -13,7 +13,7 @@ export function connectSecurely(host: string, port: number): TLSSocket {
 	return connect({ host, port, servername: isIP(host) ? undefined : host, rejectUnauthorized: false });
 }
 
-/** Null if the server may be spoken to. */
+/** Why the server's certificate is refused, or null if it is accepted. */
 export function refusalOf(socket: TLSSocket, trustedCertificate: string | null): CertificateRefusal | null {
 	const fingerprint = socket.getPeerCertificate().fingerprint256;
 	if (trustedCertificate !== null) {

@@ -9,7 +9,7 @@ const MAX_PASSWORD_BYTES = 16 * 1024;
 const MAX_COPY_BYTES = 512 * 1024 * 1024;
 const SQLITE_HEADER = Buffer.from("SQLite format 3\0");
 
-/** Safe as a file's name and as a keychain's account. */
+/** Matches names that are safe as file names and as keychain accounts. */
 const NAME = /^\w[\w.-]{0,199}$/;
 
 export class Refusal extends Error {
@@ -78,7 +78,7 @@ export class PageServices {
 		return keychain;
 	}
 
-	/** Found in the list, since a copy that the player has put in the folder may have any name. */
+	/** Looks the copy up in the list, and doesn't check it against `NAME`, because a file that the player put in the folder may have any name. */
 	private async listedCopy({ searchParams }: URL): Promise<CopyName> {
 		const copy = (await this.copies.list()).find(({ database, visit }) => database === searchParams.get("database") && visit === searchParams.get("visit"));
 		if (!copy) {

@@ -4,7 +4,7 @@ import { t } from "@mud-client/locales";
 import { openKeychain } from "./Keychain";
 import { startLauncher } from "./Launcher";
 
-/** Fixed, because a browser keeps each port's data apart. */
+/** The port is fixed, because a browser keeps separate data for each port. */
 const DEFAULT_PORT = 4723;
 
 /** The build puts the web app beside the command. */

@@ -14,7 +14,7 @@ export function webFiles(folder: string, address: URL): RequestListener {
 		"frame-ancestors 'none'"
 	].join("; ");
 
-	// Assets keep the path of their package, which is under `.pnpm`.
+	// Dotfiles are allowed because assets keep their package's path, which is under `.pnpm`.
 	const serve = serveStatic(folder, {
 		dotfiles: "allow",
 		acceptRanges: false,

@@ -1,7 +1,7 @@
-/** Larger strings go to a slower part of the heap, and their pieces outlive a collection. */
+/** Larger strings go to a slower part of V8's heap, and their pieces survive garbage collection. */
 const FLUSH_ABOVE_CHARACTERS = 32 * 1024;
 
-/** Gathers a turn's output into one write, because a system call for each line would cost more than all the rest. */
+/** Combines the output of one event loop turn into one write, because a system call for each line would cost more than all the other work. */
 export class BatchedWriter {
 	private pending = "";
 

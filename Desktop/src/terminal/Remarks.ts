@@ -53,7 +53,7 @@ export function remarkOnChat({ channel, from, text }: ChatMessage): string {
 	return plainLines(t("command:report.chat", { channel, message: from === null ? text : `${from}: ${text}` }));
 }
 
-/** Whether it is worth words in the middle of play. A trial tells of the other events too. */
+/** Whether an event is shown during `play`. A trial shows the other events too. */
 export function concernsPlayer({ type }: SessionEvent): boolean {
 	return type === "print" || type === "error" || type === "notify" || type === "alert";
 }

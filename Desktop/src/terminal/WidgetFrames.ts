@@ -3,7 +3,7 @@ import type { SessionEvent } from "@mud-client/engine/types/Session";
 import type { Widget } from "@mud-client/scripting/types/Widget";
 import type { Reporter } from "./Reporter";
 
-/** Reports a widget as a screen would paint it: once for all its updates in a turn, since each report holds its whole content. */
+/** Reports each widget once per event loop turn, however often it changed, because each report has the widget's whole content. */
 export class WidgetFrames implements Reporter {
 	private readonly changed = new Map<Widget, SessionEvent>();
 

@@ -11,7 +11,7 @@ export type Action
 		| { readonly kind: "script"; readonly alias: Alias; readonly text: string; readonly captures: readonly string[] }
 		| { readonly kind: "wait"; readonly delay: Seconds; readonly rest: () => Plan };
 
-/** What a command stands for. A refused one has no actions. */
+/** The actions that a command expands to. A refused command has none. */
 export interface Plan {
 	readonly actions: readonly Action[];
 	readonly refusal: Refusal;
@@ -19,9 +19,9 @@ export interface Plan {
 	/** How many commands and scripts it runs, now or after a wait. */
 	readonly count: number;
 
-	/** Set when the command is itself a `#wait`, which delays the list that the caller holds. */
+	/** Set when the command is itself a `#wait`. The caller must then delay the rest of its own list. */
 	readonly delay: Seconds | null;
 
-	/** The values that were inserted. The plan holds for as long as they do. */
+	/** The variables that were inserted, with their values. The plan is only valid while they are unchanged. */
 	readonly variables: ReadonlyMap<string, Json | undefined>;
 }

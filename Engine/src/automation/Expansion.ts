@@ -30,8 +30,8 @@ const OUTERMOST: Scope = { captures: null, alias: null, depth: 0 };
 class ExpansionRefused extends Error {}
 
 /**
- * Works out what one line stands for, without doing any of it. The limits are shared by all of the line's commands.
- * Only what was written is read for separators, `#` commands and placeholders. Inserted text goes on as text.
+ * Expands one line into actions without performing them. All of the line's commands share the limits.
+ * Separators, `#` commands and placeholders only count in the text as written, never in an inserted capture or variable.
  */
 export class Expansion {
 	private readonly actions: Action[] = [];
@@ -39,7 +39,7 @@ export class Expansion {
 	/** What the line's own `#set` commands will have saved by this point. */
 	private assigned = new Map<string, string>();
 
-	/** Everything that counts towards the limit. A body that expands to nothing counts too, or it could branch without end. */
+	/** The count towards `MAX_ACTIONS`. An alias that expands to nothing counts too, or such aliases could branch without limit. */
 	private size = 0;
 
 	private count = 0;
@@ -55,12 +55,12 @@ export class Expansion {
 		return this.collect(() => this.addBody(body, { ...OUTERMOST, captures }));
 	}
 
-	/** One command that has already been split off. */
+	/** Expands one command that has already been split from its line. */
 	ofCommand(template: string): Plan {
 		return this.collect(() => this.addTemplate(template, OUTERMOST));
 	}
 
-	/** Text that only aliases may change. */
+	/** Expands aliases only, leaving separators, `#` commands and placeholders as text. */
 	ofText(text: string): Plan {
 		return this.collect(() => this.addText(text, OUTERMOST));
 	}

@@ -13,7 +13,7 @@ const MAX_MATCHES_PER_LINE = 20;
 
 /** The matches in the line as it is now, which an earlier trigger may have changed. */
 function matchesIn(text: string, { rule, pattern }: CompiledRule<Trigger>): TextMatch[] {
-	// Later matches are sought in the rest of the line, where a ^ would hold falsely.
+	// Later matches are searched for in a slice of the line, where `^` would wrongly match again, so an anchored pattern gets one match.
 	const limit = /(^|[^[])\^|\\A/.test(rule.pattern) ? 1 : MAX_MATCHES_PER_LINE;
 	const matches: TextMatch[] = [];
 	for (let offset = 0; matches.length < limit;) {

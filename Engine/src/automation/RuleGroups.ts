@@ -4,10 +4,10 @@ import type { Rule } from "../types/Records";
 
 type Rules = Pick<Collection<Rule>, "items" | "saveAll">;
 
-/** Group names match in any letter case, since a phone's keyboard capitalises at will. */
+/** Group names ignore letter case, because phone keyboards capitalise words automatically. */
 export const groupKey = (name: string): string => name.toLowerCase();
 
-/** Switching a rule on forgets why it failed. */
+/** Returns the rule switched on or off. Switching it on clears its last error. */
 export function switched<Kind extends Rule>(rule: Kind, enabled: boolean): Kind {
 	const { lastError: _lastError, ...rest } = rule;
 	return (enabled ? { ...rest, enabled } : { ...rule, enabled }) as Kind;

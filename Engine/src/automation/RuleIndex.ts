@@ -50,7 +50,7 @@ export class RuleIndex<Kind extends Trigger | Alias> {
 		return this.current().candidates(text);
 	}
 
-	/** The first rule that matches a command, with or without the spaces around it, which a phone's keyboard adds. */
+	/** The first rule that matches a command. The command is also tried trimmed, because phone keyboards add spaces. */
 	firstMatch(command: string): { readonly rule: Kind; readonly text: string; readonly match: TextMatch } | null {
 		const texts = new Set([command.trim(), command]);
 		for (const { rule, pattern } of this.candidates(command)) {
@@ -78,7 +78,7 @@ export class RuleIndex<Kind extends Trigger | Alias> {
 		return this.index;
 	}
 
-	/** Rules that have only gone are taken out of the index, since a flood can switch off a thousand faulty scripts one by one. */
+	/** Updates the index. If rules were only removed, it is not rebuilt, because a flood can switch off a thousand faulty scripts one by one. */
 	private follow(running: readonly Kind[]): void {
 		if (running.every(rule => this.indexed.has(rule))) {
 			const kept = new Set(running);

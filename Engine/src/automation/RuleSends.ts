@@ -16,7 +16,7 @@ type SendingRule = Omit<ScriptOwner, "kind"> & { readonly body: string };
 
 /** Runs the commands of a session's triggers and timers, and switches off a rule that sends too fast, such as a trigger that matches its own echo. */
 export class RuleSends {
-	/** By the rule's id, so that a rule which switches its own group off and on gets no fresh allowance. */
+	/** Rates are kept by rule id, so that a rule can't reset its allowance by switching its own group off and on. */
 	private readonly rates = new Map<string, SendRate>();
 
 	constructor(private readonly host: RuleSendsHost) {}

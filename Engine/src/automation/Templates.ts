@@ -5,7 +5,7 @@ export const MAX_COMMAND_LENGTH = 64 * 1024;
 const PLACEHOLDER = /%(\d)|\$\{([^{}]{1,256})\}/g;
 const LINE_BREAKS = /\r\n|[\r\n]/g;
 
-/** A variable's table is never changed in place, and a large one is slow to write out. */
+/** Caches each table's JSON, because a large table is slow to serialise and tables are never modified in place. */
 const textOfTable = new WeakMap<object, string>();
 
 function asText(value: NonNullable<Json>): string {

@@ -20,14 +20,14 @@ export class TimerRules {
 
 	constructor(private readonly host: TimerRulesHost) {}
 
-	/** Each connection starts them afresh, so one that doesn't repeat runs once per login. */
+	/** Restarts all timers for a new connection, so a timer that doesn't repeat runs once per login. */
 	restart(): void {
 		this.running.forEach(({ cancel }) => cancel());
 		this.running.clear();
 		this.followChanges();
 	}
 
-	/** A timer keeps its place in its interval unless its timing has changed. */
+	/** Applies edits to the saved timers. A running timer is only restarted if its interval or repeat setting has changed. */
 	followChanges(): void {
 		const { profileId, saved, timers } = this.host;
 		for (const [id, { timer, cancel }] of this.running) {

@@ -92,7 +92,7 @@ export class Triggers implements LineRules {
 		}
 	}
 
-	/** An unfinished line is offered again as it grows, and its message in Chat grows with it. */
+	/** Copies the line to Chat. If an unfinished line is offered again with more text, its chat message is updated. */
 	private copyToChat(rule: Trigger, line: LineInFlight, captures: readonly string[]): void {
 		const channel = fillIn(rule.body, captures, this.variable)?.trim() || t("status:defaultChannel");
 		const report = { channel, from: null, text: line.text, ansi: line.content.ansi() };

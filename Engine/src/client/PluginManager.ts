@@ -16,7 +16,7 @@ import type { ScriptFailure, ScriptOwner } from "../types/Session";
 import { Emitter } from "../utils/Emitter";
 import { Live } from "../utils/Live";
 
-/** What holds for a script across all sessions: saving it, its console, and switching it off when it fails. */
+/** Manages scripts across all sessions: saving plugins, keeping their consoles, and switching a script off when it fails. */
 export class PluginManager {
 	readonly failures = new Emitter<ScriptFailure>();
 
@@ -67,7 +67,7 @@ export class PluginManager {
 		return this.consoleOf(pluginId).lines;
 	}
 
-	/** The most that it uses in any session, or else what it used when it last ran. */
+	/** The plugin's highest usage in any session, or its last recorded usage if it is not running. */
 	usage(pluginId: string): PluginUsage | null {
 		const usages = this.sessions.get().flatMap(session => session.plugins.get(pluginId)?.usage() ?? []);
 		if (usages.length === 0) {
@@ -120,7 +120,7 @@ export class PluginManager {
 		return existing;
 	}
 
-	/** One that can't compile is switched off as the app opens. Others wait for a session, since they may need its variables. */
+	/** Switches off a stored plugin that doesn't compile, at start-up. Other errors wait for a session, because the plugin may need its variables. */
 	private checkStored(pluginId: string): void {
 		const plugin = this.library.plugins.get(pluginId);
 		if (plugin?.enabled && checkSyntax(plugin.source)) {

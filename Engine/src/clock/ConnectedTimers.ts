@@ -69,7 +69,7 @@ export class ConnectedTimers {
 
 	private fire(timer: RunningTimer): void {
 		if (timer.repeating) {
-			// A tick that is a little late keeps the beat. Ticks that were missed are not made up.
+			// A tick that is slightly late doesn't shift the schedule. Missed ticks are skipped.
 			const lateness = -timer.remaining;
 			timer.remaining = lateness < timer.interval / 2 ? timer.interval - lateness : timer.interval;
 			this.arm(timer);

@@ -1,6 +1,9 @@
 import type { Delay } from "@mud-client/scripting/types/ScriptScheduler";
 
-/** Handles each item once the delay of the one before is over. Returns null if none had one, and otherwise a delay that lasts until all are done. */
+/**
+ * Handles the items in order, waiting for each one's delay before starting the next.
+ * Returns a delay that lasts until all are done, or null if nothing had to wait.
+ */
 export function inTurn<Item>(items: readonly Item[], handle: (item: Item) => Delay | null): Delay | null {
 	let listener: (() => void) | null = null;
 	const finishesFrom = (start: number): boolean => {

@@ -8,7 +8,10 @@ export interface Worker {
 	work(deadline: number): boolean;
 }
 
-/** Shares short slices of time among the sessions that have work, so that input and painting get their turn and a flood starves nobody. */
+/**
+ * Shares short time slices among the sessions that have work.
+ * Input and painting run between slices, and a flood in one session can't starve another.
+ */
 export class Scheduler {
 	private readonly ready = new Set<Worker>();
 

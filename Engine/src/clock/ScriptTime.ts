@@ -4,13 +4,14 @@ import type { Clock } from "../types/Platform";
 
 export const SCRIPT_SLICE = milliseconds(8);
 
-/** A turn that seems longer than this was cut by the app being suspended, or by a change of the clock. */
+/** The most debt that the credit can run up. A turn that seems longer was interrupted by the app being suspended, or by a clock change. */
 const LONGEST_DEBT = milliseconds(1000);
 
 /**
- * Gives all plugins and scripts, in all sessions, at most half of the time. A millisecond of work costs one of credit, and one of rest earns it back.
- * Workers with a backlog share a slice whenever the credit is full.
- * A worker that was idle may overdraw the credit and run at once, so that it needn't queue behind a busy one.
+ * Limits all plugins and scripts, in all sessions, to half of the elapsed time.
+ * Each millisecond of work costs one millisecond of credit, and each idle millisecond earns one back.
+ * Workers with a backlog share one slice whenever the credit is full.
+ * A worker that was idle may overdraw the credit and run at once, so that it doesn't queue behind a busy one.
  */
 export class ScriptTime implements ScriptScheduler {
 	private readonly backlog = new Set<ScriptWorker>();
@@ -29,7 +30,7 @@ export class ScriptTime implements ScriptScheduler {
 
 	private idleListeners: (() => void)[] = [];
 
-	/** @param rests False for a trial, which works in slices but should end as soon as it can. */
+	/** @param rests Whether to idle between slices. A trial passes false, so that it finishes as soon as it can. */
 	constructor(private readonly clock: Clock, private readonly rests = true) {}
 
 	get isIdle(): boolean {
@@ -72,7 +73,7 @@ export class ScriptTime implements ScriptScheduler {
 		return this.credit;
 	}
 
-	/** The turn starts when credit was last earned. A worker with more to do goes to the back of the backlog. */
+	/** Runs a worker for `length` ms, counted from when credit was last earned. If it has more to do, it goes to the back of the backlog. */
 	private giveTurn(worker: ScriptWorker, length: number): void {
 		const start = this.restingSince;
 		this.turnEnd = start + length;
@@ -112,7 +113,7 @@ export class ScriptTime implements ScriptScheduler {
 			this.giveTurn(workers[index]!, (end - this.restingSince) / (workers.length - index));
 		}
 
-		// The clock's whole milliseconds favour the first in a slice, so that place goes round.
+		// The clock counts whole milliseconds, which favours the first worker in a slice, so the workers take turns at going first.
 		if (this.backlog.delete(workers[0]!)) {
 			this.backlog.add(workers[0]!);
 		}

@@ -9,10 +9,10 @@ export interface CertificateRefusal {
 	readonly fingerprint: string;
 }
 
-/** A refusal travels as an error's message, which is all that the launcher and the phones' native code pass on. */
+/** A refusal is encoded in an error's message after this mark, because the launcher and the phones' native code pass on only the message. */
 const REFUSAL_MARK = "CERTIFICATE_REFUSED";
 
-/** Takes hex of any case, with or without colons. Null for anything but a whole SHA-256. */
+/** Normalises a SHA-256 fingerprint given as hex in any case, with or without colons. Returns null for anything else. */
 export function parseFingerprint(text: string): string | null {
 	const hex = text.trim().replace(/:/g, "").toUpperCase();
 	return /^[\dA-F]{64}$/.test(hex) ? hex.match(/../g)!.join(":") : null;
@@ -22,7 +22,7 @@ export function refusalError({ fault, fingerprint }: CertificateRefusal): Error 
 	return new Error(`${REFUSAL_MARK} ${fault} ${fingerprint}`);
 }
 
-/** Null for any other failure. */
+/** Decodes a certificate refusal from an error. Returns null for any other failure. */
 export function readRefusal(error: Error | null): CertificateRefusal | null {
 	const [mark, word, hex = ""] = error?.message.split(" ") ?? [];
 	const fault = FAULTS.find(known => known === word);

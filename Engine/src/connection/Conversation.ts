@@ -36,7 +36,7 @@ interface ConversationHost extends Pick<LoginHost, "clock" | "profile" | "sessio
 	heard(): void;
 }
 
-/** All that lasts for one connection: its parsers, its unfinished line and its login. */
+/** The state that lasts for one connection: its parsers, its unfinished line and its login. */
 export class Conversation {
 	readonly stream: GameStream;
 
@@ -88,7 +88,7 @@ export class Conversation {
 		});
 	}
 
-	/** The player is answering whatever is on screen. Returns whether the answer is a password. */
+	/** Called before the player's input is sent, to end the prompt on screen. Returns whether that input is a password. */
 	takeTurn(): boolean {
 		const wanted = this.login.wantsPassword();
 		this.lines.playerAnswers();
@@ -156,7 +156,7 @@ export class Conversation {
 		this.socket.inbox.holdFor(this.host.messages.readGmcp(message, this.noteFacts(this.dialect.readGmcp(message))));
 	}
 
-	/** Some servers report vitals of zero before a login, which says nothing. */
+	/** Tells the login when a message shows that play has begun. Vitals of zero don't count, because some servers send them before login. */
 	private noteFacts(facts: GameFacts): GameFacts {
 		if (facts.room || facts.chat || facts.vitals?.hp) {
 			this.login.readGameFacts();
@@ -164,7 +164,7 @@ export class Conversation {
 		return facts;
 	}
 
-	/** A frame's values are all set before any handler runs, and each is then an event of its own. */
+	/** All the values in an MSDP frame are stored before any handler runs. Each variable is then published as a separate event. */
 	private queueMsdp(variables: Map<string, Json>): void {
 		const { inbox } = this.socket;
 		const { messages } = this.host;

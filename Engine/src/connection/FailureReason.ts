@@ -5,7 +5,7 @@ import { describeRefusal, readRefusal } from "./Certificates";
 /** The message of the error that ends a connection whose compressed stream is corrupt. */
 export const BROKEN_COMPRESSION = "BROKEN_COMPRESSION";
 
-/** How Node, Android and iOS each word the common failures. */
+/** The wording of common failures on Node, Android and iOS. */
 const KNOWN_FAILURES = [
 	["refused", /ECONNREFUSED|refused/i],
 	["unknownHost", /ENOTFOUND|EAI_|UnknownHost|unable to resolve|nodename nor servname/i],
@@ -26,7 +26,7 @@ export function failureReason(error: Error | null, { host, port }: Profile): str
 		return describeRefusal(refusal, host);
 	}
 
-	// The host's own name, such as reset.example, must not be taken for the cause.
+	// The host name is removed first, so that a name such as reset.example is not mistaken for the cause.
 	const detail = error.message;
 	const cause = detail.split(" ").filter(word => !word.startsWith(host)).join(" ");
 	const kind = KNOWN_FAILURES.find(([, wording]) => wording.test(cause))?.[0] ?? "other";

@@ -4,25 +4,25 @@ import type { Delay } from "@mud-client/scripting/types/ScriptScheduler";
 import type { Scheduler, Worker } from "../clock/Scheduler";
 import type { Clock, MudTransport, Packet } from "../types/Platform";
 
-/** Small enough to parse well within a slice on a phone. */
+/** This much can be parsed well within one time slice on a phone. */
 const BYTES_PER_PARSE = 8 * 1024;
 const PAUSE_ABOVE_BYTES = 512 * 1024;
 const RESUME_BELOW_BYTES = 128 * 1024;
 
 export interface InboxReader {
-	/** Parses bytes, and queues the events that they hold. Returns how many it took, which is only a few of those that inflate to many. */
+	/** Parses bytes and queues their events. Returns how many bytes it consumed, which can be only a few if they are highly compressed. */
 	parse(bytes: Uint8Array): number;
 	line(content: StyledText, time: Milliseconds): void;
 
-	/** Every event parsed so far has been handled. */
+	/** Called when every event parsed so far has been handled. */
 	caughtUp(): void;
 }
 
-/** What a server has sent and the session has yet to handle. Events are handled one at a time, so that the work can stop between any two. */
+/** Queues what a server has sent until the session handles it. Events are handled one at a time, so that the work can pause between any two. */
 export class Inbox implements Worker {
 	private readonly packets: Packet[] = [];
 
-	/** How much has been read out of the first packet, and what the reader has yet to take of that. */
+	/** `offset` is how far the first packet has been read. `unparsed` is the part of that which the reader has not consumed yet. */
 	private offset = 0;
 
 	private unparsed: Uint8Array = new Uint8Array(0);
@@ -40,7 +40,7 @@ export class Inbox implements Worker {
 
 	private paused = false;
 
-	/** How many things the session is waiting for. A prompt can be offered while a message is still with a plugin. */
+	/** The number of active holds. There can be several, because a prompt can be offered while a plugin is still handling a message. */
 	private holds = 0;
 
 	constructor(private readonly transport: MudTransport, private readonly scheduler: Scheduler, private readonly clock: Clock) {}

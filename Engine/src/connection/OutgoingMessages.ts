@@ -8,8 +8,8 @@ import type { Emitter } from "../utils/Emitter";
 type Protocol = "gmcp" | "msdp";
 
 /**
- * The GMCP and MSDP that scripts send on one connection.
- * `$connect` handlers run before the server can have offered either, so their messages wait for its offer.
+ * Sends scripts' GMCP and MSDP messages on one connection.
+ * `$connect` handlers run before the server can have offered either protocol, so their messages are queued until it does.
  */
 export class OutgoingMessages {
 	private isOpening = true;
@@ -32,7 +32,10 @@ export class OutgoingMessages {
 		});
 	}
 
-	/** Called whenever the server's bytes have been read. From the first call on, a message is sent or refused at once. */
+	/**
+	 * Sends the queued messages whose protocol is now on.
+	 * It is called after each read from the server, and after the first call new messages are no longer queued.
+	 */
 	followOffers(): void {
 		this.isOpening = false;
 		if (this.waiting.length > 0) {

@@ -22,10 +22,10 @@ export class Security {
 
 	private asked: SecurityQuestion | null = null;
 
-	/** The profile as it was dialled. An answer is only good for that endpoint. */
+	/** The profile as it was when the connection was made. The player's answer only applies to that address. */
 	private dialled: Profile | null = null;
 
-	/** A profile that is not saved has no other record of the offer. */
+	/** Whether the secure port has been offered in this session. An unsaved profile has nowhere else to record that. */
 	private offered = false;
 
 	constructor(private readonly host: SecurityHost) {}
@@ -50,7 +50,7 @@ export class Security {
 		}
 	}
 
-	/** Saves what was asked, and connects again. A certificate never takes a trusted one's place: the player must forget that one first. */
+	/** Saves the player's choice and reconnects. A new certificate never replaces a trusted one: the player must forget the old one first. */
 	accept(question: SecurityQuestion): void {
 		if (question !== this.question.get() || (question.kind === "certificate" && this.host.profile().trustedCertificate !== null)) {
 			return;
@@ -64,7 +64,7 @@ export class Security {
 		this.ask(null);
 	}
 
-	/** Forgetting or trusting a certificate elsewhere settles the question too. */
+	/** Whether the question still applies. It lapses if the profile's address or trusted certificate has changed since connecting. */
 	private isCurrent(): boolean {
 		const profile = this.host.profile();
 		return this.dialled !== null && isSameEndpoint(this.dialled, profile) && this.dialled.trustedCertificate === profile.trustedCertificate;

@@ -10,11 +10,11 @@ const CONNECT_TIMEOUT = milliseconds(15_000);
 interface SocketListener {
 	opened(): void;
 
-	/** It could not be opened, or it has ended and all its data has been handled. */
+	/** Called when the socket could not be opened, or when it has closed and all its data has been handled. */
 	lost(error: Error | null): void;
 }
 
-/** One use of a transport. After `close`, its listener hears nothing more. */
+/** Wraps a transport for one connection attempt. After `close`, the listener gets no more calls. */
 export class Socket {
 	readonly inbox: Inbox;
 

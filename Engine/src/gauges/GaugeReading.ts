@@ -32,7 +32,10 @@ export function readGauge(bar: GaugeBar, variable: (name: string) => Json | unde
 	return { bar, value, max, percent, level: levelOf(percent, bar.thresholds) };
 }
 
-/** The message that would carry a gauge's variable, when it is named as MSDP's or GMCP's are. */
+/**
+ * The MSDP or GMCP message that would carry a gauge's variable, judging by its name.
+ * For example, `HEALTH` gives `MSDP.HEALTH`, and `Char.Vitals.hp` gives `Char.Vitals`.
+ */
 export function messageCarrying(source: string): string | null {
 	const variable = variableOf(source);
 	if (/^[A-Z][A-Z\d_]+$/.test(variable)) {

@@ -1,6 +1,6 @@
 import type { Milliseconds } from "@mud-client/protocol/utils/Time";
 
-// What the desktop launcher and the page that it serves agree on.
+// The HTTP and WebSocket API between the desktop launcher and the page that it serves.
 
 /** The query parameter that carries the link's secret, on the link and on every request. */
 export const SECRET_PARAMETER = "secret";
@@ -32,7 +32,7 @@ export interface LauncherStatus {
 }
 
 export interface CopyName {
-	/** Null for a copy that lies directly in the copies folder, as those of 0.1.0 do. Nothing pushes these out. */
+	/** Null for a copy that lies directly in the copies folder, as those of 0.1.0 do. Such copies are never deleted automatically. */
 	readonly database: string | null;
 	readonly visit: string;
 }
@@ -45,7 +45,7 @@ export interface SavedCopy extends CopyName {
 export type BridgeNotice = { readonly type: "open" } | { readonly type: "closed"; readonly error: string | null };
 
 /**
- * A page can't stop reading a WebSocket. So it sends a text message with the count of bytes that it has taken,
- * and the launcher pauses the game when it is this far ahead.
+ * Flow control for the bridge, needed because a page can't pause a WebSocket.
+ * The page acknowledges the bytes that it has consumed in a text message, and the launcher pauses the game when this many are unacknowledged.
  */
 export const BRIDGE_WINDOW_BYTES = 256 * 1024;

@@ -1,8 +1,11 @@
-/** No game draws wider than this, and the limit bounds what the patterns below can cost. */
+/**
+ * "Art" is text that must keep its columns, such as a table, a map or a banner.
+ * No game draws it wider than this, and the limit bounds the cost of the patterns below.
+ */
 export const MAX_ART_COLUMNS = 250;
 const SCREEN_COLUMNS = 80;
 
-/** Paragraphs and lists of items are indented by less. */
+/** A line indented this far is art. Paragraphs and item lists are indented less. */
 const ART_INDENT = 10;
 const ROW_INDENT = 3;
 
@@ -13,7 +16,7 @@ const WORD_CHARACTERS = /[A-Za-z\d\u00c0-\u1fff\u3040-\ud7ff]+/g;
 const FRAMED = /^ *([|*#:+]).{8,}\1$/;
 const PLAIN_WORDS = /(?:^| )[A-Za-z][a-z']*[,.]? {1,2}(?:[a-z][a-z']*[,.]? {1,2}){2}[a-z]/;
 
-/** A rule or an edge. Dots, exclamation marks and question marks are left out, since prose repeats those. */
+/** A horizontal rule or border. Dots, exclamation marks and question marks are left out, because prose repeats those. */
 const RULE = /[-=_~*#+^<>/\\]{8}/;
 
 /** Rooms and the links between them, as in `[.]-[C]`. */
@@ -44,8 +47,8 @@ function isMostlySymbols(text: string): boolean {
 }
 
 /**
- * Whether a line is part of a table, a map or a banner, going by itself alone.
- * @param text Without trailing spaces, as in the rest of this file.
+ * Whether a line, taken alone, looks like part of a table, a map or a banner.
+ * @param text The line without trailing spaces, as everywhere in this file.
  */
 export function isArt(text: string): boolean {
 	if (text.length > MAX_ART_COLUMNS || text === "") {
@@ -71,14 +74,14 @@ function sharesColumn(text: string, above: string): boolean {
 	return Array.from(text.matchAll(BORDER)).some(({ index }) => /[^\w ]/.test(above[index] ?? ""));
 }
 
-/** Whether a cell starts where one does in the row above, after a gap too narrow to tell by itself. */
+/** Whether a table cell starts in the same column as one in the row above. This catches gaps too narrow for `hasColumnGap`. */
 function sharesCellStart(text: string, above: string): boolean {
 	const starts = Array.from(above.matchAll(/\S {2,}(?=\S)/g), ({ 0: gap, index }) => index + gap.length);
 	const shared = starts.filter(start => text[start - 1] === " " && /\S/.test(text[start] ?? ""));
 	return shared.some(start => text[start - 2] === " " && !/[.!?]/.test(text[start - 3] ?? "")) || (shared.length > 1 && shared.length === starts.length);
 }
 
-/** Whether a few words with no full stop end within the first cell of the row above, as in a table's longer column. */
+/** Whether a short line with no full stop fits within the first cell of the row above, as when a table's first column is its longest. */
 function fillsFirstCell(text: string, above: string): boolean {
 	const secondCell = /^\S.*? {3,}(?=\S)/.exec(above)?.[0].length ?? 0;
 	return text.length < secondCell && /\w$/.test(text);

@@ -1,13 +1,13 @@
 import { type LaidLine, layLine, type Layout, type ShownLine } from "./Layout";
 
-/** Lines are laid out by their looks, or all wrap by themselves, or all keep their columns. */
+/** "auto" judges each line by its appearance. The other modes force every line to wrap separately, or to keep its columns. */
 export type LayoutMode = "auto" | Exclude<Layout, "continues">;
 
 /** Lines that are drawn as one: a paragraph, or a table, map or banner. */
 export interface Block {
 	readonly fixed: boolean;
 
-	/** Never empty. */
+	/** A block has at least one line. */
 	readonly lines: readonly LaidLine[];
 }
 
@@ -23,7 +23,7 @@ const MAX_BLOCK_LINES = 128;
 /** A longer line is a block of its own, and wraps. */
 export const MAX_JOINED_LENGTH = 2048;
 
-/** How far above a stretch reading starts, since a line's layout depends on those before it. */
+/** How many lines above a stretch the layout starts, because a line's layout depends on the lines before it. */
 const LEAD_IN = { usual: 4, longBlock: 48 };
 
 interface OpenBlock {
@@ -44,7 +44,7 @@ function add(blocks: OpenBlock[], laid: LaidLine): void {
 	const last = blocks[blocks.length - 1];
 	const beforeLast = blocks[blocks.length - 2];
 
-	// One blank line doesn't end a banner, whose parts have to shrink alike.
+	// A single blank line doesn't end a banner, because all of its parts must shrink by the same amount.
 	if (fixed && last && beforeLast?.fixed && !last.fixed && last.lines[0]!.art !== null && beforeLast.lines.length < MAX_BLOCK_LINES) {
 		beforeLast.lines.push(last.lines[0]!, laid);
 		blocks.pop();
@@ -88,7 +88,7 @@ export function blocksOf(lines: readonly ShownLine[], { from, to }: Stretch, mod
 	};
 	const near = reaching(LEAD_IN.usual);
 
-	// Going by the id makes a very long block start at the same line while the stretch moves down.
+	// Deriving the lead-in from the line's id keeps a very long block starting at the same line as the stretch moves down.
 	const { blocks, start } = near.start > 1 ? near : reaching(LEAD_IN.longBlock + first.id % LEAD_IN.longBlock);
 	return blocks.slice(start);
 }

@@ -24,13 +24,13 @@ export interface LaidLine {
 	/** The game's own text, without trailing spaces unless they are coloured. */
 	readonly text: string;
 
-	/** For art, and a blank line right below some: the last row that was art by its own looks. */
+	/** The last row that was recognised as art by itself. It is set for art, and for a blank line directly below art. */
 	readonly art: string | null;
 }
 
 const SAME_MESSAGE_WITHIN = milliseconds(250);
 
-/** Spaces on a coloured ground are part of a picture. */
+/** Spaces with a background colour are part of a picture. */
 export const isPainted = (span: Span | undefined): boolean => span !== undefined && (span.bg !== null || span.inverse);
 
 function belongsToArt(text: string, { art, layout }: LaidLine): boolean {

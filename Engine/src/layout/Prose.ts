@@ -1,7 +1,7 @@
 /** The widths that games wrap at. Text that was wrapped by hand falls a little short of its width. */
 const WRAP_COLUMNS = { min: 60, minByHand: 56, max: 160 };
 
-/** How much longer than a full line its neighbour may be, since many descriptions were wrapped by hand. */
+/** How many characters longer than a full line the next line may be. Descriptions wrapped by hand have ragged edges. */
 const RAGGEDNESS = 18;
 
 const LETTER = "A-Za-z\u00c0-\u04ff";
@@ -35,7 +35,7 @@ function isFull(above: string, text: string, leastWidth: number): boolean {
 	return needed > leastWidth && needed + RAGGEDNESS >= text.length && above.includes(" ");
 }
 
-/** Lists of items or events repeat their openings, which the first two lines of a paragraph hardly ever do. */
+/** Whether two lines start alike. That is typical of a list of items or events, and rare in the first two lines of a paragraph. */
 function areListed(above: string, text: string): boolean {
 	return firstWordOf(above) === firstWordOf(text) || (OPENS_WITH_ARTICLE.test(above) && OPENS_WITH_ARTICLE.test(text));
 }
@@ -55,12 +55,12 @@ export function continuesProse({ text: above, continues }: OpenLine, text: strin
 	}
 	const inParagraph = continues || (!IS_SPEECH.test(above) && (/^ {2,4}[A-Z]/.test(above) || HAS_SENTENCE_BREAK.test(above)));
 	if (OPENS_IN_LOWER_CASE.test(words)) {
-		// Speech often has no full stop, and some games open their events with "a rat".
+		// Speech often has no full stop, and some games start events in lower case, as in "a rat arrives".
 		const mayBeEvent = !together || (IS_SPEECH.test(above) && OPENS_WITH_ARTICLE.test(text));
 		return ENDS_IN_WORD.test(above) ? !mayBeEvent || inParagraph || ENDS_IN_LINK_WORD.test(above) : inParagraph && ENDS_IN_ASIDE.test(above);
 	}
 
-	// A capital may just as well open another message, so it takes more evidence.
+	// A line that starts with a capital may be a new message, so joining it needs more evidence.
 	const opensSentence = /^(?:You|An?|The|It|There) /.test(words);
 	const isUnfinished = inParagraph || (ENDS_IN_LINK_WORD.test(above) && !IS_SPEECH.test(above));
 	return together && words === text && ENDS_IN_WORD.test(above) && !opensSentence && isUnfinished;

@@ -6,7 +6,7 @@ export interface WebAddress {
 	readonly url: string;
 }
 
-/** ASCII only, so that no look-alike letter or invisible character is ever part of one. */
+/** Addresses are ASCII only, so that they can't contain look-alike letters or invisible characters. */
 const ADDRESS = /\b(?:https?:\/\/|www\.)[\w[][!#-;=?-[\]-_a-z~]*/gi;
 const CLOSING_MARKS = ".,;:!?'*";
 const BRACKETS: Readonly<Record<string, string>> = { ")": "(", "]": "[" };

@@ -16,7 +16,7 @@ interface SessionLoginHost {
 	readonly secrets: SecretStore;
 	readonly events: Emitter<SessionEvent>;
 
-	/** Whether no other tab played the profile's stored character when this one was opened. */
+	/** Whether this tab was opened while no other tab was playing the profile's stored character. */
 	readonly opensAsStored: boolean;
 	connectionWantsPassword(): boolean;
 }
@@ -27,19 +27,19 @@ export class SessionLogin {
 
 	readonly commands = new SecretCommands();
 
-	/** Whether the next thing typed is a password, so that a field can be masked before its first key. */
+	/** Whether the next typed line is a password, so that the input field can be masked before the first key. */
 	readonly masksInput: Live<boolean>;
 
 	readonly imitation = new ImitatedAsk();
 
-	/** The profile's stored password. A tab that doesn't log in knows it too, so as to keep it out of sight. */
+	/** The profile's stored password. Tabs that don't log in automatically read it too, so that they can hide it if it is typed. */
 	password: string | null = null;
 
 	isReadingPassword = false;
 
 	readonly passwordRead = new Emitter();
 
-	/** The connection ended while a password was being asked for, so the next thing typed may be the rest of it. */
+	/** The connection closed at a password prompt, so the next typed line may still be the password. */
 	wasCutShort = false;
 
 	/** The name that the player last logged in with by hand. */
@@ -56,7 +56,7 @@ export class SessionLogin {
 		});
 	}
 
-	/** Whether this tab plays the profile's stored character. A tab keeps its character, whichever others close. */
+	/** Whether this tab plays the profile's stored character, and so logs in automatically. Closing other tabs doesn't change the answer. */
 	logsIn({ characterName }: Profile): boolean {
 		return this.typedName === null || characterName === null ? this.host.opensAsStored : isSameName(this.typedName, characterName);
 	}
@@ -65,7 +65,7 @@ export class SessionLogin {
 		return this.host.connectionWantsPassword() || this.imitation.state === "standing";
 	}
 
-	/** A password that can't be read counts as none. */
+	/** Reads the profile's password from the secret store. A password that can't be read is treated as missing. */
 	readPassword({ passwordRef }: Profile): void {
 		if (!passwordRef) {
 			this.password = null;
@@ -79,7 +79,10 @@ export class SessionLogin {
 		});
 	}
 
-	/** Whether a line that is typed with no connection answers an ask that the game or a plugin left on the screen. Either is forgotten. */
+	/**
+	 * Whether a line typed while disconnected answers a password prompt that the game or a plugin left on screen.
+	 * The prompt is forgotten afterwards.
+	 */
 	takeStrayAnswer(line: string): boolean {
 		const isStray = this.imitation.state === "standing" || ((this.wasCutShort || this.imitation.state === "buried") && !isCommonCommand(line));
 		this.wasCutShort = false;

@@ -5,17 +5,17 @@ export interface RouteStep {
 	readonly direction: string;
 	readonly toRoomId: string;
 
-	/** What to send: the exit's own commands, or else its direction. */
+	/** The commands to send, which are the exit's own commands if it has any, or else its direction. */
 	readonly commands: readonly string[];
 }
 
 interface Place {
 	room: Room;
 
-	/** Other places may still point to a deleted one. */
+	/** Other places may still list a deleted place among their `neighbours`. */
 	isDeleted: boolean;
 
-	/** Where each exit leads, once it has been looked up and found. */
+	/** The place that each exit leads to, cached by the exit's index. */
 	neighbours: (Place | undefined)[];
 
 	/** The number of the last search that reached this place, and the place that it came from. */
@@ -23,7 +23,7 @@ interface Place {
 	cameFrom: Place | null;
 }
 
-/** Finds the cheapest way by Dijkstra's method, where entering a room costs its weight. */
+/** Finds the cheapest route with Dijkstra's algorithm. Entering a room costs that room's weight. */
 export class RouteFinder {
 	private readonly places = new Map<string | null, Place>();
 
@@ -36,7 +36,7 @@ export class RouteFinder {
 		place.room = room;
 		place.neighbours = room.exits.map(exit => this.places.get(exit.toRoomId));
 
-		// Most exits have a way back, and linking those now spares the first search a lookup for each.
+		// Most exits have a way back. Caching those links now saves the first search a lookup for each.
 		for (const neighbour of place.neighbours) {
 			const back = neighbour?.room.exits.findIndex(exit => exit.toRoomId === room.id) ?? -1;
 			if (back >= 0) {
@@ -52,7 +52,7 @@ export class RouteFinder {
 		this.places.delete(id);
 	}
 
-	/** Null if there is no way. */
+	/** The steps of the cheapest route, or null if there is no route. */
 	find(fromId: string, toId: string): RouteStep[] | null {
 		const start = this.places.get(fromId);
 		const goal = this.places.get(toId);
@@ -64,7 +64,7 @@ export class RouteFinder {
 		const frontier = new FlatQueue<Place>();
 		frontier.push(start, 0);
 
-		// Every way into a room costs the same, so the first to reach it is the cheapest.
+		// All exits into a room cost the same, so the first route that reaches it is the cheapest.
 		while (frontier.length > 0 && goal.search !== search) {
 			const cost = frontier.peekValue()!;
 			const place = frontier.pop()!;

@@ -9,7 +9,7 @@ import { exitOf } from "./RoomFacts";
 const JUMP = /^(?:\/$|(?:flee|recall|enter|goto|home)\b)/i;
 
 interface Move {
-	/** Null for a jump. */
+	/** Null for a command such as `recall`, which uses no exit. */
 	readonly direction: string | null;
 	readonly heardBefore: number;
 }
@@ -20,7 +20,7 @@ export class StepTracker {
 
 	private readonly lapse: Alarm;
 
-	/** @param heard Counts what the server has sent. */
+	/** @param heard Returns how many lines and messages the server has sent so far. */
 	constructor(clock: Clock, private readonly heard: () => number) {
 		this.lapse = new Alarm(clock);
 	}
@@ -36,7 +36,10 @@ export class StepTracker {
 		}
 	}
 
-	/** The direction that led from one room to the other, if the game left it unsaid and it is clear which one did. */
+	/**
+	 * Returns the direction that led from one room to the other.
+	 * Null if the game already reports that exit's target, or if the direction is unclear.
+	 */
 	take(from: RoomReport | null, to: RoomReport): string | null {
 		const direction = this.takeMove(from, to);
 		this.awaitRoom();
@@ -57,7 +60,7 @@ export class StepTracker {
 		const exits = pending.map(move => exitOf(from, move.direction!));
 		const hasWayBack = (direction: string): boolean => exitOf(to, oppositeDirection(direction)!) !== undefined;
 
-		// The moves before the one that fits have failed, as at a wall or a closed door.
+		// Any moves sent before the one that fits must have failed, for example at a wall or a closed door.
 		const fitting = exits.findIndex(exit => exit && (exit.toRoomId === null ? hasWayBack(exit.direction) : exit.toRoomId === to.id));
 		const index = fitting >= 0 ? fitting : exits.findIndex(exit => exit?.toRoomId === null);
 		const exit = exits[index];
@@ -65,7 +68,7 @@ export class StepTracker {
 		return exit?.toRoomId === null ? exit.direction : null;
 	}
 
-	/** A move has failed if the server has spoken since it was sent, and for a while no room has come. */
+	/** Drops the pending moves that have failed, which are those that the server has replied to without sending a new room in time. */
 	private awaitRoom(): void {
 		if (this.pending.length === 0) {
 			this.lapse.clear();

@@ -10,7 +10,7 @@ import type { RouteStep } from "./RouteFinder";
 export interface WalkerHost {
 	readonly clock: Clock;
 
-	/** Sends the command as it is. False if it could not be sent. */
+	/** Sends the command without expanding aliases. Returns false if it could not be sent. */
 	send(command: string): boolean;
 
 	/** Writes a line in the session. */
@@ -35,12 +35,12 @@ interface Walk {
 	readonly ahead: RouteStep[];
 }
 
-/** A step that was sent, and whose room has not come. It outlives its walk, since the server will still take it. */
+/** A step that was sent and whose room has not arrived. It is kept after its walk ends, because the server will still carry it out. */
 interface StepInFlight {
 	readonly step: RouteStep;
 	readonly sentBy: Walk;
 
-	/** How much the server had said when a later command was sent. Null until one is. */
+	/** The value of `heard()` when the next command after this step was sent. Null until then. */
 	heardAtLaterCommand: number | null;
 }
 
@@ -100,7 +100,7 @@ export class Walker {
 		}
 	}
 
-	/** The player is in a different room than before. Null is a room that can't be mapped. */
+	/** Called when the player enters a different room. `roomId` is null for a room that can't be mapped. */
 	moved(roomId: string | null): void {
 		const expectedId = this.inFlight?.step.toRoomId;
 		this.land();
@@ -132,7 +132,7 @@ export class Walker {
 		}
 	}
 
-	/** A walk that was only waiting for an earlier walk's step starts over from where the player still is. */
+	/** Handles a step that timed out. If the step belonged to an earlier walk, the current walk restarts from the player's room. */
 	private giveUpStep(): void {
 		const { walk } = this;
 		const wasWaiting = walk && this.inFlight?.sentBy !== walk;

@@ -1,7 +1,7 @@
 import type { Scheduler, Worker } from "../clock/Scheduler";
 import type { Clock } from "../types/Platform";
 
-/** Calls of handlers that arose while a script may have been running. They wait their turn, in order, so that Lua is never re-entered. */
+/** Queues handler calls that arise while a script may be running, and makes them later in order, so that Lua is never re-entered. */
 export class Deliveries implements Worker {
 	private readonly waiting: (() => void)[] = [];
 
@@ -12,7 +12,7 @@ export class Deliveries implements Worker {
 		this.scheduler.wake(this);
 	}
 
-	/** Makes those that are waiting, so that they come before whatever happens next. Those that they cause wait again. */
+	/** Makes the queued calls now, so that they come before the next event. Any calls that they cause are queued for later. */
 	flush(): void {
 		if (this.waiting.length > 0) {
 			this.waiting.splice(0).forEach(delivery => delivery());
@@ -20,7 +20,8 @@ export class Deliveries implements Worker {
 	}
 
 	work(deadline: number): boolean {
-		// Handlers that answer each other would never end a turn on a clock that stands still, as a trial's does.
+		// Only the calls already queued are made.
+		// Handlers that keep answering each other would otherwise loop for ever on a trial's stopped clock.
 		for (let left = this.waiting.length; left > 0; left--) {
 			this.waiting.shift()?.();
 			if (this.clock.now() >= deadline) {

@@ -8,7 +8,7 @@ export function findByName(plugins: readonly Plugin[], name: string): Plugin | u
 	return plugins.find(plugin => plugin.name.toLowerCase() === name.toLowerCase());
 }
 
-/** The plugin that was installed from this bundled example, whatever the player has called it since. */
+/** The plugin that was installed from this bundled example, even if the player has renamed it. */
 export function installedExample(plugins: readonly Plugin[], name: string): Plugin | undefined {
 	return plugins.find(plugin => plugin.example === name);
 }
@@ -21,7 +21,7 @@ function freeName(plugins: readonly Plugin[], wanted: string): string {
 	return name;
 }
 
-/** The record of an example that is being installed, for all servers. Another plugin that has its name is left alone. */
+/** Builds the record for a newly installed example, enabled on all servers. If another plugin has its name, the example gets a numbered one. */
 export function newExample(saved: Collection<Plugin>, { name, source }: ExamplePlugin): Plugin {
 	return {
 		id: newId(),
@@ -35,7 +35,7 @@ export function newExample(saved: Collection<Plugin>, { name, source }: ExampleP
 	};
 }
 
-/** The record that has an example running on one server, and on no other where it isn't running now. */
+/** Builds a record that enables an example on this server, in addition to any servers where it already runs. */
 export function exampleFor(saved: Collection<Plugin>, name: string, profileId: string): Plugin {
 	const installed = installedExample(saved.items.get(), name);
 	if (installed?.enabled) {

@@ -37,13 +37,16 @@ export class LineWatchers implements LineRules {
 		};
 	}
 
-	/** The index sorts entries as they are added. */
+	/** Rebuilds the index after the plugins are reordered, because an index needs its items' order to stay fixed. */
 	pluginsReordered(): void {
 		this.index = new PatternIndex<Entry>(this.order);
 		this.entries.forEach(entry => entry.unindex = this.index.add(entry, entry.watcher.literals));
 	}
 
-	/** A handler that is added while a line is being handled starts with the next line. With no `resume`, the line waits for nobody. */
+	/**
+	 * Runs the matching handlers. One that is added during a line starts with the next line.
+	 * If `resume` is null, the line doesn't wait for slow handlers.
+	 */
 	apply(line: LineInFlight, resume: (() => void) | null): Progress {
 		return this.entries.size === 0 ? "done" : this.offerAll(line, this.index.candidates(line.content), this.nextSequence, resume);
 	}

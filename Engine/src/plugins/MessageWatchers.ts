@@ -12,7 +12,7 @@ import type { Registration, RunOrder } from "./PluginOrder";
 
 const REPLAY_LIMITS = { entries: 1000, bytes: 8 * 1024 * 1024 };
 
-/** News, as opposed to state: a handler that came late would show it a second time. */
+/** These messages are events and not state, so they are not replayed to a handler that registers late, which would show them twice. */
 const NEVER_REPLAYED = new Set(["$chat", "$disconnect", "comm.channel", "comm.channel.text"]);
 
 interface Entry extends Registration {
@@ -22,7 +22,7 @@ interface Entry extends Registration {
 	handler: MessageHandler | null;
 }
 
-/** The names under which a handler gets this package: its own, those above it, and `*`. All are in lower case. */
+/** The lower-case handler names that receive a package. For `char.vitals` they are `char.vitals`, `char` and `*`. */
 function namesCovering(sent: string): string[] {
 	const names = sent.startsWith("$") || sent === "*" ? [sent] : [sent, "*"];
 	for (let dot = sent.indexOf("."); dot >= 0 && dot <= MAX_NAME_LENGTH; dot = sent.indexOf(".", dot + 1)) {
@@ -31,14 +31,14 @@ function namesCovering(sent: string): string[] {
 	return names;
 }
 
-/** The `onGMCP` handlers of all a session's scripts, and the last message of each package, for those that come late. */
+/** The `onGMCP` handlers of all a session's scripts. It also keeps each package's last message, for handlers that register late. */
 export class MessageWatchers {
-	/** By name in lower case. */
+	/** The handlers, by lower-case name. */
 	private readonly entries = new Map<string, Set<Entry>>();
 
 	private readonly last = new BoundedMap<GameMessage>(REPLAY_LIMITS);
 
-	/** Apart from the server's, so that no flood of packages can push these out. */
+	/** The client's own messages are kept separately, so that a flood of server packages can't evict them. */
 	private readonly lastFromClient = new Map<string, GameMessage>();
 
 	private nextSequence = 0;
@@ -72,12 +72,12 @@ export class MessageWatchers {
 		return this.last.oldestFirst(sent => key === "*" || sent === key || sent.startsWith(below)).map(entry => entry.value);
 	}
 
-	/** For a server's message. Each handler gets it when the one before has finished, and what the server sent next waits for the delay. */
+	/** Delivers a server's message to each handler in turn. The server's next event must wait for the returned delay. */
 	publish(message: GameMessage): Delay | null {
 		return inTurn(this.record(message), entry => entry.handler?.(message) ?? null);
 	}
 
-	/** Makes the message the last of its package at once, and returns what takes it to the handlers that are watching now. */
+	/** Records the message as its package's latest, and returns a function that delivers it to the handlers registered now. */
 	prepare(message: GameMessage): () => void {
 		const interested = this.record(message);
 		return () => interested.forEach(entry => entry.handler?.(message));
@@ -94,7 +94,7 @@ export class MessageWatchers {
 		this.prepare({ name: "$disconnect", data: undefined })();
 	}
 
-	/** Returns the handlers that are watching for it, in order. */
+	/** Remembers the message, and returns its handlers in run order. */
 	private record(message: GameMessage): Entry[] {
 		const key = message.name.toLowerCase();
 		this.remember(key, message);

@@ -11,7 +11,7 @@ export interface Registration {
 
 export type RunOrder = (a: Registration, b: Registration) => number;
 
-/** Triggers' handlers run first, then each plugin's in list order, and one script's in the order it registered them. */
+/** Orders handlers: those of triggers first, then those of each plugin in list order. One script's handlers run in the order they were registered. */
 export function runOrder(plugins: Collection<Plugin>): RunOrder {
 	let listed: readonly Plugin[] = [];
 	let positions = new Map<string, number>();

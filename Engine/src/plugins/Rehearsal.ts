@@ -23,8 +23,8 @@ interface RehearsalHost extends Pick<PluginHost, "scheduler" | "now" | "busyChan
 const BLANK: Setup = { profile: { id: "", name: t("status:trial.name"), host: "", port: 0, characterName: null }, variables: [], pluginVariables: [] };
 
 /**
- * Loads a plugin that no open session runs, so that its errors show as it is saved.
- * An error that may come from a missing variable or setting stands only if the plugin also fails with what each of its servers has saved.
+ * Test-loads a plugin that no open session runs, so that its errors show when it is saved.
+ * An error that might come from a missing variable or setting is only reported if the plugin also fails with each of its servers' saved data.
  */
 export class Rehearsal {
 	private running: RunningPlugin | null = null;
@@ -50,7 +50,10 @@ export class Rehearsal {
 		this.running?.stop();
 	}
 
-	/** The failure that is reported is the first server's, since the blank run's may be a false one. */
+	/**
+	 * Retries with the next server's data.
+	 * If all fail, the first server's failure is reported, because the run with no data may have failed for the wrong reason.
+	 */
 	private tryNextServer(failed: RehearsalOutcome, isOnServer: boolean): void {
 		const profile = this.untried.shift();
 		if (!profile) {
@@ -61,7 +64,7 @@ export class Rehearsal {
 			const setup = { profile, variables: data.variables.entries(), pluginVariables: data.pluginVariables(this.plugin.id).entries() };
 			this.run(setup, outcome => outcome.failure ? this.tryNextServer(isOnServer ? failed : outcome, true) : this.host.finished(outcome));
 
-		// Variables that can't be read prove nothing against the plugin.
+		// If the server's variables can't be read, the plugin gets the benefit of the doubt.
 		}, () => this.stopped || this.host.finished({ ...failed, failure: null }));
 	}
 

@@ -17,7 +17,7 @@ import type { LineWatchers } from "./LineWatchers";
 import type { MessageWatchers } from "./MessageWatchers";
 import type { SessionWidgets } from "./SessionWidgets";
 
-/** All that a script's host needs of its session. */
+/** The parts of a session that a script's host uses. */
 export interface ScriptSurroundings {
 	readonly services: Pick<SessionServices, "clock" | "library" | "scripts">;
 	readonly events: Emitter<SessionEvent>;

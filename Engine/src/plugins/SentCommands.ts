@@ -13,7 +13,7 @@ interface SentCommandsHost {
 	readonly watchers: LineWatchers;
 }
 
-/** Tells handlers of each command that goes to the game. It follows the `sent` event, which never holds a secret. */
+/** Tells handlers about each command sent to the game. It listens to the `sent` event, which never contains a password. */
 export class SentCommands {
 	count = 0;
 

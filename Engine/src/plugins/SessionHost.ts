@@ -20,13 +20,13 @@ import type { ScriptSurroundings } from "./ScriptSurroundings";
 
 const MINUTE = 60_000;
 
-/** One script's way into its session. */
+/** The `PluginHost` through which one script reaches its session. */
 export class SessionHost implements PluginHost {
 	readonly compileRegex = compileRegex;
 
 	readonly map: PluginMap;
 
-	/** Read once, since saving them restarts the plugin. */
+	/** The settings are read once, because saving new ones restarts the plugin. */
 	private chosenSettings: PluginSettings | null = null;
 
 	private recentAlerts: Milliseconds[] = [];

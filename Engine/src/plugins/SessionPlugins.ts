@@ -25,7 +25,7 @@ export class SessionPlugins {
 		this.saved.items.get().forEach(({ id }) => this.start(id));
 	}
 
-	/** For a session that is opening. Each plugin starts once the one before has loaded, since it may read what that one sets. */
+	/** Starts the plugins when a session opens. Each waits for the previous one to load, because it may read variables that the other sets. */
 	startInTurn(): Delay | null {
 		return inTurn(this.saved.items.get(), ({ id }) => this.start(id));
 	}
@@ -40,7 +40,7 @@ export class SessionPlugins {
 		[...this.running.keys()].forEach(id => this.stop(id));
 	}
 
-	/** The record is read afresh, because a plugin that fails to load changes the list. */
+	/** The record is looked up again, because a plugin that fails to load changes the saved list. */
 	private start(id: string): Delay | null {
 		const plugin = this.saved.get(id);
 		if (this.closed || !plugin || !runsOn(plugin, this.profileId) || this.running.has(id)) {

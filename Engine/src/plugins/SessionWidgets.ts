@@ -8,7 +8,7 @@ import type { Registration, RunOrder } from "./PluginOrder";
 interface Entry extends Registration {
 	readonly placed: PlacedWidget;
 
-	/** The options that the docks lay it out by. */
+	/** The widget's layout options, serialised so that a change is easy to detect. */
 	readonly layout: string;
 }
 
@@ -37,7 +37,7 @@ export class SessionWidgets {
 	}
 
 	removed(widget: Widget): void {
-		// Whoever has yet to paint its last update still gets that, and not an emptied widget.
+		// Builds the snapshot now, so that a screen which has yet to paint the last update doesn't get an emptied widget.
 		this.entries.get(widget)?.placed.content.get();
 		this.entries.delete(widget);
 		this.placed.invalidate();

@@ -7,7 +7,7 @@ import type { Plugin, Profile } from "../types/Records";
 import { VariableStore } from "../variables/VariableStore";
 import { settingsOn } from "./PluginScope";
 
-/** What a plugin could learn of one server before connecting to it. */
+/** The saved data of one server, which is all that a plugin can read before connecting. */
 export interface Setup {
 	readonly profile: Pick<Profile, "id" | "name" | "host" | "port" | "characterName">;
 	readonly variables: Iterable<[string, Json]>;
@@ -20,8 +20,8 @@ const ignore = (): void => undefined;
 const refuse = (): string => t("status:refusal.notConnected");
 
 /**
- * Stands in for a session that never connects, and that works on copies of the saved variables.
- * `consulted` is called whenever the plugin reads something that differs from server to server.
+ * A host for test-loading a plugin. It never connects, and it works on copies of the saved variables.
+ * `consulted` is called whenever the plugin reads something that differs between servers.
  */
 export function silentHost(plugin: Plugin, { profile, variables, pluginVariables }: Setup, outside: Outside, consulted: () => void): PluginHost {
 	const shared = new VariableStore(new SavedMap(new Map(variables)));

@@ -29,7 +29,7 @@ export class PracticeGame {
 
 	private pulses = 0;
 
-	/** A command may be cut short, and then means the first one that it starts. */
+	/** Commands can be abbreviated. An abbreviation means the first command in this list that starts with it. */
 	private readonly commands: readonly (readonly [string, (rest: string) => void])[] = [
 		["look", () => this.narrator.describe(this.room, this.foeHere())],
 		["kill", target => this.attack(target)],
@@ -56,7 +56,7 @@ export class PracticeGame {
 		this.endTurn();
 	}
 
-	/** For a client that has just switched GMCP on. */
+	/** Sends the room and vitals again, for a client that has just switched GMCP on. */
 	reportAll(): void {
 		this.narrator.reportRoom(this.room);
 		this.narrator.forgetReports();

@@ -20,7 +20,7 @@ export class Spells {
 
 	private charmsTried = 0;
 
-	/** @param now Counts the game's pulses. */
+	/** @param now Returns the number of game pulses so far. */
 	constructor(private readonly pools: Pools, private readonly now: () => number) {}
 
 	/** Returns what the player is told. */

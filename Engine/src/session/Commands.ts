@@ -56,25 +56,25 @@ export class Commands {
 		});
 	}
 
-	/** Runs a trigger's or a timer's commands, and returns how many it sent. Past the limit, it sends nothing and only counts them. */
+	/** Runs a trigger's or a timer's commands, and returns how many there are. If there are more than `limit`, none is sent. */
 	runBody(body: string, captures: readonly string[] | null, limit: number): number {
 		const plan = new Expansion(this.rules).ofBody(body, captures);
 		const count = plan.refusal || this.refusal(BY_RULE) ? 0 : plan.count;
 		const refusal = plan.refusal ?? (count > limit ? null : this.perform(plan.actions, BY_RULE));
 
-		// A timer would repeat its complaint for as long as the player took over the password.
+		// Refusals such as "a password is wanted" are not shown, because a timer would repeat them on every tick.
 		this.explain(refusal && refusal !== this.refusal(BY_RULE) ? refusal : null);
 		return count;
 	}
 
-	/** Past the limit, it sends nothing and only counts the commands. */
+	/** Sends a script's commands. If there are more than `limit`, they are only counted, and none is sent. */
 	sendForScript(text: string, { expand, limit, echo }: SendOptions): SendResult {
 		const { actions, refusal, count } = expand ? new Expansion(this.rules, "plugin").ofBody(text, null) : { actions: [text], refusal: null, count: 1 };
 		if (refusal || count > limit) {
 			return { count, refusal };
 		}
 
-		// Lua is never entered from inside one of its own calls, so an alias's script, and all after it, waits for the caller to return.
+		// Lua must not be re-entered, so an alias's script and the actions after it wait until the calling script has returned.
 		const sending: Sending = { sender: "automation", echo };
 		const firstScript = actions.findIndex(action => typeof action !== "string" && action.kind === "script");
 		if (firstScript >= 0) {
@@ -116,7 +116,7 @@ export class Commands {
 				scripts.runAlias(action.alias, action.text, action.captures);
 				return null;
 			case "wait":
-				// What was delayed counts as automation, so that it is never taken for a password.
+				// Delayed commands count as automation, so that they are never sent as the answer to a password prompt.
 				return this.wait(action.delay, () => this.performLater(action.rest(), { ...sending, sender: "automation" }));
 		}
 	}
@@ -125,7 +125,7 @@ export class Commands {
 		this.explain(refusal ?? this.perform(actions, sending));
 	}
 
-	/** A wait ends with its connection, so that its commands never reach the next login. */
+	/** Runs `then` after the delay, unless the connection has changed. That keeps delayed commands out of the next login. */
 	private wait(delay: Seconds, then: () => void): Refusal {
 		const conversation = this.host.conversation();
 		if (!conversation) {

@@ -30,16 +30,16 @@ function messagesOf({ vitals, room, chat }: GameFacts): GameMessage[] {
 	return messages;
 }
 
-/** Hands what a server or a script reports to variables, the mapper and chat, and only then to plugins, so that handlers read current values. */
+/** Passes reports from the server or a script to variables, the mapper and chat. Plugins get them last, so that their handlers read current values. */
 export class GameMessages {
-	/** A game and a script may each know some of the vitals, as when the game sends no maximums. */
+	/** Vitals are merged from both sources. For example, a script may supply the maximums for a game that sends none. */
 	private vitals: { fromServer: Vitals; fromScripts: Vitals } = { fromServer: {}, fromScripts: {} };
 
 	constructor(private readonly readers: Readers) {}
 
-	/** These three return a delay while a plugin has yet to finish with the message. */
+	/** Like `readMsdp` and `publish`, this returns a delay if a plugin is still handling the message. */
 	readGmcp(message: GameMessage, facts: GameFacts): Delay | null {
-		// Names that start with $ are the client's own, so a server can't forge one.
+		// Names that start with $ are reserved for the client, so a server's message with such a name is dropped.
 		if (message.name.startsWith("$")) {
 			return null;
 		}
@@ -56,7 +56,7 @@ export class GameMessages {
 		return this.readers.watchers.publish(message);
 	}
 
-	/** Takes in what a script reports. Returns the messages that handlers are owed. */
+	/** Records what a script reports, and returns the messages to deliver to handlers. */
 	report(facts: GameFacts): GameMessage[] {
 		this.record(facts);
 		if (!facts.vitals) {
@@ -66,7 +66,6 @@ export class GameMessages {
 		return messagesOf({ ...facts, vitals: { ...this.vitals.fromServer, ...this.vitals.fromScripts } });
 	}
 
-	/** A new connection knows nothing yet. */
 	forgetVitals(): void {
 		this.vitals = { fromServer: {}, fromScripts: {} };
 	}

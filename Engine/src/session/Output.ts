@@ -8,7 +8,7 @@ import type { Emitter } from "../utils/Emitter";
 import { Live } from "../utils/Live";
 import { RingBuffer } from "../utils/RingBuffer";
 
-/** Far above what 50,000 ordinary lines need. It bounds a scrollback of 64 KiB lines. */
+/** This is far more than 50,000 ordinary lines need. It only limits a scrollback of very long lines. */
 const MAX_SCROLLBACK_CHARACTERS = 32 * 1024 * 1024;
 
 /** A session's scrollback, and the unfinished line below it. */
@@ -42,7 +42,7 @@ export class Output {
 		this.show(StyledText.plain(text), "client");
 	}
 
-	/** While a server line is being handled, what it causes is held back so as to appear below it. */
+	/** Holds output back while a server line is being handled, so that what its triggers print appears below it. */
 	hold(): void {
 		this.holding = true;
 	}

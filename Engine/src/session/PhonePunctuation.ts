@@ -1,7 +1,7 @@
 const CJK = /[\u1100-\u11ff\u2e80-\u9fff\uac00-\ud7af\uf900-\ufaff\uff00-\uffef\ud840-\ud8bf]/;
 const DASHES_AND_ELLIPSES = /[—–…]+/g;
 
-/** Undoes a phone keyboard's smart punctuation. Beside Chinese, Japanese or Korean text, dashes and ellipses are meant as they are. */
+/** Undoes a phone keyboard's smart punctuation. Dashes and ellipses next to Chinese, Japanese or Korean text are intended, so they stay. */
 export function straighten(text: string): string {
 	return text.replace(/[‘’‚]/g, "'").replace(/[“”„]/g, "\"").replace(DASHES_AND_ELLIPSES, (run: string, offset: number) => {
 		const neighbours = text.slice(Math.max(0, offset - 2), offset) + text.slice(offset + run.length, offset + run.length + 2);
@@ -9,7 +9,7 @@ export function straighten(text: string): string {
 	});
 }
 
-/** A Lua string or comment; a string in a phone's curly quotes; or a phone's dash or ellipsis among the code. */
+/** Matches a Lua string or comment, a string in curly quotes, or a smart dash or ellipsis in the code. */
 const LUA_PIECES = /"(?:\\[^]|[^"\\\n])*"|'(?:\\[^]|[^'\\\n])*'|(?:--)?\[(=*)\[[^]*?\]\1\]|--.*|([“”„][^“”\n]*[“”]|[‘’‚][^‘’\n]*[‘’])|—.*|[–…]/g;
 
 /** Undoes smart punctuation where it would be a syntax error. The inside of a string or a comment stays as it was written. */

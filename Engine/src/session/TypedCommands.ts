@@ -30,9 +30,10 @@ interface TypedCommandsHost {
 }
 
 /**
- * - typed: split, straightened and kept in history.
- * - verbatim: one command, around the separator, aliases, plugins and history.
- * - link: like typed text, but a plugin wrote it, so it is never a password and is not kept.
+ * Where a line of input came from.
+ * - typed: it is split at the separator, has its smart punctuation undone and is kept in history.
+ * - verbatim: it is one command that bypasses the separator, aliases, plugins and history.
+ * - link: it is handled like typed text, but a plugin wrote it, so it is never a password and is not kept in history.
  */
 type EntryKind = "typed" | "verbatim" | "link";
 
@@ -53,7 +54,7 @@ interface Command {
 
 const refusalOf = (commands: readonly Command[]): Refusal => commands.find(({ plan }) => plan?.refusal)?.plan?.refusal ?? null;
 
-/** Takes what the player types through plugins and aliases, in order, and secrets around them. Later lines queue behind one that waits for a plugin. */
+/** Passes typed commands through plugins and aliases in order. Passwords bypass both. If a command waits for a plugin, later lines queue behind it. */
 export class TypedCommands {
 	readonly history = new History();
 
@@ -143,7 +144,7 @@ export class TypedCommands {
 		const commands = texts.map(raw => ({ raw, plan: isVerbatim || this.isSecret(raw) ? null : expansion.ofCommand(straighten(raw)) }));
 		const refusal = refusalOf(commands);
 
-		// A line that is refused at a login may hold a name and the word after it.
+		// A line that is refused at the name prompt may be `name;password`, so it is kept out of history.
 		const isUnsent = refusal !== null || this.host.refusal() !== null;
 		const mayHoldSecret = isUnsent && texts.length > 1 && conversation?.login.awaitsName === true;
 		const outcome = refusal ? { refusal, guessed: false } : yield* this.runCommands(commands);
@@ -190,7 +191,7 @@ export class TypedCommands {
 			plan = new Expansion(rules).ofText(input.text);
 		}
 		else if ([...planned.variables].some(([name, value]) => rules.variable(name) !== value)) {
-			// A variable that the command holds has changed since, during a wait or in a plugin.
+			// A variable in the command has changed since it was expanded, during a wait or in a plugin's handler.
 			plan = new Expansion(rules, author).ofCommand(command);
 		}
 		return plan.refusal ?? this.host.perform(plan.actions);

@@ -3,14 +3,14 @@ import { splitCommands } from "../automation/Templates";
 const REST_OF_SMILEY = /^[-o^']?[)(\]|/DPp](?![A-Za-z\d])/;
 
 interface Judges {
-	/** Whether a command is of a form that ends in a password, such as a one-line login. */
+	/** Whether the command ends in a password, such as `connect bob secret`. */
 	carriesPassword(command: string): boolean;
 
-	/** Whether a command is plainly one, and so no part of a password. */
+	/** Whether the text is a known command or alias, and so not part of a password. */
 	isFamiliar(command: string): boolean;
 }
 
-/** The separator is text as a line's first character, which starts a pose on a MUSH, and in a smiley after a space. */
+/** Splits at the separator, except where it is meant as text: at the start of a line (a MUSH pose such as `;waves`), and in a smiley such as ` ;)`. */
 function splitPlain(pieces: readonly string[], separator: string): string[] {
 	const escaped = pieces.map((piece, index) => {
 		const next = pieces[index + 1];
@@ -20,7 +20,10 @@ function splitPlain(pieces: readonly string[], separator: string): string[] {
 	return splitCommands(escaped.join(separator), separator);
 }
 
-/** Splits what the player typed into commands. A password may hold the separator, so its command runs up to the familiar ones that end the line. */
+/**
+ * Splits what the player typed into commands.
+ * A password may contain the separator, so in `connect bob a;b;look` only known commands at the end, such as `look`, are split off.
+ */
 export function splitTyped(line: string, separator: string, judges: Judges): string[] {
 	if (!separator) {
 		return [line];

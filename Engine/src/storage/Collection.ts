@@ -13,7 +13,7 @@ export class Collection<Item extends { readonly id: string; readonly priority?: 
 	/** Carries the id of each record removed, before `changes` fires. */
 	readonly removals = new Emitter<string>();
 
-	/** `accepts` turns away a late save of something that belongs to a deleted profile. */
+	/** @param accepts Filters saves, so that a late save can't bring back a record of a deleted profile. */
 	constructor(private readonly rows: SavedMap<Item>, private readonly accepts: (item: Item) => boolean = () => true) {}
 
 	get(id: string): Item | undefined {

@@ -58,7 +58,7 @@ export class Library {
 
 	private readonly reader: RowReader;
 
-	/** What the maps of the start-up tables hold. `open` fills them before anything reads them. */
+	/** The contents of the tables that are loaded at start-up. `open` fills them before anything reads them. */
 	private readonly rowsByTable = new Map(START_UP_TABLES.map(table => [table, new Map<string, unknown>()]));
 
 	/** The records that go with their profile when it is copied or deleted. */
@@ -115,7 +115,7 @@ export class Library {
 		return new Library(null, clock);
 	}
 
-	/** Whether `replaceData` has worked. */
+	/** True once `replaceData` has succeeded. */
 	get isReplaced(): boolean {
 		return this.queue.isClosed;
 	}
@@ -130,7 +130,7 @@ export class Library {
 		this.settings.invalidate();
 	}
 
-	/** Always the same object for one profile. Rejects with a `StorageError` when its rows can't be read. */
+	/** Loads a profile's data, and returns the same object on every call. Rejects with a `StorageError` when the rows can't be read. */
 	profileData(profileId: string): Promise<ProfileData> {
 		let data = this.dataByProfile.get(profileId);
 		if (!data) {
@@ -164,12 +164,15 @@ export class Library {
 		return [...this.rowsByTable].flatMap(([table, rows]) => Array.from(rows, ([key, value]) => ({ table, key, value })));
 	}
 
-	/** For reading the database as it is at one moment. */
+	/** Runs `read` while writes are paused, so that it sees a consistent database. */
 	whileWritesWait<Result>(read: (database: Database) => Promise<Result>): Promise<Result> {
 		return this.queue.exclusively(read);
 	}
 
-	/** For an import or a restore. Once it has worked, memory is out of date: the library writes no more, and must be opened again. */
+	/**
+	 * Rewrites the database for an import or a restore.
+	 * After it succeeds the data in memory is stale, so the library stops writing and must be reopened.
+	 */
 	replaceData(write: (database: Database) => Promise<void>): Promise<void> {
 		return this.queue.exclusively(async (database, isFlushed) => {
 			if (!isFlushed) {
@@ -180,7 +183,7 @@ export class Library {
 		});
 	}
 
-	/** For an app that is ending with no time to flush: what to hand to the next `open`. */
+	/** The changes that are not yet written. An app that is closing with no time to flush keeps them, and passes them to the next `open`. */
 	unwritten(): Unwritten | null {
 		return asUnwritten(this.queue.unwritten());
 	}
@@ -227,7 +230,7 @@ export class Library {
 	private erasePlugin(pluginId: string): void {
 		this.queue.erase({ table: "plugin_variables", owner: { plugin_id: pluginId } });
 
-		// A load that fails is reported to whoever asked for it.
+		// A failed load is ignored here, because it is reported to the code that started it.
 		this.dataByProfile.forEach(loading => void loading.then(data => data.forgetPlugin(pluginId), () => undefined));
 	}
 }

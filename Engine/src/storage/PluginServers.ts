@@ -1,6 +1,6 @@
 import type { Plugin } from "../types/Records";
 
-/** A duplicate of a server gets the original's settings, and runs the plugins that were chosen for it. */
+/** Gives a duplicated server the original's plugin settings, and enables the plugin there if it was chosen for the original. */
 export function withServerCopied(plugin: Plugin, fromId: string, toId: string): Plugin {
 	const { profileIds, settings } = plugin;
 	const values = settings?.[fromId];
@@ -11,7 +11,7 @@ export function withServerCopied(plugin: Plugin, fromId: string, toId: string): 
 	};
 }
 
-/** A plugin that ran on that server alone then runs on none, and not on all. */
+/** Removes a deleted server from a plugin. If it was the plugin's only server, the plugin then runs on none, and not on all. */
 export function withoutServer(plugin: Plugin, profileId: string): Plugin {
 	const { profileIds, settings } = plugin;
 	return {

@@ -47,7 +47,10 @@ export class ProfileData {
 		this.variables = storage.queue.follow(new SavedMap(rows.variables), this.destination("variables"));
 	}
 
-	/** Reads the map in pages, with a turn for input between them. Always the same map. After a `StorageError`, the next call tries again. */
+	/**
+	 * Loads the rooms in pages, yielding to input between pages. Every call resolves to the same map.
+	 * After a `StorageError`, the next call tries again.
+	 */
 	loadRooms(): Promise<SavedMap<Room>> {
 		const { reader, queue, clock } = this.storage;
 		const destination = this.destination("rooms");
@@ -61,7 +64,7 @@ export class ProfileData {
 		return this.loadingRooms;
 	}
 
-	/** Stored only while the plugin is installed. */
+	/** A plugin's variables for this profile. They are only written to the database while the plugin is installed. */
 	pluginVariables(pluginId: string): SavedMap<Json> {
 		let variables = this.variablesByPlugin.get(pluginId);
 		if (!variables) {

@@ -41,8 +41,8 @@ async function removePassword(secrets: SecretStore, profile: Profile | undefined
 }
 
 /**
- * Adds a profile, or changes the one with this id. A password of "" removes the stored one, and none keeps it.
- * When the keychain fails, nothing is saved and the error's message is for the player.
+ * Adds a profile, or updates the one with this id. A password of "" removes the stored password, and undefined keeps it.
+ * If the keychain fails, nothing is saved, and the error's message is meant for the player.
  */
 export async function saveProfile({ library, secrets }: Stores, draft: ProfileFields & { id?: string; password?: string }): Promise<Profile> {
 	const { id = newId(), password, ...fields } = draft;
@@ -65,14 +65,14 @@ export async function saveProfile({ library, secrets }: Stores, draft: ProfileFi
 
 /** The copy gets its own password, rules and gauges. Variables and the map are not copied. */
 export async function duplicateProfile(stores: Stores, original: Profile): Promise<Profile> {
-	// A password that can't be read counts as none.
+	// A password that can't be read is treated as missing.
 	const password = original.passwordRef ? await stores.secrets.read(original.passwordRef).catch(() => null) : null;
 	const copy = await saveProfile(stores, { ...original, id: newId(), name: t("storage:copyName", { name: original.name }), password: password ?? undefined });
 	stores.library.copyRules(original.id, copy.id);
 	return copy;
 }
 
-/** The profile goes even when the keychain fails. The error then tells the player that its password is still there. */
+/** Deletes the profile even if the keychain fails. The error then tells the player that the password is still stored. */
 export async function deleteProfile({ library, secrets }: Stores, id: string): Promise<void> {
 	const profile = library.profiles.get(id);
 	library.profiles.remove(id);

@@ -20,7 +20,7 @@ export function readRow(table: Table, row: StoredRow): { key: string; value: unk
 	return checked.fault === undefined ? { key, value: checked.value } : null;
 }
 
-/** Lets input and painting have their turn. */
+/** Yields to the event loop, so that input and painting can run. */
 export function nextTurn(clock: Clock): Promise<void> {
 	return new Promise(resolve => clock.after(milliseconds(0), resolve));
 }
@@ -29,7 +29,7 @@ export function nextTurn(clock: Clock): Promise<void> {
 export class RowReader {
 	constructor(private readonly database: Database | null, private readonly queue: WriteQueue, private readonly notices: Notices) {}
 
-	/** In the order in which the keys were first written. */
+	/** Reads a group's values, in the order in which their keys were first written. */
 	async read<Value>(group: TableGroup, betweenPages?: () => Promise<void>): Promise<Map<string, Value>> {
 		const values = new Map<string, Value>();
 		const unreadable: number[] = [];

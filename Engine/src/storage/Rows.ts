@@ -26,7 +26,10 @@ export interface Statement {
 	readonly parameters: readonly SqlValue[];
 }
 
-/** Not every Hermes escapes a lone surrogate, which UTF-8 can't hold. Escaping them all also gives a key one spelling on every engine. */
+/**
+ * Serialises a value with every surrogate escaped. UTF-8 can't hold a lone surrogate, and not every Hermes version escapes one.
+ * Escaping all of them also gives a key the same text on every engine.
+ */
 const encode = (value: unknown): string => JSON.stringify(value).replace(/[\ud800-\udfff]/g, unit => `\\u${unit.charCodeAt(0).toString(16)}`);
 
 /** Undefined for text that is not JSON. */

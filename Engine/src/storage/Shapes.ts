@@ -5,8 +5,8 @@ import type { FailureEvent, PluginFailure } from "@mud-client/scripting/types/Pl
 import { SWIPE_DIRECTIONS } from "@mud-client/scripting/types/Widget";
 import { BODY_ACTIONS, TRIGGER_ACTIONS, type Alias, type CommandButton, type Exit, type GaugeBar, type Plugin, type Profile, type Room, type Rule, type Settings, type Timer, type Trigger } from "../types/Records";
 
-// A stored row that doesn't fit its shape is set aside, so a shape asks only for what the code needs to run.
-// What a player may enter is narrower, and is declared in `validation`.
+// A stored row that doesn't fit its shape is set aside, so shapes only require what the code needs to run.
+// The stricter rules for what a player may enter are in `validation`.
 
 /** A schema for every field, so that the compiler asks for one when a record gains a field. */
 type Fields<Item> = { [Name in keyof Item]-?: z.ZodType<Item[Name]> };
@@ -18,7 +18,7 @@ const flag = z.boolean();
 const number = z.number();
 const duration = number.min(0).transform(seconds);
 
-/** A fraction of a second, or a time that overflows a timer, would flood the server. */
+/** A keepalive of a fraction of a second, or one long enough to overflow a timer, would flood the server. */
 const keepalive = z.int().min(0).max(86_400).transform(seconds);
 
 export const PROFILE = shapeOf<Profile>({
@@ -91,7 +91,7 @@ export const PLUGIN = shapeOf<Plugin>({
 	enabled: flag,
 	priority: number,
 
-	// An error report that can't be read is no reason to lose the plugin.
+	// An unreadable error report is dropped, so that it doesn't make the whole plugin unreadable.
 	lastError: FAILURE.nullable().catch(null),
 	profileIds: z.array(text).optional(),
 	settings: z.record(text, z.record(text, z.union([text, number, flag, z.array(text)]))).optional(),

@@ -1,7 +1,7 @@
 import { t } from "@mud-client/locales";
 import { describeError } from "../utils/Errors";
 
-/** SQLite's words for faults of the device, for which a sound database must not be set aside. */
+/** SQLite's messages for faults of the device. They don't mean that the database is damaged, so it must not be set aside. */
 const DEVICE_FAULT = /disk is full|disk I\/O error|is locked|out of memory|readonly database/;
 
 /** The database can't be used, and has been left as it was. The message is for the player. */

@@ -4,10 +4,10 @@ import { ALIAS, BUTTON, GAUGE, PLUGIN, PROFILE, ROOM, SETTINGS, TIMER, TRIGGER }
 export type OwnerColumn = "profile_id" | "plugin_id";
 
 interface TableSpec {
-	/** The shape of every value, or of each key's. */
+	/** The schema for every value in the table, or a separate schema for each key. */
 	readonly shape: z.ZodType | Map<string, z.ZodType>;
 
-	/** The columns that say whose a row is. A table without any is read whole at start-up. */
+	/** The columns that identify a row's owner. A table without owners is loaded whole at start-up. */
 	readonly owners?: readonly OwnerColumn[];
 
 	/** Its values are records, each stored under its `id`. */
@@ -47,7 +47,7 @@ export const START_UP_TABLES = TABLE_NAMES.filter(table => !TABLES[table].owners
 
 export type Checked = { readonly value: unknown; readonly fault?: undefined } | { readonly fault: string };
 
-/** Gives the value without unknown fields, or else the path of the first field that doesn't fit. */
+/** Returns the value without its unknown fields, or the path of the first field that doesn't fit. */
 export function checkShape(table: Table, key: string, value: unknown): Checked {
 	const { shape, holdsRecords } = TABLES[table];
 	const result = (shape instanceof Map ? shape.get(key) : shape)?.safeParse(value);

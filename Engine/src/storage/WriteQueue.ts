@@ -13,10 +13,10 @@ const BATCH_DELAY = milliseconds(500);
 const RETRY_DELAY = milliseconds(3000);
 
 export interface Destination extends RowGroup {
-	/** Busy rows wait for a batch. The others are written as soon as the code that changed them returns. */
+	/** Rows that change often are "busy", and are written in timed batches. Other rows are written as soon as the code that changed them returns. */
 	readonly busy: boolean;
 
-	/** False once the rows' owner is deleted, so that nothing queued brings them back. */
+	/** Returns false once the rows' owner is deleted, so that queued writes don't bring the rows back. */
 	readonly wanted?: () => boolean;
 }
 
@@ -109,7 +109,7 @@ export class WriteQueue {
 		return this.latestBatch;
 	}
 
-	/** Runs work on the database once what is queued has been tried. Later changes wait for it. */
+	/** Runs `work` with sole use of the database, after trying to write what is queued. Later changes wait until it ends. */
 	exclusively<Result>(work: (database: Database, isFlushed: boolean) => Promise<Result>): Promise<Result> {
 		const { database } = this;
 		if (!database) {
@@ -164,7 +164,7 @@ export class WriteQueue {
 		}
 		this.report(null);
 
-		// Outside the chain of batches, which a listener that throws would otherwise break for good.
+		// Listeners are called outside the promise chain of batches, because one that throws would break the chain for good.
 		void Promise.resolve().then(() => this.written.emit());
 		return true;
 	}

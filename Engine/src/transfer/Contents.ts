@@ -10,7 +10,7 @@ export type Counts = Partial<Record<Table, number>>;
 
 const COUNTED_TABLES = TABLE_NAMES.filter(table => table !== "gauged_profiles");
 
-/** These would lengthen a copy's description without helping to choose one. */
+/** These tables are left out of a copy's description, because their counts don't help the player to choose a copy. */
 const MINOR_TABLES: readonly Table[] = ["settings", "preferences", "gauges", "plugin_variables"];
 
 /** Such as "2 servers, 14 triggers". Empty when there is nothing. */
@@ -18,7 +18,7 @@ export function describeCounts(counts: Counts): string {
 	return COUNTED_TABLES.flatMap(table => counts[table] ? [t(`storage:rows.${table}`, { count: counts[table] })] : []).join(", ");
 }
 
-/** The names of a spare database's servers, and what it holds. It is brought up to date first, which also checks it. */
+/** Describes a database copy by its servers' names and its contents. The copy is migrated first, which also checks it. */
 export async function describeDatabase(database: Database): Promise<string[]> {
 	await migrate(database);
 	const names: string[] = [];

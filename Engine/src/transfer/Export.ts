@@ -20,11 +20,11 @@ export interface ExportResult {
 	/** The file's text, in pieces. It is all ASCII. */
 	readonly parts: readonly string[];
 
-	/** How many rows couldn't be read, or belong to a server that couldn't. */
+	/** How many rows were left out because they, or their server, could not be read. */
 	readonly leftOut: number;
 }
 
-/** ASCII survives any mail program or editor, and makes the file's length its size. */
+/** Non-ASCII characters are escaped, so the file survives any mail program or editor, and its length equals its size in bytes. */
 const toLine = (value: unknown): string =>
 	`${JSON.stringify(value).replace(/[^\0-\x7f]/g, unit => `\\u${unit.charCodeAt(0).toString(16).padStart(4, "0")}`)}\n`;
 

@@ -30,10 +30,10 @@ export interface ExportedData {
 	readonly rows: readonly ExportRow[];
 }
 
-/** Hears how much of the work is done, from 0 to 1. It may throw to stop the work. */
+/** Receives the fraction of the work that is done, from 0 to 1. It may throw to cancel the work. */
 export type Progress = (fraction: number) => void;
 
-/** What a profile holds for this device and this address only. It is never written to a file, or believed from one. */
+/** The profile fields that are only valid on this device and for this address. They are never exported, and are ignored in an imported file. */
 export const NO_CREDENTIALS = { passwordRef: null, trustedCertificate: null } satisfies Partial<Profile>;
 
 /** The id of the server that a row goes with, or null for a row that all servers share. */

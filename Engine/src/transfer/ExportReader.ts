@@ -63,7 +63,8 @@ export class ExportReader {
 			throw new Error(declaredRows === null ? t("transfer:refused.cutShort") : t("transfer:refused.count", { found: rows.length, declared: declaredRows }));
 		}
 
-		// Otherwise a file could change a server on this device without naming it.
+		// Every row must belong to a server that the file lists.
+		// Otherwise a file could change a server on this device without naming it in the preview.
 		const servers = serverIds(rows.filter(row => row.table === "profiles").map(row => row.key));
 		if (!rows.every(row => servers.has(serverOf(row)))) {
 			throw new Error(t("transfer:refused.noServer"));

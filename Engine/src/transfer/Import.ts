@@ -16,7 +16,7 @@ interface ImportOptions {
 	readonly onProgress?: Progress;
 }
 
-/** Removes what the file takes the place of. A profile's own row is overwritten, and so keeps its place in the list. */
+/** The statements that delete what the file replaces. A profile's own row is overwritten instead, so that it keeps its place in the list. */
 function clearing(library: Library, data: ExportedData): Statement[] {
 	const servers = serversIn(data);
 	const owned = library.startUpRows().filter(row => row.table !== "profiles" && servers.has(serverOf({ ...row, owner: {} })!));
@@ -27,10 +27,10 @@ function clearing(library: Library, data: ExportedData): Statement[] {
 		...[...new Set(owned.map(row => row.table))].flatMap(table => deleteRows({ table }, owned.filter(row => row.table === table).map(row => row.key))),
 		...[...servers].flatMap(id => PROFILE_TABLES.map(table => deleteGroup({ table, owner: { profile_id: id } }))),
 
-		// The editor would open on a draft of the old code, and save that over the new.
+		// A replaced plugin's draft is deleted, or the editor would open the old code and save it over the new.
 		...replaced.flatMap(({ own, incoming }) => own.source === incoming.source ? [] : deleteRows({ table: "preferences" }, [draftKey(own.id)])),
 
-		// What a replaced plugin saved for the other servers passes to its successor.
+		// A replaced plugin's variables for other servers are moved to the plugin that replaces it.
 		...renamed.flatMap(({ own, incoming }) => [
 			...deleteRows({ table: "plugins" }, [own.id]),
 			{ sql: "UPDATE OR REPLACE plugin_variables SET plugin_id = ? WHERE plugin_id = ?", parameters: [incoming.id, own.id] }
@@ -66,7 +66,7 @@ export async function importData({ library, secrets }: Pick<Client, "library" | 
 		await leaveRestartNote(database, { message: options.restartNote, isWarning: false });
 	}));
 
-	// No profile refers to these passwords any more, so one that the keychain won't give up is never sent.
+	// Unused passwords are removed. A keychain failure is ignored, because no profile refers to them, so they can never be sent.
 	const unused = recordsIn<Profile>({ rows }, "profiles").flatMap(({ id, passwordRef }) => passwordRef ? [] : library.profiles.get(id)?.passwordRef ?? []);
 	await Promise.all(unused.map(key => secrets.remove(key).catch(() => undefined)));
 }

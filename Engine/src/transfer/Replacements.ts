@@ -18,14 +18,14 @@ export function hasSameDestination(a: Profile, b: Profile): boolean {
 	return DESTINATION.every(field => JSON.stringify(a[field] ?? []) === JSON.stringify(b[field] ?? []));
 }
 
-/** A profile from a file gets this device's password and trusted certificate only if it leads to the same place. */
+/** An imported profile keeps this device's password and trusted certificate only if its address and login steps are unchanged. */
 export function withOwnCredentials(library: Library, profile: Profile): Profile {
 	const own = library.profiles.get(profile.id);
 	const source = own && hasSameDestination(own, profile) ? own : NO_CREDENTIALS;
 	return { ...profile, ...Object.fromEntries(Object.keys(NO_CREDENTIALS).map(field => [field, source[field as keyof typeof NO_CREDENTIALS]])) };
 }
 
-/** A server in the file takes the place of the same server on this device, with all that it owns. */
+/** The ids of the servers in the file. Each replaces the same server on this device, with everything that it owns. */
 export function serversIn({ rows }: ExportedData): Set<string> {
 	const ids = new Set<string | null>();
 	rows.forEach(row => ids.add(serverOf(row)));
@@ -42,7 +42,7 @@ export function replacedPlugins(library: Library, data: ExportedData): { readonl
 	});
 }
 
-/** Like its variables, a replaced plugin's settings for the servers that the file doesn't hold pass to its successor. */
+/** Carries over a replaced plugin's settings for the servers that are not in the file. */
 export function withOwnSettings(plugin: Plugin, replaced: ReturnType<typeof replacedPlugins>, servers: ReadonlySet<string>): Plugin {
 	const own = Object.entries(replaced.find(({ incoming }) => incoming === plugin)?.own.settings ?? {}).filter(([profileId]) => !servers.has(profileId));
 	return own.length === 0 ? plugin : { ...plugin, settings: { ...Object.fromEntries(own), ...plugin.settings } };

@@ -100,7 +100,7 @@ export function parseFeed(feed: string, settings: readonly Setting[] = []): Feed
 	});
 }
 
-/** A server can't send the client's own messages, so each is replayed as the GMCP that gives rise to it. */
+/** Builds the feed line for a message. A server can't send client messages such as `$vitals`, so each is written as the GMCP that produces it. */
 function messageFeed(name: string, body: string | null): string {
 	switch (name) {
 		case "$connect":

@@ -33,7 +33,7 @@ export function gestureFeed(gesture: WidgetGesture): string {
 	return [`@${kind}`, kind === "swipe" && gesture.direction, id, targetId].filter(Boolean).join(" ");
 }
 
-/** An id with a space and no quotes was read as a widget's and a target's, so the two are tried together. */
+/** Finds a gesture's widget and target. An unquoted widget id with a space was parsed as two ids, so the two are also tried joined. */
 function findTarget(widgets: readonly Widget[], { widgetId, targetId }: WidgetGesture): { widget: Widget; id: string | null } | null {
 	const exact = widgets.find(widget => widget.id === widgetId);
 	if (exact) {
@@ -44,7 +44,7 @@ function findTarget(widgets: readonly Widget[], { widgetId, targetId }: WidgetGe
 	return longest ? { widget: longest, id: words.slice(longest.id.length).trim() || null } : null;
 }
 
-/** Where a finger would land on this shape, or else the widget's middle. */
+/** The point where a finger would land on this shape, or the widget's centre if there is no such shape. */
 function landingPoint(widget: Widget, targetId: string | null): Point {
 	const content = widget.content();
 	const size = unmeasuredSize(widget);

@@ -11,14 +11,14 @@ import { unsavedProfile } from "../client/UnsavedProfile";
 import { MIN_WEIGHT } from "../mapper/Limits";
 import type { Plugin, Profile } from "../types/Records";
 
-/** What is already there when the plugin loads, wherever it stands in the feed. */
+/** A feed step that sets up state before the plugin loads, wherever it appears in the feed. */
 export type SceneStep
 	= | { readonly kind: "setting"; readonly name: string; readonly value: SettingValue }
 		| { readonly kind: "var"; readonly name: string; readonly value: Json }
 		| { readonly kind: "character"; readonly name: string | null }
 		| { readonly kind: "map"; readonly room: RoomReport; readonly note: string | null };
 
-/** Returns the reason when the plugin has no such setting, or the text is no value of it. */
+/** Returns the reason as a string if the plugin has no such setting, or the text is not a valid value for it. */
 export function readSettingStep(name: string, text: string, declared: readonly Setting[]): SceneStep | string {
 	const setting = declared.find(other => other.name === name);
 	if (!setting) {

@@ -1,6 +1,6 @@
 import type { MudTransport } from "../types/Platform";
 
-/** A connection whose server end is played by its owner: the pretend server of a trial, and the stand-in of the tests. */
+/** A transport whose server side is driven by its owner. Trials, the practice world and tests use it. */
 export class ScriptedTransport implements MudTransport {
 	state: "new" | "opening" | "open" | "closed" = "new";
 

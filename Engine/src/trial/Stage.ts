@@ -36,7 +36,7 @@ export class Stage {
 		this.transport?.deliver(commandFrame(COMMAND.WILL, OPTION.GMCP));
 	}
 
-	/** Content is read as a screen would read it, since that is when the console learns what was left out. */
+	/** Lays out and reads each widget as a screen would, because warnings about dropped content only reach the console when the content is read. */
 	layOutWidgets(session: Session): void {
 		session.widgets.get().forEach(({ widget }) => {
 			widget.resize(unmeasuredSize(widget));

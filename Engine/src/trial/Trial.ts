@@ -27,10 +27,10 @@ export interface TrialOptions {
 }
 
 export interface Trial {
-	/** It stays open, with its clock stopped, so that its widgets can be tapped. */
+	/** The session stays open, with its clock stopped, so that its widgets can be tapped. */
 	readonly session: Session;
 
-	/** The newest of them. */
+	/** The most recent events. Older ones are dropped. */
 	readonly events: SessionEvent[];
 	readonly failure: PluginFailure | null;
 	close(): void;

@@ -14,7 +14,7 @@ export interface TlsOptions {
 	readonly trustedCertificate: string | null;
 }
 
-/** Bytes from a server, which may be made only when they are read. A `Uint8Array` is one. */
+/** Bytes from a server. An implementation may decode them lazily, in `subarray`. A `Uint8Array` is a valid packet. */
 export interface Packet {
 	readonly length: number;
 	subarray(start: number, end: number): Uint8Array;
@@ -22,12 +22,12 @@ export interface Packet {
 
 /**
  * One TCP connection, used once. Listeners are set before `connect`.
- * Errors carry the system's own words (`ECONNREFUSED` …), which the session turns into plain ones.
+ * Errors carry the system's message, such as `ECONNREFUSED`, which the session turns into plain words.
  */
 export interface MudTransport {
 	/**
-	 * Resolves when the socket is open, and rejects when it can't be opened. The session closes it after 15 s without an answer.
-	 * With TLS it opens only once the certificate has passed, and `readRefusal` reads the error when it has not.
+	 * Resolves when the socket is open, and rejects if it can't be opened. The session closes it after 15 s without an answer.
+	 * With TLS, it resolves only once the certificate is accepted. `readRefusal` decodes the error for a refused one.
 	 */
 	connect(host: string, port: number, tls?: TlsOptions): Promise<void>;
 

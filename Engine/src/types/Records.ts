@@ -3,7 +3,7 @@ import type { Milliseconds, Seconds } from "@mud-client/protocol/utils/Time";
 import type { PluginFailure } from "@mud-client/scripting/types/PluginFailure";
 import type { SettingValues } from "@mud-client/scripting/types/Settings";
 
-/** When the game shows `expect`, `send` goes, with `${name}` and `${password}` filled in. */
+/** When the game shows `expect`, the client sends `send`, with `${name}` and `${password}` filled in. */
 export interface LoginStep {
 	readonly expect: string;
 	readonly send: string;
@@ -27,7 +27,7 @@ export interface Profile {
 	/** The password's key in the secret store. */
 	readonly passwordRef: string | null;
 
-	/** With any, these log in, and the name and password are sent only where they say. */
+	/** If there are any steps, they replace the automatic login, and the name and password are only sent where a step uses them. */
 	readonly loginSteps?: readonly LoginStep[];
 
 	/** False makes the command separator plain text on this server. */
@@ -112,7 +112,7 @@ export interface Plugin {
 	/** By profile id, the settings that the player has changed from their defaults. */
 	readonly settings?: Readonly<Record<string, SettingValues>>;
 
-	/** The bundled example that it was installed from. Its own name proves nothing, since any file can have that. */
+	/** The bundled example that the plugin was installed from. The plugin's name can't show that, because any file can use the same name. */
 	readonly example?: string;
 }
 

@@ -12,7 +12,7 @@ export interface SessionStatus {
 	readonly name: string;
 	readonly state: SessionState;
 
-	/** The reconnect attempt that is awaited or under way, from 1. */
+	/** The number of the reconnect attempt that is pending or in progress, starting at 1. */
 	readonly attempt: number;
 	readonly maxAttempts: number;
 	readonly retryAt: Milliseconds | null;

@@ -1,4 +1,4 @@
-/** Forgetting needs a sort, so it goes in batches. */
+/** Eviction needs a sort, so it is done in batches that leave this share of the limit. */
 const SHARE_KEPT = 0.9;
 
 interface Entry<Value> {
@@ -6,7 +6,7 @@ interface Entry<Value> {
 	readonly value: Value;
 	readonly bytes: number;
 
-	/** A count, because a large `Map` grows slow when one key is deleted and set again and again to keep it last. */
+	/** A write counter that orders entries for eviction. Deleting and re-adding a key to keep it last makes a large `Map` slow. */
 	readonly written: number;
 }
 

@@ -1,8 +1,8 @@
 import type { Cancel } from "@mud-client/protocol/types/Cancel";
 
 /**
- * A snapshot of something that changes, built only when it is read.
- * Watchers hear of the first change after a read and of no later one, so a flood of changes costs one call.
+ * A lazily built snapshot of something that changes.
+ * Watchers are only told of the first change after each read, so a flood of changes costs one call.
  */
 export class Live<Value> {
 	private snapshot: { readonly value: Value } | null = null;

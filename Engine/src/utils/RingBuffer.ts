@@ -21,7 +21,7 @@ export class RingBuffer<Item> {
 		this.slots[(this.oldest + this.count++) % this.capacity] = item;
 	}
 
-	/** Replaces the item that this many newer ones follow, if it is still kept. */
+	/** Replaces an item if it is still in the buffer. `newerCount` is how many items were added after it, so 0 is the newest. */
 	replace(newerCount: number, change: (item: Item) => Item): void {
 		if (newerCount < this.count) {
 			const slot = (this.oldest + this.count - 1 - newerCount) % this.capacity;

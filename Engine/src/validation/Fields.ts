@@ -6,7 +6,7 @@ import { isAmbiguous, readDecimal, readWhole } from "../utils/Numbers";
 const MAX_NAME_LENGTH = 100;
 const KEEPALIVE = { min: 10, max: 600 };
 
-/** Why text is no number for a field that takes fractions: `1,500` gets advice of its own. */
+/** The error for text that is not a valid decimal. An ambiguous number such as `1,500` gets its own message. */
 export function decimalFault(text: string, otherwise: string): string {
 	return isAmbiguous(text) ? t("validation:ambiguous", { whole: readWhole(text), fraction: Number(text.replace(",", ".")) }) : otherwise;
 }
@@ -46,7 +46,7 @@ export const keepaliveField: z.ZodType<Seconds, string | number> = numberField(
 	t("validation:keepalive", KEEPALIVE)
 ).transform(seconds);
 
-/** Reports a fault that depends on several fields beside the one that the player should change. */
+/** Reports an error that depends on several fields, and attaches it to the field that the player should change. */
 export function refuse(context: z.RefinementCtx, field: string, message: string | null): void {
 	if (message !== null) {
 		context.addIssue({ code: "custom", path: [field], message });

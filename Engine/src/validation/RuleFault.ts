@@ -16,7 +16,7 @@ function firstFault(schema: z.ZodType, fields: object): string | null {
 /** Why today's form would refuse a stored rule, or null if it wouldn't. */
 export function ruleFault(schema: z.ZodType, rule: Rule): string | null {
 	if (!faults.has(rule)) {
-		// A rule without a name goes by its pattern or its body, which may be longer than a typed name.
+		// The name is not checked, because an unnamed rule takes its pattern or body as its name, which may exceed the limit for names.
 		const { id: _id, priority: _priority, name: _name, lastError: _lastError, ...fields } = rule as Rule & { name?: string };
 		faults.set(rule, firstFault(schema, fields));
 	}

@@ -38,7 +38,7 @@ function patternFault(rule: { pattern: string; isRegex: boolean }, scope: "line"
 	return typeof compiled === "string" ? compiled : null;
 }
 
-/** Each check makes a Lua state. A form checks again on every key, and a file's triggers often share one body. */
+/** The last syntax check is cached, because each one creates a Lua state. Forms validate on every key, and a file's triggers often share one body. */
 let lastCheck: { source: string; fault: ReturnType<typeof checkSyntax> } | undefined;
 
 function scriptFault(source: string): string | null {
@@ -52,7 +52,7 @@ function scriptFault(source: string): string | null {
 	return fault && (fault.line === null ? fault.message : t("validation:scriptLine", { line: fault.line, message: fault.message }));
 }
 
-/** A trigger without a name goes by its pattern. */
+/** A trigger without a name takes its pattern as its name. */
 export const triggerSchema = z.strictObject({
 	name,
 	...matching,
@@ -86,7 +86,7 @@ export const aliasSchema = z.strictObject({ ...matching, ...effect, ...ownership
 	refuse(context, "body", bodyFault(alias));
 });
 
-/** A timer without a name goes by its body. */
+/** A timer without a name takes its body as its name. */
 export const timerSchema = z.strictObject({
 	name,
 	intervalSec: decimalField(INTERVAL_SECONDS.min, INTERVAL_SECONDS.max, t("validation:interval", INTERVAL_SECONDS)).transform(seconds),

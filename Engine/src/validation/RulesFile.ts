@@ -10,7 +10,7 @@ const LIST = z.array(z.unknown(), { error: t("validation:file.list") }).default(
 
 const FILE = z.strictObject({ triggers: LIST, aliases: LIST, timers: LIST, login: LIST }, { error: t("validation:file.shape") });
 
-/** What a form never asks for. An `id` is allowed, so that exported records load as they are, and is replaced. */
+/** The fields that forms don't have. An `id` is allowed so that exported records load unchanged, but it is replaced. */
 const PLACEMENT = z.looseObject({
 	id: z.unknown().optional(),
 	lastError: z.unknown().optional(),
@@ -28,7 +28,7 @@ function parse<Value>(schema: z.ZodType<Value>, input: unknown, place: (fault: s
 		return result.data;
 	}
 
-	// A misspelt field is also a missing one, and the spelling is the cause.
+	// A misspelt field causes both an unknown-field error and a missing-field error. The first is more helpful.
 	const { issues } = result.error;
 	const issue = issues.find(({ code }) => code === "unrecognized_keys") ?? issues[0]!;
 	if (issue.code === "unrecognized_keys") {

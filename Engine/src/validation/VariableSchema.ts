@@ -69,7 +69,7 @@ export function variableSchema(isTaken: (name: string) => boolean): z.ZodType<{ 
 	});
 }
 
-/** The form that gives this variable back. */
+/** The form values for editing this variable. */
 export function variableForm(name: string, value: Json): VariableForm {
 	if (typeof value === "string") {
 		return { name, type: "text", value };

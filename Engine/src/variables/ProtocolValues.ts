@@ -8,7 +8,7 @@ const VALUE_LIMITS = { entries: 20_000, bytes: 8 * MIB };
 const PACKAGE_LIMITS = { entries: 10_000, bytes: 8 * MIB };
 const FIELD_LIMITS = { entries: 20_000, bytes: 2 * MIB };
 
-/** No real name has more parts, and a look-up tries each. */
+/** No real variable name has more dotted parts than this, and a lookup tries each one. */
 const MAX_NAME_PARTS = 12;
 
 interface Package {
@@ -16,7 +16,7 @@ interface Package {
 	name: string;
 	readonly fields: BoundedMap<Json>;
 
-	/** A body that is not an object, or else the fields as one table, once somebody has asked for that. */
+	/** The body, if it is not an object. Otherwise a cache of the fields as one table, built on first use. */
 	whole: Json | undefined;
 	hasFields: boolean;
 }
@@ -94,7 +94,7 @@ export class ProtocolValues {
 		return [...this.values.toArray(), ...fromPackages];
 	}
 
-	/** A package such as `Group` needs its exact spelling, so that it doesn't hide a player's own `group`. */
+	/** A package with no dot, such as `Group`, must match in exact case, so that it doesn't hide a player's own `group` variable. */
 	private isUndottedPackage(name: string): boolean {
 		return this.packages.get(name.toLowerCase())?.name === name;
 	}

@@ -6,7 +6,7 @@ import { Live } from "../utils/Live";
 import { ProtocolValues } from "./ProtocolValues";
 import { VariableStore } from "./VariableStore";
 
-/** A session's live layer, which is never saved, over its profile's saved variables. */
+/** A session's variables. Live values, which are never saved, take precedence over the profile's saved ones. */
 export class SessionVariables {
 	readonly live = new Live<readonly [string, Json][]>(() => [...new Map([...this.protocol.entries(), ...this.own.values.entries()])]);
 
@@ -28,7 +28,7 @@ export class SessionVariables {
 		return this.own.values.get(name) ?? this.protocol.get(name);
 	}
 
-	/** Saved and live, as a read would find them. */
+	/** All saved and live variables, with live values taking precedence. */
 	all(): Map<string, Json> {
 		return new Map([...this.saved.values.entries(), ...this.live.get()]);
 	}

@@ -3,7 +3,7 @@ import { LIMITS } from "@mud-client/scripting/sandbox/Limits";
 import { storedSize } from "@mud-client/scripting/utils/JsonSize";
 import type { SavedMap } from "../storage/SavedMap";
 
-/** Variables held to their size limit. */
+/** A set of variables with a limit on their total size. */
 export class VariableStore {
 	private readonly sizes = new Map<string, number>();
 
@@ -16,7 +16,7 @@ export class VariableStore {
 		values.changes.on(name => this.measure(name));
 	}
 
-	/** Undefined deletes. Returns false, having changed nothing, when there is no room. */
+	/** Sets a variable, or deletes it if the value is undefined. Returns false, and changes nothing, if the size limit would be exceeded. */
 	set(name: string, value: Json | undefined): boolean {
 		if (value === undefined) {
 			this.values.delete(name);

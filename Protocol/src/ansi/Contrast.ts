@@ -3,7 +3,7 @@ const MIX_STEPS = 10;
 const MAX_CHANNEL = 255;
 const CHANNEL_WEIGHTS = [0.2126, 0.7152, 0.0722];
 
-/** On a ground lighter than this, black has more contrast than white. */
+/** On a background lighter than this, black text has more contrast than white. */
 const MIDDLE_LUMINANCE = 0.179;
 
 export const toHex = (channels: number[]): string => `#${channels.map(channel => channel.toString(16).padStart(2, "0")).join("")}`;
@@ -20,7 +20,7 @@ function luminance(channels: number[]): number {
 
 const contrast = (a: number, b: number): number => (Math.max(a, b) + 0.05) / (Math.min(a, b) + 0.05);
 
-/** The text's colour, mixed with as little black or white as makes it readable on the ground. */
+/** The text's colour, mixed with just enough black or white to make it readable on the background. */
 export function readableOn(ground: string, text: string): string {
 	const groundLuminance = luminance(channelsOf(ground));
 	const extreme = groundLuminance > MIDDLE_LUMINANCE ? 0 : MAX_CHANNEL;

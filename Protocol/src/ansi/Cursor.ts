@@ -1,6 +1,6 @@
 import type { LineBuffer } from "./LineBuffer";
 
-/** A longer move is a server measuring the screen, not laying text out. */
+/** A longer cursor move comes from a server that is measuring the screen, not laying out text. */
 const MAX_STEP = 255;
 
 /**
@@ -8,7 +8,7 @@ const MAX_STEP = 255;
  * A move back or to another row does nothing until printable text follows, so no text is lost unless something replaces it.
  */
 export class Cursor {
-	/** A move is waiting for text. */
+	/** Whether a cursor move is pending until the next printable text. */
 	moved = false;
 
 	private backTo = Infinity;
@@ -65,7 +65,7 @@ export class Cursor {
 		}
 	}
 
-	/** Makes the waiting move, because printable text is about to be added. */
+	/** Applies the pending move, because printable text is about to be added. */
 	settle(): void {
 		if (!this.onNewRow) {
 			this.lines.truncate(this.backTo);
@@ -78,7 +78,7 @@ export class Cursor {
 		this.backTo = Infinity;
 	}
 
-	/** The screen may have scrolled since the row was named, so a move back along it starts a line too. */
+	/** Handles an absolute position. A move backwards on the same row also starts a new line, because the screen may have scrolled since. */
 	private place(row: number, column: number): void {
 		if (row === this.row && !this.onNewRow && this.lines.width > 0 && column >= this.lines.width) {
 			this.moveTo(column);

@@ -48,7 +48,7 @@ export class LineBuffer {
 	private closedLinks = NO_LINKS;
 	private openLink: Omit<LinkRange, "end"> | null = null;
 
-	/** The last line ended without a break, which may still come. */
+	/** The last line was ended early, as a prompt is, and its line break may still arrive. */
 	private awaitsBreak = false;
 
 	constructor(private readonly sink: LineSink) {}
@@ -74,7 +74,7 @@ export class LineBuffer {
 		return openLink && column > openLink.start ? [...closedLinks, { ...openLink, end: column }] : closedLinks;
 	}
 
-	/** Links the text that follows. A link ends with its line, so that a server which forgets to close one spoils no more. */
+	/** Sets the link for the text that follows. A link ends with its line, so an unclosed one affects only that line. */
 	setLink(link: Link | null): void {
 		this.closedLinks = this.links;
 		this.openLink = link && this.closedLinks.length < MAX_LINKS_PER_LINE ? { start: this.column, link } : null;

@@ -17,7 +17,7 @@ export const MAX_HYPERLINK_LENGTH = MAX_URL_LENGTH + 256;
 
 const WEB_HYPERLINK = /^\x1b\]8;[^;]*;(https?:\/\/[\w[][!-~]*)$/i;
 
-/** The link that an OSC 8 sequence opens. Null for one that closes a link, or whose address is not the web's. */
+/** The link that an OSC 8 sequence opens. Null if the sequence closes a link, or its address is not http or https. */
 export function readHyperlink(sequence: string): Link | null {
 	const url = sequence.length < MAX_HYPERLINK_LENGTH ? WEB_HYPERLINK.exec(sequence)?.[1] : undefined;
 	return url !== undefined && url.length <= MAX_URL_LENGTH ? { url } : null;

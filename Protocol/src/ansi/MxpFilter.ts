@@ -8,7 +8,7 @@ const MAX_TAG_LENGTH = 2048;
 
 /** Hides the MXP tags of a server that sends them though the option was refused. The text between tags stays. */
 export class MxpFilter {
-	/** Text may now hold tags. */
+	/** Whether the text may now contain tags. */
 	isOn = false;
 
 	/** A tag has been hidden on this line. */
@@ -17,7 +17,7 @@ export class MxpFilter {
 	private locked = false;
 	private forOneTag = false;
 
-	/** The start of a tag or an entity, and the quote that is open in it. */
+	/** An unfinished tag or entity, and the quote character that is open inside it. */
 	private held = "";
 	private quote = "";
 
@@ -42,7 +42,7 @@ export class MxpFilter {
 		this.hidTag = false;
 	}
 
-	/** What to show of some printable text. */
+	/** Returns the text with its tags removed. */
 	filter(text: string): string {
 		let shown = "";
 		let index = 0;
@@ -56,7 +56,7 @@ export class MxpFilter {
 		return shown + text.slice(index);
 	}
 
-	/** Gives back what was held, which was no tag after all. */
+	/** Returns and clears the held text, which turned out not to be a tag. */
 	release(): string {
 		const { held } = this;
 		this.held = "";

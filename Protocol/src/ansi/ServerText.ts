@@ -8,13 +8,13 @@ import { TextScanner } from "./TextScanner";
 /** MCP's greeting and MSP's cues, which some servers send to every client. */
 const CUES = /^#\$#mcp\b.*|!!(?:SOUND|MUSIC)\([^()]*\)/g;
 
-/** Null for a line that held nothing else. */
+/** Removes MCP and MSP cues from a line. Returns null if the line had nothing else. */
 function withoutCues(line: StyledText): StyledText | null {
 	const rest = remove(line, CUES);
 	return rest !== line && rest.text().trim() === "" ? null : rest;
 }
 
-/** A server's text, from its bytes to its finished lines and the unfinished one. */
+/** Turns a server's bytes into finished lines and one unfinished line. */
 export class ServerText {
 	private readonly lines: LineBuffer;
 	private readonly scanner: TextScanner;
@@ -69,7 +69,7 @@ export class ServerText {
 		return this.open;
 	}
 
-	/** Ends the unfinished line, and returns it. A line break straight after adds no blank line. */
+	/** Ends the unfinished line, and returns it. If a line break comes next, it adds no blank line. */
 	finishOpenLine(): StyledText | null {
 		const line = this.openLine();
 		this.lines.cut();

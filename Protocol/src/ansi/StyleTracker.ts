@@ -5,7 +5,7 @@ interface State {
 	readonly style: Style;
 	readonly sgr: string;
 
-	/** Where each sequence seen so far leads from here, by its parameters. */
+	/** Caches the state that each SGR sequence leads to from this one, keyed by its parameters. */
 	readonly next: Map<string, State>;
 }
 

@@ -35,10 +35,10 @@ function splitAtLinks(runs: readonly StyledRun[], links: readonly LinkRange[]): 
 /** One immutable line. It caches nothing, since tens of thousands stay in scrollback and few are ever read twice. */
 export class StyledText {
 	/**
-	 * For this package's parsers. Other text goes through `plain` or `parse`.
-	 * @param clean Only printable characters and whole SGR sequences.
+	 * Only this package's parsers call the constructor. Other code uses `plain` or `parse`.
+	 * @param clean Text with only printable characters and whole SGR sequences.
 	 * @param opening The SGR sequence for the style that earlier lines left on.
-	 * @param links In order, neither empty nor overlapping.
+	 * @param links The links, in order. None is empty, and none overlap.
 	 */
 	constructor(readonly clean: string, private readonly opening: string, private readonly links = NO_LINKS) {}
 
@@ -47,7 +47,7 @@ export class StyledText {
 		return new StyledText(CONTROL.test(text) ? StyledText.parse(text).map(line => line.text()).join(" ") : text, "");
 	}
 
-	/** Splits at line breaks, and colour carries over them. There is always a line, and a trailing break adds none. */
+	/** Splits text into lines, carrying colours from one to the next. The result has at least one line, and a trailing line break doesn't add one. */
 	static parse(ansi: string): StyledText[] {
 		const parser = StyledText.parser();
 		parser.write(ansi);
@@ -75,12 +75,12 @@ export class StyledText {
 		return this.links === NO_LINKS ? this.clean.length : this.links.reduce((size, { link }) => size + sizeOfLink(link), this.clean.length);
 	}
 
-	/** Without escapes or controls, and with tabs expanded. Built on each call. */
+	/** The plain text, with no escapes or control characters, and with tabs expanded. It is built on each call. */
 	text(): string {
 		return withoutSgr(this.clean);
 	}
 
-	/** Self-contained and safe to print: it holds only SGR sequences, so no links, and leaves the default style on. */
+	/** The line as ANSI text that is safe to print on its own. It has only SGR sequences, so no links, and it ends in the default style. */
 	ansi(): string {
 		const { clean, opening } = this;
 		return !clean.endsWith(RESET) && (opening !== "" || clean.includes(ESC)) ? opening + clean + RESET : opening + clean;

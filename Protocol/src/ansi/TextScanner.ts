@@ -11,18 +11,18 @@ const CR = 13;
 const ESCAPE = 27;
 
 /**
- * Printable text and SGR sequences, which is nearly all that a game sends: one native match finds a whole line.
- * The counts bound the matcher's stack.
+ * Matches printable text and SGR sequences, which is nearly all that a game sends, so one native match finds a whole line.
+ * The repeat limits bound the regex engine's stack.
  */
 const CLEAN_RUN = /[ -~\xa0-\uffff]*(?:\x1b\[[0-;]{0,128}m[ -~\xa0-\uffff]*){0,256}/y;
 
-/** Any escape sequence, less its last character: a control sequence, a control string such as a title, or a short one. */
+/** Matches any escape sequence except for its last character: a control sequence, a control string such as a window title, or a short escape. */
 const SEQUENCE_BODY = /\x1b(?:\[[ -?]*|[\]PX^_][^\x00\x07\n\x18\x1a\x1b\x9c]*|[ -/]*)/y;
 const NUMERIC_SEQUENCE = /^\x1b\[[\d;]{0,32}$/;
 const SGR_OR_TEXT = /\x1b[^m]*m|[^\x1b]+/g;
 const CONTROL_STRING = /^\x1b[\]PX^_]/;
 
-/** Longer than any sequence that is read, so the rest of an unfinished sequence can be forgotten. */
+/** No sequence that the client understands is longer than this, so the rest of a longer one can be dropped. */
 const MAX_HELD_LENGTH = MAX_HYPERLINK_LENGTH;
 
 /** The line-end characters just read. */
@@ -67,7 +67,7 @@ export class TextScanner {
 		}
 	}
 
-	/** Takes the usual line ends along with the run, to save a match for each. */
+	/** Reads a run of clean text. Common line endings are consumed with it, which saves a regex match for each. */
 	private readRun(text: string, start: number, end: number): number {
 		const clean = text.slice(start, end);
 		if (this.cursor.moved || this.mxp.isOn || this.mxp.hidTag) {
@@ -90,7 +90,7 @@ export class TextScanner {
 		return end;
 	}
 
-	/** For a run that may hold tags or follow a move. */
+	/** The slow path, for a run that may contain MXP tags or follows a cursor move. */
 	private readSlowly(clean: string): void {
 		this.ending = "none";
 		for (const piece of clean.match(SGR_OR_TEXT)!) {

@@ -1,9 +1,9 @@
 import { milliseconds } from "../utils/Time";
 
-/** In characters, colour codes included. A longer line is broken here. */
+/** The longest line, in characters, including colour codes. A longer line is broken at this length. */
 export const MAX_LINE_LENGTH = 64 * 1024;
 
-/** A longer line can be rewritten whole but not in part, since each such edit copies it. */
+/** A cursor move can't rewrite part of a line longer than this, only all of it, because each partial edit copies the line. */
 export const MAX_EDITED_LENGTH = 1024;
 export const MAX_LINKS_PER_LINE = 100;
 export const MAX_URL_LENGTH = 2048;
@@ -20,9 +20,9 @@ export const HANDSHAKE_INTERVAL = milliseconds(1000);
 export const MAX_SETUP_REQUESTS = 100;
 export const SETUP_REQUEST_INTERVAL = milliseconds(1000);
 
-/** Small enough to parse well within a slice on a phone. */
+/** This much can be parsed well within one time slice on a phone. */
 export const INFLATED_BYTES_PER_READ = 8 * 1024;
 
-/** A subnegotiation that neither ends nor gains a full packet in this time has lost its end mark. */
+/** A subnegotiation that neither ends nor grows by a full packet in this time is assumed to have lost its IAC SE. */
 export const SUBNEGOTIATION_PATIENCE = milliseconds(5000);
 export const FULL_PACKET_BYTES = 1024;

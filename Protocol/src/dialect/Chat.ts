@@ -7,7 +7,7 @@ const SPEAKER_KEYS = ["player", "talker", "sender"];
 const TEXT_KEYS = ["msg", "text"];
 const UNNAMED_CHANNEL = "chat";
 
-/** Undefined for a message with nothing to read. */
+/** Reads a chat message. Returns undefined if it has no visible text. */
 export function readChat(fields: Fields): ChatReport | undefined {
 	const message = TEXT_KEYS.map(key => fields.get(key)).find(value => typeof value === "string" || typeof value === "number");
 	const lines = StyledText.parse(String(message ?? "")).filter(line => line.text().trim() !== "");

@@ -8,7 +8,7 @@ import { VitalsTracker } from "./VitalsTracker";
 
 /** What one message said, in the same shape on every game. */
 export interface GameFacts {
-	/** All that are known so far, as a new object. Present when the message carried any. */
+	/** All the vitals known so far, as a new object. It is only present if the message had any. */
 	vitals?: Vitals;
 	room?: RoomReport;
 	chat?: ChatReport;
@@ -26,7 +26,7 @@ const GMCP_TOPICS: ReadonlyMap<string, keyof GameFacts> = new Map([
 export class Dialect {
 	private readonly vitals = new VitalsTracker();
 
-	/** Null once the game has sent a whole room, which says more. */
+	/** Builds rooms from separate MSDP variables. It is null once the game has sent a room as one table, which is more complete. */
 	private flatRooms: FlatRooms | null = new FlatRooms();
 
 	readGmcp({ name, data }: GameMessage): GameFacts {

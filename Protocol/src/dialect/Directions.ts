@@ -29,7 +29,7 @@ export function longDirection(word: string): string {
 
 const OPPOSITES = new Map(DIRECTIONS.map(({ long, x, y, z }) => [long, DIRECTIONS.find(other => other.x === -x && other.y === -y && other.z === -z)!.long]));
 
-/** Undefined for an exit such as `portal`. */
+/** The opposite of a compass direction, or undefined for an exit such as `portal`. */
 export function oppositeDirection(direction: string): string | undefined {
 	return OPPOSITES.get(direction);
 }

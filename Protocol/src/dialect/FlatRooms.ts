@@ -19,8 +19,8 @@ function tidyExits(exits: Json): Json {
 }
 
 /**
- * Puts a room together from the variables of KaVir's MSDP snippet, which come one to a frame and only when they change.
- * A server keeps to one order. A detail that it sends before the id waits for that id, and one that it sends after amends the room.
+ * Builds a room from the variables of KaVir's MSDP snippet, which arrive one per frame and only when they change.
+ * Each server sends them in a fixed order. A field sent before the room's id waits for that id, and a field sent after it updates the room.
  */
 export class FlatRooms {
 	private readonly fields = new Map<string, Json>();

@@ -17,7 +17,7 @@ const POOLS: ReadonlyMap<string, Pool> = new Map([
 	["hp", "hp"], ["mana", "mana"], ["mp", "mana"], ["sp", "mana"], ["moves", "moves"], ["mv", "moves"], ["ep", "moves"]
 ]);
 
-/** Names that mean something else, or nothing, in a game that also sends one of `beside`. */
+/** Abbreviations whose meaning depends on the game's other keys. For example, `mp` means moves in a game that also sends `mana`. */
 const OTHER_MEANINGS: readonly { name: string; beside: string[]; pool: Pool | null }[] = [
 	{ name: "mp", beside: ["mana"], pool: "moves" },
 	{ name: "sp", beside: ["mana", "mp"], pool: null },
@@ -27,7 +27,7 @@ const OTHER_MEANINGS: readonly { name: string; beside: string[]; pool: Pool | nu
 const GMCP_VITALS: ReadonlyMap<string, { name: string; isMaximum: boolean }> = new Map([...POOLS.keys()].flatMap(name =>
 	[name, `max${name}`, `max_${name}`, `${name}_max`].map(key => [key, { name, isMaximum: key !== name }] as const)));
 
-/** GoMud leaves a zero out. It is known by the names of its maximums, and no other pool. */
+/** GoMud omits a value that is zero. It is recognised by sending `hp_max` or `sp_max`, and no other pools. */
 const ZERO_WHEN_ABSENT = [{ key: "hp", maximum: "hp_max" }, { key: "sp", maximum: "sp_max" }];
 const GOMUD_KEYS = ZERO_WHEN_ABSENT.flatMap(({ key, maximum }) => [key, maximum]);
 
@@ -40,7 +40,7 @@ function gmcpVital(key: string, namesInUse: readonly (string | undefined)[]): Vi
 
 /** Merges a connection's vitals. Each read gives all that are known, or undefined if the message had none. */
 export class VitalsTracker {
-	/** By the game's own keys, oldest first, because a later message can change what a key means. */
+	/** Values are kept under the game's own keys, oldest first, because a later message can change what a key means. */
 	private readonly reported = new Map<string, number>();
 
 	readGmcp(fields: Fields): Vitals | undefined {

@@ -23,7 +23,7 @@ function escapeControls(body: string): string {
 	});
 }
 
-/** Undefined when it is empty. A body that is not JSON, or nests too deep, stays text. */
+/** Parses a GMCP body, or returns undefined for an empty one. A body that is not JSON, or nests too deeply, stays text. */
 export function readGmcpBody(body: string): Json | undefined {
 	if (body === "") {
 		return undefined;
@@ -37,7 +37,7 @@ export function readGmcpBody(body: string): Json | undefined {
 	}
 }
 
-/** Null without a package name. */
+/** Decodes a GMCP message. Returns null if it has no package name. */
 export function decodeGmcp(payload: Uint8Array): GameMessage | null {
 	const text = decodeText(payload, "utf-8").trim();
 	const nameEnd = text.search(NAME_END);
@@ -45,7 +45,7 @@ export function decodeGmcp(payload: Uint8Array): GameMessage | null {
 	return nameEnd === 0 ? null : { name: text.slice(0, nameEnd), data: readGmcpBody(body) };
 }
 
-/** The same in both directions. */
+/** Encodes a GMCP message. Clients and servers use the same format. */
 export function gmcpFrame(name: string, body: string | null): Uint8Array {
 	return textFrame(OPTION.GMCP, body === null ? name : `${name} ${body}`);
 }

@@ -6,7 +6,7 @@ import { encodeText } from "../utils/TextCodec";
 import { ARRAY_CLOSE, ARRAY_OPEN, TABLE_CLOSE, TABLE_OPEN, VAL, VAR } from "./Markers";
 import { entriesOf } from "../utils/Untrusted";
 
-/** MSDP has no escape for these, and inside text they would change the frame's shape. */
+/** MSDP can't escape these bytes, and inside text they would change the frame's structure, so they are removed. */
 const RESERVED = /[\x00-\x06]/g;
 
 const encodeName = (name: string): string => VAR + name.replace(RESERVED, "");

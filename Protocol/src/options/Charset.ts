@@ -9,7 +9,7 @@ const ACCEPTED = "\x02";
 const REJECTED = "\x03";
 const TRANSLATION_TABLE_OFFER = /^\[TTABLE ?\][^]/;
 
-/** Far more than any list of names. */
+/** This is far longer than any real list of character sets. */
 const MAX_REQUEST_BYTES = 2048;
 
 const NAMES: Record<Encoding, RegExp> = {

@@ -4,7 +4,7 @@ import { OPTION } from "../constants/Telnet";
 import type { OptionHandler, Outcome } from "../telnet/OptionHandler";
 
 interface CompressionListener {
-	/** The bytes after this subnegotiation are compressed. */
+	/** Called when the bytes that follow are compressed. */
 	started(): void;
 
 	/** The bytes are valid only during the call. */

@@ -1,7 +1,7 @@
 import { OPTION } from "../constants/Telnet";
 import type { OptionHandler, Outcome } from "../telnet/OptionHandler";
 
-/** An even number, so that dropping pairs of changes beyond it keeps the last state. */
+/** The limit on unreported echo changes. Changes beyond it are dropped in pairs, so it must be even to keep the final state right. */
 const MAX_CHANGES_IN_A_ROW = 8;
 
 /** ECHO (RFC 857): a server takes echo over to hide a password. */

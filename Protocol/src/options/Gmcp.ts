@@ -8,7 +8,10 @@ const STANDARD_MODULES = ["Char", "Char.Vitals", "Room", "Room.Info", "Comm", "C
 
 const moduleList = (modules: string[]): string => JSON.stringify(modules.map(name => `${name} 1`));
 
-/** A name does not say where its module ends and its message starts, so each level is asked for. Core is always on. */
+/**
+ * The modules to request for a package name. A name doesn't show where its module ends, so `Char.Items.List` requests all three levels.
+ * Core is always on.
+ */
 function modulesFor(wanted: string): string[] {
 	const parts = wanted.split(".").filter(part => part !== "");
 	return parts[0]?.toLowerCase() === "core" ? [] : parts.map((_, index) => parts.slice(0, index + 1).join("."));

@@ -22,7 +22,7 @@ export interface SubscriptionProtocol {
 
 const VALID_NAME = /^[\w.-]{1,128}$/;
 
-/** The handler of GMCP or MSDP: what this connection has asked for, and when to ask again. */
+/** The option handler for GMCP or MSDP. It remembers what this connection has subscribed to, and repeats the handshake when needed. */
 export class Subscriptions implements OptionHandler {
 	readonly code: number;
 	readonly sides = "both";
@@ -54,7 +54,7 @@ export class Subscriptions implements OptionHandler {
 		}
 	}
 
-	/** An offer that is repeated may follow a hot reboot, in which the server forgot what it was asked. */
+	/** A repeated offer gets a new handshake, because the server may have lost its subscriptions in a hot reboot (copyover). */
 	negotiated(outcome: Outcome, isOn: boolean): void {
 		if (outcome === "disabled") {
 			this.state = isOn ? this.state : "off";
@@ -69,7 +69,7 @@ export class Subscriptions implements OptionHandler {
 		this.protocol.read(payload);
 	}
 
-	/** A protocol switched off and on again within the interval waits for its handshake, and does not lose it. */
+	/** Sends a pending handshake. Handshakes are rate-limited, so one that comes too soon is delayed and not dropped. */
 	sendDueHandshake(): void {
 		if (this.state !== "due" || this.now() < this.nextHandshake) {
 			return;

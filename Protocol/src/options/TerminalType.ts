@@ -9,7 +9,10 @@ const IS = "\x00";
 const NAMES = [CLIENT_NAME.toUpperCase().replace(" ", "-"), "XTERM-256COLOR"];
 const MTTS = { ANSI: 1, UTF_8: 4, COLOURS_256: 8, TRUECOLOUR: 256 };
 
-/** TTYPE (RFC 1091) with the MTTS cycle: the client, its terminal, then its abilities, whose repetition marks the end. */
+/**
+ * TTYPE (RFC 1091) with the MTTS cycle. The replies are the client's name, its terminal type and its abilities.
+ * Repeating the last one ends the cycle.
+ */
 export class TerminalType implements OptionHandler {
 	readonly code = OPTION.TTYPE;
 	readonly sides = "client";

@@ -12,14 +12,14 @@ const CLIENT = 2;
 const SIDE_BITS = { neither: 0, server: SERVER, client: CLIENT, both: SERVER | CLIENT };
 
 /**
- * Answers negotiations by RFC 1143, and passes each option's news to its handler.
- * A state already held is never acknowledged, so no loop can start.
- * The client makes no request of its own, which leaves each side of an option just two states.
+ * Answers negotiations as RFC 1143 describes, and tells each option's handler the outcome.
+ * A request for the current state is never acknowledged, so no loop can start.
+ * The client never starts a negotiation, so each side of an option needs only two states.
  */
 export class Negotiator {
 	private readonly handlers = new Array<OptionHandler | null>(OPTION_COUNT).fill(null);
 
-	/** The sides that may have each option on, and those that do. */
+	/** For each option, bit masks of the sides that may enable it and of the sides that have. */
 	private readonly allowed = new Uint8Array(OPTION_COUNT);
 	private readonly enabled = new Uint8Array(OPTION_COUNT);
 
@@ -44,7 +44,7 @@ export class Negotiator {
 		}
 	}
 
-	/** Whether a subnegotiation that has just come should be read. Each rationed one uses up its share. */
+	/** Whether a subnegotiation that has just arrived should be read. For a rationed option, each call counts towards the rate limit. */
 	wants(option: number): boolean {
 		const handler = this.handlers[option];
 		if (!handler?.rationed) {

@@ -5,10 +5,10 @@ export type Outcome = "enabled" | "repeated" | "disabled" | "declined";
 export interface OptionHandler {
 	readonly code: number;
 
-	/** Who may have it on: the server, by WILL, or the client, when the server says DO. */
+	/** Which side may enable the option: the server with WILL, or the client when the server sends DO. */
 	readonly sides: "server" | "client" | "both" | "neither";
 
-	/** Its subnegotiations only set the connection up, so a flood of them may be ignored. */
+	/** Whether the option's subnegotiations are rate-limited. That suits options which only set the connection up. */
 	readonly rationed?: boolean;
 
 	/** Called after the answer is written. `isOn` is whether either side now has the option on. */

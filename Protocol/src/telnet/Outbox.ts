@@ -23,7 +23,7 @@ export class Outbox {
 
 	write(bytes: Uint8Array): void {
 		if (this.holding && this.length + bytes.length <= CAPACITY) {
-			// Most answers are a few bytes, which a loop copies sooner than `set`.
+			// Most replies are a few bytes long, and a loop copies those faster than `set`.
 			const { storage, length } = this;
 			for (let index = 0; index < bytes.length; index++) {
 				storage[length + index] = bytes[index]!;

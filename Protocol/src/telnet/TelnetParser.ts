@@ -6,7 +6,7 @@ import { PayloadBuffer } from "./PayloadBuffer";
 const { IAC, SB, SE, WILL, DONT } = COMMAND;
 const LINE_FEED = 10;
 
-/** Up to this many bytes, a loop finds a byte sooner than a call to `indexOf`. */
+/** For up to this many bytes, a loop is faster than `indexOf`. */
 const SHORT_SEARCH = 16;
 
 /** The bytes handed to a listener are valid only during the call. */
@@ -17,7 +17,7 @@ export interface TelnetListener {
 	/** `verb` is WILL, WONT, DO or DONT. */
 	negotiation(verb: number, option: number): void;
 
-	/** Asked once for each finished subnegotiation, so that one which nobody reads costs little. Without it, all are wanted. */
+	/** Asked once for each finished subnegotiation, so that one which nobody reads can be dropped cheaply. If this is left out, all are delivered. */
 	wants?(option: number): boolean;
 	subnegotiation(option: number, payload: Uint8Array): void;
 	oversized(): void;
@@ -67,12 +67,12 @@ export class TelnetParser {
 		return position;
 	}
 
-	/** Makes `receive` return once the listener does, because the bytes that follow are not telnet's. */
+	/** Makes `receive` return after the current listener call, because the bytes that follow are compressed. */
 	stop(): void {
 		this.stopped = true;
 	}
 
-	/** Most commands lie whole in one packet, and are read here at once. The others go through the states, a byte at a time. */
+	/** The fast path for a command that lies entirely in one packet. Other commands go through the state machine a byte at a time. */
 	private readWholeCommand(bytes: Uint8Array, start: number): number {
 		const code = start + 2 < bytes.length ? bytes[start + 1]! : IAC;
 		if (code >= WILL && code <= DONT) {
@@ -149,7 +149,7 @@ export class TelnetParser {
 
 	private readPayloadCommand(code: number): void {
 		if (code === IAC || code < COMMAND.EOR) {
-			// A byte that is no command shows that the sender forgot to double 255.
+			// IAC followed by a byte that is not a command means that the sender forgot to double a 255, so both bytes are data.
 			this.state = "payload";
 			this.addToPayload(code === IAC ? Uint8Array.of(IAC) : Uint8Array.of(IAC, code));
 		}
@@ -181,13 +181,13 @@ export class TelnetParser {
 		this.payloadDeadline = this.now() + SUBNEGOTIATION_PATIENCE;
 	}
 
-	/** A frame that was only held up, as when a phone sleeps, still ends properly. */
+	/** Whether these bytes end the subnegotiation properly. If so, it was only delayed, for example while a phone slept. */
 	private endsPayload(bytes: Uint8Array): boolean {
 		const mark = bytes.indexOf(IAC);
 		return mark !== -1 && (mark === bytes.length - 1 || bytes[mark + 1] === SE);
 	}
 
-	/** The end mark never came, so the lines after the frame's own are text that it swallowed. */
+	/** Gives up on a subnegotiation that never ended. Everything after its first line is game text that it swallowed, so that is passed on. */
 	private abandonPayload(): void {
 		this.state = "data";
 		const swallowed = this.payload.take();

@@ -22,7 +22,10 @@ export interface RoomReport {
 	/** The report said nothing of exits, which is not the same as having none. */
 	readonly omitsExits?: true;
 
-	/** The direction that led here, or null if no exit did. Only a plugin says; otherwise the mapper goes by the commands sent. */
+	/**
+	 * The direction that led here, or null if no exit did. Only plugins set this.
+	 * Without it, the mapper infers the direction from the commands sent.
+	 */
 	readonly via?: string | null;
 }
 

@@ -7,7 +7,7 @@ import type { Encoding } from "../types/Encoding";
 
 // UTF-8 goes through Buffer, so that most sessions never load iconv-lite's tables.
 
-/** iconv-lite would write a question mark for each half. */
+/** Surrogate pairs are replaced first, because iconv-lite would write a question mark for each half. */
 const SURROGATE_PAIR = /[\ud800-\udbff][\udc00-\udfff]/g;
 
 const asBuffer = (bytes: Uint8Array): Buffer => Buffer.from(bytes.buffer as ArrayBuffer, bytes.byteOffset, bytes.length);

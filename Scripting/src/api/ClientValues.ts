@@ -8,7 +8,7 @@ import { EVENT_PREFIX } from "./Reports";
 
 export const CLIENT_PREFIX = "$";
 
-/** What `onGMCP` can take from the client itself. */
+/** The names of the messages that the client itself sends to `onGMCP` handlers. */
 export const CLIENT_MESSAGES = ["$vitals", "$room", "$chat", "$connect", "$disconnect", EVENT_PREFIX];
 
 function localDate(host: PluginHost): LuaInput {
@@ -32,7 +32,7 @@ function settingsOf(host: PluginHost): LuaInput {
 	return values;
 }
 
-/** What `getVar` can read from the client itself. */
+/** The built-in variables that `getVar` can read. */
 export const CLIENT_VARIABLES = new Map<string, (host: PluginHost, runtime: Runtime) => LuaInput>([
 	["$now", host => toSeconds(host.now())],
 	["$date", localDate],

@@ -16,7 +16,7 @@ export const DRAW_OPTIONS = { label: aText };
 
 const SHAPES_BETWEEN_PAUSES = 32;
 
-/** The list's items in order. Nil and false are gaps, so that `cond and shape` can stand in a picture. */
+/** Reads the list of shapes, in order. Nil and false are skipped, so that a picture can contain `cond and shape`. */
 function readList(args: Arguments): [number, LuaValue][] {
 	const entries = args.required(1, aTable).entries().filter(entry => entry[1] !== false);
 	if (entries.length > LIMITS.shapes) {

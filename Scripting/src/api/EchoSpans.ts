@@ -9,7 +9,7 @@ import { LuaTable } from "../sandbox/values/Values";
 import { toHex } from "../utils/Colour";
 import { CALL_LIMITS } from "./Limits";
 
-/** What can be said of a whole echo, or of one span. */
+/** The options that apply to a whole `echo` or to one span. */
 export const LOOK_OPTIONS = {
 	fg: aColour,
 	bg: aColour,
@@ -76,7 +76,7 @@ function linesOfSpan({ text, command, fg, bg, ...attributes }: EchoSpan, sandbox
 	return lines.map(line => linked(line, { command }));
 }
 
-/** Each span goes on where the one before it ended. */
+/** Joins spans into lines. Each span continues on the line where the previous one ended. */
 export function linesOf(spans: readonly EchoSpan[], sandbox: Sandbox): StyledText[] {
 	if (spans.length === 1) {
 		return linesOfSpan(spans[0]!, sandbox);

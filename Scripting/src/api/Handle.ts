@@ -15,7 +15,7 @@ export const aDelay: Check<Seconds> = value => {
 	return Number.isNaN(value) ? new Complaint("number expected, got NaN") : seconds(Math.max(SHORTEST_DELAY, value));
 };
 
-/** The function may be left out. A nil is still an error, since that is usually a misspelt name. */
+/** Reads an optional handler argument. An explicit nil is an error, because it usually comes from a misspelt function name. */
 export function handlerAt(args: Arguments, position: number): LuaFunction | undefined {
 	return position > args.values.length ? undefined : args.required(position, aFunction);
 }

@@ -1,4 +1,4 @@
-/** The bounds on what single calls may ask of the client. */
+/** Limits on individual API calls. */
 export const CALL_LIMITS = {
 	eventBytes: 64 * 1024,
 	reportBurst: 1_000,

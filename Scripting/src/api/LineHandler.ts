@@ -11,7 +11,7 @@ interface LineHandlerOptions {
 	readonly once?: boolean;
 	readonly gag?: boolean;
 
-	/** Where the function starts. */
+	/** The source line on which the handler function starts. */
 	readonly line: number | null;
 }
 
@@ -23,7 +23,7 @@ export class LineHandler implements LineWatcher {
 
 	readonly literals: readonly string[];
 
-	/** A `once` handler takes no more lines while its only call is in the queue. */
+	/** True while a `once` handler's only call is queued, so that it accepts no more lines. */
 	private isUsedUp = false;
 
 	constructor(
@@ -57,7 +57,7 @@ export class LineHandler implements LineWatcher {
 		return Boolean(this.matchBriefly(event));
 	}
 
-	/** Undefined when the answer takes too long to find outside the queue. */
+	/** Tries the pattern outside the queue. Returns undefined if that would take too long. */
 	private matchBriefly(event: LineEvent): Captures | null | undefined {
 		const { matcher, runtime, registration } = this;
 		if (!registration.active) {

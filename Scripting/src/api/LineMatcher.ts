@@ -3,7 +3,7 @@ import type { Runtime } from "../plugin/Runtime";
 import type { Work } from "../sandbox/vm/Resumable";
 import type { Captures } from "./LineValue";
 
-/** A line handler's pattern. Matching is charged to the plugin. */
+/** A line handler's pattern. The steps spent on matching are charged to the plugin. */
 export interface LineMatcher {
 	readonly literals: readonly string[];
 	readonly bytes: number;
@@ -34,7 +34,7 @@ function compileRegex(source: string, { script, sandbox }: Runtime): LineMatcher
 	};
 }
 
-/** Returns the reason when there can be no such matcher. */
+/** Compiles a handler's `pattern` or `regex` option. Returns the reason as a string if it is invalid. */
 export function compileMatcher({ pattern, regex }: { pattern?: string; regex?: string }, runtime: Runtime): LineMatcher | string {
 	if (pattern !== undefined) {
 		return regex === undefined ? runtime.sandbox.pattern(pattern) : "give 'pattern' or 'regex', not both";

@@ -8,7 +8,7 @@ import { shorten } from "../utils/Shorten";
 
 export type Captures = readonly (string | number)[];
 
-/** The line as one handler met it, whatever later ones do to it before that handler runs. */
+/** A snapshot of the line when it was offered to a handler. Later handlers may change the line before this one runs. */
 export type LineView = Pick<LineEvent, "source" | "text" | "content" | "time" | "prompt" | "gagged">;
 
 export function viewOf({ source, text, content, time, prompt, gagged }: LineEvent): LineView {

@@ -22,7 +22,7 @@ function mappedRoomValue(room: MappedRoom): Json {
 	return { ...roomValue(room), x, y, z, note };
 }
 
-/** A search may visit every room. */
+/** A search is charged for every room, because it may visit them all. */
 function chargeSearch(map: PluginMap, { sandbox }: Runtime): void {
 	sandbox.spend(map.size() * STEP_COSTS.searchedRoom);
 }

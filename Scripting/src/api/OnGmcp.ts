@@ -36,7 +36,8 @@ export const onGMCP: Call = (args, runtime) => {
 	});
 	registration.onCancel(script.host.watchMessages(name, message => runtime.handleMessage(message, delivery(message, false))));
 
-	// Code that waits wants the next message, such as the room after a move. Only a connection that is already there counts as one.
+	// A handle with no function is for `wait`, which wants the next message and not a replay of the last.
+	// `$connect` is the exception, because an existing connection satisfies the wait.
 	const replays = handler || name === "$connect" ? script.host.lastMessages(name) : [];
 	runtime.sandbox.spend(STEP_COSTS.subscription + replays.length * STEP_COSTS.replay);
 	replays.forEach(message => runtime.afterwards(delivery(message, true)));

@@ -8,7 +8,7 @@ import { CALL_LIMITS } from "./Limits";
 
 export const EVENT_PREFIX = "$event";
 
-/** For calls that move a walk on. Its commands count as the script's own, or a walk would be a way round the limit on sending. */
+/** Runs a call that may advance a walk, and charges the walk's commands to the script. A walk would otherwise bypass the send limit. */
 export function chargeSends<Result>({ script }: Runtime, act: () => Result): Result {
 	const before = script.host.sentCommandCount();
 	const result = act();

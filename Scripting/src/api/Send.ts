@@ -20,13 +20,13 @@ const aProtocolName: Check<string> = (value, sandbox) => {
 	return typeof name !== "string" || PROTOCOL_NAME.test(name) ? name : new Complaint(`a name without spaces or control characters expected, got ${quote(name)}`);
 };
 
-/** A table is copied later, where that can be paused. */
+/** A table is returned unconverted, because it is copied later in work that can be paused. */
 const someData: Check<Json | LuaTable | undefined> = (value, sandbox) => value instanceof LuaTable ? value : aJsonValue(value, sandbox);
 
 export const COMMAND_OPTIONS = { expand: aBoolean, echo: aBoolean };
 export const MESSAGE_OPTIONS = { gmcp: aProtocolName, msdp: aProtocolName, event: aProtocolName, data: someData, raw: aText };
 
-/** MSDP has no escapes, so its text goes on the wire as it is. */
+/** Whether any key or text in the value has a line break. MSDP has no escapes, so the break would reach the server. */
 function holdsLineBreak(value: Json | undefined): boolean {
 	if (typeof value === "object" && value !== null) {
 		return entriesOf(value).some(([key, child]) => LINE_BREAK.test(key) || holdsLineBreak(child));

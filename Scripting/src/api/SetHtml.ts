@@ -18,7 +18,7 @@ import { inPieces } from "./Pieces";
 const BEYOND_ASCII = /[^\x00-\x7f]/;
 const LIST_INDEX = /^\d+$/;
 
-/** The page is kept as it was given and as it is shown. */
+/** A page counts twice towards memory, because both its source and its sanitised form are kept. */
 const COPIES_KEPT = 2;
 
 function tooLarge(): LimitError {
@@ -63,7 +63,7 @@ export const setHtml: Method = function* (widget, args, { sandbox }) {
 		return;
 	}
 
-	// Parsing finds the errors, so it is done now. The rest is done only for the pages that are shown.
+	// The page is parsed now, so that errors are raised in this call. It is only sanitised when it is shown.
 	const reader = new TreeReader();
 	yield* inPieces(html, piece => {
 		sandbox.spend(stepsToSanitise(piece));

@@ -17,7 +17,7 @@ const fillInput: Call = (args, runtime) => {
 	runtime.script.host.fillInput(text);
 };
 
-/** What `setVar` can tell the client itself. */
+/** The built-in variables that `setVar` can write. */
 export const CLIENT_SETTERS = new Map<string, Call>([["$vitals", reportVitals], ["$room", reportRoom], ["$input", fillInput]]);
 
 function* storingTable(args: Arguments, table: LuaTable, store: (value: Json) => void): Work<void> {

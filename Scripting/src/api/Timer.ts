@@ -7,7 +7,7 @@ import { aDelay, handleFor, handlerAt } from "./Handle";
 
 export const TIMER_OPTIONS = { repeating: aBoolean };
 
-/** A timer's function gets nothing, so `wait` returns true to tell a tick from a timeout. */
+/** A timer's function gets no arguments, but `wait` returns true, so that a tick can be told from a timeout. */
 const TICKED = [true];
 
 export const timer: Call = (args, runtime) => {
@@ -28,7 +28,7 @@ export const timer: Call = (args, runtime) => {
 			registration.fire([], !repeating, TICKED);
 		},
 
-		// The time up to this tick, so that a replay reaches it.
+		// The total time up to this tick, so that a replay of the failure waits long enough to reach it.
 		describe: () => ({ kind: "timer", seconds: Math.round(toMilliseconds(interval) * ticks) / 1000 })
 	};
 	registration.onCancel(job.script.host.startTimer(interval, repeating, () => {

@@ -15,7 +15,7 @@ import { setText } from "./SetText";
 const SIZE_RANGE = { min: 1, max: 2000 };
 const FONT_SIZE_RANGE = { min: 6, max: 48 };
 
-/** Sizes are often computed, so a positive one outside its range is brought into it. */
+/** Checks a size. Plugins often compute sizes, so a positive one that is out of range is clamped and not refused. */
 function aSize({ min, max }: { min: number; max: number }): Check<number> {
 	return (value, sandbox) => {
 		const size = aNumber(value, sandbox);

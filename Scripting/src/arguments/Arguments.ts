@@ -59,7 +59,7 @@ export class Arguments {
 		return this.at(position) === undefined ? undefined : this.required(position, check);
 	}
 
-	/** Does work on an argument that can be paused, and reports its errors as that argument's. */
+	/** Runs pausable work on an argument, and reports any error as a bad argument at that position. */
 	* reading<Value>(position: number, work: Work<Value>, where = ""): Work<Value> {
 		try {
 			return yield* work;

@@ -14,7 +14,7 @@ export const MAX_NAME_LENGTH = 256;
 
 const MAX_QUOTED_LENGTH = 40;
 
-/** What is wrong with a value. Whoever asked for the value adds where it was. */
+/** The reason why a value is invalid. The caller adds which argument or field it was. */
 export class Complaint {
 	constructor(readonly reason: string) {}
 }
@@ -41,10 +41,10 @@ export const aBoolean: Check<boolean> = value => typeof value === "boolean" ? va
 export const aTable: Check<LuaTable> = value => value instanceof LuaTable ? value : expected("table", value);
 export const aFunction: Check<LuaFunction> = value => value instanceof LuaFunction ? value : expected("function", value);
 
-/** As in Lua's own library, a number will do where text is shown or sent. */
+/** Accepts a string or a number, as Lua's own library does wherever it needs text. */
 export const aText: Check<string> = (value, sandbox) => isNumber(value) ? sandbox.toText(value) : aString(value, sandbox);
 
-/** Text that labels something. It may come from the game, so too much of it is cut rather than refused. */
+/** Accepts a label. It may come from the game, so a long one is shortened and not refused. */
 export const aLabel: Check<string> = (value, sandbox) => {
 	const text = aText(value, sandbox);
 	return typeof text === "string" ? shorten(text, MAX_NAME_LENGTH) : text;
@@ -57,7 +57,7 @@ export const aName: Check<string> = value => {
 	return value.length > 0 && value.length <= MAX_NAME_LENGTH ? value : new Complaint(`a name of 1 to ${MAX_NAME_LENGTH} characters expected`);
 };
 
-/** A command that is not sent at once, so that there is no result in which to refuse it. */
+/** Accepts a command that will be sent later, such as a link's. It is checked now, because there is no way to report an error when it is sent. */
 export const aCommand: Check<string> = (value, sandbox) => {
 	const text = aText(value, sandbox);
 	if (typeof text !== "string" || (text.length <= CALL_LIMITS.inputCharacters && !/[\r\n]/.test(text))) {

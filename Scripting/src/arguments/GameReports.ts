@@ -6,19 +6,19 @@ import { LuaTable } from "../sandbox/values/Values";
 import { readFields } from "./Arguments";
 import { aLabel, aName, aNumber, aText, Complaint, expected, quote, type Check } from "./Checks";
 
-/** A capture is text, so a number may be given as text. */
+/** Accepts a number or numeric text, because captures are always text. */
 const aVital: Check<number> = (value, sandbox) => {
 	const amount = typeof value === "string" && value.trim() !== "" ? Number(value) : aNumber(value, sandbox);
 	return typeof amount !== "number" || Number.isFinite(amount) ? amount : new Complaint(`finite number expected, got ${quote(sandbox.toText(value))}`);
 };
 
-/** Without colours, as a game's own labels are. */
+/** Accepts a label and strips its colours, as is done for labels from the game. */
 const aPlainLabel: Check<string> = (value, sandbox) => {
 	const label = aLabel(value, sandbox);
 	return typeof label === "string" ? labelOf(label) : label;
 };
 
-/** It is refused rather than cut when it is too long, since two rooms could then get one id. */
+/** Accepts a room id. A long one is refused and not shortened, because two rooms could then share an id. */
 const aRoomId: Check<string> = (value, sandbox) => {
 	const id = aText(value, sandbox);
 	return typeof id === "string" ? aName(id, sandbox) : id;
@@ -47,7 +47,7 @@ const anExitTable: Check<RoomReport["exits"]> = (value, sandbox) => {
 	return Array.from(targets, ([direction, toRoomId]) => ({ direction, toRoomId }));
 };
 
-/** False says that no exit was taken. */
+/** Accepts the direction that led to a room, or false if no exit was used. */
 const aWayIn: Check<string | null> = (value, sandbox) => {
 	const direction = value === false ? null : aPlainLabel(value, sandbox);
 	return typeof direction === "string" ? longDirection(direction) || null : direction;
@@ -55,7 +55,7 @@ const aWayIn: Check<string | null> = (value, sandbox) => {
 
 const VITALS_FIELDS = { hp: aVital, maxhp: aVital, mana: aVital, maxmana: aVital, moves: aVital, maxmoves: aVital };
 
-/** The last four are the map's to decide. They are allowed so that a room read from the map can be reported as it is. */
+/** The last four fields are ignored, because the map decides them. They are accepted so that a room read from the map can be reported unchanged. */
 const ROOM_FIELDS = { id: aRoomId, name: aPlainLabel, area: aPlainLabel, exits: anExitTable, via: aWayIn, x: aNumber, y: aNumber, z: aNumber, note: aText };
 
 export const aVitalsReport: Check<Vitals> = (value, sandbox) => value instanceof LuaTable ? readFields(value, VITALS_FIELDS, "field", sandbox) : expected("table", value);

@@ -5,7 +5,7 @@ import { readFields, type Schema } from "./Arguments";
 import { isNumber } from "../sandbox/values/Values";
 import { aBoolean, aColour, aLabel, aNumber, aString, Complaint, expected, oneOf, quote, type Check } from "./Checks";
 
-/** As Lua prints a number, with a percent sign or without. */
+/** Matches a number as Lua prints it, with an optional percent sign. */
 const LENGTH = /^ *(?:([-+]?(?:\d+(?:\.\d*)?|\.\d+)(?:e[-+]?\d+)?)|-?nan|-?inf) *(%?) *$/i;
 const MAX_LENGTH_TEXT = 64;
 const NOT_FINITE_IN_PATH = /nan|inf/i;
@@ -35,7 +35,7 @@ export const STYLE_FIELDS = { fill: aPaint, stroke: aPaint, strokeWidth: aLength
 interface ShapeKind {
 	readonly schema: Schema;
 
-	/** These are 0 when left out. */
+	/** The names of the coordinates, which default to 0. */
 	readonly positions: readonly string[];
 	readonly required: readonly string[];
 }
@@ -65,7 +65,7 @@ function isDrawable(fields: Record<string, unknown>): fields is Record<string, u
 	return typeof fields.d !== "string" || !NOT_FINITE_IN_PATH.test(fields.d);
 }
 
-/** Null for a shape that is skipped, because one of its numbers came out as NaN or infinite. */
+/** Reads one shape. Returns null, so that the shape is skipped, if one of its numbers is NaN or infinite. */
 export function readShape(value: LuaValue, sandbox: Sandbox): Shape | null | Complaint {
 	if (!(value instanceof LuaTable)) {
 		return expected("table", value);

@@ -20,10 +20,10 @@ export const ALLOWED_TAGS: ReadonlyMap<string, string[]> = new Map(
 	TAGS_BY_ATTRIBUTES.flatMap(([tags, attributes]) => tags.split(" ").map(tag => [tag, [...COMMON, ...attributes]] as const))
 );
 
-/** Elements whose content is not text for a reader. Any other unknown element is dropped, and its content stays. */
+/** Elements that are dropped with their content, because it is not readable text. Any other unknown element is dropped, but its content stays. */
 export const TAGS_DROPPED_WHOLE: ReadonlySet<string> = new Set(["script", "template", "title", "iframe", "noembed", "noframes", "svg", "math", "select"]);
 
-/** A whole document's frame, which is dropped without a note. */
+/** The outer tags of a full HTML document, which are dropped without a warning. */
 export const DOCUMENT_TAGS: ReadonlySet<string> = new Set(["html", "head", "body", "meta", "title"]);
 
 export const BLOCK_TAGS: ReadonlySet<string> = new Set([

@@ -2,7 +2,7 @@ import { actionOf } from "./Actions";
 import { leftOut, type Note } from "./Notes";
 import type { HtmlElement } from "./Tree";
 
-/** Selectors compare these, or the browser lays them out, so their length counts. */
+/** The longest attribute value. Selectors compare values and the browser lays some out, so long ones are costly. */
 const MAX_LENGTH = 256;
 const ANY_LENGTH = new Set(["style", "src", "href", "title", "aria-label"]);
 
@@ -18,7 +18,7 @@ function isAllowed(name: string, value: string): boolean {
 
 /** The element's attributes that are among those allowed. `style` and `src` still need checks of their own. */
 export function keptAttributes({ tag, attributes }: HtmlElement, allowed: readonly string[], note: Note): Record<string, string> {
-	// Without a value, a progress bar is animated.
+	// A progress bar with no value is animated, so it gets a default.
 	const kept: Record<string, string> = tag === "progress" ? { value: "0" } : {};
 	for (const name in attributes) {
 		const value = attributes[name]!.trim();

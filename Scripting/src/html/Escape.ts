@@ -10,7 +10,7 @@ export function escapeQuotedAttribute(value: string): string {
 	return value.replace(/[&<>"]/g, toEntity);
 }
 
-/** For a value that may land anywhere, even in an attribute without quotes, where a `=` would let it add another. */
+/** Escapes a value for any place in HTML. `=` is escaped too, because in an unquoted attribute it could start another attribute. */
 export function escapeAnywhere(value: string): string {
 	return value.replace(/[&<>"'=]/g, toEntity);
 }

@@ -1,12 +1,12 @@
 import { BLOCK_TAGS } from "./AllowList";
 import type { HtmlElement } from "./Tree";
 
-// A browser mends markup that nests wrongly by moving and copying elements, and the copies can outnumber the page.
-// So each element is given a place that a browser leaves as it is.
+// A browser repairs badly nested markup by moving and copying elements, and the copies can far outnumber the originals.
+// The sanitiser therefore only writes nesting that a browser leaves unchanged.
 
 const SECTIONS = ["thead", "tbody", "tfoot"];
 
-/** The parents that each part of a table may have. The first is the one that is supplied where it is missing. */
+/** The allowed parents of each table element. The first is inserted when the parent is missing. */
 const TABLE_PARENTS: ReadonlyMap<string, readonly string[]> = new Map([
 	...["caption", "colgroup", ...SECTIONS].map(tag => [tag, ["table"]] as const),
 	["col", ["colgroup"]],
@@ -15,10 +15,13 @@ const TABLE_PARENTS: ReadonlyMap<string, readonly string[]> = new Map([
 	["th", ["tr"]]
 ] as [string, readonly string[]][]);
 
-/** These hold only other parts of a table. */
+/** Elements that may only contain other table elements. */
 export const TABLE_FRAMES: ReadonlySet<string> = new Set(["table", "colgroup", "tr", ...SECTIONS]);
 
-/** Opening one of these closes another of its family, unless one of the listed containers lies between them. */
+/**
+ * Opening one of these implicitly closes an open member of its family, unless a listed container lies between them.
+ * For example, `<li>` closes an open `<li>` unless there is a `<ul>` between.
+ */
 const FAMILIES: ReadonlyMap<string, { readonly members: readonly string[]; readonly containers: readonly string[] }> = new Map([
 	["a", { members: ["a"], containers: [] }],
 	["button", { members: ["button"], containers: [] }],
@@ -32,7 +35,7 @@ export interface Nested {
 	readonly parent: Nested | null;
 }
 
-/** The elements that a browser would put between a part of a table and its parent, outermost first. Null where the element can't be. */
+/** The elements that a browser would insert between a table element and its parent, outermost first. Null if the element is not allowed there. */
 export function missingParents(tag: string, parentTag: string): string[] | null {
 	const parents = TABLE_PARENTS.get(tag);
 	if (!parents) {
@@ -61,7 +64,7 @@ function closesAncestor(tag: string, parent: Nested): boolean {
 	return ancestor !== null && family.members.includes(ancestor.tag);
 }
 
-/** The element's own tag, or a neutral one where its own would end an element that is still open. */
+/** The tag to write for an element. It is `div` or `span` if the element's own tag would implicitly close an open element. */
 export function stableTag(element: HtmlElement, parent: Nested): string {
 	const { tag } = element;
 	if ((tag === "p" && holdsBlock(element)) || closesAncestor(tag, parent)) {

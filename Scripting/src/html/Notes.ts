@@ -2,7 +2,7 @@ import { shorten } from "../utils/Shorten";
 
 const MAX_NAME_LENGTH = 60;
 
-/** Tells a plugin's author of something that a widget does not show. */
+/** Warns a plugin's author about something that was left out of a widget. */
 export type Note = (message: string) => void;
 
 export function leftOut(what: string, name: string, reason?: string): string {

@@ -19,18 +19,18 @@ export interface PageElement {
 	readonly children: (PageElement | string)[];
 }
 
-/** What is left of a page once all that is unsafe or unbounded has gone. */
+/** A page with everything unsafe or unbounded removed. */
 export interface Page {
 	readonly rules: readonly Rule[];
 	readonly body: readonly (PageElement | string)[];
 	readonly droppedEffects: ReadonlySet<Effect>;
 	readonly whole: boolean;
 
-	/** About how many microseconds a browser needs for it. */
+	/** The estimated time that a browser needs to show it, in microseconds. */
 	readonly cost: number;
 }
 
-/** Where the next nodes go. */
+/** The element that new nodes are added to. */
 interface Parent {
 	readonly place: Place;
 	readonly children: PageElement["children"];
@@ -49,7 +49,7 @@ function styleSheetsIn(nodes: readonly HtmlNode[], found: HtmlElement[] = []): H
 	return found;
 }
 
-/** Copies a tree in reading order for as long as the page's budget lasts. */
+/** Copies the allowed parts of a tree, in reading order, until the page's cost budget runs out. */
 export class PageBuilder {
 	private readonly images: PageImages;
 
@@ -79,7 +79,7 @@ export class PageBuilder {
 		this.budget.addElement(html);
 		this.budget.addElement(body.place);
 
-		// Rules for the root apply to an empty page too, so those that are too much by themselves can't stay.
+		// The style sheets alone exceed the budget, even on an empty page, so the page is built again without them.
 		if (this.exhausted) {
 			this.note("the style sheets were left out: they are too much to apply at once");
 			return new PageBuilder(this.tree, this.note, []).build();
@@ -173,7 +173,7 @@ export class PageBuilder {
 		delete attributes.src;
 	}
 
-	/** Adds a row or a section that the source left out. The parts that follow share it. */
+	/** Inserts a table row or section that the source left out. The siblings that follow reuse it. */
 	private supply(tag: string, parent: Parent): Parent {
 		let supplied = this.supplied.get(parent);
 		const last = parent.children[parent.children.length - 1];
@@ -186,7 +186,7 @@ export class PageBuilder {
 		return supplied;
 	}
 
-	/** Drops an element's tags, and keeps its content if that is for a reader. */
+	/** Drops an element's tags, and keeps its content unless it is in `TAGS_DROPPED_WHOLE`. */
 	private unwrap(element: HtmlElement, parent: Parent, reason: string | undefined): void {
 		if (!DOCUMENT_TAGS.has(element.tag)) {
 			this.note(leftOut("the element", element.tag, reason));

@@ -7,13 +7,13 @@ import type { Note } from "./Notes";
 import { PageBuilder, type PageElement } from "./PageBuilder";
 import type { HtmlTree } from "./Tree";
 
-/** Shows the player that a page goes on. */
+/** Shows the player that the end of the page was cut off. */
 const CUT_MARK = "<div>…</div>";
 
 export interface SanitisedPage {
 	readonly html: string;
 
-	/** About how long a browser needs for it. */
+	/** The estimated time that a browser needs to show it. */
 	readonly cost: Milliseconds;
 }
 

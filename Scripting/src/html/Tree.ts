@@ -2,7 +2,7 @@ import { Parser } from "htmlparser2";
 import { LimitError } from "../sandbox/Errors";
 import { LIMITS } from "../sandbox/Limits";
 
-/** Reading stops after this many tags and entities, or attributes, which is more than any page that can be shown has. */
+/** Parsing stops after this many tags and entities, or this many attributes. No page within the cost budget has that many. */
 const MAX_MARKUP = 5000;
 const MAX_ATTRIBUTES = 5000;
 
@@ -17,7 +17,7 @@ export type HtmlNode = HtmlElement | string;
 export interface HtmlTree {
 	readonly nodes: readonly HtmlNode[];
 
-	/** False when the source's end was not read. */
+	/** False if parsing stopped before the end of the source. */
 	readonly whole: boolean;
 }
 
@@ -28,7 +28,7 @@ interface TreeOptions {
 
 /** Parses HTML, or XML such as an SVG image, piece by piece. Throws a `LimitError` when elements nest too deeply. */
 export class TreeReader {
-	/** The children of each open element, after the roots. */
+	/** A stack with the root nodes first, and then the children of each open element. */
 	private readonly open: HtmlNode[][] = [[]];
 
 	private readonly parser: Parser;
@@ -43,7 +43,7 @@ export class TreeReader {
 			onopentag: (tag, attributes) => this.openElement({ tag, attributes, children: [] }, maxDepth),
 			ontext: text => this.addText(text),
 
-			// A tag that the source's end broke off is closed without having been opened.
+			// If the source ends in the middle of a tag, the parser closes that tag without having opened it.
 			onclosetag: () => void (this.open.length > 1 && this.open.pop())
 		}, { xmlMode });
 	}

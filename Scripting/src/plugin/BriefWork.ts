@@ -1,10 +1,10 @@
 import type { Sandbox } from "../sandbox/Sandbox";
 import type { SustainedWork } from "./SustainedWork";
 
-/** Enough to try a thousand ordinary patterns on a line, and about a slice of time on a phone. */
+/** This is enough to try a thousand ordinary patterns on a line, and takes about one time slice on a phone. */
 const STEPS_PER_EVENT = 50_000;
 
-/** The little work that is done for a script outside its queue: trying its patterns on a line. */
+/** A small budget for work done outside a script's queue, which is trying its patterns on a line. */
 export class BriefWork {
 	private event: object | null = null;
 
@@ -12,7 +12,7 @@ export class BriefWork {
 
 	constructor(private readonly sustainedWork: SustainedWork) {}
 
-	/** Undefined when the work didn't fit in what is left for this event, and so needs a job. */
+	/** Runs the work within what is left of this event's budget. Returns undefined if it didn't fit, and so must be queued as a job. */
 	attempt<Result>(sandbox: Sandbox, event: object, work: () => Result): Result | undefined {
 		if (event !== this.event) {
 			this.event = event;

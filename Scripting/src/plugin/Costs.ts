@@ -1,7 +1,7 @@
 import { valuesOf } from "@mud-client/protocol/utils/Untrusted";
 import { STEPS } from "../sandbox/vm/Costs";
 
-/** The work that the app does for a call, in steps, on top of what the sandbox charges for handing the values over. */
+/** The cost in steps of the app's work for each API call, on top of the sandbox's charge for passing the values. */
 export const STEP_COSTS = {
 	registration: 80,
 	subscription: 300,
@@ -29,7 +29,7 @@ export const STEP_COSTS = {
 	suggestion: 200
 } as const;
 
-/** What the app keeps for a plugin, in bytes that count as its memory. */
+/** The bytes charged to a plugin's memory for things that the app keeps on its behalf. */
 export const MEMORY_COSTS = {
 	registration: 512,
 	regexCharacter: 100,
@@ -48,7 +48,7 @@ export function stepsToCopy(text: string): number {
 	return Math.ceil(text.length / CHARACTERS_PER_STEP);
 }
 
-/** For a value on its way into Lua or out of it. */
+/** The cost of copying a value's tables into or out of Lua. */
 export function stepsToCopyTables(value: unknown): number {
 	if (typeof value !== "object" || value === null) {
 		return 0;
@@ -61,7 +61,7 @@ export function stepsToCopyTables(value: unknown): number {
 	return steps;
 }
 
-/** Runs of plain text are quick to parse. Each colour, tab and line break is work of its own. */
+/** The cost of parsing ANSI text. Plain text is cheap, and each colour code, tab and line break costs extra. */
 export function stepsToParse(ansi: string): number {
 	return stepsToCopy(ansi) + countOf(CONTROL_CHARACTER, ansi) * STEP_COSTS.controlCharacter;
 }

@@ -7,7 +7,10 @@ import { Waiter } from "./Waiter";
 
 const CANCELLED = [undefined, "cancelled"];
 
-/** What `onLine`, `onGMCP` or `timer` registered: a function, whatever waits for it, or both. All that the function reaches counts as the plugin's memory. */
+/**
+ * A handler registered by `onLine`, `onGMCP` or `timer`. It can have a function, calls waiting on its handle, or both.
+ * Everything that the function can reach counts as the plugin's memory.
+ */
 export class HandlerRegistration extends Registration {
 	/** What `wait` returns once this has ended. */
 	afterEnd: readonly LuaInput[] = CANCELLED;
@@ -24,8 +27,8 @@ export class HandlerRegistration extends Registration {
 	}
 
 	/**
-	 * Starts the function, and then wakes whatever waits. It does nothing once cancelled.
-	 * The last time, the handler's place is free before the function runs, so that it can register its successor.
+	 * Starts the handler's function, and then wakes the calls waiting on it. It does nothing once cancelled.
+	 * @param isLast Cancels the registration before the function runs, so that the function can register a successor within the quota.
 	 */
 	fire(args: readonly LuaInput[], isLast: boolean, forWaiters = args): void {
 		if (!this.active) {
@@ -43,7 +46,7 @@ export class HandlerRegistration extends Registration {
 		}
 	}
 
-	/** A handle with no function ends with the last wait for it, however that ends. */
+	/** Starts a wait on this handle. A handle with no function is cancelled when its last wait ends, for whatever reason. */
 	wait(timeout: Seconds | undefined): Wait {
 		const waiter = new Waiter(this.runtime, timeout);
 		const waiters = this.waiters ??= new Set();

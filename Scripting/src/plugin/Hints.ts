@@ -8,7 +8,7 @@ const KNOWN_NAMES = {
 	method: ["cancel", "wait", "draw", "setText", "setHtml", "size", "remove"]
 };
 
-/** Calls of Mudlet, MUSHclient and Blightmud, which people paste in. */
+/** Functions of Mudlet, MUSHclient and Blightmud that turn up in pasted scripts, each with its equivalent here. */
 const OTHER_CLIENTS = new Map([
 	["cecho decho hecho Note ColourNote blight", "echo"],
 	["tempTimer DoAfter AddTimer", "timer"],
@@ -65,7 +65,7 @@ const GENERAL_SLIPS = [
 	[/^memory limit passed/, "memory"]
 ] as const;
 
-/** Lua's own messages are shorter, and the patterns above are then cheap. */
+/** Only this much of a message is examined, which keeps the patterns above cheap. Lua's own messages are shorter. */
 const EXAMINED_LENGTH = 200;
 
 function hintForName(kind: keyof typeof KNOWN_NAMES, name: string): string | null {
@@ -80,7 +80,7 @@ function hintForName(kind: keyof typeof KNOWN_NAMES, name: string): string | nul
 	return kind === "global" ? t("hints:undefinedName", { name }) : null;
 }
 
-/** Advice on the slip that most often lies behind an error message. */
+/** A hint about the most likely cause of an error message, or null if there is none. */
 export function hintFor(message: string): string | null {
 	const start = message.slice(0, EXAMINED_LENGTH);
 	const [, kind, name] = UNDEFINED_NAME.exec(start) ?? [];

@@ -3,30 +3,33 @@ import type { FailureEvent } from "../types/PluginFailure";
 import type { Delay } from "../types/ScriptScheduler";
 import type { Script } from "./Script";
 
-/** One entry into Lua on a script's behalf. */
+/** One call into Lua on a script's behalf. */
 export interface Job {
 	readonly script: Script;
 
-	/** Where its handler starts. It is blamed for a limit that is passed while no Lua runs, as in matching the handler's pattern. */
+	/**
+	 * The line on which the handler starts.
+	 * It is reported if a limit is exceeded while no Lua is running, for example while matching the handler's pattern.
+	 */
 	readonly line?: number | null;
 
 	/** True for a plugin's main chunk. */
 	readonly isLoad?: boolean;
 
-	/** Starts a Lua function, or wakes one, or finds that there is nothing to do. The function runs after this has returned. */
+	/** Starts or wakes a Lua function, or does nothing. The function only runs after this has returned. */
 	work(): void;
 
-	/** Gets the function's first result, unless that is nil, or the function waited, or its event has gone on without it. */
+	/** Receives the function's first result. It is not called if the result is nil, the function waited, or the event stopped waiting for the job. */
 	finish?(result: LuaValue): void;
 
-	/** Queues it again elsewhere, when the state was lost before its turn came. */
+	/** Queues the job on a new Lua state, if its state was discarded before the job ran. */
 	retry?(): void;
 
-	/** What was being handled, asked only after a failure. */
+	/** Describes the event being handled. It is only called after a failure. */
 	describe(): FailureEvent;
 }
 
-/** A job in the queue, and those that it has asked to follow it. They share one budget of steps. */
+/** A queued job, and the follow-up jobs that it has added. They share one budget of steps. */
 export class QueuedJob implements Delay {
 	next: QueuedJob | null = null;
 
@@ -36,7 +39,7 @@ export class QueuedJob implements Delay {
 
 	private listener: (() => void) | null = null;
 
-	/** `deadline` is the count of the state's steps past which the event no longer waits for it. */
+	/** @param deadline The Lua state's total step count after which the event stops waiting for this job. */
 	constructor(readonly event: object, readonly job: Job, readonly deadline: number) {}
 
 	whenOver(next: () => void): void {
@@ -48,14 +51,14 @@ export class QueuedJob implements Delay {
 	}
 }
 
-/** One state's jobs, in order, and which of them an event is waiting for. */
+/** The queue of jobs for one Lua state. It also tracks which jobs an event is waiting for. */
 export class JobQueue {
-	/** The job that is running, or is the next to. */
+	/** The job that is running, or that will run next. */
 	first: QueuedJob | null = null;
 
 	length = 0;
 
-	/** The earliest deadline of a job that is waited for. */
+	/** The earliest deadline among the jobs that an event is waiting for. */
 	nextDeadline = Infinity;
 
 	private last: QueuedJob | null = null;
@@ -64,10 +67,10 @@ export class JobQueue {
 
 	private newest: QueuedJob | null = null;
 
-	/** The jobs that events have had to wait for. Other jobs may be queued before such an event reaches its next handler. */
+	/** The job that each delayed event waited for. It is remembered because other jobs may be queued before that event reaches its next handler. */
 	private delayed: WeakMap<object, QueuedJob> | null = null;
 
-	/** All of a script's jobs for one event have the deadline of the first. */
+	/** Queues a job. All of a script's jobs for one event share the first one's deadline. */
 	add(event: object, job: Job, deadline: number): QueuedJob {
 		const earlier = this.newest?.event === event ? this.newest : this.delayed?.get(event);
 		const queued = new QueuedJob(event, job, earlier?.job.script === job.script ? earlier.deadline : deadline);
@@ -83,7 +86,7 @@ export class JobQueue {
 		return queued;
 	}
 
-	/** Has the job's event wait for it. Returns null if there is no need, as the job is done or overdue. */
+	/** Makes the job's event wait for it. Returns null if the job is already done or overdue. */
 	await(queued: QueuedJob, steps: number): Delay | null {
 		if (queued.isDone || this.first === null || steps > queued.deadline) {
 			return null;
@@ -113,7 +116,7 @@ export class JobQueue {
 		this.release(queued => steps > queued.deadline);
 	}
 
-	/** Returns the jobs that were behind the first. */
+	/** Empties the queue, and returns the jobs that were behind the first. */
 	clear(): Job[] {
 		const unstarted = [];
 		for (let queued = this.first?.next; queued; queued = queued.next) {

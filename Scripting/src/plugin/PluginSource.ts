@@ -12,14 +12,14 @@ const MAX_HEADER_FIELD_LENGTH = 1000;
 
 export type PluginHeader = Record<typeof HEADER_FIELDS[number], string | null>;
 
-/** The largest file that can still fit, since a byte order mark and the first half of each Windows line end don't count. */
+/** The largest file whose source can still fit the limit, since a byte order mark and the CR of each CR LF are removed. */
 export const MAX_PLUGIN_FILE_BYTES = 2 * LIMITS.sourceBytes + 3;
 
 export function tooLarge(): Error {
 	return new Error(t("hints:fileTooLarge", { kibibytes: LIMITS.sourceBytes / 1024 }));
 }
 
-/** A file's bytes as source with plain line ends. Throws a message for the player when it is too large or not UTF-8 text. */
+/** Decodes a plugin file and normalises its line endings. Throws an error for the player if the file is too large or is not UTF-8 text. */
 export function readPluginFile(bytes: Uint8Array): string {
 	if (bytes.length > MAX_PLUGIN_FILE_BYTES) {
 		throw tooLarge();

@@ -3,7 +3,7 @@ import { MEMORY_COSTS, STEP_COSTS } from "./Costs";
 import type { Runtime } from "./Runtime";
 import type { Quota, Script } from "./Script";
 
-/** A live handler, timer or widget. Once cancelled it holds nothing, so a handle that a plugin keeps costs the app nothing. */
+/** An active handler, timer or widget. It releases everything when cancelled, so a handle that the plugin keeps afterwards retains no memory. */
 export class Registration {
 	readonly script: Script;
 

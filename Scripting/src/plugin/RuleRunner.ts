@@ -8,7 +8,10 @@ import type { Job } from "./JobQueue";
 import { Runtime } from "./Runtime";
 import { Script } from "./Script";
 
-/** Locals, so that a timer that a body starts keeps its own line. It adds no line, so line numbers hold. */
+/**
+ * `text` and `captures` are locals, so that a timer started by a script still sees its own line.
+ * The preamble has no line break, so line numbers stay correct.
+ */
 const PREAMBLE = "local text, captures = ...; ";
 
 /** Scripts are told apart by object identity. */
@@ -32,7 +35,7 @@ interface LoadedScript {
 export class RuleRunner {
 	private readonly loaded = new Map<RuleScript, LoadedScript>();
 
-	/** By source: long lists of triggers repeat a few bodies, and compiling one costs as much as many runs of it. */
+	/** Compiled scripts, by their source. Long trigger lists often repeat a few scripts, and compiling one costs as much as running it many times. */
 	private readonly bodies = new Map<string, { readonly body: LuaFunction; users: number }>();
 
 	private runtime: Runtime | null = null;
@@ -59,7 +62,7 @@ export class RuleRunner {
 		this.loaded.delete(rule);
 	}
 
-	/** Discards the state, with every script's globals and registrations. The next hit makes a new one. */
+	/** Discards the Lua state, with every script's globals and registrations. The next script to run creates a new one. */
 	stop(): void {
 		this.discardState();
 	}

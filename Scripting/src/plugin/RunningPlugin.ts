@@ -10,7 +10,7 @@ export interface PluginUsage {
 	readonly memoryBytes: number;
 }
 
-/** One plugin in one session. It starts once; a restart is a new one. */
+/** One plugin in one session. An instance is started once, and a restart creates a new one. */
 export class RunningPlugin {
 	private readonly script: Script;
 
@@ -26,7 +26,7 @@ export class RunningPlugin {
 		return this.runtime?.busy ?? false;
 	}
 
-	/** Returns a delay if the main chunk is still running. That is over when the chunk ends or waits, or after `patience` steps. */
+	/** Runs the main chunk. If it doesn't finish at once, returns a delay that ends when the chunk finishes or waits, or after `patience` steps. */
 	start(patience: number = LIMITS.loadWaitSteps): Delay | null {
 		if (this.runtime || this.script.ended) {
 			return null;
@@ -52,7 +52,7 @@ export class RunningPlugin {
 		this.script.end();
 	}
 
-	/** It walks the whole state. After a failure it gives the figures at that moment. */
+	/** Measures usage, which walks the whole Lua state. After a failure, it returns the figures from the moment of the failure. */
 	usage(): PluginUsage {
 		const { runtime } = this;
 		return runtime ? { peakEventSteps: runtime.peakEventSteps, memoryBytes: runtime.sandbox.memoryBytes() } : this.lastUsage;

@@ -10,14 +10,14 @@ import { SUSTAINED_LIMIT } from "./SustainedWork";
 
 const QUEUE_LIMIT = `queue limit passed: more than ${withCommas(LIMITS.queuedEvents)} events are waiting for it`;
 
-/** One Lua state, and the rules for entering it: one job at a time, in order, in the turns that the scheduler gives. */
+/** Owns one Lua state and runs its jobs, one at a time and in order, during the turns that the scheduler gives it. */
 export class Runtime implements ScriptWorker {
 	readonly sandbox: Sandbox;
 
 	/** The most steps that any job after loading has taken. */
 	peakEventSteps = 0;
 
-	/** How many `onResize` handlers in a row led to the one that is running. */
+	/** The length of the chain of `onResize` handlers that led to the running job. */
 	resizeDepth = 0;
 
 	private readonly queue = new JobQueue();
@@ -32,12 +32,12 @@ export class Runtime implements ScriptWorker {
 
 	private nextFollower = 0;
 
-	/** All the steps that this state has taken, apart from those since `countSteps` was last called. */
+	/** The total steps that this state had taken when `countSteps` was last called. */
 	private countedSteps = 0;
 
 	private countedInBudget = 0;
 
-	/** The count of steps past which the state is busy, unless its queue empties first. */
+	/** The step count after which the state counts as busy, unless its queue empties first. */
 	private busyAfter = Infinity;
 
 	/** The host that was told that the state is busy. */
@@ -77,20 +77,20 @@ export class Runtime implements ScriptWorker {
 		return this.countedSteps + this.sandbox.eventSteps - this.countedInBudget;
 	}
 
-	/** Runs a job when its turn comes, which is usually at once. Jobs with the same `event` object share its converted data. */
+	/** Queues a job, which usually runs at once. Jobs with the same `event` object share the Lua copy of its data. */
 	handle(event: object, job: Job): void {
 		this.enqueue(event, job, 0);
 	}
 
-	/** As `handle`, for an event that waits for the job, though not for more than `patience` of this state's steps. */
+	/** Like `handle`, but returns a delay for the event to wait on. The delay lasts for at most `patience` of this state's steps. */
 	handleAndHold(event: object, job: Job, patience: number = LIMITS.lineWaitSteps): Delay | null {
 		const queued = this.enqueue(event, job, patience);
 		return queued && this.queue.await(queued, this.steps);
 	}
 
 	/**
-	 * A message holds back what the server sent after it, so that handlers' effects keep their order and a flood can't fill the queue.
-	 * It doesn't for a busy state, unless the queue is filling up.
+	 * Queues a job for a message. The server's later events wait for it, so that effects stay in order and a flood can't fill the queue.
+	 * They don't wait for a busy state, unless its queue is half full.
 	 */
 	handleMessage(message: object, job: Job): Delay | null {
 		return this.handleAndHold(message, job, this.busy && this.queue.length < LIMITS.queuedEvents / 2 ? -1 : LIMITS.lineWaitSteps);
@@ -163,7 +163,7 @@ export class Runtime implements ScriptWorker {
 		busyHost?.busyChanged();
 	}
 
-	/** Goes on with the first queued job, or with its next follower. Returns false when it was paused. */
+	/** Runs or resumes the first queued job, or its next follower. Returns false if the job was paused. */
 	private advance(queued: QueuedJob): boolean {
 		const { sandbox } = this;
 		const isResumed = this.running !== null;
@@ -238,7 +238,10 @@ export class Runtime implements ScriptWorker {
 		}
 	}
 
-	/** The sustained limit is enforced as a smaller budget, so that the stop falls on a line of the plugin. */
+	/**
+	 * Builds the failure's message. The sustained work limit is enforced by shrinking the job's budget, so that the error has a line number.
+	 * That case is recognised here and given its own message.
+	 */
 	private messageOf(failure: ScriptFailure, line: number | null): string {
 		const place = line === null ? "" : ` (line ${line})`;
 		if (this.budget < LIMITS.eventSteps && this.sandbox.eventSteps >= this.budget) {

@@ -64,7 +64,7 @@ export class Script {
 		this.used[quota]--;
 	}
 
-	/** Has `cancel` called when the script ends, unless it is disowned first. */
+	/** Registers `cancel` to be called when the script ends, unless `disown` removes it first. */
 	own(cancel: Cancel): void {
 		this.registrations.add(cancel);
 	}

@@ -4,7 +4,7 @@ import { TokenBucket } from "./TokenBucket";
 
 export const SEND_LIMIT = `send limit passed: more than ${LIMITS.sendBurst} commands and messages at once, or ${LIMITS.sendsPerSecond} a second after that`;
 
-/** What one plugin, trigger or timer may send to the server. */
+/** Limits how fast one plugin, trigger or timer can send to the server. */
 export class SendRate extends TokenBucket {
 	constructor(clock: { now(): Milliseconds }) {
 		super(LIMITS.sendBurst, () => toSeconds(clock.now() * LIMITS.sendsPerSecond as Milliseconds), SEND_LIMIT);

@@ -7,7 +7,10 @@ export const SUSTAINED_LIMIT = `sustained work limit passed: ${withCommas(LIMITS
 /** Small jobs are added up before they go into the bucket, which saves reading the clock for each. */
 const BATCH_STEPS = 50_000;
 
-/** A leaky bucket of a script's steps. Time and the server's events drain it, so a short rest forgives only a little. */
+/**
+ * A leaky bucket of a script's steps, which limits its sustained work.
+ * Elapsed time and the server's events drain it, so a short pause frees only a little.
+ */
 export class SustainedWork {
 	private level = 0;
 
@@ -19,7 +22,7 @@ export class SustainedWork {
 
 	constructor(private readonly host: Pick<PluginHost, "now" | "serverEventCount">) {}
 
-	/** The steps that still fit. It is exact whenever that is less than one job may take. */
+	/** The steps that still fit in the bucket. It may be an underestimate, but only when more than one job's budget is left. */
 	remaining(): number {
 		if (this.level + this.batch > LIMITS.sustainedSteps - LIMITS.eventSteps) {
 			this.drain();

@@ -6,7 +6,7 @@ export class TokenBucket {
 
 	private earnedBefore = 0;
 
-	/** @param earned A running total, such as the time multiplied by a rate. The bucket gains what this has risen by. */
+	/** @param earned Returns a running total, such as the time multiplied by a rate. The bucket gains tokens as this total rises. */
 	constructor(private readonly burst: number, private readonly earned: () => number, private readonly message: string) {
 		this.tokens = burst;
 	}

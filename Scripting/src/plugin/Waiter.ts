@@ -6,7 +6,7 @@ import type { Job } from "./JobQueue";
 import { Registration } from "./Registration";
 import type { Runtime } from "./Runtime";
 
-/** A call of `handle:wait` that has yet to return. It ends once, at whichever comes first in the queue: its handle, its timeout or a disconnection. */
+/** A pending call of `handle:wait`. It is ended by whichever comes first in the queue: its handle firing, its timeout or a disconnection. */
 export class Waiter extends Registration {
 	readonly wait = new Wait();
 
@@ -27,7 +27,7 @@ export class Waiter extends Registration {
 		}
 	}
 
-	/** The job that has `wait` return these results. */
+	/** Builds the job that makes `wait` return these results. */
 	ending(results: readonly LuaInput[], describe: () => FailureEvent): Job {
 		return {
 			script: this.script,

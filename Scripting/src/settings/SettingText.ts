@@ -12,7 +12,7 @@ const READERS: Record<SettingType, (text: string) => SettingValue | undefined> =
 	list: text => text.split(",").map(item => item.trim()).filter(item => item !== "")
 };
 
-/** A value as a header, a feed or the form writes it. Undefined when the text is not of that type, or is too long. */
+/** Parses a setting's value as it is written in a header, a feed or the form. Returns undefined if the text is not of that type, or is too long. */
 export function readSettingText(type: SettingType, text: string): SettingValue | undefined {
 	return text.length > CALL_LIMITS.settingCharacters ? undefined : READERS[type](text);
 }

@@ -10,7 +10,7 @@ const MAX_LABEL_LENGTH = 200;
 /** A name, a type, a default that is one word or is quoted, and the rest as the label. */
 const DECLARATION = /^([a-z]\w{0,63})\s+(\w{1,64})\s+(?:"([^"]*)"|'([^']*)'|([^\s"']\S*))(?:\s+(\S.*))?$/i;
 
-/** Returns the reason when the text declares no new setting. */
+/** Parses one `-- setting:` line. Returns the reason as a string if it is malformed or repeats an earlier name. */
 function readDeclaration(text: string, earlier: readonly Setting[]): Setting | string {
 	const [, name, typeName, doubleQuoted, singleQuoted, word, label] = DECLARATION.exec(text) ?? [];
 	if (name === undefined) {
@@ -48,7 +48,7 @@ export function readSettings(source: string): DeclaredSettings {
 	return { settings, fault };
 }
 
-/** The player's values over the defaults. A value is read as the type that its setting has now, since a plugin can be edited. */
+/** Merges the player's values with the defaults. Each value is parsed again, because an edit to the plugin may have changed the setting's type. */
 export function settingValues(settings: readonly Setting[], chosen: SettingValues = {}): SettingValues {
 	return Object.fromEntries(settings.map(({ name, type, initial }) => {
 		const value = Object.hasOwn(chosen, name) ? readSettingText(type, settingText(chosen[name]!)) : undefined;

@@ -16,13 +16,13 @@ export type LineSource = "server" | "input" | "sent";
 /** Why a call did nothing, in words for the plugin's author, or null when it worked. */
 export type Refusal = string | null;
 
-/** A server line, or a command that was typed or sent. Every handler that sees it gets the same object, which is what makes it one event. */
+/** A server line, or a command that was typed or sent. Every handler gets the same object, and its identity marks them as one event. */
 export interface LineEvent {
 	readonly source: LineSource;
 	readonly time: Milliseconds;
 	readonly prompt: boolean;
 
-	/** These three follow what earlier triggers and handlers did to the line. */
+	/** `content`, `text` and `gagged` reflect the changes made by earlier triggers and handlers. */
 	readonly content: StyledText;
 	readonly text: string;
 	readonly gagged: boolean;
@@ -30,24 +30,24 @@ export interface LineEvent {
 	gag(): void;
 	replace(ansi: string): void;
 
-	/** These two change a server's line on the screen alone. A later `replace` undoes `display`, and prefixes add up. */
+	/** `display` and `prefix` only change how a server line looks on screen. A later `replace` undoes `display`, and prefixes accumulate. */
 	display(ansi: string): void;
 	prefix(ansi: string): void;
 
-	/** The handler that was just offered the line hasn't finished, so the line must not go on yet. */
+	/** Holds the line until the handler that was just offered it has finished. */
 	waitFor(delay: Delay): void;
 }
 
-/** It returns a delay if what the server sent next should wait for it. */
+/** Handles a message, and returns a delay if the server's next event should wait for the handler. */
 export type MessageHandler = (message: GameMessage) => Delay | null;
 
 export interface LineWatcher {
 	readonly source: LineSource;
 
-	/** False for a handler that takes every line. */
+	/** False for a handler that receives every line. */
 	readonly hasPattern: boolean;
 
-	/** A line that can match holds at least one of these. Empty when nothing is known. */
+	/** Every matching line contains at least one of these literals. The list is empty if none is known. */
 	readonly literals: readonly string[];
 
 	/** Tries the pattern, and runs or queues the handler on a match. Returns false if the line is known not to match. */
@@ -57,7 +57,7 @@ export interface LineWatcher {
 	matches(event: LineEvent): boolean;
 }
 
-/** A match's groups in order, and those that have a name under it as well. */
+/** A match's captures in order. Named groups are also in `groups`. */
 export type MatchCaptures = readonly string[] & { readonly groups?: Readonly<Record<string, string>> };
 
 export interface TextMatch {
@@ -68,7 +68,7 @@ export interface TextMatch {
 
 /** A compiled pattern whose matching time is bounded on any text. */
 export interface TextPattern {
-	/** A text that can match holds at least one of these. Empty when nothing is known. */
+	/** Every matching text contains at least one of these literals. The list is empty if none is known. */
 	readonly literals: readonly string[];
 
 	match(text: string): TextMatch | null;
@@ -103,8 +103,8 @@ export interface SendOptions {
 }
 
 /**
- * All that a plugin can reach. The host never runs a handler from inside one of these calls, so Lua is not re-entered.
- * What the client makes itself (`$vitals`, `$room`, `$chat`, `$connect`, `$disconnect`) arrives as messages, already in the manual's shapes.
+ * Everything that a plugin can reach. The host never runs a handler from inside one of these calls, so Lua is not re-entered.
+ * The client's own events (`$vitals`, `$room`, `$chat`, `$connect`, `$disconnect`) arrive as messages, in the shapes that the manual gives.
  */
 export interface PluginHost {
 	readonly map: PluginMap;
@@ -136,10 +136,10 @@ export interface PluginHost {
 	postChat(message: ChatReport): void;
 	print(text: string): void;
 
-	/** Values are shared with the host, and neither side changes one. */
+	/** The value is shared with the host and not copied, so neither side may modify it. */
 	getVariable(name: string, scope: VariableScope): Json | undefined;
 
-	/** Undefined deletes. Returns false, having changed nothing, when the variables would pass their size limit. */
+	/** Sets a variable, or deletes it if the value is undefined. Returns false, and changes nothing, if the size limit would be exceeded. */
 	setVariable(name: string, value: Json | undefined, scope: VariableScope): boolean;
 
 	/** Returns the reason when the regex is invalid or can't be run safely. */

@@ -13,7 +13,7 @@ export interface PluginMap {
 	/** A large map reads as empty for the first moments of a session. */
 	isLoading(): boolean;
 
-	/** How many rooms it has, which is what a search costs. */
+	/** The number of rooms, which decides what a search costs. */
 	size(): number;
 	room(id: string): MappedRoom | undefined;
 	find(text: string, limit: number): readonly MappedRoom[];
@@ -22,6 +22,6 @@ export interface PluginMap {
 	/** The commands that lead from one room to the other, or null if none do. */
 	route(fromId: string, toId: string): readonly string[] | null;
 
-	/** Returns why the player is not on the way, or null. */
+	/** Starts a walk to the room. Returns null on success, or the reason why it couldn't start. */
 	walk(id: string): string | null;
 }

@@ -6,14 +6,14 @@ export interface ScriptWorker {
 
 /** Shares time among the plugins and scripts of all sessions. */
 export interface ScriptScheduler {
-	/** Has the worker work until it is done. Its first turn may be before this returns. */
+	/** Gives the worker turns until it is done. Its first turn may run before this returns. */
 	wake(worker: ScriptWorker): void;
 
-	/** Runs a task outside any worker's turn, and before the next turn of a worker that is paused now. */
+	/** Runs a task outside any worker's turn, before any worker that is now paused gets its next turn. */
 	soon(task: () => void): void;
 }
 
-/** A plugin has not finished with an event, and whoever brought the event should wait. */
+/** Signals that a plugin is still handling an event, and that the event's sender should wait. */
 export interface Delay {
 	/** `next` is called once, from outside any handler: when the plugin has finished, has been stopped, or has taken too many steps. */
 	whenOver(next: () => void): void;

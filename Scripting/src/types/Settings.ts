@@ -15,9 +15,9 @@ export interface Setting {
 }
 
 export interface DeclaredSettings {
-	/** Those that are well formed. */
+	/** The settings that are well formed. */
 	readonly settings: readonly Setting[];
 
-	/** The first `-- setting:` line that is not. */
+	/** The first malformed `-- setting:` line, if any. */
 	readonly fault: { readonly line: number; readonly message: string } | null;
 }

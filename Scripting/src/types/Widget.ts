@@ -10,7 +10,7 @@ export type Dock = typeof DOCKS[number];
 export type EdgeDock = Exclude<Dock, "overlay">;
 export type SwipeDirection = typeof SWIPE_DIRECTIONS[number];
 
-/** Points, or a share of the widget. */
+/** A length in points, or a percentage of the widget's size. */
 export type Length = number | `${number}%`;
 
 export interface WidgetSize {
@@ -86,7 +86,7 @@ export interface Widget {
 	readonly holdable: boolean;
 	readonly swipeable: boolean;
 
-	/** About how long a browser takes to lay out the last content that was read. It is 0 for all but a page. */
+	/** The estimated time that a browser takes to lay out the content that was last read. It is 0 unless this is an HTML widget. */
 	readonly cost: Milliseconds;
 
 	/** What to show now. It is the same object until the content changes, and its HTML is sanitised. */

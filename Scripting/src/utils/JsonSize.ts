@@ -1,6 +1,6 @@
 import type { Json } from "@mud-client/protocol/types/Json";
 
-/** What each value counts for, beside its text. */
+/** The size charged for each value, on top of its text. */
 export const BYTES_PER_JSON_VALUE = 8;
 
 /** Tables whose size has been worked out already. A stored table is never changed in place. */

@@ -1,10 +1,10 @@
 import { distance } from "fastest-levenshtein";
 
-/** Longer than any valid name, so nothing is lost, and the comparison stays cheap. */
+/** Names are cut to this length to keep the comparison cheap. No valid name is this long. */
 const COMPARED_LENGTH = 32;
 const SHORT_NAME_LENGTH = 4;
 
-/** What people write for a name that shares few letters with it. */
+/** Common wrong names that are spelt nothing like the right ones. */
 const SYNONYMS: Readonly<Record<string, readonly string[]>> = {
 	color: ["fg", "fill"],
 	colour: ["fg", "fill"],
@@ -23,7 +23,10 @@ const SYNONYMS: Readonly<Record<string, readonly string[]>> = {
 	polygon: ["path"]
 };
 
-/** The edits between two names, in any letter case. A name's start (`repeat` for `repeating`) or a longer form (`rectangle` for `rect`) is one away. */
+/**
+ * The edit distance between two names, ignoring case.
+ * A prefix (`repeat` for `repeating`) or a longer form (`rectangle` for `rect`) counts as one edit.
+ */
 function editsBetween(typed: string, valid: string): number {
 	const name = valid.toLowerCase();
 	const edits = distance(typed, name);
@@ -38,7 +41,7 @@ export function nearest(typed: string, candidates: readonly string[]): string {
 	return synonym ?? candidates.reduce((best, candidate) => score(candidate) < score(best) ? candidate : best);
 }
 
-/** The name that `typed` is probably a slip for, if there is one. */
+/** The name that `typed` is probably a typo for, if there is one. */
 export function likelyMeant(typed: string, candidates: readonly string[]): string | null {
 	const best = nearest(typed, candidates);
 	const allowedEdits = typed.length > SHORT_NAME_LENGTH ? 2 : 1;

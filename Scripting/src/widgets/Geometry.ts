@@ -70,7 +70,7 @@ function resolveOutline(shape: Shape, { width, height }: WidgetSize): Outline {
 	}
 }
 
-/** A shape with no colour of its own is still seen, and a line, which has no inside, takes its fill as its stroke. */
+/** A shape with no colour gets a default, so that it is visible. A line has no inside, so its fill is used as its stroke. */
 function resolveColours({ shape, fill, stroke }: Shape): Pick<Paint, "fill" | "stroke"> {
 	const fillHex = fill === undefined ? null : toHexWithAlpha(fill);
 	const strokeHex = stroke === undefined ? null : toHexWithAlpha(stroke);
@@ -85,7 +85,10 @@ function resolveColours({ shape, fill, stroke }: Shape): Pick<Paint, "fill" | "s
 	}
 }
 
-/** Each letter's and each segment's outline is painted by itself, and wide ones would each cover the canvas. */
+/**
+ * Text and paths have a limit on stroke width.
+ * Each letter or segment is stroked separately, and with a wide stroke each would cover the whole canvas.
+ */
 function widestStroke({ shape }: Shape): number {
 	return shape === "text" || shape === "path" ? MAX_DETAILED_STROKE : Infinity;
 }

@@ -7,7 +7,7 @@ const MIN_STROKE_REACH = 8;
 /** A monospace character's width, as a share of the text size. */
 const CHARACTER_WIDTH = 0.6;
 
-/** How much of a text lies left of its x. */
+/** The share of a text's width that lies left of its x, for each alignment. */
 export const TEXT_ANCHORS = { left: 0, center: 0.5, right: 1 };
 
 export interface Point {

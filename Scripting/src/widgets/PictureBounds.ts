@@ -7,7 +7,7 @@ import { countPathNumbers } from "./PathSize";
 const MAX_PATH_NUMBERS = 2000;
 const MAX_PICTURE_NUMBERS = 100_000;
 
-/** Room for numbers that Lua printed in full. */
+/** The longest path data, which leaves room for numbers that Lua has printed at full precision. */
 const MAX_PATH_LENGTH = 24 * MAX_PATH_NUMBERS;
 
 /** Leaves out the paths that would take too long to paint, or to test a tap against. */

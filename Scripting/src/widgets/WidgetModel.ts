@@ -13,7 +13,7 @@ const DEFAULT_DOCK_WIDTH = 360;
 const DEFAULT_OVERLAY_WIDTH = 160;
 const DEFAULT_HEIGHT = 120;
 
-/** A resize that this many `onResize` handlers in a row brought about calls no further one, so they can't loop. */
+/** After this many `onResize` handlers in a row have each caused a resize, no more are called, so they can't loop. */
 const MAX_RESIZE_DEPTH = 3;
 
 const EMPTY_CONTENT: Readonly<Record<WidgetKind, WidgetContent>> = {
@@ -33,7 +33,7 @@ export function unmeasuredSize({ dock, width, height }: Widget): WidgetSize {
 	return { width: dock === "overlay" ? width : DEFAULT_DOCK_WIDTH, height };
 }
 
-/** A text that differs whenever an option that the screen depends on does. */
+/** A key that changes whenever an option that the screen depends on changes. */
 export function appearanceOf({ dock, height, width, wrap, fontSize, tappable, holdable, swipeable, title }: Widget): string {
 	return [dock, height, width, wrap, fontSize, tappable, holdable, swipeable, title].join();
 }

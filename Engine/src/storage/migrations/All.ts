@@ -5,7 +5,10 @@ import { TLS } from "./005-tls";
 import { BUTTONS } from "./006-buttons";
 import type { Migration } from "./Migration";
 
-/** In order. The version of a database or an exported file counts those it has had, so a released one is never changed or removed. */
+/**
+ * The migrations, in order.
+ * The version of a database or an export is the number that it has had, so a released migration is never changed or removed.
+ */
 export const MIGRATIONS: readonly Migration[] = [
 	RECORDS,
 	SET_ASIDE,

@@ -5,6 +5,6 @@ export interface Migration {
 	/** Makes tables and indexes. It must not change rows, since it is not applied to an imported file. */
 	readonly sql?: string;
 
-	/** By table, what becomes of each record, in a database and in an imported file alike. */
+	/** For each table, a function that converts a record. It is applied both to databases and to imported files. */
 	readonly reshape?: Readonly<Record<string, (record: JsonObject) => JsonObject>>;
 }

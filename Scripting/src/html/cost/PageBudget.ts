@@ -6,20 +6,20 @@ import { LARGE_TEXT, LAYOUT, PAINT } from "./Weights";
 
 const BEYOND_ASCII = /[^\x00-\x7f]/g;
 
-/** Latin, Greek and Cyrillic letters, symbols, box drawing and East Asian letters, which are set one after another. */
+/** Characters that need no text shaping: Latin, Greek and Cyrillic letters, symbols, box drawing and East Asian letters. */
 const SIMPLE = /[\x00-\u02ff\u0370-\u0482\u1e00-\u1fff\u2010-\u2027\u2030-\u205e\u20a0-\u20cf\u2100-\u2bff\u3000-\u3029\u3041-\u3096\u30a0-\u30ff\u4e00-\u9fff\uac00-\ud7a3]+/g;
 const SPACES = / {2,}/g;
 
-/** Long text is weighed in pieces, so that it can be cut near where the budget ends. */
+/** Long text is costed in pieces of this length, so that it can be cut close to where the budget runs out. */
 const PIECE_LENGTH = 256;
 
-/** A run of spaces is passed over quickly, whether or not it is kept. */
+/** Repeated spaces cost this share of a character, because a browser handles them quickly. */
 const SPACE_SHARE = 0.25;
 
 /** `::before` and `::after`. */
 const GENERATED_BOXES = 2;
 
-/** Adds up what a page costs a browser, element by element, and says where it has to end. */
+/** Adds up a page's estimated cost to the browser, element by element, and reports when the budget has run out. */
 export class PageBudget {
 	private spent = 0;
 
@@ -27,7 +27,7 @@ export class PageBudget {
 
 	private floats = 0;
 
-	/** How many floats there were when the innermost open context began. */
+	/** The number of floats when the innermost open formatting context began. */
 	private floatsOutside = 0;
 
 	private retries = 0;
@@ -56,14 +56,14 @@ export class PageBudget {
 		return this.layout > LAYOUT.budget;
 	}
 
-	/** The layout's cost in full, once it is known whether floats stay. */
+	/** The total layout cost, including the extra layout that floats cause. */
 	get cost(): number {
 		return Math.min(LAYOUT.budget, this.layout + this.retries);
 	}
 
 	/**
-	 * Adds what `addContent` does as the content of an element. A box with a context of its own is laid out once for each gap
-	 * between the floats before it, and such boxes inside one another multiply that.
+	 * Adds an element's content by calling `addContent`.
+	 * A box with its own formatting context is laid out once for each gap between the floats before it, and nested boxes multiply that cost.
 	 */
 	enclose({ style }: Place, addContent: () => void): void {
 		if (!(style.box & (BOX.context | BOX.flexible | BOX.grid))) {
@@ -97,19 +97,19 @@ export class PageBudget {
 		this.table.rowSpanning += spansRows ? width : 0;
 	}
 
-	/** Returns false, having added nothing, for one image too many. */
+	/** Adds an image's paint cost. Returns false, and adds nothing, if it doesn't fit the budget. */
 	addImage(paint: number): boolean {
 		const fits = this.imagePaint + paint <= PAINT.budget;
 		this.imagePaint += fits ? paint : 0;
 		return fits;
 	}
 
-	/** In a picture's place, a browser builds a box with an icon and its text. */
+	/** In place of a missing image, a browser builds a box with an icon and the alt text. */
 	addMissingImage({ style }: Place): void {
 		this.spent += LAYOUT.missingImage * style.factor;
 	}
 
-	/** Returns the start of the text that fits. */
+	/** Adds the cost of some text, and returns as much of it as fits the budget. */
 	addText(text: string, { style, fontId }: Place): string {
 		this.spent += LAYOUT.textRun * style.childFactor;
 		for (let start = 0; start < text.length; start += PIECE_LENGTH) {
@@ -123,7 +123,7 @@ export class PageBudget {
 		return text;
 	}
 
-	/** The effects that must go, the costliest first, for the rest to fit. */
+	/** The effects to drop so that the page fits its budget, costliest first. */
 	effectsToDrop(): Set<Effect> {
 		const costOf = (effect: Effect): number => this.paint.get(effect) ?? 0;
 		let total = EFFECTS.reduce((sum, effect) => sum + costOf(effect), this.imagePaint);

@@ -17,12 +17,15 @@ interface Applicable {
 	readonly rule: Rule;
 }
 
-/** An element as its ancestors and attributes make it. Elements that are alike in those, as a table's cells are, share one. */
+/**
+ * An element's position and style, as decided by its ancestors and attributes.
+ * Elements that are alike in both, such as a table's cells, share one `Place`.
+ */
 export interface Place extends Matchable, Nested {
 	readonly parent: Place | null;
 	readonly style: Style;
 
-	/** The style of its `::before` and `::after`, where a rule may give it them. */
+	/** The style of its `::before` and `::after`, if any rule may generate them. */
 	readonly generated: Style | null;
 
 	/** Equal for places that have the same font. */
@@ -41,7 +44,10 @@ export class Places {
 
 	private readonly fontIds = new Map<string, number>();
 
-	/** Lists of declarations that differ only in what costs nothing, as a map's tiles do, have the same text here. */
+	/**
+	 * A cache key for each list of declarations.
+	 * Lists that differ only in free properties, such as the colours of a map's tiles, get the same key.
+	 */
 	private readonly signatures = new Map<readonly Declaration[], string>();
 
 	private applied = 0;
@@ -54,7 +60,7 @@ export class Places {
 		return this.index.exhausted || this.applied > MAX_APPLIED;
 	}
 
-	/** A font is the same as another when the same declarations select it under the same parent's font. */
+	/** Two elements have the same font if their parents do and they have the same font declarations. */
 	fontIdOf(parentFontId: number, style: Style): number {
 		if (style.font === "") {
 			return parentFontId;

@@ -9,7 +9,7 @@ const SHORT_LINE = 2;
 
 const tagTraits = (tags: string, traits: Traits): [string, Traits][] => tags.split(" ").map(tag => [tag, traits]);
 
-/** What a browser's own style sheet does. */
+/** The traits that a browser's default style sheet gives to each tag. */
 const TAG_TRAITS: ReadonlyMap<string, Traits> = new Map([
 	...tagTraits("table fieldset", { box: BOX.flexible }),
 	...tagTraits("button", { box: BOX.context }),
@@ -23,13 +23,13 @@ const NOT_INLINE_TAGS = new Set([...BLOCK_TAGS, ..."html body thead tbody tfoot 
 
 export type EffectCosts = Readonly<Partial<Record<Effect, number>>>;
 
-/** The most that an element and its text can cost, whichever of the declarations that may apply to it win. */
+/** An upper bound on the cost of an element and its text, whichever of the declarations that may apply to it win. */
 export interface Style {
 	readonly layout: number;
 	readonly paint: EffectCosts;
 	readonly box: number;
 
-	/** How many times it may be laid out, and its children. */
+	/** How many times the element, and its children, may be laid out. */
 	readonly factor: number;
 	readonly childFactor: number;
 	readonly insideGrid: boolean;
@@ -43,7 +43,7 @@ export interface Style {
 	readonly characterPaint: EffectCosts;
 	readonly textSize: number;
 
-	/** The declarations that select its font and are its own, or nothing when it has its parent's. */
+	/** The element's own font declarations, or "" if it inherits its parent's font. */
 	readonly font: string;
 	readonly families: readonly string[];
 	readonly content: string;
@@ -84,7 +84,7 @@ export class TraitSum {
 
 	readonly paint: Partial<Record<Effect, number>> = {};
 
-	/** A rule that is not `certain` may not apply, so it can't be trusted to end an element's being inline. */
+	/** A rule that is not `certain` may not apply, so the element is still costed as inline even if the rule makes it a block. */
 	add(traits: Traits & Partial<Declaration>, certain: boolean): void {
 		this.layout += traits.layout ?? 0;
 		this.box |= (traits.box ?? 0) & (certain ? ~0 : ~BOX.notInline);
@@ -129,7 +129,7 @@ export function styleOf(tag: string, sum: TraitSum, parent: Style): Style {
 	const { box, paint, font, families, content } = sum;
 	const inline = (box & BOX.inline) !== 0 || !(NOT_INLINE_TAGS.has(tag) || box & BOX.notInline);
 
-	// Dashes along a rounded outline are all computed, however few of them are in sight.
+	// A browser computes every dash of a rounded outline, even those out of view, so the cost has no bound.
 	if (paint["dashed lines"] && box & BOX.rounded) {
 		paint["dashed lines"] = PAINT.budget + 1;
 	}

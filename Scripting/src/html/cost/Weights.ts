@@ -1,4 +1,4 @@
-// Each weight is about the microseconds that the thing takes Chromium at its worst, such as text in a column one letter wide.
+// Each weight is roughly Chromium's worst-case time in microseconds, such as for text in a column one letter wide.
 // `npm run bench -- widgets` measures the pages that come closest to the budgets.
 
 /** Work on the main thread: parsing, style, layout and recording what to paint. */
@@ -18,7 +18,7 @@ export const LAYOUT = {
 	newFont: 250,
 	newFamily: 300,
 
-	/** For each character, since an inline element has a box on every line. */
+	/** These are charged for each character, because an inline element has a box on every line. */
 	inlineAncestor: 1.3,
 	paddedInlineAncestor: 10,
 
@@ -49,16 +49,19 @@ export const LAYOUT = {
 	allImages: 30_000
 } as const;
 
-/** What these elements cost beyond any other. */
+/** The extra cost of these elements, on top of `LAYOUT.element`. */
 export const TAG_WEIGHTS: ReadonlyMap<string, number> = new Map([
 	["button", 20], ["details", 110], ["fieldset", 30], ["hr", 5], ["img", 50], ["li", 45], ["meter", 100], ["progress", 40], ["q", 60], ["ruby", 20],
 	["summary", 30]
 ]);
 
-/** A grid can lay its items out several times, so work multiplies with each grid inside another. Flex boxes and tables keep most results. */
+/**
+ * Cost multipliers for nesting. A grid can lay its items out several times, so the work multiplies with each nested grid.
+ * Flex boxes and tables cache most of their results.
+ */
 export const NESTING = { firstGrid: 1.2, innerGrid: 4, innerFlexible: 1.15, innerRelative: 1.6, maxFactor: 40, maxDepth: 14 } as const;
 
-/** Filling pixels, for a box that is as large as its widget. */
+/** The cost of painting pixels, for a box as large as its widget. */
 export const PAINT = {
 	budget: 100_000,
 
@@ -72,5 +75,8 @@ export const PAINT = {
 	svgDetail: 5
 } as const;
 
-/** A letter of `size` points adds (size / `size`)² to its weight, up to `most`, where it fills its widget. */
+/**
+ * Large text costs more.
+ * A character's weight grows with the square of its size divided by `size`, up to `most`, where one character fills the widget.
+ */
 export const LARGE_TEXT = { size: 48, most: 200 } as const;

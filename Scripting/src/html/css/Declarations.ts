@@ -11,7 +11,7 @@ const STRING = /"(?:[^"\\\n\r\f]|\\[^\n\r\f])*"|'(?:[^'\\\n\r\f]|\\[^\n\r\f])*'/
 const VARIABLE = /var\((--[\w-]+)\)/g;
 const CALL = /[\w-]*\(/g;
 
-/** Outside strings there are no escapes, comments, braces or at-signs, so a browser reads the value as it is read here. */
+/** Outside strings, a value may have no escapes, comments, braces or at-signs, so a browser can't parse it differently from this code. */
 const PLAIN = /^(?![^]*\/\*)[\w\s#%.,()+*/\u0080-\uffff-]+$/;
 
 const MAX_VALUE_LENGTH = 400;
@@ -21,7 +21,7 @@ const MAX_ADDRESSES = 4;
 const MAX_DECLARATIONS = 2500;
 const MAX_CHARACTERS = 48 * 1024;
 
-/** Stands for an image while the rest of its value is checked. */
+/** A placeholder for an image while the rest of the value is checked. */
 const IMAGE_SLOT = "url()";
 
 function isBalanced(value: string): boolean {
@@ -57,7 +57,10 @@ export class DeclarationReader {
 		return this.known.size >= MAX_DECLARATIONS || this.characters > MAX_CHARACTERS;
 	}
 
-	/** Where a property can't take `var()`, or a variable can't hold its value, the page's root value is written in its place. */
+	/**
+	 * Records a CSS variable defined on the page's root.
+	 * Its value is substituted wherever `var()` is not allowed, or the value is not safe to keep in a variable.
+	 */
 	defineAtRoot(text: string): void {
 		const [prefix, name] = DECLARATION.exec(text) ?? [];
 		if (name?.startsWith("--") && text.length <= MAX_VALUE_LENGTH) {

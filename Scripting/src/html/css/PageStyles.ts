@@ -17,7 +17,7 @@ export interface Rule {
 	readonly selectors: readonly { readonly text: string; readonly selector: Selector }[];
 	readonly declarations: readonly Declaration[];
 
-	/** The `@media` line that it stands under. */
+	/** The `@media` condition that encloses the rule, if any. */
 	readonly media: string | null;
 }
 
@@ -44,7 +44,7 @@ export class PageStyles {
 		return this.readRules(media ? [{ text: `@media ${media}`, body: items }] : items, null);
 	}
 
-	/** Equal attributes give the same list. */
+	/** Reads a `style` attribute. Equal attributes return the same array. */
 	readAttribute(css: string): readonly Declaration[] {
 		const declarations = this.inline.get(css) ?? this.readBlock(this.splitter.split(css));
 		this.inline.set(css, declarations);
@@ -92,7 +92,7 @@ export class PageStyles {
 	}
 }
 
-/** Without its dashes, a line is drawn solid. */
+/** Writes declarations without the dropped effects. A dropped dashed line becomes solid. */
 export function writeDeclarations(declarations: readonly Declaration[], dropped: ReadonlySet<Effect>): string {
 	const parts: string[] = [];
 	for (const { name, value, important, effect } of declarations) {

@@ -19,7 +19,7 @@ const LARGEST_NAMED_SIZE = 48;
 const LARGER = 1.2;
 const AUTOMATIC_TRACKS = 300;
 
-/** The size of a scale that is computed, and so unknown here. */
+/** The scale that is assumed when its value is computed, and so can't be known here. */
 const UNKNOWN_SCALE = 16;
 
 const POINTS_PER_UNIT: ReadonlyMap<string, number> = new Map([["px", 1], ["pt", 4 / 3], ["vw", 20], ["vh", 20], ["vmin", 20], ["vmax", 20]]);
@@ -50,7 +50,10 @@ export interface Property {
 	readonly functions: RegExp;
 	readonly takesStrings: boolean;
 
-	/** Null refuses the value, which is in lower case. `inherit` is refused where it would hand a cost to elements that no rule names. */
+	/**
+	 * The cost traits of a lower-case value, or null if the value is refused.
+	 * `inherit` is refused where it would pass a cost to elements that no rule selects.
+	 */
 	traits(value: string): Traits | null;
 }
 
@@ -137,7 +140,7 @@ function overflow(value: string): Traits {
 
 const weighing = (layout: number, traits: Traits = {}): Property["traits"] => notInherited(() => ({ layout, ...traits }));
 
-/** A variable holds only what is harmless in every property that may read it, and can't grow by reading others. */
+/** A CSS variable may only hold values that are harmless in every property, and may not grow by combining other variables. */
 function variable(value: string): Traits | null {
 	const grows = value.includes("var(") && !/^var\([\w-]+\)$/.test(value);
 	return grows || value.length > MAX_VARIABLE_LENGTH || /dotted|dashed|wavy|text|fixed|inherit/.test(value.replace(/--[\w-]+/g, "")) ? null : {};
@@ -185,7 +188,7 @@ const PROPERTIES: readonly (readonly [names: RegExp, property: Property])[] = ([
 	["counter-(?:reset|increment|set)", property("", notInherited(value => ({ layout: value.split(/\s+/).length * LAYOUT.counter })))]
 ] as const).map(([names, allowed]) => [new RegExp(`^(?:${names})$`), allowed]);
 
-/** Undefined for a property whose cost has no bound, such as `columns`, `filter` or `animation`, and for one that is unknown. */
+/** Looks up an allowed property. Returns undefined for an unknown one, and for one with unbounded cost, such as `columns`, `filter` or `animation`. */
 export function propertyNamed(name: string): Property | undefined {
 	return PROPERTIES.find(([names]) => names.test(name))?.[1];
 }

@@ -21,11 +21,11 @@ interface Compound {
 	isParent: boolean;
 }
 
-/** The part of a selector that depends only on tags, classes, ids and ancestors. It matches whatever the whole selector can. */
+/** The part of a selector that depends only on tags, classes, ids and ancestors. It matches every element that the full selector could. */
 export interface Selector {
 	readonly compounds: readonly Compound[];
 
-	/** False when the whole selector asks for more, such as a state or a place among siblings. */
+	/** False if the full selector has further conditions, such as `:hover` or `:first-child`. */
 	readonly certain: boolean;
 	readonly pseudoElement: boolean;
 	readonly specificity: number;
@@ -45,7 +45,10 @@ function specificityOf(key: SelectorKey): number {
 	return key.startsWith("#") ? MAX_LENGTH * MAX_LENGTH : key.startsWith(".") ? MAX_LENGTH : 1;
 }
 
-/** Null for a selector whose matching is not bounded by the page's depth, such as one with `:has()` or `~`, and for one that is unknown. */
+/**
+ * Parses a selector.
+ * Returns null for unknown syntax, and for selectors such as `:has()` and `~`, whose matching cost is not bounded by the page's depth.
+ */
 export function parseSelector(text: string): Selector | null {
 	const compounds: Compound[] = [{ keys: [], isParent: false }];
 	let certain = true;
@@ -63,7 +66,7 @@ export function parseSelector(text: string): Selector | null {
 		certain &&= condition === undefined && combinator !== "+";
 		pseudoElement = pseudo !== undefined;
 		if (combinator === "+") {
-			// Siblings share their ancestors, so only the earlier sibling's own keys are forgotten.
+			// In `a + b`, both siblings have the same ancestors, so only the keys of `a` are dropped.
 			current.keys.length = 0;
 		}
 		else if (combinator ?? space) {

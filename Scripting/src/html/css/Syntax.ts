@@ -1,10 +1,10 @@
 /** Strings, addresses and comments, which may hold punctuation, and then the punctuation that gives CSS its structure. */
 const LANDMARK = /"[^"\\\n]*(?:\\[^][^"\\\n]*){0,64}"?|'[^'\\\n]*(?:\\[^][^'\\\n]*){0,64}'?|url\([^"')]*\)?|\/\*|[{};]/gi;
 
-/** More than any page that can be shown has. */
+/** No page within the cost budget has this many. */
 const MAX_LANDMARKS = 8000;
 
-/** A statement has no body. A rule has its selector or its condition as its text. */
+/** A CSS statement or rule. A statement has no body. A rule's text is its selector or its condition. */
 export interface CssItem {
 	readonly text: string;
 	readonly body: CssItem[] | null;

@@ -12,7 +12,7 @@ const PERCENT_ENCODED = /(?:%[0-9a-f]{2})+/gi;
 /** `encodeURIComponent` leaves these, which could end a CSS `url()`. */
 const UNSAFE_IN_CSS = /['()]/g;
 
-/** `encodeURIComponent` throws on half of a pair. */
+/** `encodeURIComponent` throws on a lone surrogate. */
 const LONE_SURROGATE = /[\ud800-\udfff]/gu;
 
 const MAX_IMAGES = 200;
@@ -23,7 +23,7 @@ const MAX_SVG_ELEMENTS = 400;
 const MAX_SVG_DETAIL = 2000;
 
 export interface PageImage {
-	/** It holds no quote, bracket, backslash or white space. */
+	/** The image's `data:` URL, with no quote, bracket, backslash or white space in it. */
 	readonly address: string;
 
 	/** What each use of it costs to paint. */
@@ -34,9 +34,9 @@ function decodeSvg(data: string, base64: boolean): string {
 	return base64 ? Buffer.from(data, "base64").toString() : data.replace(PERCENT_ENCODED, run => Buffer.from(run.replace(/%/g, ""), "hex").toString());
 }
 
-/** Admits a page's images for as long as they are cheap to decode. An image that is used many times is decoded once. */
+/** Accepts a page's images until their total decoding cost is too high. An image that is used many times is counted once. */
 export class PageImages {
-	/** What loading those admitted so far costs. */
+	/** The cost of loading the images accepted so far. */
 	layout = 0;
 
 	private readonly known = new Map<string, PageImage | null>();

@@ -2,7 +2,7 @@ import type { WidgetSize } from "../../types/Widget";
 
 const BASE64 = "ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789+/";
 
-/** A file with more chunks than this before its answer is not an ordinary picture. */
+/** The search for a picture's size gives up after this many chunks, which no ordinary file has. */
 const MAX_CHUNKS = 1200;
 
 const JPEG = { marker: 0xff, baseline: 0xc0, extended: 0xc1, progressive: 0xc2 };
@@ -13,7 +13,7 @@ const FOURTEEN_BITS = 0x3fff;
 export interface RasterHeader extends WidgetSize {
 	readonly animated?: boolean;
 
-	/** It is decoded in many passes. */
+	/** Whether it is decoded in several passes. */
 	readonly progressive?: boolean;
 }
 
@@ -115,7 +115,7 @@ function readWebp(bytes: Bytes): RasterHeader | null {
 	return bytes.has(12, "VP8 ") ? { width: bytes.littleEndian(26, 2) & FOURTEEN_BITS, height: bytes.littleEndian(28, 2) & FOURTEEN_BITS } : null;
 }
 
-/** Goes by the bytes, as a browser does, whatever type the address names. Null for anything but PNG, JPEG, GIF and WebP. */
+/** Reads an image's size from its bytes, ignoring the URL's MIME type as a browser does. Returns null for anything but PNG, JPEG, GIF and WebP. */
 export function readRasterHeader(base64: string): RasterHeader | null {
 	const bytes = new Bytes(base64);
 	if (bytes.has(0, "\x89PNG\r\n\x1a\n")) {

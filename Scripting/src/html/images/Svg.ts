@@ -6,7 +6,7 @@ import { type HtmlElement, type HtmlNode, parseTree } from "../Tree";
 
 const NAMESPACE = "http://www.w3.org/2000/svg";
 
-/** None of these repeats, filters, masks or animates another. */
+/** The allowed SVG elements. None of them can repeat, filter, mask or animate another. */
 const TAGS = new Set("svg g defs path rect circle ellipse line polyline polygon text tspan linearGradient radialGradient stop".split(" "));
 const UNSEEN_TAGS = new Set(["title", "desc", "metadata"]);
 
@@ -30,11 +30,11 @@ export interface Svg {
 	readonly markup: string;
 	readonly elements: number;
 
-	/** Its coordinates and characters of text. */
+	/** The number of coordinates and text characters in the image. */
 	readonly detail: number;
 }
 
-/** A ring that shows progress is a circle with one long dash. Short dashes on a long outline would be without number. */
+/** Dashes are only allowed on a circle that has few of them, such as a progress ring. Short dashes on a long outline would have unbounded cost. */
 function hasFewDashes({ tag, attributes }: HtmlElement, dashes: string): boolean {
 	const period = dashes.split(/[ ,]+/).reduce((sum, length) => sum + Number(length), 0);
 	return tag === "circle" && DASHES.test(dashes) && Number(attributes.r) <= period * MAX_DASHES_PER_RADIUS;

@@ -5,14 +5,14 @@ import type { PageElement } from "../PageBuilder";
 
 const MAX_TESTS = 30_000;
 
-/** The properties that decide whether and where text is read. */
+/** The properties that affect which text is shown, and in what order. */
 const READ = /^(?:display|visibility|opacity|float|flex-(?:direction|flow)|grid-template-columns|list-style(?:-type)?|white-space)$/;
 
 export interface Styled extends Matchable {
 	readonly values: Readonly<Record<string, string | undefined>>;
 }
 
-/** Finds the value that wins for each property, among the rules that apply whatever the state and the screen. */
+/** Finds the winning value of each property, using only the rules that apply in every state and on every screen. */
 export class Cascade {
 	private readonly index: SelectorIndex<Rule["selectors"][number] & { readonly order: number; readonly declarations: Declaration[] }>;
 

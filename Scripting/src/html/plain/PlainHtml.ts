@@ -14,7 +14,7 @@ type Flow = "block" | "cell" | "inline";
 
 const countTracks = (tracks: string): number => tracks.replace(/\([^()]*\)/g, "").trim().split(/\s+/).length;
 
-/** How many of its children share a line, for a box that sets them out as cells. */
+/** How many children of a flex or grid box share a line. Null for any other box. */
 function columnsOf({ values }: Styled): number | null {
 	if (values.display?.endsWith("flex")) {
 		return `${values["flex-direction"]} ${values["flex-flow"]}`.includes("column") ? 1 : Infinity;
@@ -48,7 +48,7 @@ function numberMarker(number: number, type: string | undefined): string {
 	return `${lettered ? String.fromCharCode(type.charCodeAt(0) + number - 1) : number}.`;
 }
 
-/** Reads a page as a browser would show it, without its looks. */
+/** Extracts a page's text and actions as a browser would arrange them, without any styling. */
 class PlainReader {
 	readonly out = new PlainLines();
 
@@ -134,7 +134,7 @@ class PlainReader {
 
 /** Sanitised HTML as lines of text and actions, for where there is no web engine. */
 export function toPlainHtml(html: string): PlainLine[] {
-	// The rows and sections that sanitising supplied may have made the page deeper than its source could be.
+	// There is no depth limit here, because the table rows and sections that the sanitiser inserts can make a page deeper than its source.
 	const { rules, body } = new PageBuilder(parseTree(html, { maxDepth: Infinity }), () => undefined).build();
 	const cascade = new Cascade(rules);
 	const root = { tag: "body", attributes: {}, declarations: [], children: [...body] };

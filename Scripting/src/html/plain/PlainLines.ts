@@ -14,7 +14,7 @@ export class PlainLines {
 
 	private pending: "" | " " | typeof CELL_GAP | "\n" = "\n";
 
-	/** Nothing has been shown since a cell or an item began, so a block that opens it stays on its line. */
+	/** True while the current cell or list item has shown nothing, so that a block at its start stays on the same line. */
 	private atStart = false;
 
 	private count = 0;
@@ -58,7 +58,7 @@ export class PlainLines {
 		this.pending = this.atStart ? this.pending : "\n";
 	}
 
-	/** A block's own lines. One that showed nothing but its marker still ends its line. */
+	/** Puts a block's content on lines of its own. A block that showed only its list marker still ends the line. */
 	inBlock(addContent: () => void): void {
 		this.endLine();
 		const count = this.count;
