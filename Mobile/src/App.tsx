@@ -20,7 +20,7 @@ import { useShownScreen } from "@/stores/Visits";
 import { FONT_FILES } from "@/theme/Fonts";
 import { ThemeProvider, useTheme } from "@/theme/Theme";
 
-/** What lies over every screen, in that screen's theme. */
+/** The status bar, toasts and prompts that lie over every screen, in that screen's theme. */
 function Overlays({ inGame }: { inGame: boolean }): ReactNode {
 	const { dark } = useTheme();
 	return (

@@ -11,18 +11,18 @@ const FRAME = /^(\s+at |\S*@).*:\d+:\d+\)?$/;
 /** The launcher's link carries its secret in the query. */
 const QUERY = /\?[^\s:)]*/g;
 
-/** Engines quote the value that they failed on. */
+/** JS engines put the value that caused an error in quotes, and it may be private. */
 const QUOTED = /["'`].*["'`]/;
 
 function framesOf({ stack = "", message }: Error): string[] {
-	// The stack opens with the message, whose own lines could pass for frames.
+	// The message is removed from the start of the stack, because its own lines could look like frames.
 	const frames = message.includes("\n") && !stack.includes(message) ? "" : stack.replace(message, "");
 	return frames.split("\n").filter(line => FRAME.test(line)).slice(0, MAX_FRAMES).map(line => line.replace(QUERY, ""));
 }
 
 /**
- * What "Copy error details" copies: the version, the kind of error and where it happened.
- * A message can repeat anything that the code was handling, so it is only for a run that has not reached a game.
+ * The text that "Copy error details" copies: the version, the kind of error and where it happened.
+ * An error's message can contain anything, even a password, so it is only included if the app has not connected to a game.
  */
 export function errorDetails(error: unknown, { withMessage }: { withMessage: boolean }): string {
 	const heading = `${manifest.expo.name} ${manifest.expo.version} (${Platform.OS})`;

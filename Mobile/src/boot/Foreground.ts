@@ -2,7 +2,10 @@ import { AppState } from "react-native";
 import type { Client } from "@mud-client/engine/client/Client";
 import { setFramesPaused } from "@/utils/Frames";
 
-/** Saves on leaving the foreground, where the system may end the app, draws nothing in the background, and probes the sockets on coming back. */
+/**
+ * Follows the app's state. It saves on leaving the foreground, because the system may then end the app.
+ * It also stops drawing in the background, and tests the sockets on return.
+ */
 export function followForeground(client: Client): void {
 	let wasInBackground = false;
 	AppState.addEventListener("change", state => {

@@ -4,7 +4,7 @@ import type { Cancel } from "@mud-client/protocol/types/Cancel";
 
 /**
  * Runs `apply` now, and after each change to the sessions, their states, the settings or the app's state. Runs never overlap.
- * Their errors are dropped, since the system may refuse what they ask, and play goes on without. Returns the way to ask for another run.
+ * Errors are ignored, because the system may refuse a request and play must go on. Returns a function that asks for another run.
  */
 export function watchPlay({ sessions, library }: Client, apply: () => Promise<void>): () => void {
 	let statusWatches: Cancel[] = [];
@@ -14,7 +14,7 @@ export function watchPlay({ sessions, library }: Client, apply: () => Promise<vo
 		statusWatches.forEach(cancel => cancel());
 		statusWatches = sessions.get().map(session => session.status.watch(review));
 
-		// A value tells of its next change only once it has been read.
+		// These values are read because a `Live` only reports a change after it has been read.
 		sessions.get().forEach(session => session.status.get());
 		library.settings.get();
 		return apply();

@@ -8,7 +8,7 @@ import { offerImport, pickExport } from "@/features/transfer/Importing";
 import { restoreAndRestart } from "@/features/transfer/Replacing";
 import type { Recovery } from "./Lifecycle";
 
-/** The ways on from a damaged database. Each sets it aside first. */
+/** The buttons for recovering from a damaged database. Each one sets the database aside first. */
 export function RecoveryButtons({ recovery: { copies, startAgain } }: { recovery: Recovery }): ReactNode {
 	const [hasCopies, setHasCopies] = useState(false);
 	const [busy, setBusy] = useState(false);

@@ -25,7 +25,7 @@ const ICON_BY_REASON: Record<StopReason, IconName> = {
 interface Props {
 	reason: StopReason;
 
-	/** Null where nothing is wrong that a restart or a report could mend. */
+	/** The error's details, or null if neither a restart nor a bug report would help. */
 	details: string | null;
 	recovery?: Recovery;
 }
@@ -55,7 +55,7 @@ function Explanation({ reason, details, recovery }: Props): ReactNode {
 	);
 }
 
-/** Stands in for the whole app: after a crash, or when it can't open. */
+/** The screen that replaces the whole app after a crash, or when the app can't open. */
 export function StopScreen(props: Props): ReactNode {
 	return (
 		<SafeAreaProvider initialMetrics={initialWindowMetrics}>

@@ -11,7 +11,7 @@ interface Props extends TouchableProps {
 	icon: IconName;
 	colour?: keyof Colours;
 
-	/** Leaves the label to screen readers. */
+	/** Hides the label, except from screen readers. */
 	iconOnly?: boolean;
 }
 

@@ -22,7 +22,7 @@ interface Props {
 	onPress?: () => void;
 	onLongPress?: () => void;
 
-	/** Controls of their own, before and after the part that is tapped. */
+	/** Separate controls before and after the card's tappable part. */
 	leading?: ReactNode;
 	trailing?: ReactNode;
 

@@ -13,11 +13,11 @@ export interface HeaderProps {
 	/** Shows a Back button. */
 	onBack?: () => void;
 
-	/** Stands in the Back button's place, and centres the title. */
+	/** Replaces the Back button, and centres the title. */
 	leading?: ReactNode;
 	actions?: ReactNode;
 
-	/** Spans the window, for a screen whose content does. */
+	/** Makes the header span the window, for a screen whose content does too. */
 	fullWidth?: boolean;
 }
 

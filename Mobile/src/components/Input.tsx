@@ -16,10 +16,10 @@ export interface InputProps extends TextInputProps {
 	ref?: Ref<TextInput>;
 }
 
-/** react-native-web knows only the older of these two. */
+/** Both props are set, because react-native-web only knows the older `blurOnSubmit`. */
 const STAY_FOCUSED = { submitBehavior: "submit", blurOnSubmit: false } as const;
 
-/** A bare text box. Nearly everything typed here is read by a machine, so the keyboard corrects nothing unless told to. */
+/** A bare text box. Nearly everything typed in this app is a command or code, so autocorrection is off by default. */
 export function Input({ label, invalid, code, staysFocused, style, ...rest }: InputProps): ReactNode {
 	const styles = useStyles();
 	const { dark, colours } = useTheme();

@@ -7,7 +7,7 @@ import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
 import type { ScreenProps } from "./Screen";
 
-/** What a screen becomes beside the game: a thin header, and a close button in place of Back. */
+/** A screen shown as a panel beside the game. It has a thin header, and a close button in place of Back. */
 export function Panel({ title, subtitle, actions, banner, onBack, children }: ScreenProps): ReactNode {
 	const styles = useStyles();
 	return (

@@ -9,7 +9,7 @@ export function ScreenFrame({ avoidKeyboard = true, children }: { avoidKeyboard?
 	const styles = useStyles();
 	const { top, right, bottom, left } = useSafeAreaInsets();
 
-	// An open keyboard covers the bottom inset, so that much less room is made for it.
+	// An open keyboard covers the bottom inset, so the inset is subtracted from the keyboard's padding.
 	return (
 		<KeyboardAvoidingView behavior="padding" enabled={avoidKeyboard} keyboardVerticalOffset={-bottom} style={styles.page}>
 			<View style={[styles.page, { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left }]}>{children}</View>

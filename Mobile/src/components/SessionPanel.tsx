@@ -11,7 +11,7 @@ interface Props {
 	children: (session: Session) => ReactNode;
 }
 
-/** A screen about one session. It leaves when that session has been closed. */
+/** A screen about one session. It goes back by itself when that session is closed. */
 export function SessionPanel({ sessionId, title, actions, children }: Props): ReactNode {
 	const navigation = useNavigation();
 	const session = useSession(sessionId);

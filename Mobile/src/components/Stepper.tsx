@@ -5,7 +5,7 @@ import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
 
 interface Props {
-	/** What is stepped, for the buttons' names. */
+	/** The name of the value, which is used in the buttons' accessible names. */
 	label: string;
 	value: number;
 	min: number;

@@ -4,7 +4,7 @@ import { Text } from "react-native";
 import { drawRuns } from "./gameText/DrawnRuns";
 import { gameTextStyle } from "./gameText/GameTextStyle";
 
-/** One line of game text in its colours, for a dark ground. Nothing in it can be tapped. */
+/** One line of game text in its colours, for a dark background. Nothing in it can be tapped. */
 export function StyledLine({ content, fontSize }: { content: StyledText; fontSize: number }): ReactNode {
 	return <Text style={gameTextStyle(fontSize)}>{drawRuns(content.spans(), { inert: true })}</Text>;
 }

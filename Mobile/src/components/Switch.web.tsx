@@ -10,7 +10,7 @@ const INPUT_STYLE = { position: "absolute", inset: 0, width: "100%", height: "10
 export function Switch({ label, value, onChange }: SwitchProps): ReactNode {
 	const styles = useStyles();
 
-	// Saved values reach the screen a frame later, and the box must not flick back meanwhile.
+	// A saved value reaches the screen a frame later, so the requested value is shown meanwhile to stop the switch flicking back.
 	const [asked, setAsked] = useState<boolean | null>(null);
 	useEffect(() => {
 		if (asked === null) {

@@ -8,7 +8,7 @@ export interface TouchableProps extends Omit<PressableProps, "style"> {
 	label: string;
 	style?: StyleProp<ViewStyle>;
 
-	/** Acts even on the second half of a double tap that brought it up. */
+	/** Turns off the guard against double taps. See `useTapGuard`. */
 	takesEveryTap?: boolean;
 }
 

@@ -4,7 +4,7 @@ import { useClient } from "@/hooks/UseClient";
 import { useLive } from "@/hooks/UseLive";
 import { Banner } from "./Banner";
 
-/** Says that saving fails, or else gives the oldest notice about the saved data. */
+/** A banner that shows a failure to save, or else the oldest notice about the saved data. */
 export function WriteErrorBanner(): ReactNode {
 	const { library } = useClient();
 	const reason = useLive(library.writeError);

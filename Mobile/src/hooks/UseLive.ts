@@ -14,7 +14,7 @@ export function useLive<Value>(live: Live<Value>, schedule = onNextFrame): Value
 	return useStore(store);
 }
 
-/** For a value that a game can change without pause, such as its output. */
+/** Like `useLive`, but with fewer renders for a value that a game can change constantly, such as its output. */
 export function usePacedLive<Value>(live: Live<Value>): Value {
 	return useLive(live, onPacedFrame);
 }

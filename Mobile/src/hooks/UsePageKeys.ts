@@ -10,7 +10,7 @@ export function usePageKeys(onKey: (event: KeyboardEvent) => void): void {
 		}
 		const listener = (event: KeyboardEvent): void => handleKey(event);
 
-		// A text field stops its key events from bubbling.
+		// The listener uses the capture phase, because a text field stops its key events from bubbling.
 		document.addEventListener("keydown", listener, true);
 		return () => document.removeEventListener("keydown", listener, true);
 	}, []);

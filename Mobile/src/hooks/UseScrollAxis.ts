@@ -6,11 +6,11 @@ interface Axis {
 	readonly size: number;
 	readonly props: Pick<ScrollViewProps, "onLayout" | "onScroll" | "scrollEventThrottle"> & { ref: RefObject<ScrollView | null> };
 
-	/** Scrolls until a stretch is in view: by as little as it takes when it is near, and to the middle when it is far. */
+	/** Scrolls a range into view. A nearby range is scrolled just into view, and a distant one is centred. */
 	reveal(from: number, to: number): void;
 }
 
-/** Follows one direction of a scroll view, which takes `props`. */
+/** Tracks one axis of a scroll view. Spread the returned `props` onto that view. */
 export function useScrollAxis(axis: "x" | "y", onMove?: (offset: number) => void): Axis {
 	const ref = useRef<ScrollView>(null);
 	const offset = useRef(0);

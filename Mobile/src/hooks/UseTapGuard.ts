@@ -29,8 +29,9 @@ function completesDoubleTap(first: Tap, second: Tap, event: GestureResponderEven
 }
 
 /**
- * Returns what tells whether a tap on this control is meant for it. The second half of a double tap is not, if the first half
- * removed its own control or brought this one up. A control that stays where it is acts every time.
+ * Returns a function that says whether a tap was meant for this control.
+ * The second tap of a double tap is ignored if the first removed its own control or made this one appear.
+ * A control that stays in place gets every tap.
  */
 export function useTapGuard(): (event?: GestureResponderEvent) => boolean {
 	const self = useRef<Control>(null);

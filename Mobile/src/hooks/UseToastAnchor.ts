@@ -3,7 +3,7 @@ import { type RefObject, useEffect, useRef, useState } from "react";
 import type { View } from "react-native";
 import { useToastTop } from "@/stores/ToastTop";
 
-/** Props for a view under whose top edge toasts appear while its screen is in front, so that they cover nothing above it. */
+/** Returns props for an anchor view. While its screen is focused, toasts appear below the view's top edge, so that they cover nothing above it. */
 export function useToastAnchor(): { ref: RefObject<View | null>; onLayout: () => void } {
 	const ref = useRef<View>(null);
 	const focused = useIsFocused();

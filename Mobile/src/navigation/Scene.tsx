@@ -13,7 +13,7 @@ function Page({ hidden, children }: { hidden: boolean; children: ReactNode }): R
 	return <View aria-hidden={hidden} style={[styles.page, dark && styles.dark, hidden && styles.hidden]}>{children}</View>;
 }
 
-/** It mounts before the screen, which can therefore answer the button in a way of its own. */
+/** The default back handler. It mounts before the screen, so the screen can override it. */
 function BackToPrevious(): null {
 	useBackButton(useNavigation().goBack);
 	return null;

@@ -8,7 +8,7 @@ export const TABS = [
 	{ name: "Settings", icon: "settings" }
 ] as const satisfies readonly { name: string; icon: IconName }[];
 
-/** Session's toolbar owns the bottom edge, and an editor is left by Save or Cancel. */
+/** The tab bar is hidden in Session, whose toolbar is at the bottom, and in editors, which are left by Save or Cancel. */
 export function showsTabBar(routeName: string): boolean {
 	return routeName !== "Session" && TABS.some(tab => tab.name === routeName);
 }

@@ -1,10 +1,10 @@
 import type { Cancel } from "@mud-client/protocol/types/Cancel";
 import { BackHandler } from "react-native";
 
-/** An app that is left on a phone is still there on return. */
+/** On a phone, the app keeps running after the player leaves it. */
 export const LEAVING_CLOSES_SESSIONS: boolean = false;
 
-/** Takes the system's way back over until cancelled. The latest handler wins. */
+/** Handles the system's back button until cancelled. The most recent handler wins. */
 export function onBackButton(handler: () => void): Cancel {
 	const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
 		handler();

@@ -1,6 +1,6 @@
 import type { Cancel } from "@mud-client/protocol/types/Cancel";
 
-// The app lives on a history entry of its own, above the one that opened it. So the browser's Back stays in the page, and is undone at once.
+// The app pushes a history entry of its own. The browser's Back therefore stays on this page, and the app handles it and moves forward again.
 
 const APP_ENTRY = "app";
 

@@ -26,7 +26,7 @@ interface Contents {
 
 const keyOf = ({ database, visit, savedAt }: SavedCopy): string => `${database} ${visit} ${savedAt}`;
 
-/** A copy is fetched to be described, so that is done once for each. */
+/** Descriptions are cached, because each one needs the whole copy to be fetched. */
 const described = new Map<string, Contents>();
 
 async function describe(copy: SavedCopy): Promise<void> {

@@ -6,7 +6,7 @@ export const databaseName = (): string => "mud-client.db";
 export async function setDatabaseAside(): Promise<void> {
 	const newName = `mud-client-damaged-${Date.now()}.db`;
 
-	// The journal goes first: left beside a new database, it would be played into it.
+	// The journal is moved first, because SQLite would apply a leftover journal to the new database.
 	for (const suffix of ["-journal", ""]) {
 		const file = new File(Paths.document, "SQLite", databaseName() + suffix);
 		if (file.exists) {

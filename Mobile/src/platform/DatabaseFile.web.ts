@@ -12,7 +12,7 @@ const nameAfter = (count: number): string => count === 0 ? "mud-client.db" : `mu
 
 export const databaseName = (): string => nameAfter(countSetAside());
 
-/** Leaves the closed database behind, so that the next one to be opened is new. */
+/** Switches to the next database name, so that a new database is opened and the closed one is kept. */
 export async function setDatabaseAside(): Promise<void> {
 	const count = countSetAside();
 	if (count >= DAMAGED_KEPT) {

@@ -2,7 +2,7 @@ import { File, Paths } from "expo-file-system";
 
 const markFile = (): File => new File(Paths.cache, "drawing");
 
-// Both calls are synchronous, since what follows a write may never give the thread back.
+// Reading and writing are synchronous, because the drawing that follows a write may never return.
 
 export function readDrawingMark(): string {
 	const file = markFile();

@@ -1,6 +1,6 @@
 const COARSE_POINTER = matchMedia("(pointer: coarse)");
 
-/** Whether a finger is the main pointer. A laptop with a touch screen has a finer one. */
+/** Whether a finger is the main pointer. It is not on a laptop with a touch screen. */
 export function isTouchScreen(): boolean {
 	return COARSE_POINTER.matches;
 }

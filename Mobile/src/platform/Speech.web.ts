@@ -1,9 +1,9 @@
 import { onPacedFrame } from "@/utils/Frames";
 
-/** Long enough for a screen reader to queue the text. After that it would only be read twice. */
+/** How long a line stays in the live region. This is long enough for a screen reader to queue it, and any longer might have it read twice. */
 const LINGER_MS = 1000;
 
-/** More lines than this in that time are a flood that nobody could listen to, so only the newest wait their turn. */
+/** More lines than this within `LINGER_MS` are a flood that nobody could listen to, so only the newest are spoken. */
 const MAX_LINES = 100;
 
 // A screen reader follows only a region that was in the page before it changed.
@@ -12,14 +12,14 @@ region.setAttribute("role", "log");
 region.setAttribute("aria-live", "polite");
 region.style.cssText = "position:fixed;top:0;width:1px;height:1px;contain:strict;clip-path:inset(50%);white-space:pre;font:8px monospace;user-select:none";
 
-// Assistive technology sees through this. To scripts and extensions, the page holds each line once.
+// Screen readers can read a closed shadow root, but scripts and extensions can't, so they don't see each line twice.
 const batches = region.attachShadow({ mode: "closed" });
 
 const lingering: { readonly batch: Element; readonly lines: number; readonly since: number }[] = [];
 let waiting: string[] = [];
 let tidying: ReturnType<typeof setTimeout> | undefined;
 
-/** Each change to the region costs a layout, so while lines keep coming it changes only with the output. */
+/** Each change to the region costs a layout, so during a stream it is only updated in the same frames as the output. */
 function speakWaiting(): void {
 	const now = performance.now();
 	while (lingering[0] && now - lingering[0].since >= LINGER_MS) {
@@ -51,7 +51,7 @@ export function announce(text: string): void {
 	}
 }
 
-/** A browser doesn't tell, so the page always offers speech. */
+/** A browser doesn't reveal whether a screen reader is on, so the page always assumes that one is. */
 export function useScreenReader(): boolean {
 	return true;
 }

@@ -10,7 +10,7 @@ export function openSqlite(): Promise<SQLiteDatabase> {
 	});
 }
 
-/** Uses the asynchronous calls only: in a browser the others corrupt long results. */
+/** Only the asynchronous calls are used, because in a browser the synchronous ones corrupt long results. */
 export function asDatabase(sqlite: SQLiteDatabase): Database {
 	return {
 		exec: sql => sqlite.execAsync(sql),

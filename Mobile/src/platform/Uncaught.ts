@@ -2,7 +2,7 @@ interface Hermes {
 	enablePromiseRejectionTracker?(options: { allRejections: boolean; onUnhandled(id: number, error: unknown): void }): void;
 }
 
-/** Reports uncaught errors and unhandled rejections, in place of the system's ending the app. */
+/** Reports uncaught errors and unhandled rejections to the listener, so that the system doesn't end the app. */
 export function watchUncaught(listener: (error: unknown) => void): void {
 	ErrorUtils.setGlobalHandler(listener);
 	(globalThis as { HermesInternal?: Hermes }).HermesInternal?.enablePromiseRejectionTracker?.({

@@ -1,7 +1,7 @@
 /** Reports uncaught errors and unhandled rejections. */
 export function watchUncaught(listener: (error: unknown) => void): void {
 	window.addEventListener("error", event => {
-		// The browser's own notices, such as a late ResizeObserver, and extensions' errors come with nothing thrown.
+		// Events with no error object are ignored. They come from extensions, or are the browser's own notices, such as a ResizeObserver loop.
 		if (event.error !== null && event.error !== undefined) {
 			listener(event.error);
 		}

@@ -23,7 +23,7 @@ interface Panel {
 	readonly content: ReactNode;
 	readonly actions?: ReactNode;
 
-	/** Takes the place of closing, for a tap outside, Escape and the back button. */
+	/** Called instead of closing the panel, on a tap outside, Escape or the back button. */
 	readonly onClose?: () => void;
 }
 

@@ -1,4 +1,4 @@
 import { create } from "zustand";
 
-/** How far down the window the screen in front wants its toasts, or null where it has no wish. */
+/** The distance from the top of the window at which the focused screen wants toasts, or null for the default. */
 export const useToastTop = create<number | null>(() => null);

@@ -3,7 +3,7 @@ import { create } from "zustand";
 
 type Visit = (navigation: Pick<NavigationProp<ReactNavigation.RootParamList>, "navigate">) => void;
 
-/** It waits here until the screens are mounted, which Android may have ended while the sessions ran on. */
+/** A requested navigation waits here until the screens are mounted. Android may have unmounted them while the sessions kept running. */
 export const usePendingVisit = create<{ visit: Visit | null }>(() => ({ visit: null }));
 
 export const useShownScreen = create<string | null>(() => null);

@@ -5,7 +5,7 @@ export const LIGHT_COLOURS = {
 	dialog: "#ffffff",
 	line: "#e0e0e0",
 
-	/** The edge of a field or a switch, which has to be seen. */
+	/** The border of a field or a switch, which needs more contrast than a divider. */
 	outline: "#8e8e93",
 	text: "#333333",
 	muted: "#666666",
@@ -49,7 +49,7 @@ export const DARK_COLOURS: Colours = {
 	success: "#45d06f"
 };
 
-/** Servers choose their colours for a black screen, so game text has one in both themes. */
+/** Servers choose their colours for a black background, so game text has one in both themes. */
 export const GAME_COLOURS = { background: "#000000", text: "#d0d0d0", link: DARK_COLOURS.accent } as const;
 
 /** Search matches, and the one that the player has stepped to. */

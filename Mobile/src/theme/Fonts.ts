@@ -4,7 +4,7 @@ import italic from "dejavu-fonts-ttf/ttf/DejaVuSansMono-Oblique.ttf";
 import { FONTS } from "./Tokens";
 
 /**
- * A phone can't turn ligatures off, and they would redraw `->` and `##` in maps, so the font is one that has none for Latin text.
- * Each file carries its licence, Bitstream Vera's, in its name table.
+ * The font has no Latin ligatures, because a phone can't turn them off and they would redraw `->` and `##` in maps.
+ * Each file has its licence, Bitstream Vera's, in its name table.
  */
 export const FONT_FILES = { [FONTS.mono]: regular, [FONTS.monoBold]: bold, [FONTS.monoItalic]: italic };

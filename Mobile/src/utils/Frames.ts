@@ -1,4 +1,4 @@
-/** A paint costs as much as many lines, and text that streams by can't be read. So the longer a stream lasts, the fewer paints it gets. */
+/** The gap between paints grows the longer a stream lasts. A paint costs as much as many lines, and text that streams past can't be read anyway. */
 const PACED_GAP_MS = { least: 30, growth: 10, most: 130 };
 
 let due = new Set<() => void>();
@@ -17,7 +17,7 @@ function runDue(): void {
 	}
 }
 
-/** A phone that keeps timers running in the background also runs frame callbacks there, for a screen that nobody sees. */
+/** Pauses frame tasks. A phone that keeps timers running in the background would otherwise also render a screen that nobody sees. */
 export function setFramesPaused(paused: boolean): void {
 	framesPaused = paused;
 	if (!paused && due.size > 0) {
@@ -48,7 +48,10 @@ function runPaced(): void {
 	tasks.forEach(run => run());
 }
 
-/** For what a game can change without pause. After a quiet spell a task runs on the next frame, and in a stream they share a few frames a second. */
+/**
+ * Schedules a task for something that a game can change constantly.
+ * After a quiet spell it runs on the next frame, and during a stream only a few times a second.
+ */
 export function onPacedFrame(task: () => void): void {
 	paced.add(task);
 	if (gap === 0) {

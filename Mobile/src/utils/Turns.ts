@@ -5,10 +5,10 @@ import { onNextFrame } from "./Frames";
 /** A frame starts no further task once it has this much work. */
 export const FRAME_SHARE = milliseconds(8);
 
-/** After a costly frame its owner rests for this many times as long, so that it gets at most a third of the time. */
+/** After a costly frame, its owner waits this many times as long, so that it gets at most a third of the time. */
 const REST_FACTOR = 2;
 
-/** Returns about how much work it has left for the rest of the frame, such as a page's layout. */
+/** A task returns the estimated cost of the work that it leaves for later in the frame, such as a page's layout. */
 type Task = () => Milliseconds;
 
 /** Tasks in the order of their turns, each with its owner. */
@@ -16,7 +16,7 @@ const waiting = new Map<Task, string>();
 
 const restingUntil = new Map<string, number>();
 
-/** A frame serves one owner, so that costly work never adds up in a frame, and a frame that never ends has one to blame. */
+/** Each frame runs the tasks of one owner only, so that costly work doesn't add up, and a frame that hangs can be blamed on one plugin. */
 function serveFrame(): void {
 	const start = performance.now();
 	restingUntil.forEach((until, owner) => until <= start && restingUntil.delete(owner));

@@ -10,13 +10,13 @@ type Paint = SurfaceProps["paint"];
 
 const TRANSPARENT = Float32Array.of(0, 0, 0, 0);
 
-/** How long painting may hold the app. A picture that needs longer is finished over the next frames. */
+/** The longest that painting may block the app. A slower picture is finished over the following frames. */
 const SLICE = milliseconds(8);
 
-/** New pictures are begun at once until painting has taken this much of a frame. */
+/** New pictures start painting at once, until painting has used this much of the current frame. */
 const FRAME_SHARE = milliseconds(20);
 
-/** Filling, clearing and copying a surface can't be paused, so a larger one is painted more coarsely. */
+/** Filling, clearing and copying a surface can't be paused, so a larger surface is painted at a lower resolution. */
 const MAX_PIXELS = 1_500_000;
 
 const TURN_OWNER = "rasters";
@@ -36,7 +36,7 @@ export function pixelSizeOf({ width, height }: WidgetSize, screenScale: number):
 	return { width: Math.ceil(width * scale), height: Math.ceil(height * scale), scale };
 }
 
-/** Paints pictures into memory, and presents only whole ones. Of those that arrive meanwhile, it paints the last. */
+/** Paints pictures off screen, and presents only finished ones. If several arrive during a paint, only the last is painted next. */
 export class Raster {
 	private readonly surface: SkSurface;
 

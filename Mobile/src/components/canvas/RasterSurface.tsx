@@ -3,7 +3,10 @@ import { type ReactNode, useEffect, useState } from "react";
 import type { SurfaceProps } from "./SurfaceProps";
 import { useRaster } from "./UseRaster";
 
-/** For a stranger's picture. The interface's thread can't pause a recorded one, so it is painted here in slices, and shown as one image. */
+/**
+ * Shows a plugin's picture.
+ * The UI thread can't pause while it draws a recorded picture, so this one is painted in slices on the JS thread and shown as one image.
+ */
 export function RasterSurface(props: SurfaceProps): ReactNode {
 	const [picture, setPicture] = useState<SkPicture>();
 	useRaster(props, (surface, { scale }) => {
@@ -15,7 +18,7 @@ export function RasterSurface(props: SurfaceProps): ReactNode {
 		image.dispose();
 	});
 
-	// The view keeps its own reference, and the garbage collector doesn't know how large the image is.
+	// The picture is freed explicitly, because the garbage collector doesn't know its size. The native view keeps its own reference.
 	useEffect(() => () => picture?.dispose(), [picture]);
 
 	return <SkiaPictureView picture={picture} pointerEvents="none" style={props.size} />;

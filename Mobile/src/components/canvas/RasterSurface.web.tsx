@@ -3,7 +3,10 @@ import { type ReactNode, useRef } from "react";
 import type { SurfaceProps } from "./SurfaceProps";
 import { useRaster } from "./UseRaster";
 
-/** Skia paints into memory here. Its own view takes a WebGL context, and a page gets 16, where each plugin may have 8 widgets. */
+/**
+ * Skia paints into memory here, not into its own view.
+ * That view needs a WebGL context, and a page only gets 16, while each plugin may have 8 widgets.
+ */
 export function RasterSurface(props: SurfaceProps): ReactNode {
 	const element = useRef<HTMLCanvasElement>(null);
 	const { width, height } = useRaster(props, (surface, size) => {

@@ -4,6 +4,6 @@ import type { SkCanvas } from "@shopify/react-native-skia";
 export interface SurfaceProps {
 	size: WidgetSize;
 
-	/** Draws in points, in steps between which it can be paused. It runs again only when it, or the size, changes. */
+	/** Draws the picture in points, and yields wherever it can be paused. It only runs again when this function or the size changes. */
 	paint: (canvas: SkCanvas) => Generator<void, void>;
 }

@@ -13,7 +13,7 @@ export interface EditorScreenProps extends Omit<ScreenProps, "onBack" | "leading
 	/** Whether leaving would lose something that was typed. */
 	dirty: boolean;
 
-	/** True closes the editor. False keeps it open, and so does an error, which is shown. */
+	/** Returns true to close the editor, or false to keep it open. A thrown error is shown, and also keeps it open. */
 	onSave: () => boolean | Promise<boolean>;
 
 	/** Called when the player leaves without saving. */

@@ -6,7 +6,7 @@ interface Props {
 	label: string;
 	hint?: string;
 
-	/** Takes the hint's place. */
+	/** An error, which is shown in place of the hint. */
 	error?: string;
 	children: ReactNode;
 }

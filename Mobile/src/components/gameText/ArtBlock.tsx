@@ -9,7 +9,7 @@ import type { TextMetrics } from "./UseTextMetrics";
 
 const LEAST_FONT_SIZE = 7;
 
-/** Sizes are multiples of a tenth of a point, since each new one costs the platform a font. */
+/** Font sizes are rounded to a tenth of a point, because the platform creates a font for each new size. */
 const SIZE_STEPS = 10;
 
 /** Keeps rounding from pushing the last column out of sight. */
@@ -20,13 +20,13 @@ interface Fit {
 	readonly shrunk: boolean;
 	readonly scrolls: boolean;
 
-	/** How many points of empty margin are left out of sight. */
+	/** How many points of the block's empty left margin are shifted out of view. */
 	readonly shift: number;
 }
 
 const fits = new WeakMap<Block, { readonly metrics: TextMetrics; readonly fit: Fit }>();
 
-/** A block first gives up its empty margin, and then shrinks as far as can be read. */
+/** Fits a block to the width, first by dropping its empty left margin, and then by shrinking it down to the smallest readable size. */
 function fitFor(block: Block, { fontSize, width, advance }: TextMetrics): Fit {
 	const full = fontSize * PixelRatio.getFontScale();
 	const room = (width - SPARE_WIDTH) / advance;
@@ -44,7 +44,7 @@ export function fitOf(block: Block, metrics: TextMetrics): Fit {
 	return fit;
 }
 
-/** A table, map or banner. All its rows shrink alike, and past the least size it scrolls sideways. */
+/** A table, map or banner. All its rows shrink equally, and if it is still too wide it scrolls sideways. */
 export function ArtBlock({ block, metrics }: { block: Block; metrics: TextMetrics }): ReactNode {
 	const actions = useContext(ActionsContext);
 	const { size, shrunk, scrolls, shift } = fitOf(block, metrics);

@@ -13,7 +13,7 @@ const GENEROUS_COLUMNS = 1.1;
 
 const COUNTED_CHARACTERS = /^[ -~]*$/;
 
-/** Other scripts have narrow letters and marks of no width, but not so many that a long line needs no room. */
+/** The minimum average width of a character outside ASCII, in columns. Other scripts have narrow letters and zero-width marks. */
 const LEAST_LETTER_SHARE = 0.2;
 
 const leastColumnsOf = (text: string): number => text.length * (COUNTED_CHARACTERS.test(text) ? 1 : LEAST_LETTER_SHARE);

@@ -7,7 +7,7 @@ const LINE_SPACING = 1.3;
 
 export const lineHeightOf = (fontSize: number): number => Math.round(fontSize * LINE_SPACING);
 
-/** Art has its rows closer together, so that its upright strokes meet. */
+/** Art has a tighter line height, so that its vertical strokes join up. */
 export const artLineHeightOf = (fontSize: number): number => Math.floor(fontSize * MONO_METRICS.boxHeight);
 
 export function gameTextStyle(fontSize: number, origin: keyof typeof ORIGIN_COLOURS = "server"): StyleProp<TextStyle> {
@@ -19,7 +19,8 @@ export function artTextStyle(fontSize: number): StyleProp<TextStyle> {
 }
 
 const styles = StyleSheet.create({
-	// A positioned row would be a paint layer of its own. Without the precision, some browsers round glyphs to whole pixels, and art could not be fitted.
+	// On the web, a positioned row would get a paint layer of its own.
+	// Without `geometricPrecision`, some browsers round glyphs to whole pixels, and art could not be fitted.
 	line: { ...MONOSPACE, writingDirection: "ltr", ...webStyle({ position: "static", fontKerning: "none", textRendering: "geometricPrecision" }) },
 	art: webStyle({ whiteSpace: "pre" })
 });

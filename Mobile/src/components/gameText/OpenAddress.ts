@@ -3,7 +3,7 @@ import { Linking } from "react-native";
 import { confirm } from "@/stores/Prompts";
 import { showFailure } from "@/stores/Toasts";
 
-/** A browser takes a backslash for a slash, and whatever stands before an `@` for a user's name. */
+/** Finds the host as a browser would, where a backslash counts as a slash and anything before an `@` is a user name. */
 const HOST = /^https?:\/\/(?:[^/\\?#]*@)?([^/\\?#@]+)(?:[/\\?#]|$)/i;
 
 /** Shows where a link really leads, and opens it in the browser if the player agrees. */

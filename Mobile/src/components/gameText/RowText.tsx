@@ -11,7 +11,7 @@ function wordUnder(laidOut: readonly TextLayoutLine[], { nativeEvent: { location
 	return line ? wordAt(line.text, Math.floor((locationX - line.x) / line.width * line.text.length)) : null;
 }
 
-/** One row of game text on a phone. A long press copies the game's own lines, which the system's selection could not. */
+/** One row of game text on a phone. A long press copies the game's original lines, which the system's text selection could not do. */
 export function RowText({ lines, actions: { inert, passesTouches, onWordTap }, fixed, style, children }: RowTextProps): ReactNode {
 	const laidOut = useRef<readonly TextLayoutLine[]>([]);
 

@@ -8,7 +8,7 @@ export interface RowTextProps {
 	lines: readonly LaidLine[];
 	actions: TextActions;
 
-	/** Keeps to one line, at exactly the size given. */
+	/** Keeps the row on one line, at exactly the given font size. */
 	fixed?: boolean;
 	style: StyleProp<TextStyle>;
 	children: ReactNode;

@@ -5,7 +5,7 @@ import type { Span } from "@mud-client/protocol/types/Span";
 export interface Run extends Span {
 	readonly mark?: Mark["kind"];
 
-	/** For the space that joins two of the game's lines: the break that it stands for. */
+	/** Set on the space that joins two of the game's lines. It holds the line break that the space replaced. */
 	readonly lineBreak?: string;
 }
 
@@ -16,7 +16,7 @@ export interface Mark {
 	readonly kind: "match" | "current";
 }
 
-/** By line id, each line's in order. */
+/** Search marks by line id. Each line's marks are in order. */
 export type Marks = ReadonlyMap<number, readonly Mark[]>;
 
 interface Overlay {
@@ -25,7 +25,7 @@ interface Overlay {
 	readonly change: Partial<Run>;
 }
 
-/** Past this many changes of style, the rest of a row keeps the style it has come to. */
+/** After this many style changes, the rest of a row is drawn in one style. */
 const MAX_RUNS = 400;
 
 /** Moves a cut that would fall inside a surrogate pair. */
@@ -46,7 +46,7 @@ export function sliceRuns(runs: readonly Run[], start: number, end: number): Run
 	return kept;
 }
 
-/** The overlays are in order. */
+/** Applies overlays, which must be in order, to the runs. */
 function overlaid(runs: Run[], overlays: readonly Overlay[]): Run[] {
 	if (overlays.length === 0) {
 		return runs;
@@ -64,7 +64,7 @@ function overlaid(runs: Run[], overlays: readonly Overlay[]): Run[] {
 			const inside = overlay !== undefined && overlay.start <= offset;
 			const end = Math.min(runStart + run.text.length, inside ? overlay.end : overlay?.start ?? Infinity);
 
-			// A link that came with the text outranks an address that was found in it.
+			// A link that came with the text takes precedence over a web address that was detected in it.
 			result.push({ ...run, ...inside && overlay.change, ...run.link && { link: run.link }, text: run.text.slice(offset - runStart, end - runStart) });
 			offset = end;
 		}

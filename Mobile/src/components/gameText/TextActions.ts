@@ -2,16 +2,16 @@ import type { Block } from "@mud-client/engine/layout/Blocks";
 import { createContext } from "react";
 import type { Marks } from "./Runs";
 
-/** What taps on game text do. Keep it the same object, since a new one renders every row again. */
+/** What taps on game text do. Memoise this object, because a new one re-renders every row. */
 export interface TextActions {
 	/** Sends a link's command. Without it, command links are plain text. */
 	readonly onCommand?: (command: string) => void;
 	readonly onWordTap?: (word: string) => void;
 
-	/** Leaves every tap to whatever lies around the text. */
+	/** Passes every tap to the enclosing view. */
 	readonly inert?: boolean;
 
-	/** Leaves all but the taps on links to it. */
+	/** Passes every tap to the enclosing view, except taps on links. */
 	readonly passesTouches?: boolean;
 }
 

@@ -11,13 +11,16 @@ export interface TextMetrics {
 	readonly advance: number;
 	readonly lineHeight: number;
 
-	/** False while the figures are a first guess. */
+	/** False while the values are only an estimate. */
 	readonly measured: boolean;
 }
 
 const RULER = "\u00a0".repeat(50);
 
-/** Measures game text with a ruler, which the caller renders. The system's text size and its rounding of glyphs both count. */
+/**
+ * Measures game text with a sample string (`ruler`), which the caller must render.
+ * This accounts for the system's text size and its rounding of glyph widths.
+ */
 export function useTextMetrics(fontSize: number, width: number | null): { metrics: TextMetrics; ruler: ReactNode } {
 	const [size, setSize] = useState<{ width: number; height: number } | null>(null);
 	const { width: guessedWidth, fontScale } = useWindowDimensions();

@@ -1,9 +1,9 @@
 import type { FlashListRef } from "@shopify/flash-list";
 import type { ListRow } from "./Rows";
 
-/** A point in a list, and how far below the top of the view it belongs. It outlasts any change of layout. */
+/** A scroll target: a point in the list, and how far below the top of the view it should be. It stays valid when the layout changes. */
 export interface Aim {
-	/** The row, and an item to go by when no row has that key. */
+	/** The row's key, and the id of an item to fall back on if no row has that key. */
 	readonly key?: string;
 	readonly id: number;
 
@@ -21,7 +21,7 @@ export function aimAtTop<Row extends ListRow>(list: FlashListRef<Row>, rows: rea
 	return row && layout ? { key: row.key, id: row.id, share: Math.max(0, offset - layout.y) / Math.max(1, layout.height), top: 0 } : null;
 }
 
-/** The scroll offset that meets an aim, as far as the rows have been measured. */
+/** The scroll offset that reaches an aim, going by the rows measured so far. */
 export function offsetFor<Row extends ListRow>(list: FlashListRef<Row>, rows: readonly Row[], aim: Aim): number | null {
 	const keyed = rows.findIndex(row => row.key === aim.key);
 	const layout = list.getLayout(keyed >= 0 ? keyed : Math.max(0, rows.findLastIndex(row => row.id <= aim.id)));

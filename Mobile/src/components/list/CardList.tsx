@@ -12,7 +12,7 @@ export interface CardListProps<Item> {
 	ref?: Ref<FlashListRef<Item>>;
 }
 
-/** A new first item, or one moved there, must come into view rather than be scrolled past. */
+/** FlashList's scroll anchoring is off, so that an item added or moved to the top comes into view. */
 const KEEP_OFFSET = { disabled: true };
 
 export function CardListRow({ children }: { children: ReactNode }): ReactNode {

@@ -17,7 +17,7 @@ interface Props {
 
 const DRAG_SLOP = 4;
 
-/** Dragged, it moves its row. Tapped, or through a screen reader's actions, it offers the same moves one step at a time. */
+/** A row's grip. Dragging it moves the row. A tap, or a screen reader's actions, offers Move up and Move down. */
 export function DragHandle({ name, index, count, drag, onMove }: Props): ReactNode {
 	const dragged = useRef(false);
 	const moves: Action[] = [
@@ -47,7 +47,7 @@ export function DragHandle({ name, index, count, drag, onMove }: Props): ReactNo
 					accessibilityActions={moves.map(({ label }) => ({ name: label, label }))}
 					onAccessibilityAction={event => moves.find(({ label }) => label === event.nativeEvent.actionName)?.onPress()}
 					onPress={() => {
-						// A browser clicks at the end of a drag too.
+						// A browser also fires a click at the end of a drag.
 						if (!dragged.current) {
 							showMenu({ title: name, actions: moves });
 						}

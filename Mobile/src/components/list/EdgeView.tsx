@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { webStyle } from "@/utils/WebStyle";
 import { type Edge, type EdgeRows, type ListItem, type ListRow, NO_EDGE_ROWS, type RowMaker, rowsAtEdge } from "./Rows";
 
-/** Blank room beyond the rows, so that a drag or a wheel has somewhere to start. */
+/** Blank space beyond the rows, so that the view can start scrolling on a drag or a wheel. */
 const RUNWAY = 3000;
 
 export interface EdgeProps<Item extends ListItem, Row extends ListRow> {
@@ -15,7 +15,7 @@ export interface EdgeProps<Item extends ListItem, Row extends ListRow> {
 	/** Puts rows that don't fill the height at its top. */
 	fromTop?: boolean;
 
-	/** For a view that fills a scroller. It is called when the content's height may have changed. */
+	/** Called when the content's height may have changed, for a view that fills a scroller. */
 	onGrow?: () => void;
 }
 

@@ -15,7 +15,7 @@ export interface FollowListHandle<Item> {
 	/** Goes back to the end. */
 	follow(): void;
 
-	/** Shows one of these items, which may have left the list since. `share` says how far down its row to look. */
+	/** Scrolls to one of these items, even if it has since left the list. `share` is how far down its row the target is, from 0 to 1. */
 	reveal(items: readonly Item[], id: number, share: number): void;
 }
 
@@ -30,19 +30,19 @@ export interface FollowListProps<Item extends ListItem, Row extends ListRow> {
 	/** Where the list rests until it is scrolled. The default is its end, which it then follows. */
 	edge?: Edge;
 
-	/** A new edition replaces the items, and puts the list back at rest. */
+	/** Changing this number means that the items were replaced, and returns the list to its edge. */
 	edition?: number;
 
 	/** Puts items that don't fill the list at its top, and not at its bottom. */
 	fromTop?: boolean;
 
-	/** Keeps the end in view, under a divider, while the player is scrolled up. This is its accessible name. */
+	/** If set, the newest items stay in view under a divider while the player is scrolled up. The value is that area's accessible name. */
 	liveEndLabel?: string;
 
 	/** Keeps the player's place from one mount to the next. */
 	place?: RefObject<ListPlace<Item> | null>;
 
-	/** The width that a row has, which a scroll bar may lessen. */
+	/** Reports the width available to a row, which a scroll bar may reduce. */
 	onRowWidth: (width: number) => void;
 	ref?: Ref<FollowListHandle<Item>>;
 }
@@ -54,7 +54,10 @@ const REVEAL_AT = 0.4;
 
 const NO_ROWS: readonly never[] = [];
 
-/** Rests at its edge, drawn as a few plain rows. Once the player scrolls away it becomes a virtual list, which holds still. */
+/**
+ * A list with two states. At rest, it follows its edge and draws a few plain rows.
+ * Once the player scrolls away it is "held", and becomes a virtualised list that stays still.
+ */
 export function FollowList<Item extends ListItem, Row extends ListRow>(props: FollowListProps<Item, Row>): ReactNode {
 	const { label, items, maker, edge = "end", edition, fromTop, liveEndLabel, place, onRowWidth, ref } = props;
 	const list = useRef<FlashListRef<Row>>(null);
@@ -82,7 +85,7 @@ export function FollowList<Item extends ListItem, Row extends ListRow>(props: Fo
 					<Scroller list={list} rows={rows} render={maker.render} anchored={hold?.aim === null} turn={hold?.turn ?? 0} events={events} />
 				</RestingContent>
 				{hold?.aim && hold.drawn !== undefined && (
-					// The virtual list takes a few frames to find its place. Until then, it is covered with what was there.
+					// The virtualised list takes a few frames to reach its position. Until then, the previous view covers it.
 					<View aria-hidden style={styles.cover}>
 						<View style={{ top: hold.drawn }}><EdgeView items={hold.items} maker={maker} edge={edge} height={height} /></View>
 					</View>

@@ -3,9 +3,12 @@ import { indexOfId, type ListItem, type ListRow, type RowMaker } from "./Rows";
 /** How many items become rows at a time. */
 export const PAGE_SIZE = 300;
 
-/** What a list shows while the player is scrolled away from its edge. It only ever grows, so trimming the source moves nothing. */
+/**
+ * The rows that a list shows while the player is scrolled away from its edge.
+ * They are only ever added to, so trimming the source doesn't move the view.
+ */
 export interface HeldRows<Item, Row> {
-	/** The source as it was when the list was held, and whatever has been taken from it since. */
+	/** The source items when the list was held, plus any that have been added since. */
 	readonly items: readonly Item[];
 	readonly rows: readonly Row[];
 
@@ -30,7 +33,7 @@ export function countUnseen(held: HeldRows<ListItem, unknown>, source: readonly 
 	return source.length - 1 - source.findLastIndex(item => item.id <= lastId);
 }
 
-/** The last item may be an unfinished line that has grown or gone since, so it is taken again. */
+/** Adds the source's new items. The last held item is replaced too, because it may be an unfinished line that has since grown or gone. */
 function withArrivals<Item extends ListItem>(items: readonly Item[], source: readonly Item[], gap: RowMaker<Item, ListRow>["gap"]): readonly Item[] {
 	const last = items[items.length - 1];
 	const oldest = source[0];

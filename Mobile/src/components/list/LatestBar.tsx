@@ -23,7 +23,7 @@ export const LatestBar = memo(function LatestBar({ onPress }: { onPress: () => v
 });
 
 const useStyles = themedStyles(colours => ({
-	// The target reaches over the text on both sides, so that the bar can be thin.
+	// The touch target overlaps the text above and below, so that the bar can be thin.
 	target: { justifyContent: "center", marginVertical: (LATEST_BAR_HEIGHT - TOUCH_TARGET) / 2, zIndex: 1, userSelect: "none" },
 	bar: {
 		height: LATEST_BAR_HEIGHT - SPACE.tight,

@@ -20,7 +20,7 @@ interface Props extends ListProps, Pick<TextFrameProps, "actions" | "marks"> {
 	onMetrics?: (metrics: TextMetrics) => void;
 }
 
-/** Game text that follows its last line. It fills its parent, which gives it a dark ground. */
+/** A list of game text that follows its last line. It fills its parent, which must provide the dark background. */
 export function LineList({ lines, fontSize, mode = "wraps", actions, marks, onMetrics, ...rest }: Props): ReactNode {
 	const [width, setWidth] = useState<number | null>(null);
 	const { metrics, ruler } = useTextMetrics(fontSize, width);

@@ -5,11 +5,11 @@ import type { ListRow } from "./Rows";
 export type ListedLine = ShownLine;
 
 export interface LineRow extends Block, ListRow {
-	/** For a row that shows a piece of a very long line: which piece. */
+	/** The piece's index, for a row that shows one piece of a very long line. */
 	readonly piece?: number;
 }
 
-/** Laying out one row has to stay cheap, whatever a server sends. */
+/** Longer lines are split into pieces, so that laying out one row stays cheap. */
 export const PIECE_LENGTH = MAX_JOINED_LENGTH;
 
 function rowsOfBlock(block: Block): LineRow[] {

@@ -12,16 +12,16 @@ export interface ListRow {
 	readonly key: string;
 }
 
-/** How a list makes rows of its items. A new one stands for a new layout, such as another font size. */
+/** Builds a list's rows from its items. Passing a new `RowMaker` signals a new layout, such as another font size. */
 export interface RowMaker<Item extends ListItem, Row extends ListRow> {
 	/** The first row may start above the stretch. Rows that are unchanged since `earlier` are the same objects. */
 	rowsOf(items: readonly Item[], stretch: Stretch, earlier: readonly Row[]): readonly Row[];
 
-	/** A row is never lower than this. */
+	/** A lower bound on the row's height. */
 	leastHeight(row: Row): number;
 	render(row: Row): ReactElement;
 
-	/** An item that says how many are missing from here. */
+	/** Builds a placeholder item that says how many items are missing at this point. */
 	gap?(id: number, count: number): Item;
 }
 

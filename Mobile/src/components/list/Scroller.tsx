@@ -17,7 +17,7 @@ interface Props<Row> {
 	rows: readonly Row[];
 	render: (row: Row) => ReactElement;
 
-	/** Whether the rows in view stay still as others are added or measured. */
+	/** Whether the rows in view stay still when other rows are added or measured. */
 	anchored: boolean;
 	turn: number;
 	events: RefObject<ScrollerEvents | null>;
@@ -25,7 +25,7 @@ interface Props<Row> {
 
 const DRAW_DISTANCE = 200;
 
-/** What a scroller shows while it has no rows. It comes by context, so that a change to it doesn't render the virtual list. */
+/** What the scroller shows while the list is at rest. It is passed by context, so that changing it doesn't re-render the virtualised list. */
 export const RestingContent = createContext<ReactNode>(null);
 
 function Resting(): ReactNode {
@@ -36,7 +36,7 @@ function VirtualScroller<Row extends ListRow>({ list, rows, render, anchored, tu
 	const renderItem = useCallback(({ item }: { item: Row }) => render(item), [render]);
 	const anchoring = useMemo(() => ({ disabled: !anchored }), [anchored]);
 
-	// FlashList remembers the row that it last held still, and would jump to where that was. New keys make it forget.
+	// FlashList remembers the row that it last anchored on, and would jump back to it. Changing every key makes it forget.
 	const keyOf = useCallback((row: Row) => `${turn}/${row.key}`, [turn]);
 	return (
 		<FlashList

@@ -13,7 +13,7 @@ export interface RowDrag {
 	end(completed: boolean): void;
 }
 
-/** A row held this near an edge scrolls the list, by this share of its overlap in each frame. */
+/** Dragging a row within `EDGE` points of the top or bottom scrolls the list. Each frame scrolls by `SCROLL_RATE` times the overlap. */
 const EDGE = 32;
 const SCROLL_RATE = 0.3;
 

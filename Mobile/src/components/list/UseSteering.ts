@@ -6,12 +6,12 @@ import type { ListRow } from "./Rows";
 const STEADY_FRAMES = 2;
 const MAX_FRAMES = 60;
 
-/** A finger may have moved the list on by this much since it was put in place. */
+/** The list counts as being at its aim within this many points, because a finger may have moved it since it was scrolled there. */
 const NEAR = 200;
 
 /**
- * Scrolls a list to an aim. Rows are measured only once they are near the view, which moves the aim, so it takes a few frames.
- * @returns What to call whenever the list has been laid out.
+ * Scrolls a list to an aim. That takes a few frames, because rows are only measured near the view, and measuring them moves the aim.
+ * @returns A function to call whenever the list has been laid out.
  */
 export function useSteering<Row extends ListRow>(
 	list: RefObject<FlashListRef<Row> | null>,

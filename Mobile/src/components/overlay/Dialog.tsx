@@ -4,7 +4,7 @@ import { Button } from "../Button";
 import { DialogBox, type DialogBoxProps } from "./DialogBox";
 import { Overlay } from "./Overlay";
 
-/** Open for as long as it is mounted. A tap outside, Escape and the back button call `onClose`. Without `actions` it has a Close button. */
+/** A dialog that is open while it is mounted. A tap outside, Escape and the back button call `onClose`. Without `actions`, it has a Close button. */
 export function Dialog({ onClose, actions, ...box }: DialogBoxProps & { onClose: () => void }): ReactNode {
 	return (
 		<Overlay label={box.title} onClose={onClose}>

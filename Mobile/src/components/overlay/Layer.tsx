@@ -15,14 +15,16 @@ function Sheet({ label, onClose, children }: LayerProps): ReactNode {
 }
 
 /**
- * Hands its children to `LayerHost`. A native modal won't do: iOS shows only one at a time, and dismisses a picker along with it.
- * The children get the theme but no other context of the screen, and each change one render late, so a text field's state must live among them.
+ * Renders its children in `LayerHost`, like a portal.
+ * A native modal isn't used because iOS shows only one at a time, and dismisses any picker along with it.
+ * The children get the theme but none of the screen's other contexts, and see each change one render late.
+ * A text field's state must therefore be inside the children.
  */
 export function Layer(props: LayerProps): null {
 	const id = useId();
 	const { dark } = useTheme();
 	useLayoutEffect(() => {
-		// The field that is now covered must take no more keys.
+		// The keyboard is dismissed so that a field under the layer gets no more input.
 		Keyboard.dismiss();
 		return () => removeLayer(id);
 	}, [id]);

@@ -20,7 +20,7 @@ const Tab = createMaterialTopTabNavigator<Record<TabName, undefined>>();
 const RULE_TABS = ["trigger", "alias", "timer", "button"] as const;
 const TABS = ([...RULE_TABS, "variable"] as const).map(name => ({ name, label: t(`automation:${name}.tab`) }));
 
-/** Outlives the screen, so that a trip to the game and back returns to the same tab. */
+/** The selected tab is stored outside the screen, so that it is the same after a visit to the game. */
 const useShownTab = create<TabName>(() => "trigger");
 
 /** The server whose variables are shown: the player's choice, or else the one being played. */

@@ -7,7 +7,7 @@ import { SwitchRow } from "@/components/SwitchRow";
 import { useClient } from "@/hooks/UseClient";
 import { SPACE } from "@/theme/Tokens";
 
-/** One switch for each group among these rules. It is on while any of them is, and switches the group's rules of every kind. */
+/** One switch for each group among these rules. It is on while any of the group's rules is on, and it switches the group's rules of every kind. */
 export function GroupSwitches({ rules }: { rules: readonly Rule[] }): ReactNode {
 	const { library } = useClient();
 	const groups = new Map<string, { name: string; isOn: boolean }>();

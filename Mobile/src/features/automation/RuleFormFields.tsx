@@ -48,7 +48,7 @@ function ButtonFields<Output>({ control }: Pick<Props<Output>, "control">): Reac
 	);
 }
 
-/** When a trigger, an alias or a timer acts, and what it does. */
+/** The fields that say when a trigger, an alias or a timer acts, and what it does. */
 function ActingFields<Output>({ kind, control }: Props<Output, ActingKind>): ReactNode {
 	const actions = (kind === "trigger" ? TRIGGER_ACTIONS : BODY_ACTIONS).map(value => ({ value, label: t(`automation:actions.${value}`) }));
 	const isRegex = useWatch({ control, name: "isRegex" });

@@ -40,7 +40,7 @@ function describeAction({ action = "send", body }: Trigger | Alias | Timer): str
 	return action === "gag" || action === "highlight" || preview(body) === "" ? label : t("automation:actionSummary", { action: label, body: preview(body) });
 }
 
-/** Commands speak for themselves, so only a script is labelled. */
+/** A caption only names the action for a script, because commands are recognisable without it. */
 const describeBody = (rule: Alias | Timer): string => rule.action === "script" ? describeAction(rule) : preview(rule.body);
 
 export const RULE_KINDS: { readonly [Kind in RuleKindName]: RuleKind<RuleByKind[Kind]> } = {

@@ -27,7 +27,7 @@ interface Props {
 
 const PREVIEW_LENGTH = 200;
 
-/** Follows the values only while they can be seen, since the tab stays mounted during play. */
+/** Watches the values only while the tab is focused, because it stays mounted during play. */
 function useVariableRows(profileId: string, saved: SavedMap<Json>): VariableRow[] {
 	const everySession = useLive(useClient().sessions);
 	const sessions = useMemo(() => everySession.filter(session => session.profileId === profileId), [everySession, profileId]);

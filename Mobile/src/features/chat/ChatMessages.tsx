@@ -14,7 +14,7 @@ import { ChatList } from "./ChatList";
 /** A server could name a new channel in every message, and the filter is not virtualised. */
 const MAX_CHANNELS = 40;
 
-/** The channels last heard from, by name. The chosen one stays after its messages have been trimmed. */
+/** The most recently used channels, sorted by name. The chosen channel stays even after its messages have been trimmed. */
 function channelsOf(messages: readonly ChatMessage[], chosen: string | null): string[] {
 	const channels = new Set(chosen === null ? [] : [chosen]);
 	for (let index = messages.length - 1; index >= 0 && channels.size < MAX_CHANNELS; index--) {

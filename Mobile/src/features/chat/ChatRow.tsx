@@ -12,7 +12,7 @@ import { COLUMN, SPACE, TYPE } from "@/theme/Tokens";
 
 const TIME = new Intl.DateTimeFormat(undefined, { hour: "numeric", minute: "2-digit" });
 
-/** A message can be a megabyte long, and one row is drawn whole. */
+/** Long messages are cut, because one can be a megabyte and a row is always drawn whole. */
 const MAX_CHARACTERS = 8000;
 const MAX_LINES = 50;
 

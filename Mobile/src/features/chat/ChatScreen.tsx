@@ -15,7 +15,7 @@ import { useFieldFocus } from "../session/typing/UseFieldFocus";
 import { ChatMessages } from "./ChatMessages";
 import type { ChatRoutes } from "./Routes";
 
-/** The first thing said after a command, such as "No one by that name here", which Chat would otherwise hide. */
+/** Shows the game's first reply to a command, such as "No one by that name here", which Chat would otherwise hide. */
 function Answer({ session, fromId }: { session: Session; fromId: number }): ReactNode {
 	const lines = usePacedLive(session.output);
 	const start = fromId - (lines[0]?.id ?? 0);

@@ -21,11 +21,11 @@ interface Props extends ViewProps {
 	reading: GaugeReading;
 	hideLabel?: boolean;
 
-	/** For the row above the command field, which leaves the game all the height that it can. */
+	/** Draws the thin version for the row above the command field, which leaves more height for the game. */
 	thin?: boolean;
 }
 
-/** A labelled bar, for a dark ground. A low level has a mark as well as a colour. */
+/** A labelled bar, for a dark background. A low level has a mark as well as a colour. */
 export function Gauge({ reading, hideLabel, thin, ...rest }: Props): ReactNode {
 	const styles = useStyles();
 	const { bar, level, percent } = reading;

@@ -13,7 +13,7 @@ import { QuickGaugeMenu } from "./QuickGaugeMenu";
 
 const MENU_ACTIONS = [{ name: "longpress", label: t("gauges:menu") }, { name: "activate", label: t("gauges:menu") }];
 
-/** Three fit a small phone. With more than fit, the row scrolls sideways, and the cut one says so. */
+/** At this width, three gauges fit a small phone. With more, the row scrolls sideways, and a partly visible gauge hints at that. */
 const LEAST_WIDTH = 88;
 
 /** Readings reach the bars by context, since rendering a gesture detector again costs more than the bar inside it. */

@@ -16,7 +16,7 @@ function follow(url: string | null): void {
 		return;
 	}
 	requestVisit(navigation => {
-		// Save and Cancel then return to the list.
+		// Servers is opened first, so that Save and Cancel return to the list.
 		navigation.navigate("Servers");
 		navigation.navigate("ProfileEditor", { link: { id: newId(), ...address } });
 	});

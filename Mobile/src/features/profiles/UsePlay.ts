@@ -7,7 +7,7 @@ import { selectSession } from "@/stores/SessionViews";
 import { showFailure } from "@/stores/Toasts";
 import { isIdle } from "../session/SessionStates";
 
-/** Shows a tab of the profile that is on its way to connecting, or reconnects one that has no connection, or else opens a new one. */
+/** Returns a function that plays on a server. It shows a tab that is already connecting, or reconnects a disconnected tab, or else opens a new one. */
 export function usePlay(): (profile: Profile) => void {
 	const client = useClient();
 	const navigation = useNavigation();

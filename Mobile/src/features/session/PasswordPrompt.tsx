@@ -9,7 +9,7 @@ import { DialogBox } from "@/components/overlay/DialogBox";
 import { useBackButton } from "@/hooks/UseBackButton";
 import { useEscapeKey } from "@/hooks/UsePageKeys";
 
-/** Covers its own session and no more, so that the header still leads to the others. */
+/** The password dialog. It covers only its own session, so that the header can still switch to the others. */
 export function PasswordPrompt({ session, text }: { session: Session; text: string }): ReactNode {
 	const [password, setPassword] = useState("");
 	const title = t("session:signIn", { name: session.status.get().name });
@@ -17,7 +17,7 @@ export function PasswordPrompt({ session, text }: { session: Session; text: stri
 	useBackButton(cancel);
 	useEscapeKey(cancel);
 
-	// The server may ask again before the next frame, and then this prompt stays mounted.
+	// The field is cleared, because the dialog stays mounted if the server asks again before the next frame.
 	function send(): void {
 		setPassword("");
 		session.sendPassword(password);

@@ -8,7 +8,7 @@ import { useLive } from "@/hooks/UseLive";
 
 const DISMISSED = "practiceHintDismissed";
 
-/** Leads a newcomer to the example plugins, until they have a plugin or wave it away. */
+/** A hint that points a newcomer to the example plugins, until they have a plugin or dismiss it. */
 export function PracticeHint(): ReactNode {
 	const { library } = useClient();
 	const navigation = useNavigation();

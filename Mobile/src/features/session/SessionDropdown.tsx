@@ -14,7 +14,7 @@ interface Props {
 	onClose: () => void;
 }
 
-/** The tabs that don't fit in the header. It is no modal, so that the header's own tabs stay in reach. */
+/** The tabs that don't fit in the header. It is not a modal, so that the header's own tabs can still be tapped. */
 export function SessionDropdown({ sessions, onSelect, onClose }: Props): ReactNode {
 	const styles = useStyles();
 	useBackButton(onClose);

@@ -64,7 +64,7 @@ export function SessionHeader({ sessions, selected, children }: Props): ReactNod
 				</View>
 				{hidden.length > 0 && <MoreSessions hidden={hidden} isOpen={dropdownOpen} onPress={() => setDropdownOpen(!dropdownOpen)} />}
 				<IconButton icon="search" colour="muted" label={t("reading:search.open")} onPress={() => viewOf(selected).search.setState(query => query === null ? "" : null)} />
-				{/* Each session has a button of its own, so that a double tap closes one. */}
+				{/* The key gives each session its own button, so that a double tap closes only one session. */}
 				<IconButton key={selected.id} icon="close" colour="muted" label={t("session:close.label")} onPress={() => void close()} />
 			</View>
 			<View style={styles.body}>

@@ -14,7 +14,7 @@ import { SessionMap } from "../map/MapScreen";
 const BESIDE_FROM = 900;
 
 interface PanelState {
-	/** Undefined where it opens as a screen of its own. */
+	/** Whether the panel is open. Undefined in a narrow window, where it opens as a separate screen. */
 	readonly isOpen: boolean | undefined;
 	toggle(): void;
 }

@@ -2,7 +2,7 @@ import type { Session } from "@mud-client/engine/session/Session";
 import { useEffect } from "react";
 import { announce, useScreenReader } from "@/platform/Speech";
 
-/** Minutes of speech. The rest of such a line can still be read in the output. */
+/** This much text already takes minutes to speak. The rest of a longer line can still be read in the output. */
 const MAX_SPOKEN_LENGTH = 4000;
 
 /** Queues the session's new lines for speech while a screen reader is on. */
@@ -21,7 +21,7 @@ export function useSpokenOutput(session: Session): void {
 			}
 		}
 
-		// An unfinished line waits until it counts as a prompt, because a gag may still take it.
+		// An unfinished line is not spoken until it counts as a prompt, because a trigger may still gag it.
 		return session.events.on(event => {
 			if (event.type === "partial" && event.prompt && event.content) {
 				const text = event.content.text();

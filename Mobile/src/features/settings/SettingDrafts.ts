@@ -3,8 +3,8 @@ import type { Library } from "@mud-client/engine/storage/Library";
 import { settingsSchema } from "@mud-client/engine/validation/SettingsSchema";
 import { t } from "@mud-client/locales";
 
-// A typed setting takes effect when the player is done with it: on the way to 50000 lines, 500 would trim the scrollback.
-// Until then its text is stored as a draft, so that it outlasts an app that is closed in the middle.
+// These settings only take effect when the player has finished typing. Otherwise, typing 50000 scrollback lines would trim it to 500 on the way.
+// The text is stored as a draft meanwhile, so it survives the app being closed.
 
 const TYPED_SETTINGS = ["scrollbackLines", "commandSeparator", "defaultKeepaliveSec"] as const;
 

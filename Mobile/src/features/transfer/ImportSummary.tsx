@@ -8,7 +8,7 @@ import { useLive } from "@/hooks/UseLive";
 import { SPACE } from "@/theme/Tokens";
 import { dateAndTime } from "@/utils/Dates";
 
-/** The lines are one text, since a file may name thousands of scripts. */
+/** The lines are rendered as one text, because a file may name thousands of scripts. */
 function Part({ title, note, lines }: { title: string; note?: string; lines: readonly string[] }): ReactNode {
 	return (
 		<View style={styles.part}>

@@ -38,7 +38,7 @@ async function readExport(file: LargeFile, clock: Clock, onProgress: Progress): 
 	return reader.finish();
 }
 
-/** Checks the whole file, shows what it would do, and waits for the player's word. */
+/** Checks the whole file, shows what importing it would do, and asks the player to confirm. */
 export async function offerImport(client: Client, picking: Promise<LargeFile | null>): Promise<void> {
 	const failed = t("transfer:import.failed");
 	try {

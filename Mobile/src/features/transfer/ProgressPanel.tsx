@@ -42,7 +42,7 @@ export function showProgress(title: string, { cancellable }: { cancellable: bool
 	return report;
 }
 
-/** Takes the place of the progress bar, and stays until it has been read. */
+/** Replaces the progress bar with the error, which stays until the player closes it. */
 export function showWhyStopped(title: string, error: unknown): void {
 	setPrompt(error instanceof Cancelled ? null : { kind: "panel", title, content: <AppText role="alert" colour="muted">{describeError(error)}</AppText> });
 }

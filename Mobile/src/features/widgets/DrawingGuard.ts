@@ -7,8 +7,8 @@ import { AppState } from "react-native";
 import { readDrawingMark, writeDrawingMark } from "@/platform/DrawingMark";
 import { FRAME_SHARE, takeTurn } from "@/utils/Turns";
 
-// The last resort against a widget that stops the app. A mark is stored before each drawing and erased once the frame is out,
-// so a mark that is found at the next start names the widget.
+// The last defence against a widget that hangs or crashes the app.
+// A mark is stored before each drawing and erased after the frame, so a mark that is still there at the next start identifies the widget.
 
 const MARK = /^([^\n]+)\n([^]*)$/;
 
@@ -23,7 +23,7 @@ function store(mark: string): void {
 			writeDrawingMark(mark);
 		}
 		catch {
-			// A full disk is no reason to draw nothing.
+			// If the mark can't be stored, for example on a full disk, the widget is drawn anyway.
 		}
 	}
 }
@@ -54,13 +54,13 @@ export function markDrawing({ pluginId, widget }: PlacedWidget): void {
 	}
 }
 
-/** Returns the way to ask for a turn in which the widget is drawn. Asking twice before the turn draws once. */
+/** Returns a function that requests a turn to draw the widget. Two requests before the turn cause one drawing. */
 export function drawingTurns(placed: PlacedWidget, draw: () => void): () => Cancel {
 	function task(): Milliseconds {
 		markDrawing(placed);
 		draw();
 
-		// Text is rendered after the turn, at a cost that isn't known, so nothing joins it in its frame.
+		// A text widget renders after its turn, at an unknown cost, so it is charged for the whole frame.
 		return placed.widget.kind === "text" ? FRAME_SHARE : placed.widget.cost;
 	}
 	return () => takeTurn(placed.pluginId, task);
@@ -82,7 +82,10 @@ async function switchOffCulprit({ library, plugins }: Client): Promise<void> {
 	store("");
 }
 
-/** Called at start-up. Leaving the foreground, which a page also does as it reloads, erases the mark: the system may end the app there. */
+/**
+ * Called at start-up.
+ * The mark is erased when the app leaves the foreground or a page reloads, because the system may then end the app through no fault of a widget.
+ */
 export async function guardDrawing(client: Client): Promise<void> {
 	AppState.addEventListener("change", state => state !== "active" && store(""));
 

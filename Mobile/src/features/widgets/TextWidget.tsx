@@ -18,7 +18,7 @@ interface Props {
 	height: number;
 }
 
-/** Text that replaced the old opens at its top, and text that was added to follows its end. */
+/** A text widget. It opens at the top when its text is replaced, and follows the end when text is appended. */
 export function TextWidget({ widget, content, height }: Props): ReactNode {
 	const { fontSize, mode } = useTextSettings();
 	const size = widget.fontSize ?? fontSize;

@@ -11,7 +11,7 @@ export interface Shown {
 
 /** A widget's content and size, which change only in its plugin's turn. While it is paused, new content waits. */
 export function useShownContent(placed: PlacedWidget, size: WidgetSize | null, paused: boolean): Shown | null {
-	// A store's change is rendered in the frame that made it, where a state's could join another widget's.
+	// A store is used because its change renders in the same frame. A `useState` change could be batched with another widget's.
 	const [store] = useState(() => createStore<Shown | null>(() => null));
 
 	useEffect(() => {

@@ -17,7 +17,7 @@ interface Props {
 	placed: PlacedWidget;
 	captioned: boolean;
 
-	/** Out of sight, it keeps what it last showed and paints nothing new. */
+	/** Set while the widget is out of view. It then keeps its last content and paints nothing new. */
 	paused?: boolean;
 }
 

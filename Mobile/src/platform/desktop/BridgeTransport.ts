@@ -4,7 +4,7 @@ import { t } from "@mud-client/locales";
 import { TransportListeners } from "../TransportListeners";
 import { launcherUrl } from "./LauncherLink";
 
-/** Often enough that the launcher never waits for a page that keeps up. */
+/** The page acknowledges bytes this often, so that the launcher never waits for a page that keeps up. */
 const REPORT_EVERY_BYTES = BRIDGE_WINDOW_BYTES / 4;
 
 /** A game's socket, held by the launcher. */
@@ -60,7 +60,7 @@ export class BridgeTransport extends TransportListeners implements MudTransport 
 		}
 	}
 
-	/** What is already on its way still arrives, and that is one window at most. */
+	/** Data that is already in flight still arrives, but that is at most `BRIDGE_WINDOW_BYTES`. */
 	pause(): void {
 		this.paused = true;
 	}

@@ -2,7 +2,7 @@ import { clearTimeout, setTimeout } from "worker-timers";
 import type { Clock } from "@mud-client/engine/types/Platform";
 import { milliseconds } from "@mud-client/protocol/utils/Time";
 
-/** A page's own timers wait at least 4 ms when nested, and up to a minute in a hidden tab. Messages and a worker's timers don't. */
+/** A clock that uses messages and a worker's timers. A page's own timers wait at least 4 ms when nested, and up to a minute in a hidden tab. */
 export function createBrowserClock(): Clock {
 	const waiting = new Set<() => void>();
 	const channel = new MessageChannel();

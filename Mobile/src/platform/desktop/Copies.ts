@@ -32,7 +32,7 @@ export function isEmpty({ profiles, triggers, aliases, timers, buttons, plugins 
 	return [profiles, triggers, aliases, timers, buttons, plugins].every(collection => collection.items.get().length === 0);
 }
 
-/** Renews this visit's copy, and resolves to its size. An empty app sends none, so it is never the one on offer. */
+/** Updates this visit's copy, and resolves to its size. An empty app sends no copy, so an empty one is never offered for restoring. */
 export async function sendCopy(library: Library, sqlite: SQLiteDatabase): Promise<number> {
 	if (isEmpty(library)) {
 		return 0;
@@ -41,7 +41,7 @@ export async function sendCopy(library: Library, sqlite: SQLiteDatabase): Promis
 		library.preferences.set(DATABASE_ID, newId());
 	}
 
-	// After an import or a restore, this visit's copy is the way back, and must stay as it is.
+	// After an import or a restore, this visit's copy holds the previous data, so it must not be overwritten.
 	const bytes = await library.whileWritesWait(async () => library.isReplaced ? null : sqlite.serializeAsync());
 	if (bytes) {
 		const url = copyUrl({ database: String(library.preferences.get(DATABASE_ID)), visit: VISIT });

@@ -1,7 +1,8 @@
 import type { Library } from "@mud-client/engine/storage/Library";
 import type { Unwritten } from "@mud-client/engine/storage/Unwritten";
 
-// A page that is closed or reloaded gets no time to finish a write. Only localStorage takes one at once, so it carries them over.
+// A page that is closed or reloaded has no time to finish a database write.
+// Unwritten changes go to localStorage, which is synchronous, for the next start.
 
 const STORAGE_KEY = "unwritten";
 
@@ -9,12 +10,12 @@ export function readLastChanges(): Unwritten | null {
 	return JSON.parse(localStorage.getItem(STORAGE_KEY) ?? "null");
 }
 
-/** Called once the library holds the last page's changes. */
+/** Call this once the library has applied the previous page's changes. */
 export function keepLastChanges(library: Library): void {
 	const forget = (): void => localStorage.removeItem(STORAGE_KEY);
 	forget();
 	window.addEventListener("pagehide", () => localStorage.setItem(STORAGE_KEY, JSON.stringify(library.unwritten())));
 
-	// A page that comes back from the browser's history writes them itself.
+	// A page that is restored from the back-forward cache still has its changes, and writes them itself.
 	window.addEventListener("pageshow", forget);
 }

@@ -13,7 +13,7 @@ export function launcherUrl(path: string, parameters: Record<string, string> = {
 	return url;
 }
 
-/** Rejects with a message for the player, which never repeats the request. */
+/** Sends a request to the launcher. It rejects with a message for the player, which never includes the request's contents. */
 export async function askLauncher(url: URL, request?: RequestInit): Promise<Response> {
 	const response = await fetch(url, request).catch(() => null);
 	if (!response || response.status === 403) {

@@ -1,9 +1,9 @@
 const LOCK = "mud-client";
 
-/** After a reload, the page before this one takes a moment to let go. */
+/** After a reload, the previous page takes a moment to release the lock. */
 const HANDOVER_MS = 700;
 
-/** Resolves when no other tab has the database, and holds it from then on. Holding a lock also keeps a browser from freezing the tab. */
+/** Resolves when no other tab has the database open, and then holds the lock for good. Holding a lock also stops a browser from freezing the tab. */
 export function becomeOnlyTab(onWaiting: () => void): Promise<void> {
 	return new Promise((resolve, reject) => {
 		const notice = setTimeout(onWaiting, HANDOVER_MS);

@@ -11,7 +11,7 @@ import { asDatabase, openSqlite } from "../Sqlite";
 import { copyUrl, DATABASE_ID, listCopies, sendCopy } from "./Copies";
 import { askLauncher } from "./LauncherLink";
 
-/** Rejects with a `StorageError` when the fault is the copy's. */
+/** Opens a copy and runs `work` on it. Rejects with a `StorageError` if the copy itself is at fault. */
 async function withCopy<Result>(copy: SavedCopy, work: (sqlite: SQLiteDatabase) => Promise<Result>): Promise<Result> {
 	const bytes = new Uint8Array(await (await askLauncher(copyUrl(copy))).arrayBuffer());
 
@@ -50,7 +50,7 @@ export function restoreCopy({ library, clock }: Client, copy: SavedCopy, warning
 	});
 }
 
-/** A copy that can't be used leads to the next. */
+/** Restores the newest copy that can be used. */
 export async function restoreNewestCopy(client: Client): Promise<void> {
 	let isAnyNewer = false;
 	for (const [skipped, copy] of (await listCopies()).entries()) {

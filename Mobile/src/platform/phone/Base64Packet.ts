@@ -4,7 +4,10 @@ import type { Packet } from "@mud-client/engine/types/Platform";
 const GROUP_BYTES = 3;
 const GROUP_CHARACTERS = 4;
 
-/** Bytes as the native module sends them. Decoding is slow on Hermes, so it waits until the inbox reads each part within a slice. */
+/**
+ * Bytes in the base64 that the native module sends.
+ * Decoding is slow on Hermes, so each part is only decoded when the inbox reads it, within a time slice.
+ */
 export class Base64Packet implements Packet {
 	readonly length: number;
 

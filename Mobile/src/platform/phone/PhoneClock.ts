@@ -5,7 +5,10 @@ import { milliseconds } from "@mud-client/protocol/utils/Time";
 /** How long a busy screen may keep the engine waiting. */
 const LONGEST_WAIT_MS = 30;
 
-/** A timer can wait for the next frame, and setImmediate gives touches no turn. React Native ignores an idle callback's timeout, so a timer races it. */
+/**
+ * Runs a task when the JS thread is idle. A timer may wait for the next frame, and setImmediate would starve touches.
+ * React Native ignores an idle callback's timeout, so a timer is raced against it.
+ */
 function whenIdle(task: () => void): Cancel {
 	const callback = requestIdleCallback(run);
 	const timer = setTimeout(run, LONGEST_WAIT_MS);

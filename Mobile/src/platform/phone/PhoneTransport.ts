@@ -4,7 +4,7 @@ import type { MudTransport, TlsOptions } from "@mud-client/engine/types/Platform
 import { TransportListeners } from "../TransportListeners";
 import { Base64Packet } from "./Base64Packet";
 
-/** Just past the session's own limit. On Android, a host's addresses and the TLS handshake share it. */
+/** This is slightly longer than the session's own timeout. On Android, it covers all of a host's addresses and the TLS handshake. */
 const CONNECT_TIMEOUT_MS = 16_000;
 
 /** A socket of react-native-tcp-socket. The `secure` and `trustedCertificate` options come from our patch. */
@@ -35,7 +35,7 @@ export class PhoneTransport extends TransportListeners implements MudTransport {
 			};
 			socket.setEncoding("base64").on("data", base64 => this.dataListener?.(new Base64Packet(base64 as string)));
 
-			// Despite the library's types an error is a string, or null. A `close` that says nothing follows it.
+			// Despite the library's types, the error is a string or null. It is followed by a `close` event with no details.
 			socket.on("error", (reason: unknown) => end(new Error(String(reason ?? "ECONNRESET"))));
 			socket.on("end", () => end(null));
 			socket.on("close", () => end(null));
@@ -83,7 +83,7 @@ export class PhoneTransport extends TransportListeners implements MudTransport {
 	private finish(socket: TcpSocket.Socket, error: Error | null): void {
 		const wasOpen = this.state === "open";
 		if (wasOpen) {
-			// The library holds back what arrived during a pause, and the game's last words must come before the close.
+			// The library buffers data that arrived during a pause. It is flushed here, so that the game's last lines come before the close.
 			this.state = "ending";
 			socket.resume();
 		}

@@ -8,7 +8,7 @@ export interface Completion extends TextEdit {
 
 const MAX_COMPLETIONS = 12;
 
-/** The author's own names are looked for this many characters either way, so that a key costs the same in any file. */
+/** The author's own names are searched for within this many characters of the caret, so that a keystroke costs the same in any file. */
 const NEARBY = 6000;
 
 /** Enough of the line to hold a name and what leads up to it. */

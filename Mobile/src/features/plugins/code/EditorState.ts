@@ -12,13 +12,16 @@ export interface EditorState {
 	/** A selection that the field must take, because the editor and not the keyboard chose it. */
 	readonly placed: Selection | null;
 
-	/** Where the keyboard left the caret before its edit was amended. A phone reports it late, when it is no longer true. */
+	/**
+	 * The caret position that the keyboard set before the editor amended its edit.
+	 * A phone reports that position late, and the report must be ignored.
+	 */
 	readonly staleCaret: number | null;
 
 	/** Whether the caret is still where the last edit left it, which is when completions are wanted. */
 	readonly typing: boolean;
 
-	/** The edits that step back and forward, nearest last. */
+	/** The undo and redo stacks, with the next step last. */
 	readonly undoSteps: readonly TextEdit[];
 	readonly redoSteps: readonly TextEdit[];
 }
@@ -54,7 +57,7 @@ export function change(state: EditorState, edit: Change): EditorState {
 	};
 }
 
-/** The field's text is now `text`. */
+/** Handles a change of the text field's text. */
 export function textChanged(state: EditorState, text: string): EditorState {
 	if (text === state.document.text) {
 		return state;
@@ -64,7 +67,7 @@ export function textChanged(state: EditorState, text: string): EditorState {
 	return next.document.text === text ? { ...next, placed: null } : { ...next, staleCaret: typed.start + typed.text.length };
 }
 
-/** The field's selection is now `selection`. */
+/** Handles a change of the text field's selection. */
 export function selectionChanged(state: EditorState, { start, end }: Selection): EditorState {
 	if (start === state.staleCaret && end === start) {
 		return { ...state, staleCaret: null };

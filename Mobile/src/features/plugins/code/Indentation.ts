@@ -9,14 +9,14 @@ const CLOSER_ALONE = /^[ \t]+(?:end|until|else|[)}])$/;
 const CLOSER_AND_LETTER = /^[ \t]*(?:(?:end|until)\w|else[^\Wi])$/;
 const STARTS_WITH_CLOSER = /^\s*(?:(?:end|until|else|elseif)\b|[)}])/;
 
-/** How far back the line that opens a block is looked for, so that a key costs little in any file. */
+/** How many lines back to search for a block's opener, so that a keystroke stays cheap in any file. */
 const OPENER_SEARCH_LINES = 300;
 
 function indentOf(text: string): string {
 	return /^[ \t]*/.exec(text)![0];
 }
 
-/** A file indented with tabs stays so. */
+/** One level of indentation. A file that is indented with tabs keeps using tabs. */
 function indentStep(document: LuaDocument): string {
 	return document.text.includes("\n\t") ? "\t" : "  ";
 }
@@ -64,7 +64,7 @@ function openerIndent(document: LuaDocument, line: number): string | null {
 	return null;
 }
 
-/** When an edit finishes a closing word or bracket that starts its line, gives the edit that also moves it under its opener. */
+/** If an edit completes a closer such as `end` or `}` at the start of a line, returns an edit that also aligns it with its opener. */
 export function alignCloser(document: LuaDocument, edit: TextEdit): TextEdit | null {
 	const line = document.lineAt(edit.start);
 	const typed = document.lineBefore(edit.start) + edit.text;

@@ -1,7 +1,10 @@
 import { headerLines } from "@mud-client/scripting/plugin/PluginSource";
 import { change, type EditorState } from "./EditorState";
 
-/** The line that the code goes below: the caret's, or the last when the caret is above the plugin's code, as it is in one just opened. */
+/**
+ * The line below which an example is inserted.
+ * It is the caret's line, or the last line if the caret is above the plugin's code, as it is in a newly opened file.
+ */
 function lineForCode({ document, selection }: EditorState): number {
 	const firstCode = document.lines.findIndex(({ text }) => !/^\s*(?:--|$)/.test(text));
 	const line = document.lineAt(selection.end);
@@ -26,7 +29,7 @@ export function insertExample(state: EditorState, example: string): EditorState 
 		return change(state, { start: end, end, text });
 	}
 
-	// It is one edit, from the header down to the code, so that it is undone as one.
+	// The header and the code are changed in one edit, so that one undo reverts both.
 	const lastOwn = headerLines(document.text).at(-1)?.line;
 	const start = lastOwn === undefined ? 0 : document.endOf(lastOwn - 1);
 	const added = lastOwn === undefined ? `${settings.join("\n")}\n` : `\n${settings.join("\n")}`;

@@ -28,7 +28,7 @@ const WORD_KINDS = new Map<string, TokenKind>([
 	...CONSTANTS.map(word => [word, "constant"] as const)
 ]);
 
-/** The groups are a long bracket's dashes and its level. A run of dots is taken whole, so that `..5` holds no fraction. */
+/** The groups capture a long bracket's dashes and its level. A run of dots is one token, so that `..5` is not read as a fraction. */
 const TOKEN_START = /(--)?\[(=*)\[|--|["']|[A-Za-z_]\w*|\.\.+|0[xX](?:[pP][+-]|[\w.])*|\.?\d(?:[eE][+-]|[\w.])*/g;
 const QUOTE_OR_ESCAPE = /\\z\s*$|\\[^]?|["']/g;
 const ARGUMENTS_START = /\s*[({"']/y;
@@ -108,7 +108,7 @@ export function readTokens(line: string, opening: OpenConstruct): { tokens: Toke
 	return { tokens, open: scan.open };
 }
 
-/** What `readTokens` would leave open. Most lines are settled by one search, without being split. */
+/** The construct that `readTokens` would leave open. For most lines, one search answers this without tokenising. */
 export function openAfter(line: string, opening: OpenConstruct): OpenConstruct {
 	return opening || MAY_STAY_OPEN.test(line) ? readTokens(line, opening).open : "";
 }

@@ -38,7 +38,7 @@ function calls(names: readonly string[]): string[] {
 	return names.map(name => LUA_VALUES.includes(name) ? name : `${name}(`);
 }
 
-/** What completion can offer, by where it fits, each as the text that it inserts. The API's words are read from its manual. */
+/** The words that completion can offer, grouped by context, each as the text that it inserts. The API's names are read from its manual. */
 export const VOCABULARY = {
 	globals: [
 		...calls(callNames.filter(name => !name.includes(":"))),

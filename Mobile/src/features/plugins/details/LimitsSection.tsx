@@ -30,7 +30,7 @@ export function LimitsSection({ pluginId }: { pluginId: string }): ReactNode {
 	const { plugins } = useClient();
 	const [usage, setUsage] = useState(() => plugins.usage(pluginId));
 
-	// Usage changes with every instruction, so the engine does not announce it.
+	// Usage is polled, because it changes with every instruction and the engine doesn't announce it.
 	useEffect(() => {
 		const timer = setInterval(() => setUsage(plugins.usage(pluginId)), REFRESH_MS);
 		return () => clearInterval(timer);

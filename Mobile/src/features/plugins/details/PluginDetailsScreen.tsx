@@ -27,7 +27,7 @@ export function PluginDetailsScreen({ route: { params: { pluginId } } }: { route
 	const plugin = useLive(library.plugins.items).find(({ id }) => id === pluginId);
 	const leave = (): void => navigation.goBack();
 
-	// The editor takes this screen's place over the list, which is where its Save returns to.
+	// The editor replaces this screen, so that its Save returns to the list.
 	function edit(start: Omit<PluginRoutes["PluginEditor"], "pluginId">): void {
 		leave();
 		navigation.navigate("Plugins");

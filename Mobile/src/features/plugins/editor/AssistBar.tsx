@@ -47,7 +47,7 @@ function SyntaxStatus({ store, problem }: Props): ReactNode {
 	);
 }
 
-/** Sits on the keyboard: completions or else the syntax check, undo and redo, and the symbols. */
+/** The bar above the keyboard. It has completions or else the syntax check, undo and redo, and the symbol keys. */
 export function AssistBar({ store, problem }: Props): ReactNode {
 	const styles = useStyles();
 	const { short } = useWindowShape();

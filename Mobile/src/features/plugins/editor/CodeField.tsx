@@ -29,8 +29,8 @@ interface Props {
 }
 
 /**
- * The system's own text field, as large as its text and with invisible ink, over a coloured copy of the lines in view.
- * Colouring the field's own text would make the system lay the whole file out again at every key and every scroll.
+ * A native text field with invisible text, laid over a highlighted copy of the visible lines.
+ * Highlighting inside the field would make the system lay out the whole file again on every key and scroll.
  */
 export function CodeField({ store, markedLine, onFocusChange }: Props): ReactNode {
 	const styles = useStyles();
@@ -103,7 +103,7 @@ export function CodeField({ store, markedLine, onFocusChange }: Props): ReactNod
 	);
 }
 
-/** Android takes a wholly transparent colour for none at all, and would draw the text in black. */
+/** The colour is almost transparent, because Android treats a fully transparent one as unset and draws the text in black. */
 const INVISIBLE_INK = "#80808001";
 
 const useStyles = themedStyles(colours => ({
@@ -123,7 +123,7 @@ const useStyles = themedStyles(colours => ({
 		paddingHorizontal: CODE_PADDING,
 		paddingVertical: CODE_PADDING,
 
-		// A line in a right-to-left script must stay on its colours.
+		// Text is forced left to right, so that a line in a right-to-left script stays aligned with its highlighted copy.
 		textAlign: "left",
 		writingDirection: "ltr",
 		...webStyle({ unicodeBidi: "isolate", caretColor: colours.accent, outlineStyle: "none", overflow: "hidden" })

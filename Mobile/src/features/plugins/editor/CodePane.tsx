@@ -9,7 +9,7 @@ import { useSyntaxCheck } from "./UseSyntaxCheck";
 interface Props {
 	store: EditorStore;
 
-	/** Its failing line is marked for as long as the source is the one that ran. */
+	/** The last run. Its failing line is marked until the source is edited. */
 	lastRun: { source: string; failure: PluginFailure | null };
 	onFocusChange: (focused: boolean) => void;
 }

@@ -22,7 +22,7 @@ export function PluginEditorScreen({ route: { params } }: { route: RouteProp<Plu
 	const [noticeShown, setNoticeShown] = useState(restored);
 
 	function save(): boolean {
-		// What could not be imported again is not saved.
+		// The source goes through the import checks, so that a plugin which could not be imported again is never saved.
 		const source = readPluginFile(encodeText(store.getState().document.text, "utf-8"));
 		const checked = pluginNameField(library, pluginId).safeParse(name.trim() || (readHeader(source).name ?? ""));
 		if (!checked.success) {

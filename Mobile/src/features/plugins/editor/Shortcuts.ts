@@ -16,7 +16,7 @@ function commandFor({ key, ctrlKey, metaKey, shiftKey, altKey }: KeyPress): ((st
 		return shiftKey ? state => indent(state, "out") : completeOrIndent;
 	}
 
-	// The browser's own history knows nothing of the edits that the editor makes.
+	// Undo and redo are handled here, because the browser's history doesn't include the edits that the editor makes.
 	const letter = (ctrlKey || metaKey) && !altKey ? key.toLowerCase() : null;
 	if (letter === "z") {
 		return shiftKey ? redo : undo;
@@ -31,7 +31,7 @@ export function handleShortcut(store: EditorStore, event: TextInputKeyPressEvent
 		store.setState(command);
 	}
 
-	// Tab is taken, so a keyboard needs another way out of the field.
+	// Escape leaves the field, because Tab is used for indenting.
 	if (event.nativeEvent.key === "Escape") {
 		Keyboard.dismiss();
 	}

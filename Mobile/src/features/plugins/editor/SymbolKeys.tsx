@@ -9,7 +9,7 @@ import type { EditorStore } from "./EditorStore";
 /** Most used first, since a phone shows only the first few without scrolling. */
 const SYMBOLS = ["(", ")", '"', "=", "{", "}", ",", ".", ":", "..", "[", "]", "'", "_", "$", "%", "#", "~=", "<", ">", "+", "-", "*", "/", "^", "\\", "--"];
 
-/** What a phone's keyboard hides two taps deep. */
+/** A row of the symbols that are hard to reach on a phone's keyboard. */
 export const SymbolKeys = memo(function SymbolKeys({ store }: { store: EditorStore }): ReactNode {
 	const type = (symbol: string): void => store.setState(state => change(state, typeSymbol(state.document, state.selection, symbol)));
 	return (

@@ -5,7 +5,7 @@ import { goToLine, startEditing } from "../code/EditorState";
 import { type Draft, keepDraft, readDraft, savedText } from "../library/Drafts";
 import type { EditorStore } from "./EditorStore";
 
-/** A key after this long a rest is written at once. Keys in quick succession are left to the library's batches. */
+/** A keystroke after a pause this long is saved at once. Faster typing is left to the library's batched writes. */
 const REST_MS = 1000;
 
 interface EditedDraft {

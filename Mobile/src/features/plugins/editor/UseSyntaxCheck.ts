@@ -5,7 +5,7 @@ import type { EditorStore } from "./EditorStore";
 
 export type SyntaxProblem = NonNullable<ReturnType<typeof checkSyntax>>;
 
-/** Compiling holds a phone up for longer the longer the file, so a long one waits for a longer pause in typing. */
+/** The pause in typing before a syntax check. It grows with the file, because compiling a long file blocks a phone for longer. */
 const PAUSE_MS = { least: 400, perCharacter: 0.015, most: 3000 };
 
 const problemIn = (source: string): SyntaxProblem | null => checkSyntax(source) ?? readSettings(source).fault;

@@ -51,7 +51,7 @@ export function forgetEditing(library: Library, owner: Owner): void {
 	library.preferences.delete(feedKey(owner));
 }
 
-/** Call when a draft has been saved as the plugin with this id. */
+/** Clears the draft after it has been saved as the plugin with this id, and moves its feed to that plugin. */
 export function settleDraft(library: Library, owner: Owner, pluginId: string): void {
 	const feed = readFeed(library, owner);
 	forgetEditing(library, owner);

@@ -40,7 +40,7 @@ export async function importPlugin(client: Client): Promise<void> {
 		}
 	}
 	catch (error) {
-		// The picker allows for Windows line ends, so its own figure is not the limit of a source.
+		// The picker's limit is higher than the source limit, to allow for Windows line endings, so its error is replaced.
 		const reason = describeError(error instanceof FileTooLargeError ? tooLarge() : error);
 		showToast({ tone: "danger", message: t("plugins:importFailed", { reason }) });
 	}

@@ -12,7 +12,10 @@ function fileNameFor(name: string): string {
 	return `${stem === "" || WINDOWS_DEVICE.test(stem) ? `plugin ${stem}`.trim() : stem}.lua`;
 }
 
-/** The source is left as written, with its line numbers, unless the file would then import under another name. */
+/**
+ * Adds or updates the `-- name:` header, but only if the file would otherwise be imported under another name.
+ * In other cases the source and its line numbers are unchanged.
+ */
 function withName(source: string, name: string): string {
 	const headerName = readHeader(source).name;
 	if (headerName === null ? fileNameFor(name) === `${name}.lua` : headerName === name) {

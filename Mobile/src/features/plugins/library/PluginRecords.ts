@@ -19,7 +19,10 @@ export function pluginNameField(library: Library, ownId: string | null): z.ZodTy
 	return z.string().transform(tidyName).pipe(nameField).refine(name => !findByName(others, name), t("editor:nameTaken"));
 }
 
-/** The record to save for some text. A new plugin goes last and starts off, and an error is kept only with the source that it describes. */
+/**
+ * Builds the record to save for a draft. A new plugin goes last in the list and starts switched off.
+ * An error is only kept if the source is unchanged.
+ */
 export function pluginFrom(library: Library, { name, source }: Draft, existing?: Plugin): Plugin {
 	return {
 		...existing,

@@ -9,7 +9,7 @@ import { ColouredLine } from "./ColouredLine";
 
 const CONTEXT_LINES = 3;
 
-/** Lua to be read. With `failingLine`, which counts from 1, it shows that line and its neighbours, numbered. */
+/** Read-only Lua. With `failingLine`, which counts from 1, it shows just that line and its neighbours, with line numbers. */
 export function CodeBlock({ source, failingLine }: { source: string; failingLine?: number }): ReactNode {
 	const styles = useStyles();
 	const { lines } = useMemo(() => LuaDocument.from(source), [source]);

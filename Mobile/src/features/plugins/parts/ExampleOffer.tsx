@@ -11,7 +11,7 @@ import { useLive } from "@/hooks/UseLive";
 /** The bundled plugins that read from a game's text what other games report as data. */
 const TEXT_READERS = { map: "Text mapper", gauges: "Prompt gauges", chat: "Chat capture" } as const;
 
-/** Starts one of those plugins on one server in a tap, and then says that it is on. */
+/** A button that enables one of those plugins on one server, and then says that it is on. */
 export function ExampleOffer({ example, profileId }: { example: keyof typeof TEXT_READERS; profileId: string }): ReactNode {
 	const { library, plugins } = useClient();
 	const name = TEXT_READERS[example];

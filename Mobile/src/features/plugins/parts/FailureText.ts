@@ -7,7 +7,7 @@ function cut(text: string, length: number): string {
 	return text.length > length ? `${text.slice(0, length)}…` : text;
 }
 
-/** A plugin chooses its own error message, which can be empty or a megabyte long. */
+/** Shortens an error message. A plugin chooses its own, which can be empty or a megabyte long. */
 export function briefly(message: string): string {
 	return cut(message, BRIEF_LENGTH) || t("plugins:noMessage");
 }

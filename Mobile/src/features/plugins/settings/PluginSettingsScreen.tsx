@@ -40,7 +40,7 @@ export function PluginSettingsScreen({ route: { params: { pluginId } } }: { rout
 		return Math.max(0, servers.findIndex(server => server.value === likeliest));
 	});
 
-	// A wrong value under another server would make Save seem to do nothing, so each attempt turns to the first such server.
+	// An invalid value on another server's tab would make Save seem to do nothing, so each attempt switches to the first server with an error.
 	const { errors, submitCount } = useFormState({ control });
 	const [attempts, setAttempts] = useState(0);
 	if (attempts !== submitCount) {

@@ -55,7 +55,7 @@ export class TrialLog {
 		}
 		this.begun ||= event.type === "state" && event.state === "connected";
 
-		// The pretend server's address would read as if something real had been dialled.
+		// The "Connecting to…" lines are left out, because they would suggest a real connection.
 		if (!this.begun && event.type === "line" && event.line.origin === "client") {
 			return;
 		}

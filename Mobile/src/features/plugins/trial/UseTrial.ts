@@ -11,13 +11,13 @@ import { keepFeed, readFeed } from "../library/Drafts";
 import { TrialLog } from "./TrialLog";
 
 export interface TrialResult {
-	/** The text that ran, which the draft may since have left behind. */
+	/** The source that ran. The draft may have changed since. */
 	readonly source: string;
 	readonly session: Session;
 	readonly log: TrialLog;
 	readonly failure: PluginFailure | null;
 
-	/** It was meant to repeat a failure of this very source, so a run without one proves nothing. */
+	/** True if the run was meant to reproduce a failure of this same source, so a run without an error is inconclusive. */
 	readonly expectedFailure: boolean;
 }
 

@@ -6,10 +6,10 @@ import { useLive, usePacedLive } from "@/hooks/UseLive";
 import { TOUCH_TARGET } from "@/theme/Tokens";
 import { Key, KEYS_MARGIN } from "./Key";
 
-/** Under the game, the compass is two keys high, with a tall west and east at its ends. Each list is a column. */
+/** The pad's layout under the game. It is two keys high, with tall west and east keys. Each inner list is a column. */
 const LOW = [["look"], ["west"], ["northwest", "southwest"], ["north", "south"], ["northeast", "southeast"], ["east"], ["up", "down"]] as const;
 
-/** Beside the game. Each list is a row. */
+/** The pad's layout beside the game. Each inner list is a row. */
 const UPRIGHT = [["northwest", "north", "northeast"], ["west", "look", "east"], ["southwest", "south", "southeast"], ["up", "down"]] as const;
 
 interface Props {

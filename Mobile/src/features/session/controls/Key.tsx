@@ -7,7 +7,7 @@ import type { IconName } from "@/constants/Icons";
 import { themedStyles } from "@/theme/Theme";
 import { RADIUS, SPACE, TOUCH_TARGET } from "@/theme/Tokens";
 
-/** Half of the gap between keys. It lies inside each target, so that a thumb never falls between two. */
+/** Half of the gap between keys. The gap is part of each touch target, so a tap never falls between two keys. */
 const INSET = 2;
 const MAX_FONT_SCALE = 1.2;
 
@@ -24,11 +24,11 @@ interface Props extends Omit<TouchableProps, "children"> {
 	icon?: IconName;
 	look?: keyof typeof LOOKS;
 
-	/** Leaves no room beside the face, for a key whose width is set. */
+	/** Removes the padding beside the face, for a key with a fixed width. */
 	tight?: boolean;
 }
 
-/** A key of the pad, a button, a completion or a thing to do with a word. */
+/** A key, as used for the direction pad, the player's buttons, completions and word actions. */
 export function Key({ face, icon, look = "plain", tight, style, ...rest }: Props): ReactNode {
 	const styles = useStyles();
 	const { ink, type } = LOOKS[look];

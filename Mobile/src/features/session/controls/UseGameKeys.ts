@@ -23,7 +23,7 @@ const WALKS: Partial<Record<string, string>> = {
 	"Numpad+": "down"
 };
 
-/** A letter goes by what the layout calls it, and any other key by its place. */
+/** Names a key press. A letter is named by the keyboard layout, and any other key by its physical position. */
 function nameOf({ key, code, ctrlKey, altKey, shiftKey }: KeyboardEvent): string | null {
 	const sign = NUMBER_PAD_SIGNS[code];
 	const bare = /^[a-z]$/i.test(key) ? key : sign ? `Numpad${sign}` : code.replace(/^(Key|Digit)/, "");
@@ -37,7 +37,7 @@ interface Options {
 	readonly onCommand: (commands: string) => void;
 }
 
-/** A browser's keyboard: the buttons' keys, the number pad, and typing, which goes to the field wherever the last click was. */
+/** Handles a browser's keyboard: buttons' shortcuts, walking with the number pad, and sending typing to the command field wherever the focus is. */
 export function useGameKeys({ session, buttons, field, onCommand }: Options): void {
 	function commandsFor(name: string): string | undefined {
 		const isTyping = name.startsWith("Numpad") && (viewOf(session).draft.getState() !== "" || session.isOutOfPlay());
@@ -56,7 +56,7 @@ export function useGameKeys({ session, buttons, field, onCommand }: Options): vo
 			event.preventDefault();
 			event.stopPropagation();
 
-			// A key that is held down would flood the game.
+			// Key repeats are ignored, because a held key would flood the game.
 			if (!event.repeat) {
 				onCommand(commands);
 			}

@@ -14,7 +14,7 @@ interface Props {
 	onClose: () => void;
 }
 
-/** What can be done with a tapped word. It is a row and no dialog, so that the game stays in view and in reach. */
+/** The actions for a tapped word. They are a row and not a dialog, so that the game stays visible and usable. */
 export function WordActions({ word, onInsert, onCommand, onClose }: Props): ReactNode {
 	useEscapeKey(onClose);
 	return (

@@ -26,7 +26,7 @@ function countOf({ matches: { length }, current }: Found): string {
 	return length === 0 ? t("reading:search.none") : t(length < MAX_MATCHES ? "reading:search.count" : "reading:search.countOfMany", { current: current + 1, total: length });
 }
 
-/** Until something is typed, the place of the arrows holds the button that shares the scrollback. */
+/** The search bar. While it is empty, the button that shares the scrollback takes the place of the arrows. */
 export function SearchBar({ query, search: { found, step }, onChange, onShare }: Props): ReactNode {
 	const styles = useStyles();
 	const onClose = (): void => onChange(null);

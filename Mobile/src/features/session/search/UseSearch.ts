@@ -20,7 +20,7 @@ export interface Search {
 	readonly found: Found | null;
 	readonly marks: Marks | undefined;
 
-	/** Moves to an older match, or to a newer one for -1, going round at either end. */
+	/** Moves to the next older match for 1, or the next newer one for -1. It wraps around at either end. */
 	step(by: 1 | -1): void;
 }
 
@@ -38,7 +38,7 @@ function marksOf({ matches, current }: Found): Marks {
 	return marks;
 }
 
-/** Searches a session's scrollback once typing pauses, and has each current match shown. */
+/** Searches a session's scrollback when typing pauses, and calls `reveal` for the current match. */
 export function useSearch(session: Session, query: string, reveal: (lines: readonly Line[], id: number, share: number) => void): Search {
 	const { mode } = useTextSettings();
 	const [found, setFound] = useState<Found | null>(null);

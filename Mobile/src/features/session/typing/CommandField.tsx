@@ -60,7 +60,7 @@ export function CommandField({ session, field, onSent, leading }: Props): ReactN
 			session.submit(typed);
 		}
 
-		// A browser moves the focus to the button. A phone leaves its keyboard as it was, open or closed.
+		// A browser moves the focus to the button, so it is moved back. A phone leaves its keyboard as it was.
 		if (Platform.OS === "web") {
 			field.current?.focus();
 		}

@@ -14,7 +14,7 @@ interface Props {
 	field: RefObject<TextInput | null>;
 }
 
-/** The offers follow what is typed and not the game's text, so none moves from under a finger. */
+/** Suggestions only update when the typed text changes, not when the game's text does, so that none moves from under a finger. */
 function Offers({ session, field, typed }: Props & { typed: string }): ReactNode {
 	const masked = usePacedLive(session.masksInput);
 	const history = useLive(session.history);

@@ -2,7 +2,10 @@ import { type RefObject, useEffect, useRef } from "react";
 import type { TextInput } from "react-native";
 import { isTouchScreen } from "@/platform/Pointer";
 
-/** The command field's ref. The field takes the focus back from whatever covered it, but a touch screen's keyboard doesn't open unasked on arrival. */
+/**
+ * Returns the command field's ref. The field regains the focus when a dialog closes.
+ * On a touch screen it isn't focused on arrival, because that would open the keyboard.
+ */
 export function useFieldFocus(isCovered: boolean): RefObject<TextInput | null> {
 	const field = useRef<TextInput>(null);
 	const wantsFocus = useRef(!isTouchScreen());

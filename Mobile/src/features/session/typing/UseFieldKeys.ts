@@ -5,7 +5,7 @@ import { viewOf } from "@/stores/SessionViews";
 
 const HISTORY_STEPS: Partial<Record<string, number>> = { ArrowUp: 1, ArrowDown: -1 };
 
-/** What the field can step through. The first is what the player had typed. */
+/** The texts that the arrow keys or Tab step through. The first is what the player had typed. */
 interface Walk {
 	readonly kind: "history" | "completions";
 	readonly texts: readonly string[];
@@ -17,7 +17,7 @@ export function useFieldKeys(session: Session): (event: TextInputKeyPressEvent) 
 	const { draft } = viewOf(session);
 	const last = useRef<Walk | null>(null);
 
-	// A walk goes on until something else changes the field.
+	// Stepping continues until something else changes the field.
 	useEffect(() => draft.subscribe(() => {
 		last.current = null;
 	}), [draft]);

@@ -15,7 +15,10 @@ interface Options {
 	readonly onSent: () => void;
 }
 
-/** Returns the command field's change handler. Several lines are sent as written once the player agrees, and are not shown, since one may be a password. */
+/**
+ * Returns the command field's change handler. Pasted lines are sent as written once the player confirms.
+ * The question doesn't show them, because one may be a password.
+ */
 export function usePastedLines({ session, field, setText, onSent }: Options): (text: string) => void {
 	async function offer(text: string, count: number): Promise<void> {
 		if (await confirm({ title: t("session:paste.title", { count }), message: t("session:paste.message"), confirmLabel: t("session:paste.confirm") })) {
@@ -36,7 +39,7 @@ export function usePastedLines({ session, field, setText, onSent }: Options): (t
 		}
 	}
 
-	// A browser turns the line breaks into spaces before the field reports a change.
+	// The paste event is read directly, because a browser turns line breaks into spaces before the field reports a change.
 	const paste = useEffectEvent((event: ClipboardEvent) => {
 		const pasted = event.clipboardData?.getData("text/plain") ?? "";
 		const { value, selectionStart, selectionEnd } = event.target as HTMLInputElement;

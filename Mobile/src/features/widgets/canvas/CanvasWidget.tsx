@@ -4,7 +4,7 @@ import { lazySkia } from "@/platform/Skia";
 import { WidgetNotice } from "../WidgetNotice";
 import type { CanvasProps } from "./CanvasProps";
 
-/** Without a picture, its spoken label still tells the player what it would show. */
+/** If the canvas can't be drawn, its screen reader label is shown instead. */
 function Undrawn({ placed: { widget }, label }: CanvasProps): ReactNode {
 	return <WidgetNotice message={label ?? t("widgets:failed", { title: widget.title })} />;
 }

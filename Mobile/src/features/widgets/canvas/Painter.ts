@@ -8,14 +8,14 @@ import { MONO_METRICS } from "@/theme/Tokens";
 /** Skia's angles start at three o'clock, and a widget's at the top. */
 const TOP_ANGLE = -90;
 
-/** Skia's objects live outside the JavaScript heap, so each is freed as soon as it has served. Bad path data gives nothing. */
+/** Parses a path, runs `work` on it and frees it, because Skia's objects live outside the JavaScript heap. Returns undefined for invalid path data. */
 function withPath<Result>(d: string, work: (path: SkPath) => Result): Result | undefined {
 	let path: SkPath | null = null;
 	try {
 		path = Skia.Path.MakeFromSVGString(d);
 	}
 	catch {
-		// A phone throws where a browser gives null.
+		// For invalid data, Skia throws on a phone and returns null in a browser.
 	}
 	const result = path ? work(path) : undefined;
 	path?.dispose();
@@ -29,7 +29,7 @@ export function pathContains(d: string, { x, y }: Point): boolean {
 function drawText(canvas: SkCanvas, shape: Extract<ResolvedShape, { shape: "text" }>, paint: SkPaint, typefaces: Typefaces): void {
 	const font = Skia.Font(shape.bold ? typefaces.bold : typefaces.regular, shape.size);
 	font.setLinearMetrics(true);
-	// It evens out letters on a coarse screen. On phones the binding throws, and their screens don't need it.
+	// Subpixel positioning evens out letters on a low-density screen. On phones the binding throws, and their screens don't need it.
 	if (Platform.OS === "web") {
 		font.setSubpixel(true);
 	}
@@ -84,7 +84,7 @@ export function* paintShapes(canvas: SkCanvas, shapes: Iterable<ResolvedShape>, 
 			if (shape.fill !== null) {
 				drawShape(canvas, shape, coloured(fill, shape.fill, shape.opacity), PaintStyle.Fill, typefaces);
 			}
-			// To Skia, a width of 0 is a hairline.
+			// A stroke of width 0 is skipped, because Skia would draw it as a hairline.
 			if (shape.stroke !== null && shape.strokeWidth > 0) {
 				stroke.setStrokeWidth(shape.strokeWidth);
 				drawShape(canvas, shape, coloured(stroke, shape.stroke, shape.opacity), PaintStyle.Stroke, typefaces);

@@ -13,7 +13,7 @@ import type { CanvasProps } from "./CanvasProps";
 import { paintShapes, pathContains } from "./Painter";
 import { spokenActions } from "./SpokenActions";
 
-/** A picture may take many frames, so each shape is resolved, and its widget marked, as it is reached. */
+/** A picture may take many frames, so each shape is resolved only when it is reached, and the drawing mark is renewed each time. */
 function* resolveEach(placed: PlacedWidget, shapes: readonly Shape[], size: WidgetSize): Generator<ResolvedShape> {
 	for (const shape of shapes) {
 		markDrawing(placed);

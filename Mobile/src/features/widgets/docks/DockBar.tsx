@@ -21,7 +21,7 @@ const CHEVRONS = {
 	bottom: { collapse: "expand", expand: "collapse" }
 } as const;
 
-/** The bar is thin, to leave the game its room. Its controls reach over the output's edge to a thumb's size. */
+/** The bar is thin, to leave room for the game. Its touch targets extend over the output's edge, to be large enough for a thumb. */
 const REACH = {
 	top: { top: 0, paddingBottom: TOUCH_TARGET - BAR_THICKNESS.top },
 	side: { right: 0, paddingLeft: TOUCH_TARGET - BAR_THICKNESS.side },

@@ -9,7 +9,7 @@ import type { DockScroll } from "./UseDockScroll";
 const SCROLL_REPORT_MS = 50;
 const FADE = 16;
 
-/** A dock's widgets, which scroll when they don't fit. They are placed side by side in one parent, so that a new layout reloads none. */
+/** A dock's widgets, which scroll when they don't fit. All are children of one parent, so that a change of layout doesn't remount them. */
 export function DockContent({ state: { columns, captioned }, scroll, height }: { state: DockState; scroll: DockScroll; height: number }): ReactNode {
 	const styles = useStyles();
 	const { view, slots, contentHeight, viewTop, onScroll } = scroll;

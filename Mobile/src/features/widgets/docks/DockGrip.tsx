@@ -19,7 +19,7 @@ const DRAG_SLOP = 3;
 const STEP = 32;
 const ADJUSTMENTS = [{ name: "increment" }, { name: "decrement" }];
 
-/** For each dock, the pointer's axis and the way along it that makes the dock larger. */
+/** For each dock, the axis of the drag, and the direction along it that makes the dock larger. */
 const GROWTH = {
 	top: { axis: "absoluteY", sign: 1, larger: "ArrowDown", smaller: "ArrowUp" },
 	side: { axis: "absoluteX", sign: -1, larger: "ArrowLeft", smaller: "ArrowRight" },
@@ -32,7 +32,7 @@ export function DockGrip({ dock, size, onResize, style, children }: Props): Reac
 	const start = useRef({ pointer: 0, size: 0 });
 	const step = (grows: boolean): void => onResize(size + (grows ? STEP : -STEP), size);
 
-	// The grip moves with the pointer, so only positions on the screen can be compared.
+	// The grip moves with the pointer, so the drag is measured in screen coordinates.
 	const drag = Gesture.Pan()
 		.runOnJS(true)
 		.minDistance(DRAG_SLOP)

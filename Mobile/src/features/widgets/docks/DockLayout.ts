@@ -9,7 +9,7 @@ export const MIN_DOCK_SIZE = 24;
 
 const MIN_OUTPUT = { height: 96, heightShare: 0.4, draggedHeightShare: 0.25, widthShare: 0.5 };
 
-/** A phone on its side is always short, and not only while its keyboard is open. There the output gives up more, so that the docks' bars show. */
+/** A phone in landscape is always short, even without the keyboard. The output has a smaller minimum there, so that the docks' bars still show. */
 const LANDSCAPE = { minWidth: 480, minOutputHeight: 44 };
 const SIDE = { usualShare: 0.34, usualMax: 320 };
 const MIN_COLUMN_WIDTH = 320;
@@ -26,10 +26,10 @@ export interface Docked {
 export interface DockPreference {
 	readonly collapsed: boolean;
 
-	/** How much larger than it would be, so that a widget added later still gets its room. */
+	/** How many points the player has added to the dock's usual size. It is relative, so that a widget added later still gets its room. */
 	readonly extra: number;
 
-	/** The size that it was dragged down to, which holds however many widgets come and go. */
+	/** The size that the player has shrunk the dock to, which applies however many widgets it has. */
 	readonly limit: number | null;
 }
 
@@ -40,7 +40,7 @@ export interface Slot<Item> {
 	readonly column: number;
 	readonly top: number;
 
-	/** With its caption and its divider. */
+	/** The height including the caption and the divider. */
 	readonly height: number;
 }
 
@@ -52,7 +52,7 @@ export function columnHeight(column: readonly Docked[], captioned: boolean): num
 	return sum(column.map(({ widget }) => widget.height + frameHeight(captioned)));
 }
 
-/** Deals widgets into as many columns as fit. A plugin's own stay together and in order, as tabs do over their page. */
+/** Distributes widgets over as many columns as fit. One plugin's widgets stay together and in order, since one may be the tabs for the next. */
 export function dealColumns<Item extends Docked>(items: readonly Item[], width: number, captioned: boolean): Item[][] {
 	const pluginIds = [...new Set(items.map(item => item.pluginId))];
 	const count = Math.min(pluginIds.length, Math.max(1, Math.floor(width / MIN_COLUMN_WIDTH)));
@@ -65,9 +65,9 @@ export function dealColumns<Item extends Docked>(items: readonly Item[], width: 
 }
 
 /**
- * The widgets' heights in a column that has `spare` points more, or fewer, than they ask for.
- * Text and pages take spare room, and canvases only `canvasGrowth` of it where there are none. Text gives room up, as does a page on its own,
- * since both scroll. The dock scrolls over whatever is still missing.
+ * The widgets' heights in a column that has `spare` points more than they ask for, or fewer if it is negative.
+ * Text and HTML widgets share any spare room. If there are none, canvases grow by at most `canvasGrowth`.
+ * Text widgets shrink, as does an HTML widget on its own, because both can scroll. The dock scrolls if the widgets still don't fit.
  */
 function fitHeights(column: readonly Docked[], spare: number, canvasGrowth: number): number[] {
 	const widgets = column.map(({ widget }) => widget);
@@ -97,8 +97,8 @@ export function usualSideWidth(area: WidgetSize): number {
 type DockSizes = Record<EdgeDock, number | null>;
 
 /**
- * Shares the area between the docks, after the output has had its minimum. `wanted` is null for a dock without widgets.
- * Each result leaves out the dock's bar, and is null where even that is not shown.
+ * Shares the area between the docks, after reserving the output's minimum. `wanted` is null for a dock without widgets.
+ * Each result excludes the dock's bar, and is null if even the bar is hidden.
  */
 export function shareArea(area: WidgetSize, wanted: DockSizes, outputShare = MIN_OUTPUT.heightShare): DockSizes {
 	const bars = (wanted.top === null ? 0 : BAR_THICKNESS.top) + (wanted.bottom === null ? 0 : BAR_THICKNESS.bottom);
@@ -126,7 +126,7 @@ function eachDock(size: (dock: EdgeDock) => number | null): DockSizes {
 	return { top: size("top"), side: size("side"), bottom: size("bottom") };
 }
 
-/** Docks first get what their widgets ask for, and then what the player added, for which the output gives up more. */
+/** Sizes the docks in two passes: first what their widgets ask for, and then what the player added, for which the output may shrink further. */
 export function sizeDocks(area: WidgetSize, requests: DockRequests): DockSizes {
 	const given = shareArea(area, eachDock(dock => {
 		const request = requests[dock];

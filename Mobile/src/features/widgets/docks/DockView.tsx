@@ -14,21 +14,21 @@ const MIN_BROWSING_HEIGHT = 96;
 const FOOTER_HEIGHT = BAR_THICKNESS.bottom;
 
 export interface DockPlace {
-	/** Without its bar. */
+	/** The dock's size without its bar. */
 	readonly size: number;
 
 	/** Its size when it is open, which is 0 where the output leaves it no room. */
 	readonly openSize: number;
 
-	/** The most that it can have by covering the output. */
+	/** The dock's largest size when it opens over the output. */
 	readonly coverSize: number;
 
-	/** The side dock's controls are at the right, so this dock's make way. */
+	/** Puts the dock's controls at the left, because the side dock's controls are at the right. */
 	readonly controlsAtLeft: boolean;
 	readonly preferenceFor: (size: number) => DockPreference;
 }
 
-/** A dock with its bar towards the output. Collapsed, it mounts no widget. Where it has no room, it opens over the output. */
+/** A dock, with its bar on the side of the output. A collapsed dock mounts no widgets. If there is no room for it, it opens over the output. */
 export function DockView({ state, place }: { state: DockState; place: DockPlace }): ReactNode {
 	const styles = useStyles();
 	const { dock, usual, preference, setPreference } = state;
@@ -43,7 +43,7 @@ export function DockView({ state, place }: { state: DockState; place: DockPlace 
 	const height = onSide ? (size > 0 ? Math.max(0, sideHeight - (hasFooter ? FOOTER_HEIGHT : 0)) : 0) : size;
 	const scroll = useDockScroll(state, height);
 
-	// Once there is room again, a later lack of it doesn't cover the output unasked.
+	// The request to cover the output is dropped once there is room, so that it doesn't apply the next time room runs short.
 	if (asksToCover && !cramped) {
 		setAsksToCover(false);
 	}
@@ -55,7 +55,7 @@ export function DockView({ state, place }: { state: DockState; place: DockPlace 
 		}
 	}
 
-	/** Dragged shut, it opens again at the size that it had. */
+	/** A dock that is dragged shut reopens at its previous size. */
 	function resize(to: number, from: number): void {
 		const shut = to < Math.min(usual, MIN_DOCK_SIZE);
 		setAsksToCover(false);

@@ -9,10 +9,10 @@ export interface DockState {
 	readonly widgets: readonly PlacedWidget[];
 	readonly columns: readonly PlacedWidget[][];
 
-	/** Each widget has its title over it. Where height is scarce, the bar lists the titles. */
+	/** Whether each widget has its title above it. When height is short, the bar lists the titles instead. */
 	readonly captioned: boolean;
 
-	/** Its height, or the side dock's width, until the player changes it. */
+	/** The dock's default height, or the side dock's default width. */
 	readonly usual: number;
 	readonly preference: DockPreference;
 	readonly setPreference: (preference: DockPreference) => void;

@@ -25,7 +25,7 @@ export function useDockScroll({ dock, columns, captioned, preference }: DockStat
 	const viewTop = Math.min(scrolled, lastTop);
 	const hidden = hiddenSlots(slots, viewTop, height);
 
-	// A dock that is shut loses its scroll view, and opens at its top.
+	// A collapsed dock unmounts its scroll view, so it reopens at the top.
 	if (height === 0 && scrolled !== 0) {
 		setScrolled(0);
 	}

@@ -3,7 +3,7 @@ import type { PlacedWidget } from "@mud-client/engine/types/Session";
 export interface FrameProps {
 	placed: PlacedWidget;
 
-	/** Already sanitised. */
+	/** The page's HTML, which has already been sanitised. */
 	html: string;
 	onLoad: () => void;
 }

@@ -7,12 +7,12 @@ interface Pages {
 	/** The HTML of one or two web views. */
 	readonly html: readonly string[];
 
-	/** Which is seen, and which is loading. Null for neither. */
+	/** The indexes of the web view that is shown and of the one that is loading, or null for none. */
 	readonly shown: number | null;
 	readonly loading: number | null;
 }
 
-/** One load runs at a time, and the next takes the newest HTML. */
+/** Decides the next state. Only one load runs at a time, and the next one takes the newest HTML. */
 function advance(pages: Pages, newest: string): Pages {
 	if (pages.shown === null || pages.loading !== null || pages.html[pages.shown] === newest) {
 		return pages;
@@ -24,7 +24,7 @@ function advance(pages: Pages, newest: string): Pages {
 	return { html: Object.assign([...pages.html], { [hidden]: newest }), shown: pages.shown, loading: hidden };
 }
 
-/** Without scripts, new HTML means a new load, which flashes. So it loads in a hidden twin, and the two then change places. */
+/** With scripts off, new HTML needs a full load, which flashes. It therefore loads in a second, hidden web view, and the two are then swapped. */
 export function HtmlFrame({ html, onLoad, ...rest }: FrameProps): ReactNode {
 	const [pages, setPages] = useState<Pages>({ html: [html], shown: null, loading: 0 });
 	const next = advance(pages, html);

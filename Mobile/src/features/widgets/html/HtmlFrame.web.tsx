@@ -25,7 +25,7 @@ function update(page: Document, html: string): void {
 	});
 }
 
-/** The frame loads once and runs no script. It shares the app's origin only so that the app can fill it and hear its clicks. */
+/** The iframe loads once and runs no script. It shares the app's origin only so that the app can update it and listen for its clicks. */
 export function HtmlFrame({ placed, html, onLoad }: FrameProps): ReactNode {
 	const { widget } = placed;
 	const [loaded] = useState(() => createStore<Document | null>(() => null));
@@ -44,7 +44,7 @@ export function HtmlFrame({ placed, html, onLoad }: FrameProps): ReactNode {
 	}, [page, widget.swipeable]);
 
 	function open({ currentTarget: { contentDocument } }: SyntheticEvent<HTMLIFrameElement>): void {
-		// A frame that the browser blocked still loads, with an error page that is not ours.
+		// A frame that the browser blocked still fires `load`, but its error page has no document that the app can read.
 		if (contentDocument) {
 			drawingTurns(placed, () => loaded.setState(contentDocument, true))();
 			onLoad();

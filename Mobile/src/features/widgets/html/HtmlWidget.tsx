@@ -29,7 +29,7 @@ function WatchedFrame(props: Omit<FrameProps, "onLoad">): ReactNode {
 	);
 }
 
-/** A page in the web engine, or its plain text where that is restricted. A slow engine keeps loading, unseen. */
+/** Shows a page in the web engine, or as plain text if the engine is restricted. A slow engine keeps loading out of view. */
 export function HtmlWidget({ placed, html }: { placed: PlacedWidget; html: string }): ReactNode {
 	const { widget } = placed;
 	const restriction = useRestriction();

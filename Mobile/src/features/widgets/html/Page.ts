@@ -4,7 +4,7 @@ import { SPACE } from "@/theme/Tokens";
 /** The second guard, after the sanitiser: whatever the markup holds, the page can fetch, run and submit nothing. */
 const POLICY = "default-src 'none'; style-src 'unsafe-inline'; img-src data:; font-src data:; base-uri 'none'; form-action 'none'";
 
-/** Defaults that a plugin's own styles override. Only the first rule, which keeps style sheets from showing as text, outranks them. */
+/** Default styles, which a plugin's own styles override. Only the first rule, which stops style sheets showing as text, can't be overridden. */
 const BASE_STYLES = `
 	@layer guard { head, style { display: none !important; } }
 	html { color-scheme: dark; background: ${DARK_COLOURS.page}; scrollbar-width: thin; -webkit-text-size-adjust: 100%; }

@@ -6,7 +6,7 @@ function tapOf({ target, clientX, clientY }: MouseEvent): Tap {
 	return { id: actionOf((target as Element).closest("a")?.getAttribute("href") ?? ""), x: clientX, y: clientY };
 }
 
-/** A frame's events never reach the app's own document, so in a browser its gestures are read here. Returns the way to stop. */
+/** Reads gestures inside an iframe, whose events never reach the app's document. Returns a function that stops listening. */
 export function watchGestures(page: Document, widget: Widget): () => void {
 	const listening = new AbortController();
 	let start: Tap | null = null;
@@ -51,7 +51,7 @@ export function watchGestures(page: Document, widget: Widget): () => void {
 	on("dragstart", event => event.preventDefault());
 	on("contextmenu", event => widget.holdable && event.preventDefault());
 
-	// A clicked link would take the focus, so that typing was lost and Enter followed the link again.
+	// A link must not take the focus, or typing would be lost and Enter would follow the link again.
 	on("mousedown", event => tapOf(event).id !== null && event.preventDefault());
 	on("click", event => {
 		const tap = tapOf(event);
@@ -64,7 +64,7 @@ export function watchGestures(page: Document, widget: Widget): () => void {
 		claimed = false;
 	});
 
-	// After any other click in the page, a typed character goes to the app's listeners, and then into the field that they focus.
+	// If a click has put the focus in the page, typed characters are forwarded to the app, which puts them in the command field.
 	on("keydown", event => {
 		const { key, ctrlKey, metaKey } = event;
 		if (/^\S$/.test(key) && !ctrlKey && !metaKey) {

@@ -9,12 +9,15 @@ import type { FrameProps } from "./FrameProps";
 import { pageFor } from "./Page";
 import { reportFault } from "./WebEngine";
 
-/** An address outside this list is handed to the system's browser, so the list lets all through to be refused here. */
+/**
+ * The web view opens addresses outside this list in the system's browser.
+ * The list therefore allows all of them, so that `mayLoad` can refuse them.
+ */
 const EVERY_ORIGIN = ["*"];
 const OWN_ADDRESS = "about:blank";
 const SOON = milliseconds(60_000);
 
-/** The engine percent-encodes an address. */
+/** The web view percent-encodes addresses. */
 function decodeId(id: string): string {
 	try {
 		return decodeURIComponent(id);
@@ -24,7 +27,7 @@ function decodeId(id: string): string {
 	}
 }
 
-/** One web view, with scripts off and nowhere to go. */
+/** One web view, with scripts off and navigation blocked. */
 export function PhonePage({ placed: { widget }, html, onLoad }: FrameProps): ReactNode {
 	const [restarts, setRestarts] = useState(0);
 	const lastEnd = useRef(-Infinity);
@@ -39,7 +42,8 @@ export function PhonePage({ placed: { widget }, html, onLoad }: FrameProps): Rea
 	}
 
 	function fail({ nativeEvent }: WebViewErrorEvent): void {
-		// Android follows a link when the refusal is late, and shows an error page for an action. The engine is sound.
+		// Android follows a link if the refusal comes too late, and then shows an error page for an `action:` link.
+		// That is no fault of the engine, so the page is reloaded.
 		if (actionOf(nativeEvent.url ?? "") === null) {
 			reportFault("failed");
 		}
@@ -48,7 +52,7 @@ export function PhonePage({ placed: { widget }, html, onLoad }: FrameProps): Rea
 		}
 	}
 
-	/** The system routinely ends a web view's process in the background, so only one that ends again soon is given up. */
+	/** The system routinely kills a web view's process in the background, so it is restarted. It only counts as a fault if it dies again soon. */
 	function restart(): void {
 		const now = Date.now();
 		if (now - lastEnd.current < SOON) {

@@ -6,7 +6,7 @@ export type EngineFault = "failed" | "killed" | "slow";
 export type Restriction = EngineFault | "setting";
 
 interface WebEngine {
-	/** All HTML widgets share one engine, so one's fault is true of them all. */
+	/** All HTML widgets share one web engine, so a fault in one applies to them all. */
 	readonly fault: EngineFault | null;
 
 	/** The reason whose banner the player has closed. */
@@ -23,7 +23,7 @@ export function retryEngine(): void {
 	useWebEngine.setState({ fault: null, dismissed: null });
 }
 
-/** An engine that was only late is used after all. */
+/** Called when a page has loaded. If the engine had been marked as slow, it is used again. */
 export function reportLoaded(): void {
 	if (useWebEngine.getState().fault === "slow") {
 		retryEngine();

@@ -37,7 +37,7 @@ export function Overlay({ placed, box, folded, onMove, onFold }: Props): ReactNo
 	const { title } = placed.widget;
 	const grabbed = useRef({ x: 0, y: 0 });
 
-	// The bar moves with the pointer, so only positions on the screen can be compared.
+	// The bar moves with the pointer, so the drag is measured in screen coordinates.
 	const drag = Gesture.Pan()
 		.runOnJS(true)
 		.minDistance(DRAG_SLOP)
@@ -73,7 +73,7 @@ const useStyles = themedStyles(colours => ({
 	bar: { height: OVERLAY_BAR, justifyContent: "center", paddingLeft: SPACE.small, marginRight: TOUCH_TARGET },
 	title: { fontWeight: "600" },
 
-	// The bar is thin, so its button reaches past it on both sides to a thumb's size.
+	// The bar is thin, so its button's touch target extends past it on both sides.
 	toggle: { position: "absolute", zIndex: 1, right: 0, top: (OVERLAY_BAR - TOUCH_TARGET) / 2, alignItems: "center", justifyContent: "center" },
 	body: { flex: 1, overflow: "hidden", borderBottomLeftRadius: RADIUS.row, borderBottomRightRadius: RADIUS.row, backgroundColor: colours.page }
 }));

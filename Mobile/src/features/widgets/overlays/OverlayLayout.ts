@@ -10,7 +10,7 @@ const MARGIN = 4;
 /** Leaves the bar room for a grip beside its button. */
 const MIN_WIDTH = 90;
 
-/** The newest lines stay in sight under an overlay that the player has not moved. */
+/** An overlay takes at most this share of the output's height, so that the newest lines stay visible below it. */
 const MAX_HEIGHT_SHARE = 0.6;
 
 export type Box = Point & WidgetSize;
@@ -19,13 +19,16 @@ export type Box = Point & WidgetSize;
 export interface OverlayPreference {
 	readonly folded: boolean;
 
-	/** From 0 to 1 along the room that it can move in, so that it keeps its corner when the screen turns. Null until it is moved. */
+	/**
+	 * The position within the space that the overlay can move in, from 0 to 1 on each axis, so that it keeps its corner when the screen rotates.
+	 * Null until it is moved.
+	 */
 	readonly place: Point | null;
 }
 
 const clamp = (value: number, min: number, max: number): number => Math.max(min, Math.min(max, value));
 
-/** With its bar and its border. */
+/** An overlay's size including its bar and its border. */
 function outerSize(widget: Pick<Widget, "width" | "height">, area: WidgetSize, folded: boolean): WidgetSize {
 	const frame = 2 * OVERLAY_BORDER;
 	const height = Math.min(widget.height, area.height * MAX_HEIGHT_SHARE, area.height - 2 * MARGIN - frame - OVERLAY_BAR);
