@@ -1,3 +1,4 @@
+import { greatestWhere } from "./Bisect";
 import { openAfter, type OpenConstruct, type Token, tokenAtEnd } from "./LuaTokens";
 import type { TextEdit } from "./TextEdit";
 
@@ -40,18 +41,7 @@ export class LuaDocument {
 
 	/** Lines count from 0 here. */
 	lineAt(offset: number): number {
-		let low = 0;
-		let high = this.lines.length - 1;
-		while (low < high) {
-			const middle = (low + high + 1) >> 1;
-			if (this.starts[middle]! <= offset) {
-				low = middle;
-			}
-			else {
-				high = middle - 1;
-			}
-		}
-		return low;
+		return greatestWhere(this.lines.length - 1, line => this.starts[line]! <= offset);
 	}
 
 	startOf(line: number): number {

@@ -1,3 +1,5 @@
+import { greatestWhere } from "./Bisect";
+
 export interface Selection {
 	readonly start: number;
 	readonly end: number;
@@ -15,22 +17,6 @@ export function caretAt(offset: number): Selection {
 	return { start: offset, end: offset };
 }
 
-/** The greatest length up to `limit` for which `holds` is true. Bisecting leaves the comparing to the engine, which matters on Hermes. */
-function longest(limit: number, holds: (length: number) => boolean): number {
-	let low = 0;
-	let high = limit;
-	while (low < high) {
-		const middle = Math.ceil((low + high) / 2);
-		if (holds(middle)) {
-			low = middle;
-		}
-		else {
-			high = middle - 1;
-		}
-	}
-	return low;
-}
-
 /**
  * Works out what was typed, since a text field reports only its whole new text.
  * The selection before the change settles which of several equal characters is the new one.
@@ -40,10 +26,11 @@ export function findEdit(before: string, after: string, selection: Selection): T
 	const sameStart = (length: number): boolean => before.slice(0, length) === after.slice(0, length);
 	const sameEnd = (length: number): boolean => before.slice(before.length - length) === after.slice(after.length - length);
 
-	const common = longest(shorter, sameStart);
+	// Bisecting leaves the comparing to the engine, which matters on Hermes.
+	const common = greatestWhere(shorter, sameStart);
 	const afterSelection = before.length - selection.end;
 	const start = Math.min(common, selection.start, after.length - afterSelection);
 	const isAtSelection = start >= Math.max(0, selection.start - KEYBOARD_REACH) && sameEnd(afterSelection);
-	const [head, tail] = isAtSelection ? [start, afterSelection] : [common, longest(shorter - common, sameEnd)];
+	const [head, tail] = isAtSelection ? [start, afterSelection] : [common, greatestWhere(shorter - common, sameEnd)];
 	return { start: head, end: before.length - tail, text: after.slice(head, after.length - tail) };
 }
