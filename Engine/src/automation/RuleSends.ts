@@ -2,13 +2,12 @@ import { t } from "@mud-client/locales";
 import { SendRate } from "@mud-client/scripting/plugin/SendRate";
 import { LIMITS } from "@mud-client/scripting/sandbox/Limits";
 import type { FailureEvent } from "@mud-client/scripting/types/PluginFailure";
-import type { Commands } from "../session/Commands";
 import type { Clock } from "../types/Platform";
 import type { ScriptFailure, ScriptOwner } from "../types/Session";
 
 interface RuleSendsHost {
 	readonly clock: Clock;
-	readonly commands: Commands;
+	readonly commands: { runBody(body: string, captures: readonly string[] | null, limit: number): number };
 	fail(failure: ScriptFailure): void;
 }
 

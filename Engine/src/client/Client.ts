@@ -6,6 +6,7 @@ import { ScriptTime } from "../clock/ScriptTime";
 import type { GameMap } from "../mapper/GameMap";
 import { PRACTICE_PROFILE } from "../practice/PracticeProfile";
 import { PracticeTransport } from "../practice/PracticeTransport";
+import { OpenProfile } from "../session/OpenProfile";
 import { Session } from "../session/Session";
 import { SessionParts } from "../session/SessionParts";
 import type { Library } from "../storage/Library";
@@ -15,7 +16,6 @@ import type { Profile } from "../types/Records";
 import type { ScriptFailure } from "../types/Session";
 import { Emitter } from "../utils/Emitter";
 import { Live } from "../utils/Live";
-import { OpenProfile } from "./OpenProfile";
 import { PluginManager } from "./PluginManager";
 
 export interface ClientPlatform {

@@ -6,16 +6,16 @@ import type { GameMessage } from "@mud-client/protocol/types/GameData";
 import type { Json } from "@mud-client/protocol/types/Json";
 import type { StreamListener } from "@mud-client/protocol/types/StreamListener";
 import type { LineRules } from "../lines/LineRules";
-import { ServerLines } from "../lines/ServerLines";
+import type { Output } from "../lines/Output";
 import { Login, type LoginHost } from "../login/Login";
 import type { Sending } from "../login/LoginCommands";
-import type { GameMessages } from "../session/GameMessages";
-import type { Output } from "../session/Output";
 import type { SessionEvent } from "../types/Session";
 import type { Emitter } from "../utils/Emitter";
 import { BROKEN_COMPRESSION } from "./FailureReason";
+import type { MessageReader } from "./MessageReader";
 import { OutgoingMessages } from "./OutgoingMessages";
 import type { Security } from "./Security";
+import { ServerLines } from "./ServerLines";
 import type { Socket } from "./Socket";
 
 export interface WindowSize {
@@ -27,7 +27,7 @@ interface ConversationHost extends Pick<LoginHost, "clock" | "profile" | "sessio
 	readonly events: Emitter<SessionEvent>;
 	readonly output: Output;
 	readonly rules: LineRules;
-	readonly messages: GameMessages;
+	readonly messages: MessageReader;
 	readonly security: Security;
 	readonly size: WindowSize;
 	localEcho(): boolean;

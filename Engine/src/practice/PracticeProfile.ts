@@ -1,5 +1,5 @@
 import { t } from "@mud-client/locales";
-import { unsavedProfile } from "../client/UnsavedProfile";
+import { unsavedProfile } from "../storage/UnsavedProfile";
 import type { Profile } from "../types/Records";
 
 /** The practice world's profile. It is never saved, but its gauges, variables and rooms are stored under its id. */

@@ -6,7 +6,7 @@ import { TelnetParser } from "@mud-client/protocol/telnet/TelnetParser";
 import type { Cancel } from "@mud-client/protocol/types/Cancel";
 import { createDecoder, encodeText } from "@mud-client/protocol/utils/TextCodec";
 import { milliseconds } from "@mud-client/protocol/utils/Time";
-import { ScriptedTransport } from "../trial/ScriptedTransport";
+import { ScriptedTransport } from "../connection/ScriptedTransport";
 import type { Clock } from "../types/Platform";
 import { PracticeGame } from "./PracticeGame";
 

@@ -5,6 +5,7 @@ import { roomValue } from "@mud-client/scripting/api/RoomValue";
 import type { Delay } from "@mud-client/scripting/types/ScriptScheduler";
 import type { ChatLog } from "../chat/ChatLog";
 import { inTurn } from "../clock/InTurn";
+import type { MessageReader } from "../connection/MessageReader";
 import type { Mapper } from "../mapper/Mapper";
 import type { MessageWatchers } from "../plugins/MessageWatchers";
 import type { SessionVariables } from "../variables/SessionVariables";
@@ -31,13 +32,12 @@ function messagesOf({ vitals, room, chat }: GameFacts): GameMessage[] {
 }
 
 /** Passes reports from the server or a script to variables, the mapper and chat. Plugins get them last, so that their handlers read current values. */
-export class GameMessages {
+export class GameMessages implements MessageReader {
 	/** Vitals are merged from both sources. For example, a script may supply the maximums for a game that sends none. */
 	private vitals: { fromServer: Vitals; fromScripts: Vitals } = { fromServer: {}, fromScripts: {} };
 
 	constructor(private readonly readers: Readers) {}
 
-	/** Like `readMsdp` and `publish`, this returns a delay if a plugin is still handling the message. */
 	readGmcp(message: GameMessage, facts: GameFacts): Delay | null {
 		// Names that start with $ are reserved for the client, so a server's message with such a name is dropped.
 		if (message.name.startsWith("$")) {

@@ -2,8 +2,10 @@ import type { Cancel } from "@mud-client/protocol/types/Cancel";
 import type { GameMessage } from "@mud-client/protocol/types/GameData";
 import type { Json } from "@mud-client/protocol/types/Json";
 import type { SessionAlerts } from "../alerts/SessionAlerts";
+import { complete, type Completion } from "../commands/Completion";
 import type { Security } from "../connection/Security";
 import { type GaugeReading, messageCarrying, readGauge } from "../gauges/GaugeReading";
+import { KnownExits } from "../mapper/KnownExits";
 import type { Mapper } from "../mapper/Mapper";
 import type { SessionPlugins } from "../plugins/SessionPlugins";
 import type { GaugeBar } from "../types/Records";
@@ -11,8 +13,6 @@ import type { ChatMessage, Line, PlacedWidget, SessionEvent, SessionStatus } fro
 import type { Emitter } from "../utils/Emitter";
 import { Live } from "../utils/Live";
 import type { SessionVariables } from "../variables/SessionVariables";
-import { complete, type Completion } from "./Completion";
-import { KnownExits } from "./KnownExits";
 import type { SessionParts } from "./SessionParts";
 
 /** One character's play, across any number of connections. This is all that a front end sees of it. */

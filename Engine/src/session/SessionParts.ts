@@ -8,12 +8,13 @@ import { RuleSends } from "../automation/RuleSends";
 import { TimerRules } from "../automation/TimerRules";
 import { Triggers } from "../automation/Triggers";
 import { ChatLog } from "../chat/ChatLog";
-import type { OpenProfile } from "../client/OpenProfile";
 import { ConnectedTimers } from "../clock/ConnectedTimers";
+import { Commands } from "../commands/Commands";
 import { Connection } from "../connection/Connection";
 import { Conversation, type WindowSize } from "../connection/Conversation";
 import { Security } from "../connection/Security";
 import type { Socket } from "../connection/Socket";
+import { Output } from "../lines/Output";
 import { SessionLogin } from "../login/SessionLogin";
 import { Mapper } from "../mapper/Mapper";
 import { Deliveries } from "../plugins/Deliveries";
@@ -28,13 +29,12 @@ import { SessionPlugins } from "../plugins/SessionPlugins";
 import { SessionWidgets } from "../plugins/SessionWidgets";
 import { newId } from "../storage/Ids";
 import type { Profile } from "../types/Records";
-import type { SessionServices } from "../types/Services";
 import type { ScriptOwner, SessionEvent } from "../types/Session";
 import { Emitter } from "../utils/Emitter";
 import { SessionVariables } from "../variables/SessionVariables";
-import { Commands } from "./Commands";
 import { GameMessages } from "./GameMessages";
-import { Output } from "./Output";
+import type { OpenProfile } from "./OpenProfile";
+import type { SessionServices } from "./Services";
 
 /** Makes the parts of one session and joins them up. */
 export class SessionParts implements ScriptSurroundings {

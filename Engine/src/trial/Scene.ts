@@ -7,8 +7,8 @@ import { isJsonObject, type Json } from "@mud-client/protocol/types/Json";
 import { readSettingText } from "@mud-client/scripting/settings/SettingText";
 import type { Setting, SettingValue } from "@mud-client/scripting/types/Settings";
 import type { Client } from "../client/Client";
-import { unsavedProfile } from "../client/UnsavedProfile";
 import { MIN_WEIGHT } from "../mapper/Limits";
+import { unsavedProfile } from "../storage/UnsavedProfile";
 import type { Plugin, Profile } from "../types/Records";
 
 /** A feed step that sets up state before the plugin loads, wherever it appears in the feed. */

@@ -6,11 +6,11 @@ import type { Link } from "@mud-client/protocol/types/Span";
 import { encodeText } from "@mud-client/protocol/utils/TextCodec";
 import type { WidgetGesture } from "@mud-client/scripting/types/PluginFailure";
 import { unmeasuredSize } from "@mud-client/scripting/widgets/WidgetModel";
+import { ScriptedTransport } from "../connection/ScriptedTransport";
 import type { Session } from "../session/Session";
 import type { Line } from "../types/Session";
 import type { FeedStep } from "./Feed";
 import { performGesture } from "./Gestures";
-import { ScriptedTransport } from "./ScriptedTransport";
 
 /** Plays the parts of the server, the player and the screen in a trial. */
 export class Stage {

@@ -1,5 +1,5 @@
 import { describe, expect, it } from "vitest";
-import { straightenLua } from "../../src/session/PhonePunctuation";
+import { straightenLua } from "../../src/commands/PhonePunctuation";
 import { DEFAULT_SETTINGS } from "../../src/storage/Defaults";
 import { timerSchema } from "../../src/validation/RuleSchemas";
 import { parseRulesFile } from "../../src/validation/RulesFile";

@@ -6,10 +6,10 @@ import { TelnetParser } from "@mud-client/protocol/telnet/TelnetParser";
 import { decodeText, encodeText } from "@mud-client/protocol/utils/TextCodec";
 import { Client } from "../../src/client/Client";
 import { enabledPlugin } from "../../src/client/Unsaved";
-import { unsavedProfile } from "../../src/client/UnsavedProfile";
 import { SimulatedClock } from "../../src/clock/SimulatedClock";
+import { ScriptedTransport } from "../../src/connection/ScriptedTransport";
 import { Library } from "../../src/storage/Library";
-import { ScriptedTransport } from "../../src/trial/ScriptedTransport";
+import { unsavedProfile } from "../../src/storage/UnsavedProfile";
 
 export const GA = Uint8Array.of(COMMAND.IAC, COMMAND.GA);
 export const WILL_ECHO = commandFrame(COMMAND.WILL, OPTION.ECHO);

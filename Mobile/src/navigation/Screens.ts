@@ -1,9 +1,9 @@
-import { AUTOMATION_SCREENS } from "@/features/automation/Routes";
-import { CHAT_SCREENS } from "@/features/chat/Routes";
-import { GAUGES_SCREENS } from "@/features/gauges/Routes";
-import { MAP_SCREENS } from "@/features/map/Routes";
-import { PLUGIN_SCREENS } from "@/features/plugins/Routes";
-import { PROFILE_SCREENS } from "@/features/profiles/Routes";
+import { AUTOMATION_SCREENS } from "@/features/automation/Screens";
+import { CHAT_SCREENS } from "@/features/chat/Screens";
+import { GAUGES_SCREENS } from "@/features/gauges/Screens";
+import { MAP_SCREENS } from "@/features/map/Screens";
+import { PLUGIN_SCREENS } from "@/features/plugins/Screens";
+import { PROFILE_SCREENS } from "@/features/profiles/Screens";
 import { SessionScreen } from "@/features/session/SessionScreen";
 import { SettingsScreen } from "@/features/settings/SettingsScreen";
 import type { AppRoutes } from "./Routes";

@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { straighten, straightenLua } from "@mud-client/engine/session/PhonePunctuation";
+import { straighten, straightenLua } from "@mud-client/engine/commands/PhonePunctuation";
 import { newId } from "@mud-client/engine/storage/Ids";
 import { t } from "@mud-client/locales";
 import type { RouteProp } from "@react-navigation/native";

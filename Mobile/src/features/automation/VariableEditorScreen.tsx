@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { straighten } from "@mud-client/engine/session/PhonePunctuation";
+import { straighten } from "@mud-client/engine/commands/PhonePunctuation";
 import type { SavedMap } from "@mud-client/engine/storage/SavedMap";
 import { VARIABLE_TYPES, type VariableForm, variableForm, variableSchema } from "@mud-client/engine/validation/VariableSchema";
 import { t } from "@mud-client/locales";

@@ -1,9 +1,3 @@
-import { PluginDetailsScreen } from "./details/PluginDetailsScreen";
-import { PluginEditorScreen } from "./editor/PluginEditorScreen";
-import { ExamplesScreen } from "./list/ExamplesScreen";
-import { PluginsScreen } from "./list/PluginsScreen";
-import { PluginSettingsScreen } from "./settings/PluginSettingsScreen";
-
 export type PluginRoutes = {
 	Plugins: undefined;
 	PluginExamples: undefined;
@@ -12,12 +6,4 @@ export type PluginRoutes = {
 
 	/** A null id starts a new plugin. `line` puts the caret there, and `replay` opens Try it on the event of the plugin's last failure. */
 	PluginEditor: { pluginId: string | null; line?: number; replay?: boolean };
-};
-
-export const PLUGIN_SCREENS = {
-	Plugins: PluginsScreen,
-	PluginExamples: ExamplesScreen,
-	PluginDetails: PluginDetailsScreen,
-	PluginSettings: PluginSettingsScreen,
-	PluginEditor: PluginEditorScreen
 };

@@ -1,5 +1,5 @@
+import { straighten } from "@mud-client/engine/commands/PhonePunctuation";
 import { appliesTo } from "@mud-client/engine/plugins/PluginScope";
-import { straighten } from "@mud-client/engine/session/PhonePunctuation";
 import type { Plugin } from "@mud-client/engine/types/Records";
 import { readDecimal } from "@mud-client/engine/utils/Numbers";
 import { decimalFault } from "@mud-client/engine/validation/Fields";

@@ -7,11 +7,11 @@ import type { RuleScripts } from "../automation/RuleScripts";
 import type { ConnectedTimers } from "../clock/ConnectedTimers";
 import type { Conversation } from "../connection/Conversation";
 import type { LineRules } from "../lines/LineRules";
+import type { Output } from "../lines/Output";
 import type { Sending } from "../login/LoginCommands";
 import type { SessionLogin } from "../login/SessionLogin";
 import type { Clock } from "../types/Platform";
 import type { SessionVariables } from "../variables/SessionVariables";
-import type { Output } from "./Output";
 import { TypedCommands } from "./TypedCommands";
 
 const BY_PLAYER: Sending = { sender: "player", echo: true };

@@ -1,12 +1,12 @@
 import type { StyledText } from "@mud-client/protocol/ansi/StyledText";
 import type { Milliseconds } from "@mud-client/protocol/utils/Time";
+import { type Deed, LineInFlight } from "../lines/LineInFlight";
+import type { LineRules } from "../lines/LineRules";
+import { OpenLine } from "../lines/OpenLine";
+import type { Output } from "../lines/Output";
+import { type LinePart, PromptShapes } from "../lines/PromptShapes";
 import type { Login } from "../login/Login";
-import type { Output } from "../session/Output";
 import type { Clock } from "../types/Platform";
-import { type Deed, LineInFlight } from "./LineInFlight";
-import type { LineRules } from "./LineRules";
-import { OpenLine } from "./OpenLine";
-import { type LinePart, PromptShapes } from "./PromptShapes";
 
 interface ServerLinesHost {
 	readonly login: Login;

@@ -1,7 +1,7 @@
 import type { ScriptScheduler } from "@mud-client/scripting/types/ScriptScheduler";
 import type { Scheduler } from "../clock/Scheduler";
 import type { Library } from "../storage/Library";
-import type { Clock, MudTransport, SecretStore } from "./Platform";
+import type { Clock, MudTransport, SecretStore } from "../types/Platform";
 import type { ScriptFailure, ScriptOwner } from "./Session";
 
 /** What a session is handed by the client that it belongs to. */

@@ -1,0 +1,3 @@
+import { ChatScreen } from "./ChatScreen";
+
+export const CHAT_SCREENS = { Chat: ChatScreen };

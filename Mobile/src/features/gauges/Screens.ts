@@ -1,0 +1,4 @@
+import { GaugeEditorScreen } from "./GaugeEditorScreen";
+import { GaugesScreen } from "./GaugesScreen";
+
+export const GAUGES_SCREENS = { Gauges: GaugesScreen, GaugeEditor: GaugeEditorScreen };

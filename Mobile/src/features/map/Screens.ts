@@ -1,0 +1,3 @@
+import { MapScreen } from "./MapScreen";
+
+export const MAP_SCREENS = { Map: MapScreen };

@@ -1,0 +1,4 @@
+import { ProfileEditorScreen } from "./ProfileEditorScreen";
+import { ServersScreen } from "./ServersScreen";
+
+export const PROFILE_SCREENS = { Servers: ServersScreen, ProfileEditor: ProfileEditorScreen };
