@@ -7,8 +7,8 @@ import type { GameMap } from "../mapper/GameMap";
 import { PRACTICE_PROFILE } from "../practice/PracticeProfile";
 import { PracticeTransport } from "../practice/PracticeTransport";
 import { OpenProfile } from "../session/OpenProfile";
-import { Session } from "../session/Session";
-import { SessionParts } from "../session/SessionParts";
+import type { Session } from "../session/Session";
+import { createSession } from "../session/Wiring";
 import type { Library } from "../storage/Library";
 import type { ProfileData } from "../storage/ProfileData";
 import type { Clock, MudTransport, SecretStore } from "../types/Platform";
@@ -70,7 +70,7 @@ export class Client {
 		const { clock, scheduler, library, secrets, plugins } = this;
 		const isPractice = profile.id === PRACTICE_PROFILE.id;
 		const shared = await this.openProfile(profile.id);
-		const session = new Session(new SessionParts({
+		const session = createSession({
 			clock,
 			scheduler,
 			library,
@@ -79,7 +79,7 @@ export class Client {
 			openTransport: () => isPractice ? new PracticeTransport(clock) : this.platform.openTransport(),
 			online: () => isPractice || this.hasNetwork,
 			opensAsStored: !this.sessionsOf(profile.id).some(other => other.logsIn())
-		}, profile, shared));
+		}, profile, shared);
 		session.alerts.raised.on(alert => this.alerts.emit({ session, alert }));
 		this.setSessions([...this.open, session]);
 		prepare?.(session);

@@ -1,4 +1,5 @@
 import { wordsIn } from "../layout/Words";
+import type { SessionLogin } from "../login/SessionLogin";
 import type { Line } from "../types/Session";
 
 const MAX_COMPLETIONS = 12;
@@ -54,7 +55,7 @@ function completeWord(typed: string, sources: Sources): Completion[] {
 }
 
 /** Ways to finish what has been typed, the likeliest first: past commands for a first word, and recent words after it. */
-export function complete(typed: string, sources: Sources): Completion[] {
+function complete(typed: string, sources: Sources): Completion[] {
 	const commands = [...new Set([...sources.history].reverse())]
 		.filter(command => continues(command, typed) && !sources.holdsSecret(command))
 		.slice(0, typed === "" ? MAX_COMPLETIONS : MAX_WHOLE_COMMANDS)
@@ -62,4 +63,13 @@ export function complete(typed: string, sources: Sources): Completion[] {
 	const words = completeWord(typed, sources);
 	const all = typed.includes(" ") ? [...words, ...commands] : [...commands, ...words];
 	return all.filter(({ text }, index) => all.findIndex(other => other.text === text) === index).slice(0, MAX_COMPLETIONS);
+}
+
+/** Offers nothing while a password is being typed, and nothing from a text that holds the stored one. */
+export function completeSafely(typed: string, login: SessionLogin, texts: Omit<Sources, "holdsSecret">): Completion[] {
+	if (login.wantsPassword() || login.commands.find(typed)?.passwords.length) {
+		return [];
+	}
+	const password = login.password?.trim().toLowerCase();
+	return complete(typed, { ...texts, holdsSecret: text => Boolean(password && text.toLowerCase().includes(password)) });
 }

@@ -87,6 +87,13 @@ export class Connection {
 		}
 	}
 
+	reconnect(): void {
+		if (this.conversation) {
+			this.disconnect();
+		}
+		this.connect();
+	}
+
 	networkChanged(): void {
 		this.status.invalidate();
 		if (this.conversation) {

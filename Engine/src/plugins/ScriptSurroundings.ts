@@ -3,12 +3,14 @@ import type { GameFacts } from "@mud-client/protocol/dialect/Dialect";
 import type { GameMessage } from "@mud-client/protocol/types/GameData";
 import type { LineSource, PluginHost } from "@mud-client/scripting/types/PluginHost";
 import type { PluginMap } from "@mud-client/scripting/types/PluginMap";
+import type { ScriptScheduler } from "@mud-client/scripting/types/ScriptScheduler";
 import type { ChatLog } from "../chat/ChatLog";
 import type { ConnectedTimers } from "../clock/ConnectedTimers";
 import type { Conversation } from "../connection/Conversation";
-import type { SessionServices } from "../session/Services";
+import type { Library } from "../storage/Library";
+import type { Clock } from "../types/Platform";
 import type { Profile } from "../types/Records";
-import type { SessionEvent } from "../types/Session";
+import type { ScriptFailure, ScriptOwner, SessionEvent } from "../types/Session";
 import type { Emitter } from "../utils/Emitter";
 import type { SessionVariables } from "../variables/SessionVariables";
 import type { VariableStore } from "../variables/VariableStore";
@@ -17,9 +19,19 @@ import type { LineWatchers } from "./LineWatchers";
 import type { MessageWatchers } from "./MessageWatchers";
 import type { SessionWidgets } from "./SessionWidgets";
 
+/** What the scripts of all sessions share. */
+export interface ScriptServices {
+	readonly scheduler: ScriptScheduler;
+	busyChanged(): void;
+	print(owner: ScriptOwner, text: string): void;
+	fail(failure: ScriptFailure): void;
+}
+
 /** The parts of a session that a script's host uses. */
 export interface ScriptSurroundings {
-	readonly services: Pick<SessionServices, "clock" | "library" | "scripts">;
+	readonly clock: Clock;
+	readonly library: Pick<Library, "plugins">;
+	readonly scripts: ScriptServices;
 	readonly events: Emitter<SessionEvent>;
 	readonly output: { show(line: StyledText, origin: "plugin"): void };
 	readonly commands: { readonly sendForScript: PluginHost["sendCommand"] };
@@ -35,6 +47,6 @@ export interface ScriptSurroundings {
 	readonly deliveries: Deliveries;
 	readonly lineWatchers: Readonly<Record<LineSource, LineWatchers>>;
 	readonly messageWatchers: MessageWatchers;
-	readonly serverEventCount: number;
+	serverEventCount(): number;
 	profile(): Profile;
 }

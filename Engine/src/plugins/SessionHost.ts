@@ -31,62 +31,62 @@ export class SessionHost implements PluginHost {
 
 	private recentAlerts: Milliseconds[] = [];
 
-	constructor(private readonly owner: ScriptOwner, private readonly parts: ScriptSurroundings) {
-		this.map = parts.map;
+	constructor(private readonly owner: ScriptOwner, private readonly surroundings: ScriptSurroundings) {
+		this.map = surroundings.map;
 	}
 
 	get scheduler(): ScriptScheduler {
-		return this.parts.services.scripts.scheduler;
+		return this.surroundings.scripts.scheduler;
 	}
 
 	now(): Milliseconds {
-		return this.parts.services.clock.now();
+		return this.surroundings.clock.now();
 	}
 
 	session(): SessionFacts {
-		const { name, host, port, characterName } = this.parts.profile();
-		return { name, host, port, character: characterName, connected: this.parts.connection.conversation !== null };
+		const { name, host, port, characterName } = this.surroundings.profile();
+		return { name, host, port, character: characterName, connected: this.surroundings.connection.conversation !== null };
 	}
 
 	settings(): PluginSettings {
-		const plugin = this.parts.services.library.plugins.get(this.owner.id);
-		this.chosenSettings ??= plugin ? settingsOn(plugin, this.parts.profile().id) : { values: {}, fault: null };
+		const plugin = this.surroundings.library.plugins.get(this.owner.id);
+		this.chosenSettings ??= plugin ? settingsOn(plugin, this.surroundings.profile().id) : { values: {}, fault: null };
 		return this.chosenSettings;
 	}
 
 	serverEventCount(): number {
-		return this.parts.serverEventCount;
+		return this.surroundings.serverEventCount();
 	}
 
 	sendCommand(text: string, options: SendOptions): SendResult {
 		const before = this.sentCommandCount();
-		const outcome = this.parts.commands.sendForScript(text, options);
+		const outcome = this.surroundings.commands.sendForScript(text, options);
 		if (!options.echo && this.sentCommandCount() > before) {
-			this.parts.services.scripts.print(this.owner, t("hints:sentQuietly", { text: shorten(text) }));
+			this.surroundings.scripts.print(this.owner, t("hints:sentQuietly", { text: shorten(text) }));
 		}
 		return outcome;
 	}
 
 	sendGmcp(name: string, body: string | null): Refusal {
-		const { conversation } = this.parts.connection;
+		const { conversation } = this.surroundings.connection;
 		return conversation ? conversation.outgoing.sendGmcp(name, body) : t("status:refusal.notConnected");
 	}
 
 	sendMsdp(command: string, value: Json | undefined): Refusal {
-		const { conversation } = this.parts.connection;
+		const { conversation } = this.surroundings.connection;
 		return conversation ? conversation.outgoing.sendMsdp(command, value) : t("status:refusal.notConnected");
 	}
 
 	sentCommandCount(): number {
-		return this.parts.sentCommands.count;
+		return this.surroundings.sentCommands.count;
 	}
 
 	reportVitals(vitals: Vitals): void {
-		this.parts.messages.report({ vitals }).forEach(message => this.deliver(message));
+		this.surroundings.messages.report({ vitals }).forEach(message => this.deliver(message));
 	}
 
 	reportRoom(room: RoomReport): void {
-		this.parts.messages.report({ room }).forEach(message => this.deliver(message));
+		this.surroundings.messages.report({ room }).forEach(message => this.deliver(message));
 	}
 
 	reportEvent(message: GameMessage): void {
@@ -94,7 +94,7 @@ export class SessionHost implements PluginHost {
 	}
 
 	fillInput(text: string): void {
-		this.parts.events.emit({ type: "input", plugin: this.owner.name, text });
+		this.surroundings.events.emit({ type: "input", plugin: this.owner.name, text });
 	}
 
 	notify(text: string): void {
@@ -105,72 +105,72 @@ export class SessionHost implements PluginHost {
 			return;
 		}
 		this.recentAlerts.push(now);
-		this.parts.events.emit({ type: "notify", plugin: this.owner.name, text });
+		this.surroundings.events.emit({ type: "notify", plugin: this.owner.name, text });
 	}
 
 	echo(line: StyledText): void {
-		this.parts.output.show(line, "plugin");
+		this.surroundings.output.show(line, "plugin");
 	}
 
 	postChat(message: ChatReport): void {
-		this.parts.chat.post(message);
+		this.surroundings.chat.post(message);
 	}
 
 	print(text: string): void {
-		this.parts.services.scripts.print(this.owner, text);
-		this.parts.events.emit({ type: "print", plugin: this.owner.name, text });
+		this.surroundings.scripts.print(this.owner, text);
+		this.surroundings.events.emit({ type: "print", plugin: this.owner.name, text });
 	}
 
 	getVariable(name: string, scope: VariableScope): Json | undefined {
 		if (scope === "plugin") {
-			return this.parts.shared.pluginVariables(this.owner.id).values.get(name);
+			return this.surroundings.shared.pluginVariables(this.owner.id).values.get(name);
 		}
-		return scope === "session" ? this.parts.variables.getLive(name) : this.parts.variables.get(name);
+		return scope === "session" ? this.surroundings.variables.getLive(name) : this.surroundings.variables.get(name);
 	}
 
 	setVariable(name: string, value: Json | undefined, scope: VariableScope): boolean {
 		if (scope === "plugin") {
-			return this.parts.shared.pluginVariables(this.owner.id).set(name, value);
+			return this.surroundings.shared.pluginVariables(this.owner.id).set(name, value);
 		}
-		return scope === "session" ? this.parts.variables.setLive(name, value) : this.parts.variables.save(name, value);
+		return scope === "session" ? this.surroundings.variables.setLive(name, value) : this.surroundings.variables.save(name, value);
 	}
 
 	watchLines(watcher: LineWatcher): Cancel {
-		return this.parts.lineWatchers[watcher.source].add(this.owner, watcher);
+		return this.surroundings.lineWatchers[watcher.source].add(this.owner, watcher);
 	}
 
 	watchMessages(name: string, handler: MessageHandler): Cancel {
-		this.parts.connection.conversation?.request(name);
-		return this.parts.messageWatchers.add(this.owner, name, handler);
+		this.surroundings.connection.conversation?.request(name);
+		return this.surroundings.messageWatchers.add(this.owner, name, handler);
 	}
 
 	lastMessages(name: string): readonly GameMessage[] {
-		return this.parts.messageWatchers.lastMessages(name);
+		return this.surroundings.messageWatchers.lastMessages(name);
 	}
 
 	startTimer(interval: Seconds, repeating: boolean, tick: () => void): Cancel {
-		return this.parts.timers.start(interval, repeating, tick);
+		return this.surroundings.timers.start(interval, repeating, tick);
 	}
 
 	widgetChanged(widget: Widget): void {
-		this.parts.widgets.changed(this.owner, widget);
+		this.surroundings.widgets.changed(this.owner, widget);
 	}
 
 	widgetRemoved(widget: Widget): void {
-		this.parts.widgets.removed(widget);
+		this.surroundings.widgets.removed(widget);
 	}
 
 	busyChanged(): void {
-		this.parts.services.scripts.busyChanged();
+		this.surroundings.scripts.busyChanged();
 	}
 
 	failed(failure: PluginFailure): void {
-		this.parts.events.emit({ type: "error", plugin: this.owner.name, failure });
-		this.parts.services.scripts.fail({ ...this.owner, failure });
+		this.surroundings.events.emit({ type: "error", plugin: this.owner.name, failure });
+		this.surroundings.scripts.fail({ ...this.owner, failure });
 	}
 
 	private deliver(message: GameMessage): void {
-		this.parts.events.emit({ type: "report", plugin: this.owner.name, ...message });
-		this.parts.deliveries.add(this.parts.messageWatchers.prepare(message));
+		this.surroundings.events.emit({ type: "report", plugin: this.owner.name, ...message });
+		this.surroundings.deliveries.add(this.surroundings.messageWatchers.prepare(message));
 	}
 }

@@ -1,8 +1,7 @@
-import type { ScriptScheduler } from "@mud-client/scripting/types/ScriptScheduler";
 import type { Scheduler } from "../clock/Scheduler";
+import type { ScriptServices } from "../plugins/ScriptSurroundings";
 import type { Library } from "../storage/Library";
 import type { Clock, MudTransport, SecretStore } from "../types/Platform";
-import type { ScriptFailure, ScriptOwner } from "./Session";
 
 /** What a session is handed by the client that it belongs to. */
 export interface SessionServices {
@@ -10,12 +9,7 @@ export interface SessionServices {
 	readonly scheduler: Scheduler;
 	readonly library: Library;
 	readonly secrets: SecretStore;
-	readonly scripts: {
-		readonly scheduler: ScriptScheduler;
-		busyChanged(): void;
-		print(owner: ScriptOwner, text: string): void;
-		fail(failure: ScriptFailure): void;
-	};
+	readonly scripts: ScriptServices;
 	openTransport(): MudTransport;
 	online(): boolean;
 
