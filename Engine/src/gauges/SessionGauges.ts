@@ -8,7 +8,11 @@ import { type GaugeReading, messageCarrying, readGauge } from "./GaugeReading";
 export class SessionGauges {
 	readonly readings = new Live<readonly GaugeReading[]>(() => this.bars().map(bar => readGauge(bar, this.variable)));
 
-	constructor(private readonly saved: Collection<GaugeBar>, private readonly profileId: string, private readonly variable: (name: string) => Json | undefined) {}
+	constructor(
+		private readonly saved: Collection<GaugeBar>,
+		private readonly profileId: string,
+		private readonly variable: (name: string) => Json | undefined
+	) {}
 
 	/** The GMCP and MSDP messages that would carry the gauges' values. */
 	wantedMessages(): string[] {

@@ -1,6 +1,6 @@
 import { StyledText } from "@mud-client/protocol/ansi/StyledText";
 import type { Milliseconds } from "@mud-client/protocol/utils/Time";
-import type { LineInFlight } from "../lines/LineInFlight";
+import type { LineInFlight } from "./LineInFlight";
 import type { Clock } from "../types/Platform";
 import type { Settings } from "../types/Records";
 import type { Line, LineOrigin, SessionEvent } from "../types/Session";

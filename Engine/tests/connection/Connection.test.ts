@@ -1,5 +1,6 @@
 import fc from "fast-check";
-import { describe, expect, it } from "vitest";
+import { describe, expect, it, onTestFinished, vi } from "vitest";
+import { Connection } from "../../src/connection/Connection";
 import { connected, GA, settlePromises, TestGame, WILL_ECHO, WILL_GMCP } from "../support/TestGame";
 
 const RECONNECTING = { autoReconnect: true, maxReconnectAttempts: 3 };
@@ -93,8 +94,11 @@ describe("reconnecting", () => {
 	});
 
 	it("starts clean: no token, no protocol values, no half-read escape", async () => {
+		const connect = vi.spyOn(Connection.prototype, "connect");
+		onTestFinished(() => connect.mockRestore());
 		const { game, player } = await connected(RECONNECTING);
-		player.session.parts.connection.resumeToken = "stale";
+		const [connection] = connect.mock.contexts;
+		connection.resumeToken = "stale";
 		player.receive(WILL_GMCP);
 		player.gmcp("Char.Vitals", { hp: 5 });
 		player.receive("\x1b[31m\x1b[");
@@ -102,7 +106,7 @@ describe("reconnecting", () => {
 		expect(player.session.variables.get("hp")).toBe(5);
 		await game.wait(2);
 		player.receive("hello\n");
-		expect(player.session.parts.connection.resumeToken).toBeNull();
+		expect(connection.resumeToken).toBeNull();
 		expect(player.session.variables.get("hp")).toBeUndefined();
 		expect(player.session.output.get().at(-1).content.spans()).toMatchObject([{ text: "hello", fg: null }]);
 	});

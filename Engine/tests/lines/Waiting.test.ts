@@ -1,23 +1,25 @@
-import { describe, expect, it } from "vitest";
+import { describe, expect, it, onTestFinished, vi } from "vitest";
+import { LineWatchers } from "../../src/plugins/LineWatchers";
 import { connected } from "../support/TestGame";
 
 /** Makes lines from one source that hold "slow" wait until the test resumes them. */
-function slowDown(player, source) {
+function slowDown(source) {
 	const waiting = [];
-	player.session.parts.lineWatchers[source].apply = (line, resume) => {
-		if (!line.text.includes("slow")) {
+	const apply = vi.spyOn(LineWatchers.prototype, "apply").mockImplementation((line, resume) => {
+		if (line.source !== source || !line.text.includes("slow")) {
 			return "done";
 		}
 		waiting.push({ line, resume });
 		return "pending";
-	};
+	});
+	onTestFinished(() => apply.mockRestore());
 	return waiting;
 }
 
 describe("a line that waits for a plugin", () => {
 	it("holds later server events back, and lets the player's commands go", async () => {
 		const { game, player } = await connected();
-		const waiting = slowDown(player, "server");
+		const waiting = slowDown("server");
 		player.receive("one\nslow\ntwo\n");
 		player.gmcp("Char.Vitals", { hp: 5 });
 		player.type("flee");
@@ -30,7 +32,7 @@ describe("a line that waits for a plugin", () => {
 
 	it("is ended by an answer that went out meanwhile, if it is a prompt", async () => {
 		const { game, player } = await connected();
-		const waiting = slowDown(player, "server");
+		const waiting = slowDown("server");
 		player.receive("slow> ");
 		player.type("look");
 		player.receive("A room.\n");
@@ -42,7 +44,7 @@ describe("a line that waits for a plugin", () => {
 
 	it("is shown at once when the player disconnects", async () => {
 		const { player } = await connected();
-		const waiting = slowDown(player, "server");
+		const waiting = slowDown("server");
 		player.receive("slow\n");
 		player.session.disconnect();
 		waiting[0].resume();
@@ -53,7 +55,7 @@ describe("a line that waits for a plugin", () => {
 describe("a typed command that waits for a plugin", () => {
 	it("keeps its place ahead of later ones", async () => {
 		const { player } = await connected();
-		const waiting = slowDown(player, "input");
+		const waiting = slowDown("input");
 		player.type("north;slow;east");
 		player.type("west");
 		expect(player.commands).toEqual(["north"]);

@@ -1,6 +1,7 @@
 import { burn } from "@mud-client/scripting/tests/support/FakeHost";
-import { describe, expect, it } from "vitest";
+import { describe, expect, it, onTestFinished, vi } from "vitest";
 import { SimulatedClock } from "../../src/clock/SimulatedClock";
+import { Commands } from "../../src/commands/Commands";
 import { runTrial } from "../../src/trial/Trial";
 import { GA, TestGame, WILL_GMCP } from "../support/TestGame";
 
@@ -186,14 +187,12 @@ describe("a prompt that is offered again when its line ends", () => {
 		const { game, player } = await slowGame();
 		player.receive("Welcome\n");
 		add(game);
-		player.session.parts.commands.sendForScript = text => {
-			player.events.push({ type: "attempt", text });
-			return { count: 1, refusal: null };
-		};
+		const send = vi.spyOn(Commands.prototype, "sendForScript").mockReturnValue({ count: 1, refusal: null });
+		onTestFinished(() => send.mockRestore());
 		player.receive("10hp>");
 		await game.wait(5);
 		player.receive(GA);
 		await game.wait(5);
-		expect([player.screen("server"), player.eventsOf("attempt").length]).toEqual([["Welcome", "* HP"], 1]);
+		expect([player.screen("server"), send.mock.calls.length]).toEqual([["Welcome", "* HP"], 1]);
 	});
 });
