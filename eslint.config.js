@@ -1,3 +1,4 @@
+import { readdirSync } from "node:fs";
 import js from "@eslint/js";
 import stylistic from "@stylistic/eslint-plugin";
 import jsdoc from "eslint-plugin-jsdoc";
@@ -15,21 +16,51 @@ const FORBIDDEN_PACKAGES = {
 };
 const PORTABLE_PACKAGES = ["Locales", "Protocol", "Scripting", "Engine"];
 
-const importRules = Object.entries(FORBIDDEN_PACKAGES).map(([folder, forbidden]) => ({
-	files: [`${folder}/src/**`],
-	rules: {
-		"no-restricted-imports": ["error", {
-			patterns: [
-				{ regex: `^@mud-client/(${forbidden.join("|")})(/|$)`, message: "Imports run one way: Mobile and Desktop, Engine, Scripting, Protocol." },
-				{ regex: `\\.\\./(${Object.keys(FORBIDDEN_PACKAGES).join("|")})/`, message: "Import another package by its name." },
-				{ regex: "^(\\.\\./){3}", message: "An import climbs two folders at most." },
-				...PORTABLE_PACKAGES.includes(folder)
-					? [{ regex: "^(node:|react|expo)", message: "This package runs on every platform. Have the front end hand it what it needs." }]
-					: []
-			]
-		}]
+/** Engine's folders, lowest first. A folder imports only from the rows above its own. */
+const ENGINE_LAYERS = [
+	["utils"],
+	["types"],
+	["clock", "storage", "patterns", "layout", "launcher", "chat", "alerts"],
+	["lines", "variables", "gauges"],
+	["login", "automation"],
+	["connection", "validation"],
+	["commands", "mapper", "practice"],
+	["plugins"],
+	["session"],
+	["client"],
+	["transfer", "trial"],
+	["public"]
+];
+
+function restrictImports(folder, files, morePatterns = []) {
+	const patterns = [
+		{ regex: `^@mud-client/(${FORBIDDEN_PACKAGES[folder].join("|")})(/|$)`, message: "Imports run one way: Mobile and Desktop, Engine, Scripting, Protocol." },
+		{ regex: `\\.\\./(${Object.keys(FORBIDDEN_PACKAGES).join("|")})/`, message: "Import another package by its name." },
+		{ regex: "^(\\.\\./){3}", message: "An import climbs two folders at most." },
+		...PORTABLE_PACKAGES.includes(folder)
+			? [{ regex: "^(node:|react|expo)", message: "This package runs on every platform. Have the front end hand it what it needs." }]
+			: [],
+		...morePatterns
+	];
+	return { files: [files], rules: { "no-restricted-imports": ["error", { patterns }] } };
+}
+
+function restrictEngineFolder(folder) {
+	const layer = ENGINE_LAYERS.findIndex(row => row.includes(folder));
+	if (layer < 0) {
+		throw new Error(`Give Engine/src/${folder} its place in ENGINE_LAYERS, in eslint.config.js.`);
 	}
-}));
+	const forbidden = ENGINE_LAYERS.slice(layer).flat().join("|");
+	const message = "Engine's folders import only from lower layers. See ENGINE_LAYERS in eslint.config.js.";
+	return restrictImports("Engine", `Engine/src/${folder}/**`, [{ regex: `^(\\.\\./)+(${forbidden})/|^@mud-client/engine/`, message }]);
+}
+
+const engineFolders = readdirSync(new URL("Engine/src", import.meta.url), { withFileTypes: true }).filter(entry => entry.isDirectory());
+
+const importRules = [
+	...Object.keys(FORBIDDEN_PACKAGES).map(folder => restrictImports(folder, `${folder}/src/**`)),
+	...engineFolders.map(({ name }) => restrictEngineFolder(name))
+];
 
 export default typescript.config(
 	{ ignores: ["**/dist", "**/coverage", "**/.expo", "Mobile/android", "Mobile/ios"] },
