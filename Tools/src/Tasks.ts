@@ -31,6 +31,9 @@ function endWithParent(): void {
 
 function lint(parameters: string[]): void {
 	say("Linting…");
+
+	// Oxlint only looks for import cycles. ESLint's plugins for that are slow, and pass over imports of types.
+	run("oxlint", []);
 	run("eslint", [".", "--max-warnings", "0", ...parameters]);
 }
 
