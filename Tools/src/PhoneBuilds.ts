@@ -1,18 +1,30 @@
+import { execFileSync } from "node:child_process";
 import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync } from "node:fs";
 import { tmpdir } from "node:os";
-import { join } from "node:path";
+import { dirname, join } from "node:path";
 import { ROOT, say, ToolError } from "../Workspace.js";
 import { expo, exportApp } from "./Build";
+import { firebaseFilesIn, manifestsIn, mergedPermissions } from "./NativeLibraries";
 
 const FORBIDDEN_SOURCES = {
 	"desktop code": /(^|\/)Desktop\/src\/|src\/platform\/desktop\/|Engine\/src\/launcher\/|Mobile\/src\/.*\.web\.tsx?$|node_modules\/(ws|worker-timers|react-native-web)\//,
+	"Firebase": /node_modules\/(@?firebase|@react-native-firebase|expo-notifications)\//,
 	"fengari's host libraries": /fengari\/src\/(liolib|loslib|loadlib|ldblib)\.js$|node_modules\/(readline-sync|tmp)\//
 };
 
 /** These must be found, or the checks above would pass on a bundle that they can't see into. */
 const EXPECTED_SOURCES = ["fengari/src/lvm.js", "react-native-tcp-socket/src/Socket.js", "src/platform/phone/PhoneTransport.ts"];
 
-const ANDROID_PERMISSIONS = ["ACCESS_NETWORK_STATE", "INTERNET"];
+const ANDROID_PERMISSIONS = ["ACCESS_NETWORK_STATE", "FOREGROUND_SERVICE", "FOREGROUND_SERVICE_SPECIAL_USE", "INTERNET", "POST_NOTIFICATIONS", "VIBRATE", "WAKE_LOCK"];
+
+/** One library of each way of linking, which must be found for the same reason as the expected sources. */
+const EXPECTED_LIBRARIES = ["background-time", "react-native-notify-kit"];
+
+/** What the two commands of Expo's autolinking print. */
+interface Linked {
+	modules?: { projects?: { sourceDir: string }[]; pods?: { podspecDir: string }[] }[];
+	dependencies?: Record<string, { platforms: Record<string, { sourceDir?: string; podspecPath?: string } | null> }>;
+}
 
 function check(holds: boolean, failure: string): void {
 	if (!holds) {
@@ -43,6 +55,23 @@ function checkBundle(platform: string, folder: string): void {
 	}
 }
 
+/** The folders of native code that a build would link. */
+function linkedFolders(platform: "android" | "ios"): string[] {
+	const cwd = join(ROOT, "Mobile");
+	const ask = (command: string, name: string): Linked =>
+		JSON.parse(execFileSync(process.execPath, ["node_modules/expo/bin/autolinking", command, "--platform", name, "--json"], { cwd, encoding: "utf8" })) as Linked;
+	const { modules = [] } = ask("resolve", platform === "ios" ? "apple" : platform);
+	const libraries = Object.values(ask("react-native-config", platform).dependencies ?? {}).flatMap(library => library.platforms[platform] ?? []);
+	const folders = [
+		...modules.flatMap(({ projects = [], pods = [] }) => [...projects.map(project => project.sourceDir), ...pods.map(pod => pod.podspecDir)]),
+		...libraries.flatMap(({ sourceDir, podspecPath }) => podspecPath ? dirname(podspecPath) : sourceDir ?? [])
+	];
+	for (const expected of EXPECTED_LIBRARIES) {
+		check(folders.some(linked => linked.includes(expected)), `The ${platform} build would not link ${expected}.`);
+	}
+	return folders;
+}
+
 function checkNativeProjects(folder: string): void {
 	say("Generating the native projects…");
 	for (const path of ["app.json", "package.json", "assets", "plugins"]) {
@@ -53,12 +82,21 @@ function checkNativeProjects(folder: string): void {
 
 	const read = (path: string): string => readFileSync(join(folder, path), "utf8");
 	const manifest = read("android/app/src/main/AndroidManifest.xml");
-	const permissions = [...manifest.matchAll(/<uses-permission android:name="android\.permission\.(\w+)"(?![^>]*"remove")/g)].map(match => match[1]).sort();
+	const androidLibraries = linkedFolders("android");
+	const permissions = mergedPermissions(manifest, androidLibraries.flatMap(manifestsIn));
 	check(permissions.join() === ANDROID_PERMISSIONS.join(), `Android asks for other permissions than expected: ${permissions.join(", ")}`);
+	check(manifest.includes("android:foregroundServiceType=\"specialUse\""), "Android would refuse to start the foreground service.");
 	check(manifest.includes("android:allowBackup=\"false\""), "Android would back the player's data up.");
 	check(read("ios/MudClient/AppDelegate.swift").includes("isExcludedFromBackup"), "iOS would back the player's data up.");
 
-	const prompts = read("ios/MudClient/Info.plist").match(/\w+UsageDescription/g) ?? [];
+	const info = read("ios/MudClient/Info.plist");
+	check(manifest.includes("android:scheme=\"telnet\"") && info.includes("<string>telnet</string>"), "telnet:// links would not open the app.");
+
+	const firebase = [...["android", "android/app", "ios"].map(path => join(folder, path)), ...androidLibraries, ...linkedFolders("ios")].flatMap(firebaseFilesIn);
+	check(firebase.length === 0, `These files bring in Firebase:\n${firebase.join("\n")}`);
+	check(!/aps-environment|remote-notification/.test(read("ios/MudClient/MudClient.entitlements") + info), "iOS would ask for push notifications.");
+
+	const prompts = info.match(/\w+UsageDescription/g) ?? [];
 	check(prompts.join() === "NSLocalNetworkUsageDescription", `iOS asks for other permissions than expected: ${prompts.join(", ")}`);
 }
 

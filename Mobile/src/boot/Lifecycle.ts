@@ -5,6 +5,7 @@ import { reviewRules } from "@mud-client/engine/client/RuleReview";
 import { takeRestartNote } from "@mud-client/engine/storage/DevicePreferences";
 import { Library } from "@mud-client/engine/storage/Library";
 import { StorageError } from "@mud-client/engine/storage/StorageError";
+import { deliverAlerts } from "@/features/alerts/AlertDelivery";
 import { settleSettingDrafts } from "@/features/settings/SettingDrafts";
 import { setDatabaseAside } from "@/platform/DatabaseFile";
 import { guardDrawing } from "@/features/widgets/DrawingGuard";
@@ -17,6 +18,7 @@ import { showToast } from "@/stores/Toasts";
 import { errorDetails } from "./ErrorDetails";
 import { followForeground } from "./Foreground";
 import { keepScreenAwake } from "./ScreenAwake";
+import { stayConnected } from "./StayConnected";
 
 /** A database that hangs must not keep the crash screen from appearing. */
 const LONGEST_SAVE_MS = 5000;
@@ -148,6 +150,10 @@ export class Lifecycle {
 		await guardDrawing(client);
 		followForeground(client);
 		keepScreenAwake(client);
+		deliverAlerts(client, device.notifier);
+		if (device.background) {
+			stayConnected(client, device.background);
+		}
 		return client;
 	}
 }

@@ -1,6 +1,7 @@
 /** Every icon of the app, by meaning. The values are Material icon names. */
 export const ICONS = {
 	add: "add",
+	alert: "notifications",
 	alias: "short-text",
 	automation: "bolt",
 	back: "arrow-back",

@@ -1,5 +1,9 @@
 import NetInfo from "@react-native-community/netinfo";
+import { Platform } from "react-native";
+import { AndroidService } from "./phone/AndroidService";
+import { IosGrace } from "./phone/IosGrace";
 import { phoneClock } from "./phone/PhoneClock";
+import { phoneNotifier } from "./phone/PhoneNotifier";
 import { phoneSecrets } from "./phone/PhoneSecrets";
 import { PhoneTransport } from "./phone/PhoneTransport";
 import type { Device } from "./Types";
@@ -21,5 +25,12 @@ function watchNetwork(listener: (online: boolean) => void, onSwitch: () => void)
 
 /** `onWaiting` is for a device that can run the app twice, which a phone can't. */
 export async function openDevice(_onWaiting: () => void): Promise<Device> {
-	return { clock: phoneClock, secrets: phoneSecrets, openTransport: () => new PhoneTransport(), watchNetwork };
+	return {
+		clock: phoneClock,
+		secrets: phoneSecrets,
+		notifier: phoneNotifier,
+		openTransport: () => new PhoneTransport(),
+		watchNetwork,
+		background: Platform.OS === "android" ? new AndroidService() : new IosGrace()
+	};
 }

@@ -1,6 +1,7 @@
 import MaterialIcons from "@expo/vector-icons/MaterialIcons";
 import { BridgeTransport } from "./desktop/BridgeTransport";
 import { createBrowserClock } from "./desktop/BrowserClock";
+import { createBrowserNotifier } from "./desktop/BrowserNotifier";
 import { keepCopies, listCopies } from "./desktop/Copies";
 import { keepLastChanges, readLastChanges } from "./desktop/LastChanges";
 import { greetLauncher } from "./desktop/LauncherLink";
@@ -27,6 +28,7 @@ export async function openDevice(onWaiting: () => void): Promise<Device> {
 	return {
 		clock: createBrowserClock(),
 		secrets: launcherSecrets(keychain),
+		notifier: createBrowserNotifier(),
 		openTransport: () => new BridgeTransport(),
 		watchNetwork,
 		unwritten: readLastChanges(),

@@ -4,14 +4,48 @@ import type { Library } from "@mud-client/engine/storage/Library";
 import type { Unwritten } from "@mud-client/engine/storage/Unwritten";
 import type { Clock, MudTransport, SecretStore } from "@mud-client/engine/types/Platform";
 
+/** Delivers alerts through the system. Any call may be refused. */
+export interface Notifier {
+	/** A system that already has the player's answer asks no more. */
+	askPermission(): Promise<void>;
+
+	/** Replaces the session's last notification. Does nothing without the permission. */
+	show(notification: { sessionId: string; title: string; text: string; isQuiet: boolean }): Promise<void>;
+	withdraw(sessionId: string): Promise<void>;
+	vibrate?(): Promise<void>;
+	onOpen(listener: (sessionId: string) => void): void;
+}
+
+export interface BackgroundNeed {
+	/** How many sessions should stay connected. */
+	readonly sessions: number;
+
+	/** False while they all wait for a network, whose return wakes the app by itself. */
+	readonly needsTimers: boolean;
+	save(): Promise<unknown>;
+}
+
+/** Keeps the app running in the background. */
+export interface BackgroundKeeper {
+	/** Called when the need or the app's state may have changed, and never while an earlier call is pending. */
+	keep(need: BackgroundNeed): Promise<void>;
+
+	/** Present where the player can end the sessions from outside the app. */
+	onDisconnect?(listener: () => void): void;
+}
+
 /** What differs between a phone and a desktop browser, as start-up needs it. */
 export interface Device {
 	readonly clock: Clock;
 	readonly secrets: SecretStore;
+	readonly notifier: Notifier;
 	openTransport(): MudTransport;
 
 	/** The listener is also told the present state. `onSwitch` is for a move from one network straight to another. */
 	watchNetwork(listener: (online: boolean) => void, onSwitch: () => void): void;
+
+	/** Present where the system would stop the app in the background. */
+	readonly background?: BackgroundKeeper;
 
 	/** What the last run had no time to write. */
 	readonly unwritten?: Unwritten | null;

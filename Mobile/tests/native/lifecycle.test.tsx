@@ -4,7 +4,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import * as Clipboard from "expo-clipboard";
 import { phone } from "./support/FakePhone";
 import { sockets } from "./support/FakeTcpModule";
-import { addProfile, connect, mountApp, play, press, send, setAppState, setOnline, startApp } from "./support/Harness";
+import { addProfile, connect, mountApp, play, press, send, setAppState, setNetwork, startApp } from "./support/Harness";
 
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }));
 
@@ -38,10 +38,10 @@ describe("the native app", () => {
 	test("follows the network without probing an outside address", async () => {
 		const client = await mountApp();
 		expect(jest.mocked(NetInfo.configure).mock.lastCall![0].reachabilityShouldRun!()).toBe(false);
-		await setOnline(false);
+		await setNetwork("none");
 		expect(client.online.get()).toBe(false);
 		await screen.findAllByText(/No network/);
-		await setOnline(true);
+		await setNetwork("wifi");
 		expect(client.online.get()).toBe(true);
 	});
 

@@ -3,7 +3,7 @@ import { milliseconds } from "@mud-client/protocol/utils/Time";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { AccessibilityInfo, BackHandler, Dimensions, Platform } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
-import { addProfile, connect, fill, mountApp, play, press, send, setOnline } from "./support/Harness";
+import { addProfile, connect, fill, mountApp, play, press, send, setNetwork } from "./support/Harness";
 
 const WILL_ECHO = Buffer.of(255, 251, 1);
 
@@ -108,10 +108,10 @@ describe("without a network", () => {
 		await play();
 		await press("Disconnect");
 		await act(async () => fireEvent.press(screen.getAllByRole("button", { name: "Disconnect" }).at(-1)!));
-		await setOnline(false);
+		await setNetwork("none");
 		await screen.findByText("No network");
 		await screen.findByRole("button", { name: "Reconnect", disabled: true });
-		await setOnline(true);
+		await setNetwork("wifi");
 		await screen.findByRole("button", { name: "Reconnect", disabled: false });
 	});
 });

@@ -58,6 +58,9 @@ const CAUGHT_UP_WITHIN = 8;
 /** Lower than any real one, so that the next scroll event is never taken for the player scrolling up. */
 const UNKNOWN_OFFSET = -Infinity;
 
+/** Android reports no end to a drag that the system takes over. One that has not left the edge by now is no reason to stop following it. */
+const LONGEST_GRAB_MS = 1000;
+
 const NO_ROWS: readonly never[] = [];
 
 let turns = 0;
@@ -74,13 +77,14 @@ export function useHolding<Item extends ListItem, Row extends ListRow>(
 	// These change between renders, and the very next scroll event has to respect them.
 	const view = useRef({ resting: !hold, grabbed: false, offset: 0, width: 0, height: Infinity, top: hold?.aim ?? null }).current;
 
+	const grabTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
 	const [laidOut, setLaidOut] = useState({ maker, edition, width: size.width });
 	if (laidOut.maker !== maker || laidOut.edition !== edition || laidOut.width !== size.width) {
 		setLaidOut({ maker, edition, width: size.width });
 		setHold(hold && view.top && laidOut.edition === edition ? holdOf({ items: hold.items, aim: hold.aim ?? view.top }) : null);
 	}
 
-	function pin(): void {
+	function scrollToEdge(): void {
 		const scroller = list.current?.getNativeScrollRef();
 		if (!scroller || !view.resting || view.grabbed || (edge === "start" && view.offset === 0)) {
 			return;
@@ -96,6 +100,21 @@ export function useHolding<Item extends ListItem, Row extends ListRow>(
 		if (Platform.OS === "web") {
 			view.offset = scroller.getScrollableNode().scrollTop;
 		}
+	}
+
+	function pin(): void {
+		scrollToEdge();
+
+		// Android runs a scroll command before it mounts the layout that called for it, and so with the old height.
+		if (Platform.OS === "android") {
+			requestAnimationFrame(scrollToEdge);
+		}
+	}
+
+	function letGo(): void {
+		clearTimeout(grabTimer.current);
+		view.grabbed = false;
+		pin();
 	}
 
 	const resting = !hold;
@@ -201,10 +220,9 @@ export function useHolding<Item extends ListItem, Row extends ListRow>(
 		onScroll,
 		onGrab() {
 			view.grabbed = true;
+			clearTimeout(grabTimer.current);
+			grabTimer.current = setTimeout(letGo, LONGEST_GRAB_MS);
 		},
-		onLetGo() {
-			view.grabbed = false;
-			pin();
-		}
+		onLetGo: letGo
 	};
 }

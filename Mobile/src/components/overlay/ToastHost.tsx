@@ -7,6 +7,7 @@ import { dismissToast, type Toast, useToasts } from "@/stores/Toasts";
 import { useToastTop } from "@/stores/ToastTop";
 import { themedStyles } from "@/theme/Theme";
 import { RADIUS, SHADOW, SPACE } from "@/theme/Tokens";
+import { onNextFrame } from "@/utils/Frames";
 import { AppText } from "../AppText";
 import { Button } from "../Button";
 import { Icon } from "../Icon";
@@ -21,8 +22,9 @@ function ToastView({ toast: { id, message, tone, action } }: { toast: Toast }): 
 	const styles = useStyles();
 	useEffect(() => {
 		AccessibilityInfo.announceForAccessibility(message);
-		const timer = setTimeout(() => dismissToast(id), action ? SHOWN_MS.withAction : SHOWN_MS.plain);
-		return () => clearTimeout(timer);
+
+		// No frame comes in the background, so a toast's time starts only once it can be seen.
+		onNextFrame(() => setTimeout(() => dismissToast(id), action ? SHOWN_MS.withAction : SHOWN_MS.plain));
 	}, [id, message, action]);
 	return (
 		<View role="alert" style={styles.toast}>

@@ -3,7 +3,7 @@ import { t } from "@mud-client/locales";
 import { viewOf } from "@/stores/SessionViews";
 import { showToast } from "@/stores/Toasts";
 
-/** Carries out what a session's plugins ask of the screen: alerts, and filling the command field. Call it before they start. */
+/** Carries out what a session's plugins ask of the screen, which is to fill the command field. Call it before they start. */
 export function followPluginRequests(session: Session): void {
 	let lastFilled = "";
 
@@ -22,10 +22,7 @@ export function followPluginRequests(session: Session): void {
 	}
 
 	session.events.on(event => {
-		if (event.type === "notify") {
-			showToast({ message: t("plugins:alert", { plugin: event.plugin, text: event.text }) });
-		}
-		else if (event.type === "input") {
+		if (event.type === "input") {
 			fill(event.plugin, event.text);
 		}
 	});

@@ -8,14 +8,19 @@ import { Touchable } from "@/components/Touchable";
 import { onNextFrame } from "@/utils/Frames";
 import { OVERFLOW_WIDTH } from "./TabLayout";
 
-const TROUBLES = { password: { icon: "lock", colour: "warning" }, failed: { icon: "error", colour: "danger" } } as const;
+const TROUBLES = {
+	password: { icon: "lock", colour: "warning" },
+	failed: { icon: "error", colour: "danger" },
+	unread: { icon: "alert", colour: "warning" }
+} as const;
 
 type Trouble = keyof typeof TROUBLES | null;
 
 /** A password comes first, since the game won't wait long for it. */
 function troubleOf(sessions: readonly Session[]): Trouble {
-	const troubles = sessions.map(({ passwordPrompt, status }) => ({ asks: passwordPrompt.get() !== null, state: status.get().state }));
-	return troubles.some(({ asks }) => asks) ? "password" : troubles.some(({ state }) => state === "error") ? "failed" : null;
+	const troubles = sessions.map(({ passwordPrompt, status, alerts }) =>
+		({ password: passwordPrompt.get() !== null, failed: status.get().state === "error", unread: alerts.unread.get() }));
+	return (["password", "failed", "unread"] as const).find(trouble => troubles.some(session => session[trouble])) ?? null;
 }
 
 function useTrouble(sessions: readonly Session[]): Trouble {
@@ -24,7 +29,8 @@ function useTrouble(sessions: readonly Session[]): Trouble {
 		let isWatching = true;
 		const read = (): void => void (isWatching && setTrouble(troubleOf(sessions)));
 		read();
-		const stops = sessions.flatMap(({ status, passwordPrompt }) => [status, passwordPrompt]).map(live => live.watch(() => onNextFrame(read)));
+		const stops = sessions.flatMap(({ status, passwordPrompt, alerts }) => [status, passwordPrompt, alerts.unread])
+			.map(live => live.watch(() => onNextFrame(read)));
 		return () => {
 			isWatching = false;
 			stops.forEach(stop => stop());

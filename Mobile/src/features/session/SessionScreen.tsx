@@ -7,15 +7,14 @@ import { Screen } from "@/components/Screen";
 import { ScreenFrame } from "@/components/ScreenFrame";
 import { useClient } from "@/hooks/UseClient";
 import { useLive } from "@/hooks/UseLive";
-import { useSelectedSessionId } from "@/stores/SessionViews";
+import { selectedAmong, useSelectedSessionId } from "@/stores/SessionViews";
 import { SessionHeader } from "./SessionHeader";
 import { SessionView } from "./SessionView";
 
 export function SessionScreen(): ReactNode {
 	const navigation = useNavigation();
 	const sessions = useLive(useClient().sessions);
-	const selectedId = useSelectedSessionId();
-	const selected = sessions.find(session => session.id === selectedId) ?? sessions[0];
+	const selected = selectedAmong(sessions, useSelectedSessionId());
 
 	if (!selected) {
 		const toServers = (): void => navigation.navigate("Servers");

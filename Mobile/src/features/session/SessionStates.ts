@@ -1,3 +1,6 @@
+import type { Client } from "@mud-client/engine/client/Client";
+import { PRACTICE_PROFILE } from "@mud-client/engine/practice/PracticeProfile";
+import type { Session } from "@mud-client/engine/session/Session";
 import type { SessionState } from "@mud-client/engine/types/Session";
 import type { Colours } from "@/theme/Colours";
 
@@ -12,4 +15,9 @@ export const STATE_COLOURS = {
 /** Neither connected nor trying to be. */
 export function isIdle(state: SessionState): boolean {
 	return state === "disconnected" || state === "error";
+}
+
+/** Those that have a connection to a server, or are trying for one. */
+export function sessionsOnline({ sessions }: Client): Session[] {
+	return sessions.get().filter(session => session.profileId !== PRACTICE_PROFILE.id && !isIdle(session.status.get().state));
 }

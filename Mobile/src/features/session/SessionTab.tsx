@@ -3,6 +3,7 @@ import { t } from "@mud-client/locales";
 import { type ReactNode, useId } from "react";
 import { type StyleProp, View, type ViewStyle } from "react-native";
 import { AppText } from "@/components/AppText";
+import { Icon } from "@/components/Icon";
 import { Touchable } from "@/components/Touchable";
 import { useClient } from "@/hooks/UseClient";
 import { useLive } from "@/hooks/UseLive";
@@ -23,10 +24,12 @@ export function SessionTab({ session, selected = false, onPress, style }: Props)
 	const { colours } = useTheme();
 	const { name, state, waitingForNetwork } = useLive(session.status);
 	const asksPassword = useLive(session.passwordPrompt) !== null;
+	const isUnread = useLive(session.alerts.unread);
 	const twins = useLive(useClient().sessions).filter(other => other.profileId === session.profileId);
 	const number = twins.indexOf(session) + 1;
 	const captionId = useId();
-	const caption = t(asksPassword && !selected ? "session:needsPassword" : waitingForNetwork ? "app:noNetwork" : `session:states.${state}`);
+	const stateWords = t(waitingForNetwork ? "app:noNetwork" : `session:states.${state}`);
+	const caption = asksPassword && !selected ? t("session:needsPassword") : isUnread && state === "connected" ? t("alerts:unread") : stateWords;
 
 	return (
 		<Touchable
@@ -43,6 +46,7 @@ export function SessionTab({ session, selected = false, onPress, style }: Props)
 				<View style={styles.title}>
 					<AppText variant="label" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.name}>{name}</AppText>
 					{number > 1 && <AppText variant="label" colour="accent" maxFontSizeMultiplier={1.3}>{number}</AppText>}
+					{isUnread && <View role="img" aria-label={t("alerts:unread")}><Icon name="alert" size={16} colour="warning" /></View>}
 				</View>
 				<AppText id={captionId} variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.3}>{caption}</AppText>
 			</View>
@@ -55,6 +59,6 @@ const useStyles = themedStyles(colours => ({
 	selected: { backgroundColor: colours.accentSoft },
 	dot: { width: 10, height: 10, borderRadius: RADIUS.pill },
 	texts: { flex: 1 },
-	title: { flexDirection: "row", gap: SPACE.tight },
+	title: { flexDirection: "row", alignItems: "center", gap: SPACE.tight },
 	name: { flexShrink: 1 }
 }));

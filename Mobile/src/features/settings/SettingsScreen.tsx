@@ -2,7 +2,7 @@ import { FONT_SIZES } from "@mud-client/engine/validation/SettingsSchema";
 import { t } from "@mud-client/locales";
 import { StyledText } from "@mud-client/protocol/ansi/StyledText";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Screen } from "@/components/Screen";
 import { Section } from "@/components/Section";
@@ -19,10 +19,12 @@ import { TextSetting } from "./TextSetting";
 
 const SAMPLE = StyledText.parse(t("settings:sample"));
 
-function SwitchSetting({ name }: { name: "fitText" | "localEcho" | "keepScreenAwake" | "plainHtmlWidgets" }): ReactNode {
+type SwitchName = "fitText" | "localEcho" | "keepScreenAwake" | "stayConnected" | "plainHtmlWidgets";
+
+function SwitchSetting({ name, hint = t(`settings:${name}.hint`) }: { name: SwitchName; hint?: string }): ReactNode {
 	const { library } = useClient();
 	const value = useLive(library.settings)[name];
-	return <SwitchRow label={t(`settings:${name}.label`)} hint={t(`settings:${name}.hint`)} value={value} onChange={on => library.saveSettings({ [name]: on })} />;
+	return <SwitchRow label={t(`settings:${name}.label`)} hint={hint} value={value} onChange={on => library.saveSettings({ [name]: on })} />;
 }
 
 export function SettingsScreen(): ReactNode {
@@ -45,6 +47,7 @@ export function SettingsScreen(): ReactNode {
 			<Section title={t("settings:sections.connection")}>
 				<TextSetting name="defaultKeepaliveSec" inputMode="numeric" />
 				<SwitchSetting name="keepScreenAwake" />
+				{Platform.OS !== "web" && <SwitchSetting name="stayConnected" hint={Platform.OS === "ios" ? t("settings:stayConnected.iosHint") : undefined} />}
 			</Section>
 			<Section title={t("settings:sections.privacy")}>
 				<SwitchSetting name="plainHtmlWidgets" />

@@ -22,14 +22,10 @@ export async function exportToFile({ library, clock }: Client, profile?: Profile
 			library.notices.add(t("transfer:export.leftOut", { count: leftOut }));
 		}
 		const isBehind = library.writeError.get() !== null;
-
-		// The dialog stays until then, because iOS can't present the share sheet while a modal is leaving.
+		setPrompt(null);
 		await shareFile(`${fileStem(`${profile?.name ?? t("transfer:export.fileName")} ${localDay(now)}`)}.jsonl`, parts);
 		if (isBehind) {
 			showWhyStopped(t("transfer:export.incomplete"), t("transfer:export.unsaved"));
-		}
-		else {
-			setPrompt(null);
 		}
 	}
 	catch (error) {

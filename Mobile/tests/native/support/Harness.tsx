@@ -7,10 +7,14 @@ import { Lifecycle } from "@/boot/Lifecycle";
 import { Root } from "@/boot/Root";
 import { phone } from "./FakePhone";
 import { sockets } from "./FakeTcpModule";
+import { passTime } from "./FakeTimers";
 
 const clients: Client[] = [];
 
 afterEach(async () => {
+	if (AppState.currentState !== "active") {
+		await setAppState("active");
+	}
 	for (const client of clients.splice(0)) {
 		await act(async () => {
 			client.sessions.get().forEach(session => client.closeSession(session));
@@ -28,13 +32,13 @@ export async function startApp() {
 }
 
 /** Starts the app, and waits for its first screen. */
-export async function mountApp() {
+export async function mountApp(firstScreen = () => screen.findAllByRole("button", { name: "Add" })) {
 	const phase = (await startApp()).phase.getState();
 	if (phase.name !== "running") {
 		throw new Error(`The app did not start: ${JSON.stringify(phase)}`);
 	}
 	clients.push(phase.client);
-	await screen.findAllByRole("button", { name: "Add" });
+	await firstScreen();
 	return phase.client;
 }
 
@@ -83,10 +87,13 @@ export async function send(command: string) {
 
 export async function setAppState(state: AppStateStatus) {
 	AppState.currentState = state;
-	await act(async () => phone.appStateListeners.forEach(listener => listener(state)));
+	await act(async () => {
+		phone.appStateListeners.forEach(listener => listener(state));
+		await passTime(0);
+	});
 }
 
-export async function setOnline(isConnected: boolean) {
+export async function setNetwork(type: "wifi" | "cellular" | "none") {
 	const [listener] = jest.mocked(NetInfo.addEventListener).mock.lastCall!;
-	await act(async () => listener({ isConnected } as Parameters<typeof listener>[0]));
+	await act(async () => listener({ type, isConnected: type !== "none" } as Parameters<typeof listener>[0]));
 }

@@ -2,15 +2,18 @@ import { beforeEach, jest } from "@jest/globals";
 import { configure } from "@testing-library/react-native";
 import { AppState, NativeModules } from "react-native";
 import "react-native-gesture-handler/jestSetup";
+import { fakeNotifeeModule } from "./FakeNotifications";
 import { phone as mockPhone, resetPhone } from "./FakePhone";
 import { fakeTcpModule, sockets } from "./FakeTcpModule";
+import { installPhoneTimers } from "./FakeTimers";
 
 configure({ asyncUtilTimeout: 30_000 });
 
 NativeModules.TcpSockets = fakeTcpModule;
+NativeModules.NotifeeApiModule = fakeNotifeeModule;
 globalThis.expo.modules.ExponentConstants = {};
 
-Object.assign(globalThis, { requestIdleCallback: (task: () => void) => setTimeout(task), cancelIdleCallback: clearTimeout });
+installPhoneTimers();
 ErrorUtils.setGlobalHandler = handler => Object.assign(mockPhone, { onUncaught: handler });
 AppState.addEventListener = (_type, listener) => {
 	const listeners = mockPhone.appStateListeners.add(listener as (state: string) => void);
@@ -39,6 +42,13 @@ jest.mock("react-native/Libraries/Modal/Modal", () => ({ __esModule: true, defau
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: require("./FakeModal").presentedBySystem(require("./FakePhone").documentPicker) }));
 jest.mock("expo-file-system", () => require("./FakeFileSystem"));
 jest.mock("expo-sharing", () => ({ shareAsync: require("./FakeModal").presentedBySystem(require("./FakePhone").shareSheet) }));
+jest.mock("expo-haptics", () => ({ NotificationFeedbackType: {}, notificationAsync: async () => mockPhone.vibrations++ }));
+jest.mock("@/platform/phone/BackgroundTime", () => ({
+	backgroundTime: {
+		hold: async () => mockPhone.heldSince ??= Date.now(),
+		release: async () => mockPhone.heldSince = null
+	}
+}));
 jest.mock("expo-keep-awake", () => ({
 	activateKeepAwakeAsync: async () => Object.assign(mockPhone, { awake: true }),
 	deactivateKeepAwake: async () => Object.assign(mockPhone, { awake: false })

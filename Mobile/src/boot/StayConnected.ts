@@ -1,0 +1,52 @@
+import { AppState } from "react-native";
+import type { Client } from "@mud-client/engine/client/Client";
+import { Alarm } from "@mud-client/engine/clock/Alarm";
+import { t } from "@mud-client/locales";
+import { milliseconds, type Milliseconds } from "@mud-client/protocol/utils/Time";
+import { sessionsOnline } from "@/features/session/SessionStates";
+import type { BackgroundKeeper } from "@/platform/Types";
+import { timeOfDay } from "@/utils/Dates";
+import { watchPlay } from "./PlayWatch";
+
+const PULSE = milliseconds(1000);
+const SHORTEST_SUSPENSION = milliseconds(5000);
+
+/** The system gives no word of a suspension, so it is read from a gap in a timer that beats while the app is away. */
+function reportSuspensions(client: Client): void {
+	const pulse = new Alarm(client.clock);
+	let lastBeat: Milliseconds | null = null;
+
+	function beat(): void {
+		const now = client.clock.now();
+		const sessions = sessionsOnline(client);
+		if (lastBeat !== null && now - lastBeat > SHORTEST_SUSPENSION) {
+			const notice = t("alerts:suspended", { time: timeOfDay(lastBeat) });
+			sessions.forEach(session => session.notice(notice));
+		}
+		lastBeat = AppState.currentState === "background" && sessions.length > 0 ? now : null;
+		pulse.clear();
+		if (lastBeat !== null) {
+			pulse.set(PULSE, beat);
+		}
+	}
+
+	AppState.addEventListener("change", beat);
+}
+
+/** Keeps a phone's sessions running in the background for as long as its system allows, unless the player has turned that off. */
+export function stayConnected(client: Client, keeper: BackgroundKeeper): void {
+	const { library } = client;
+	keeper.onDisconnect?.(() => sessionsOnline(client).forEach(session => session.disconnect()));
+	reportSuspensions(client);
+	watchPlay(client, async () => {
+		const save = (): Promise<boolean> => library.flush();
+
+		// A session that is between attempts counts, since a service that has ended can't be started from the background.
+		const kept = library.settings.get().stayConnected ? sessionsOnline(client) : [];
+		if (kept.length === 0 && AppState.currentState === "background") {
+			// Timers are about to stop, and a batch of changes may be waiting on one.
+			await save();
+		}
+		await keeper.keep({ sessions: kept.length, needsTimers: kept.some(session => !session.status.get().waitingForNetwork), save });
+	});
+}
