@@ -39,6 +39,8 @@ describe("a tell", () => {
 		["20H 100M 84V > Ann the Bold tells you 'hi'", true],
 		["Ann pages: are you there?", true],
 		["Ann whispers to you, 'run'", true],
+		["Ann whispers \"run\"", true],
+		["From afar, Ann waves.", true],
 		["You tell Ann 'hi'", false],
 		["Ann gossips, 'Bob tells you lies'", false],
 		["Ann whispers something to Bob.", false],

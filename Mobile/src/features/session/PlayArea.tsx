@@ -27,6 +27,9 @@ import { CompletionRow } from "./typing/CompletionRow";
 /** From this width, a short window has the toolbar beside the field and the pad beside the game. */
 const SIDEWAYS_FROM = 560;
 
+/** With a hardware keyboard, an iPad reports its bar of shortcuts as an open keyboard. */
+const TALLEST_SHORTCUT_BAR = 100;
+
 interface Props {
 	session: Session;
 	field: RefObject<TextInput | null>;
@@ -38,7 +41,7 @@ interface Props {
 export function PlayArea({ session, field, panels, onHistory }: Props): ReactNode {
 	const { width } = useWindowDimensions();
 	const sideways = useWindowShape().short && width >= SIDEWAYS_FROM;
-	const isKeyboardOpen = useKeyboardHeight() > 0;
+	const isKeyboardOpen = useKeyboardHeight() > TALLEST_SHORTCUT_BAR;
 	const isCramped = useIsCramped();
 	const [wantsPad, setWantsPad] = useDeviceSwitch("pad", isTouchScreen());
 	const showsPad = wantsPad && !isKeyboardOpen;
