@@ -14,14 +14,19 @@ function decorationOf(underline: boolean, strikethrough: boolean): TextStyle["te
 	return strikethrough ? "line-through" : undefined;
 }
 
+/** It has only the properties that are set, since each one costs a write for every run that is drawn. */
 function styleOf(run: Run, isLink: boolean): RunStyle {
-	const style = {
-		color: run.inverse ? run.bg ?? GAME_COLOURS.background : run.fg ?? (isLink ? GAME_COLOURS.link : undefined),
-		backgroundColor: run.inverse ? run.fg ?? GAME_COLOURS.text : run.bg ?? undefined,
-		fontFamily: run.bold ? FONTS.monoBold : run.italic ? FONTS.monoItalic : undefined,
-		textDecorationLine: decorationOf(run.underline || isLink || run.mark === "current", run.strikethrough)
+	const color = run.inverse ? run.bg ?? GAME_COLOURS.background : run.fg ?? (isLink && GAME_COLOURS.link);
+	const backgroundColor = run.inverse ? run.fg ?? GAME_COLOURS.text : run.bg;
+	const fontFamily = run.bold ? FONTS.monoBold : run.italic && FONTS.monoItalic;
+	const textDecorationLine = decorationOf(run.underline || isLink || run.mark === "current", run.strikethrough);
+	return {
+		...color && { color },
+		...backgroundColor && { backgroundColor },
+		...fontFamily && { fontFamily },
+		...textDecorationLine && { textDecorationLine },
+		...run.mark && MARK_COLOURS[run.mark]
 	};
-	return run.mark ? { ...style, ...MARK_COLOURS[run.mark] } : style;
 }
 
 function isPlain(run: Run): boolean {

@@ -10,8 +10,14 @@ export const lineHeightOf = (fontSize: number): number => Math.round(fontSize * 
 /** Art has a tighter line height, so that its vertical strokes join up. */
 export const artLineHeightOf = (fontSize: number): number => Math.floor(fontSize * MONO_METRICS.boxHeight);
 
+/** There are few font sizes, and a style from a sheet is worked out once for all its rows. */
+const sizes = new Map<number, TextStyle>();
+
 export function gameTextStyle(fontSize: number, origin: keyof typeof ORIGIN_COLOURS = "server"): StyleProp<TextStyle> {
-	return [styles.line, colours[origin], { fontSize, lineHeight: lineHeightOf(fontSize) }];
+	if (!sizes.has(fontSize)) {
+		sizes.set(fontSize, StyleSheet.create({ size: { fontSize, lineHeight: lineHeightOf(fontSize) } }).size);
+	}
+	return [styles.line, colours[origin], sizes.get(fontSize)];
 }
 
 export function artTextStyle(fontSize: number): StyleProp<TextStyle> {

@@ -1,5 +1,7 @@
-import { Fragment, type ReactNode, useLayoutEffect, useMemo } from "react";
+import type { Live } from "@mud-client/engine/utils/Live";
+import { Fragment, type ReactNode, useLayoutEffect, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { usePacedLive } from "@/hooks/UseLive";
 import { webStyle } from "@/utils/WebStyle";
 import { type Edge, type EdgeRows, type ListItem, type ListRow, NO_EDGE_ROWS, type RowMaker, rowsAtEdge } from "./Rows";
 
@@ -7,7 +9,7 @@ import { type Edge, type EdgeRows, type ListItem, type ListRow, NO_EDGE_ROWS, ty
 const RUNWAY = 3000;
 
 export interface EdgeProps<Item extends ListItem, Row extends ListRow> {
-	items: readonly Item[];
+	source: Live<readonly Item[]>;
 	maker: RowMaker<Item, Row>;
 	edge: Edge;
 	height: number;
@@ -19,22 +21,34 @@ export interface EdgeProps<Item extends ListItem, Row extends ListRow> {
 	onGrow?: () => void;
 }
 
-/** The rows at one edge of a list, as plain views. A new line costs one row, with no measuring and no scrolling. */
-export function EdgeView<Item extends ListItem, Row extends ListRow>({ items, maker, edge, height, fromTop, onGrow }: EdgeProps<Item, Row>): ReactNode {
+/** New items render this, and nothing above it. */
+function Rows<Item extends ListItem, Row extends ListRow>(props: EdgeProps<Item, Row> & { onComplete: (complete: boolean) => void }): ReactNode {
+	const { source, maker, edge, height, onGrow, onComplete } = props;
+	const items = usePacedLive(source);
 	const last = useMemo(() => ({ maker, shown: NO_EDGE_ROWS as EdgeRows<Row> }), [maker]);
 	const shown = useMemo(() => rowsAtEdge(items, maker, { edge, height }, last.shown), [items, maker, edge, height, last]);
 	last.shown = shown;
 
 	const { rows, complete } = shown;
-	const growth = complete ? rows : height;
-	useLayoutEffect(() => onGrow?.(), [onGrow, growth, height]);
+	const growth = complete && rows;
+	useLayoutEffect(() => {
+		onComplete(growth !== false);
+		onGrow?.();
+	}, [growth, onComplete, onGrow]);
+	return rows.map(row => <Fragment key={row.key}>{maker.render(row)}</Fragment>);
+}
 
-	const atTop = edge === "start" || (fromTop && complete && onGrow);
-	const drawn = rows.map(row => <Fragment key={row.key}>{maker.render(row)}</Fragment>);
+/** The rows at one edge of a list, as plain views. A new line costs one row, with no measuring and no scrolling. */
+export function EdgeView<Item extends ListItem, Row extends ListRow>(props: EdgeProps<Item, Row>): ReactNode {
+	const { edge, height, fromTop, onGrow } = props;
+	const [complete, setComplete] = useState(false);
+	useLayoutEffect(() => onGrow?.(), [onGrow, complete, height]);
+
 	const fitsRows = onGrow && complete;
+	const atTop = edge === "start" || (fromTop && fitsRows);
 	return (
 		<View style={fitsRows ? undefined : { height: onGrow ? height + RUNWAY : height }}>
-			<View style={[fitsRows ? { minHeight: height } : styles.window, !atTop && styles.atBottom]}>{drawn}</View>
+			<View style={[fitsRows ? { minHeight: height } : styles.window, !atTop && styles.atBottom]}><Rows {...props} onComplete={setComplete} /></View>
 		</View>
 	);
 }

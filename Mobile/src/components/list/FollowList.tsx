@@ -1,6 +1,7 @@
+import { Live } from "@mud-client/engine/utils/Live";
 import { t } from "@mud-client/locales";
 import type { FlashListRef } from "@shopify/flash-list";
-import { type ReactNode, type Ref, type RefObject, useCallback, useImperativeHandle, useRef, useState } from "react";
+import { type ReactNode, type Ref, type RefObject, useCallback, useImperativeHandle, useMemo, useRef, useState } from "react";
 import { Dimensions, StyleSheet, View } from "react-native";
 import { GAME_COLOURS } from "@/theme/Colours";
 import { RADIUS, SHADOW, SPACE } from "@/theme/Tokens";
@@ -23,8 +24,8 @@ export interface FollowListProps<Item extends ListItem, Row extends ListRow> {
 	/** The list's accessible name. */
 	label: string;
 
-	/** Oldest first. */
-	items: readonly Item[];
+	/** Oldest first. Changes to a live value are cheaper to show than new arrays. */
+	items: readonly Item[] | Live<readonly Item[]>;
 	maker: RowMaker<Item, Row>;
 
 	/** Where the list rests until it is scrolled. The default is its end, which it then follows. */
@@ -60,12 +61,13 @@ const NO_ROWS: readonly never[] = [];
  */
 export function FollowList<Item extends ListItem, Row extends ListRow>(props: FollowListProps<Item, Row>): ReactNode {
 	const { label, items, maker, edge = "end", edition, fromTop, liveEndLabel, place, onRowWidth, ref } = props;
+	const source = useMemo(() => items instanceof Live ? items : new Live(() => items), [items]);
 	const list = useRef<FlashListRef<Row>>(null);
 	const [size, setSize] = useState<HoldingOptions<Item, Row>["size"]>(() => Dimensions.get("window"));
 	const { height } = size;
 	const liveHeight = liveEndLabel && height >= LIVE_END.leastListHeight ? Math.round(height * LIVE_END.share) : 0;
 	const covered = liveHeight && liveHeight + LATEST_BAR_HEIGHT;
-	const { hold, holdAt, release, ...handlers } = useHolding(list, { items, maker, edge, edition, size, covered, place });
+	const { hold, holdAt, release, ...handlers } = useHolding(list, { source, maker, edge, edition, size, covered, place });
 
 	const events = useRef<ScrollerEvents & { release(): void }>(null);
 	events.current = { ...handlers, onRowWidth, release };
@@ -76,8 +78,10 @@ export function FollowList<Item extends ListItem, Row extends ListRow>(props: Fo
 		reveal: (held, id, share) => holdAt({ items: held, aim: { id, share, top: (height - covered) * REVEAL_AT } })
 	}));
 
+	const heldItems = hold?.items;
+	const heldSource = useMemo(() => new Live(() => heldItems ?? []), [heldItems]);
 	const rows = hold?.rows ?? NO_ROWS;
-	const resting = !hold && <EdgeView items={items} maker={maker} edge={edge} height={height} fromTop={fromTop} onGrow={onGrow} />;
+	const resting = !hold && <EdgeView source={source} maker={maker} edge={edge} height={height} fromTop={fromTop} onGrow={onGrow} />;
 	return (
 		<View style={styles.fill} onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setSize(layout)}>
 			<View role="region" aria-label={label} style={styles.fill}>
@@ -87,14 +91,14 @@ export function FollowList<Item extends ListItem, Row extends ListRow>(props: Fo
 				{hold?.aim && hold.drawn !== undefined && (
 					// The virtualised list takes a few frames to reach its position. Until then, the previous view covers it.
 					<View aria-hidden style={styles.cover}>
-						<View style={{ top: hold.drawn }}><EdgeView items={hold.items} maker={maker} edge={edge} height={height} /></View>
+						<View style={{ top: hold.drawn }}><EdgeView source={heldSource} maker={maker} edge={edge} height={height} /></View>
 					</View>
 				)}
 			</View>
 			{hold && liveHeight > 0 && (
 				<>
 					<LatestBar onPress={follow} />
-					<View role="region" aria-label={liveEndLabel}><EdgeView items={items} maker={maker} edge="end" height={liveHeight} /></View>
+					<View role="region" aria-label={liveEndLabel}><EdgeView source={source} maker={maker} edge="end" height={liveHeight} /></View>
 				</>
 			)}
 			{hold && liveHeight === 0 && edge === "end" && <Button icon="down" label={t("app:latest")} onPress={follow} style={styles.latest} />}

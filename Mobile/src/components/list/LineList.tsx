@@ -12,7 +12,7 @@ import type { RowMaker } from "./Rows";
 type ListProps = Omit<FollowListProps<ListedLine, LineRow>, "items" | "maker" | "onRowWidth">;
 
 interface Props extends ListProps, Pick<TextFrameProps, "actions" | "marks"> {
-	lines: readonly ListedLine[];
+	lines: FollowListProps<ListedLine, LineRow>["items"];
 	fontSize: number;
 
 	/** By default, each line wraps by itself. */

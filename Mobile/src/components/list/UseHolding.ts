@@ -1,6 +1,8 @@
+import type { Live } from "@mud-client/engine/utils/Live";
 import type { FlashListRef } from "@shopify/flash-list";
 import { type RefObject, useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from "react";
 import { type NativeScrollEvent, Platform } from "react-native";
+import { onPacedFrame } from "@/utils/Frames";
 import { type Aim, aimAtTop } from "./Aim";
 import { countUnseen, type HeldRows, holdAround, withEarlier, withLater } from "./HeldRows";
 import type { Edge, ListItem, ListRow, RowMaker } from "./Rows";
@@ -13,7 +15,7 @@ export interface ListPlace<Item> {
 }
 
 export interface HoldingOptions<Item extends ListItem, Row extends ListRow> {
-	readonly items: readonly Item[];
+	readonly source: Live<readonly Item[]>;
 	readonly maker: RowMaker<Item, Row>;
 	readonly edge: Edge;
 	readonly edition?: number;
@@ -70,7 +72,7 @@ export function useHolding<Item extends ListItem, Row extends ListRow>(
 	list: RefObject<FlashListRef<Row> | null>,
 	options: HoldingOptions<Item, Row>
 ): Holding<Item, Row> {
-	const { items, maker, edge, edition, size, covered, place } = options;
+	const { source, maker, edge, edition, size, covered, place } = options;
 	const holdOf = ({ items: held, aim }: ListPlace<Item>): Hold<Item, Row> => ({ ...holdAround(held, aim.id, maker), aim, turn: ++turns });
 	const [hold, setHold] = useState(() => place?.current ? holdOf(place.current) : null);
 
@@ -154,6 +156,7 @@ export function useHolding<Item extends ListItem, Row extends ListRow>(
 	}
 
 	function growIfNearAnEnd(held: Hold<Item, Row>, offset: number): void {
+		const items = source.get();
 		const near = MORE_WITHIN_SCREENS * size.height;
 		const toEnd = (list.current?.getChildContainerDimensions().height ?? Infinity) - size.height - offset;
 		const longer = toEnd < near ? withLater(held, items, maker) : held;
@@ -165,13 +168,22 @@ export function useHolding<Item extends ListItem, Row extends ListRow>(
 
 	// A list that is held at its very end can't be scrolled toward what arrives.
 	const onArrivals = useEffectEvent(() => hold && !hold.aim && growIfNearAnEnd(hold, list.current?.getAbsoluteLastScrollOffset() ?? 0));
-	useEffect(() => void onArrivals(), [items, hold?.aim]);
+	const settled = hold?.aim === null;
+	useEffect(() => {
+		if (!settled) {
+			return undefined;
+		}
+		const check = (): void => void onArrivals();
+		check();
+		return source.watch(() => onPacedFrame(check));
+	}, [source, settled]);
 
 	function scrollFromRest(offset: number, toEnd: number, height: number): void {
 		// A view that changes size scrolls by itself.
 		if (Math.abs(height - size.height) > END_SLACK) {
 			return;
 		}
+		const items = source.get();
 		if (edge === "start" && offset > END_SLACK && view.offset !== UNKNOWN_OFFSET && items[0]) {
 			holdAt({ items, aim: { id: items[0].id - 1, share: 0, top: -offset } }, -offset);
 		}
@@ -183,7 +195,7 @@ export function useHolding<Item extends ListItem, Row extends ListRow>(
 	function scrollWhileHeld(held: Hold<Item, Row>, offset: number, toEnd: number, height: number): void {
 		const goingDown = offset > view.offset && height <= view.height;
 		noteTop(held.rows);
-		if (edge === "end" && goingDown && toEnd <= covered + END_SLACK && countUnseen(held, items) <= CAUGHT_UP_WITHIN) {
+		if (edge === "end" && goingDown && toEnd <= covered + END_SLACK && countUnseen(held, source.get()) <= CAUGHT_UP_WITHIN) {
 			setHold(null);
 		}
 		else {

@@ -1,13 +1,12 @@
 import type { Session } from "@mud-client/engine/session/Session";
 import { t } from "@mud-client/locales";
-import { type ComponentProps, memo, type ReactNode, type Ref, useEffect, useImperativeHandle, useMemo, useRef, useState } from "react";
+import { memo, type ReactNode, type Ref, useEffect, useImperativeHandle, useMemo, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import type { TextMetrics } from "@/components/gameText/UseTextMetrics";
 import type { FollowListHandle } from "@/components/list/FollowList";
 import { LineList } from "@/components/list/LineList";
 import type { ListedLine } from "@/components/list/LineRows";
-import { usePacedLive } from "@/hooks/UseLive";
 import { usePageKeys } from "@/hooks/UsePageKeys";
 import { useTextSettings } from "@/hooks/UseTextSettings";
 import { useOpenDialogs } from "@/stores/OpenDialogs";
@@ -29,11 +28,6 @@ interface Props {
 	/** Keep it the same function, since a new one renders every row again. */
 	onWordTap?: (word: string) => void;
 	ref: Ref<OutputHandle>;
-}
-
-/** New lines render this component and nothing above it. */
-function LiveLines({ session, ...rest }: { session: Session } & Omit<ComponentProps<typeof LineList>, "lines">): ReactNode {
-	return <LineList {...rest} lines={usePacedLive(session.output)} />;
 }
 
 export const Output = memo(function Output({ session, onWordTap, ref }: Props): ReactNode {
@@ -65,10 +59,10 @@ export const Output = memo(function Output({ session, onWordTap, ref }: Props): 
 		<View style={styles.output} onLayout={event => setHeight(event.nativeEvent.layout.height - 2 * SPACE.tight)}>
 			{query !== null && <SearchBar query={query} search={search} onChange={view.search.setState} onShare={() => shareScrollback(session)} />}
 			<View style={styles.lines}>
-				<LiveLines
+				<LineList
 					{...useTextSettings()}
 					ref={list}
-					session={session}
+					lines={session.output}
 					label={t("session:output")}
 					liveEndLabel={t("reading:liveEnd")}
 					place={view.place}
