@@ -1,7 +1,7 @@
 /** Packages that ship source or ES modules, which Babel has to translate for Jest. */
 const TRANSLATED = [
 	"\\.pnpm", "react-native", "@react-native", "expo", "@expo", "@react-navigation", "@shopify", "react-error-boundary",
-	"dejavu-fonts-ttf", "flatqueue", "htmlparser2", "entities", "dom"
+	"@exodus", "dejavu-fonts-ttf", "flatqueue", "htmlparser2", "entities", "dom"
 ];
 
 const project = platform => ({

@@ -1,7 +1,7 @@
 import { transformAsync } from "@babel/core";
-import { build, type BuildOptions } from "esbuild";
+import { build, type BuildOptions, type Plugin } from "esbuild";
 import { execFile } from "node:child_process";
-import { mkdtemp, rm, writeFile } from "node:fs/promises";
+import { mkdtemp, readFile, rm, writeFile } from "node:fs/promises";
 import { createRequire } from "node:module";
 import { tmpdir } from "node:os";
 import { dirname, join } from "node:path";
@@ -40,6 +40,13 @@ globalThis.TextEncoder = globalThis.TextEncoder || function () {
 });
 `;
 
+/** Metro follows a package's `react-native` map of files, where esbuild knows only its `browser` map. */
+const PHONE_VARIANTS: Plugin = {
+	name: "phone-variants",
+	setup: bundler => bundler.onLoad({ filter: /@exodus.bytes.+\.browser\.js$/ }, async ({ path }) =>
+		({ contents: await readFile(path.replace(/browser\.js$/, "native.js")) }))
+};
+
 const RUNNER = `
 Promise.resolve().then(function () { return program[call.name](call.input); }).then(
 	function (result) { write(JSON.stringify({ result: result })); },
@@ -63,6 +70,7 @@ export class HermesProgram {
 			platform: "browser",
 			target: "es2020",
 			tsconfigRaw: { compilerOptions: { useDefineForClassFields: false } },
+			plugins: [PHONE_VARIANTS],
 			logLevel: "error",
 			...options
 		});
