@@ -7,11 +7,12 @@ import type { Reporter } from "./Reporter";
 export class WidgetFrames implements Reporter {
 	private readonly changed = new Map<Widget, SessionEvent>();
 
-	constructor(private readonly reporter: Reporter) {}
+	/** With `paintsEachTurn` false, the owner calls `paint`. A turn may end in the middle of a paused job, so what it shows depends on the machine's speed. */
+	constructor(private readonly reporter: Reporter, private readonly paintsEachTurn = true) {}
 
 	report(event: SessionEvent): void {
 		if (event.type === "widget") {
-			if (this.changed.size === 0) {
+			if (this.paintsEachTurn && this.changed.size === 0) {
 				queueMicrotask(() => this.paint());
 			}
 			this.changed.set(event.placed.widget, event);
@@ -28,7 +29,7 @@ export class WidgetFrames implements Reporter {
 		this.reporter.end(session);
 	}
 
-	private paint(): void {
+	paint(): void {
 		this.changed.forEach(event => this.reporter.report(event));
 		this.changed.clear();
 	}

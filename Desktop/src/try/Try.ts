@@ -1,5 +1,5 @@
 import { FeedError } from "@mud-client/engine/trial/Feed";
-import { runTrial } from "@mud-client/engine/trial/Trial";
+import { runTrial, type TrialOptions } from "@mud-client/engine/trial/Trial";
 import { BatchedWriter } from "../terminal/BatchedWriter";
 import { fileError, readPlugin, readText } from "../terminal/InputFiles";
 import { JsonReporter } from "../terminal/JsonReporter";
@@ -29,8 +29,9 @@ function transcript(): Reporter {
 export async function tryPlugin(pluginPath: string, feedPath: string | undefined, options: { readonly json?: boolean }): Promise<void> {
 	const plugin = await readPlugin(pluginPath);
 	const feed = feedPath === undefined ? "" : await readText(feedPath, text => text);
-	const reporter = new WidgetFrames(options.json ? new JsonReporter() : transcript());
-	const trial = await runTrial({ ...plugin, feed, pace: NODE_CLOCK, onEvent: event => reporter.report(event) }).catch((error: unknown) => {
+	const reporter = new WidgetFrames(options.json ? new JsonReporter() : transcript(), false);
+	const listeners: Pick<TrialOptions, "onEvent" | "onIdle"> = { onEvent: event => reporter.report(event), onIdle: () => reporter.paint() };
+	const trial = await runTrial({ ...plugin, feed, pace: NODE_CLOCK, ...listeners }).catch((error: unknown) => {
 		throw error instanceof FeedError ? fileError(feedPath!, error) : error;
 	});
 	reporter.end(trial.session);

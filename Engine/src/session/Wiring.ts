@@ -85,7 +85,7 @@ export function createSession(services: SessionServices, openedWith: Profile, sh
 		switchGroup: (name, isOn) => switchGroup(library, name, isOn, profileId),
 		separator: () => profile().usesSeparator === false ? "" : library.settings.get().commandSeparator
 	});
-	const sends = new RuleSends({ clock, commands, fail: failure => services.scripts.fail(failure) });
+	const sends = new RuleSends({ clock, commands, fail: ({ failure, ...owner }) => hostFor(owner).failed(failure) });
 	const timerRules = new TimerRules({ profileId, saved: library.timers, timers, sends, scripts });
 
 	// The readers of what the server sends.

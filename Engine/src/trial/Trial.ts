@@ -24,6 +24,9 @@ export interface TrialOptions {
 	readonly pace: Clock;
 	cancelled?(): boolean;
 	onEvent?(event: SessionEvent): void;
+
+	/** Called whenever the plugin has finished all its jobs, however often they were paused. */
+	onIdle?(): void;
 }
 
 export interface Trial {
@@ -37,7 +40,7 @@ export interface Trial {
 }
 
 /** Runs a plugin against a feed on a simulated clock, saving nothing. Throws a `FeedError`, having run nothing, when the feed is invalid. */
-export async function runTrial({ name, source, feed, pace, cancelled, onEvent }: TrialOptions): Promise<Trial> {
+export async function runTrial({ name, source, feed, pace, cancelled, onEvent, onIdle }: TrialOptions): Promise<Trial> {
 	const steps = parseFeed(feed, readSettings(source).settings);
 	const clock = new SimulatedClock(pace.now());
 	const stage = new Stage();
@@ -67,6 +70,7 @@ export async function runTrial({ name, source, feed, pace, cancelled, onEvent }:
 			await scriptTime.untilIdle();
 			stage.layOutWidgets(session);
 			await scriptTime.untilIdle();
+			onIdle?.();
 			await pause();
 		} while (!cancelled?.() && clock.stepToward(end));
 	};

@@ -11,6 +11,7 @@ describe("the rate of a rule's commands", () => {
 		const counter = game.addTrigger({ pattern: "You say", body: "#set heard yes" });
 		player.receive("You say 'again'\n".repeat(600));
 		expect([player.commands.length, reasons(game)]).toEqual([500, [["trigger", loop.id, REASON]]]);
+		expect(player.eventsOf("error").map(event => event.failure.message)).toEqual([REASON]);
 		expect([loop, counter].map(({ id }) => game.library.triggers.get(id).enabled)).toEqual([false, true]);
 	});
 

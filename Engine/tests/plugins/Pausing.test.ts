@@ -5,12 +5,12 @@ import { Commands } from "../../src/commands/Commands";
 import { runTrial } from "../../src/trial/Trial";
 import { GA, TestGame, WILL_GMCP } from "../support/TestGame";
 
-/** A device so slow that a millisecond passes whenever the clock is read, so that every job of any length is paused. */
+/** A device so slow that `tick` milliseconds pass whenever the clock is read, so that every job of any length is paused. */
 class SlowClock extends SimulatedClock {
-	isSlow = false;
+	tick = 0;
 
 	now() {
-		this.suspend(this.isSlow ? 1 : 0);
+		this.suspend(this.tick);
 		return super.now();
 	}
 }
@@ -21,7 +21,7 @@ async function slowGame(...sources) {
 	const player = await game.open();
 	player.receive(WILL_GMCP);
 	const plugins = sources.map(source => game.addPlugin(source));
-	clock.isSlow = true;
+	clock.tick = 1;
 	return { game, player, plugins, printed: () => player.eventsOf("print").map(event => event.text), busy: () => [...game.client.plugins.busy.get()] };
 }
 
@@ -105,11 +105,18 @@ describe("a paused plugin", () => {
 		expect(game.failures.map(({ failure }) => failure.message)).toEqual(["queue limit passed: more than 5,000 events are waiting for it (line 1)"]);
 	});
 
+	it("is switched off if it never catches up, on a device too slow to outrun the bucket's drain", async () => {
+		const { game } = await slowGame(`timer(10, function() for _ = 1, 50 do ("x"):rep(800000) end end, {repeating = true})`);
+		game.clock.tick = 200;
+		await game.wait(3000);
+		expect(game.failures.map(({ failure }) => failure.message)).toEqual([expect.stringMatching(/^sustained work limit/)]);
+	});
+
 	it("is not switched off by a flood of messages during a long job", async () => {
 		const { game, player, printed } = await slowGame(`${LONG_JOB} local n = 0 onGMCP("A", function() n = n + 1 if n == 6000 then print(n) end end)`);
 		player.type("work");
 		await game.wait(5);
-		game.clock.isSlow = false;
+		game.clock.tick = 0;
 		Array.from({ length: 6000 }, () => player.gmcp("A", 1));
 		await game.wait(100);
 		expect([printed(), game.failures]).toEqual([["worked", "6000"], []]);
@@ -120,7 +127,7 @@ describe("a paused plugin", () => {
 		const game = new TestGame(clock);
 		game.addPlugin(`${burn(3_000_000)} setVar("a", 1) onGMCP("$connect", function(_, _, replayed) print(replayed) end)`);
 		game.addPlugin(`print(getVar("a"))`);
-		clock.isSlow = true;
+		clock.tick = 1;
 		const player = await game.open();
 		await game.wait(30);
 		expect([player.state, player.eventsOf("print").map(event => event.text)]).toEqual(["connected", ["1", "false"]]);

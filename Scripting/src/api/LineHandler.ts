@@ -74,7 +74,7 @@ export class LineHandler implements LineWatcher {
 		return {
 			script: registration.script,
 			line,
-			work: () => registration.fire([view.text, lineValue(view, captures)], once),
+			work: () => registration.fire(registration.wants(2) ? [view.text, lineValue(view, captures)] : [view.text], once),
 			finish: result => applyResult(result, event, runtime.sandbox),
 			describe: () => describeLine(view)
 		};

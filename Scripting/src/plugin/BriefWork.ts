@@ -18,7 +18,7 @@ export class BriefWork {
 			this.event = event;
 			this.steps = 0;
 		}
-		const budget = Math.min(STEPS_PER_EVENT - this.steps, this.sustainedWork.remaining());
+		const budget = Math.min(STEPS_PER_EVENT - this.steps, this.sustainedWork.allowance());
 		if (budget <= 0) {
 			return undefined;
 		}

@@ -15,15 +15,23 @@ export class HandlerRegistration extends Registration {
 	/** What `wait` returns once this has ended. */
 	afterEnd: readonly LuaInput[] = CANCELLED;
 
+	private readonly parameterCount: number;
+
 	private waiters: Set<Waiter> | null = null;
 
 	constructor(private readonly runtime: Runtime, quota: Quota, private readonly handler: LuaFunction | undefined, bytes = 0) {
 		super(runtime, quota, bytes);
+		this.parameterCount = handler?.parameterCount ?? 0;
 		handler?.hold();
 		this.onCancel(() => {
 			handler?.release();
 			this.takeWaiters().forEach(waiter => runtime.afterwards(waiter.ending(CANCELLED, waiter.describeStart)));
 		});
+	}
+
+	/** Whether anything would see this many arguments, so that one which takes work to make can be left out. */
+	wants(count: number): boolean {
+		return this.parameterCount >= count || this.waiters !== null;
 	}
 
 	/**

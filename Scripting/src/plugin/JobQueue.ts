@@ -86,9 +86,9 @@ export class JobQueue {
 		return queued;
 	}
 
-	/** Makes the job's event wait for it. Returns null if the job is already done or overdue. */
+	/** Makes the job's event wait for it. Returns null if the job has been dropped or is overdue. */
 	await(queued: QueuedJob, steps: number): Delay | null {
-		if (queued.isDone || this.first === null || steps > queued.deadline) {
+		if (this.first === null || steps > queued.deadline) {
 			return null;
 		}
 		this.delayed ??= new WeakMap();

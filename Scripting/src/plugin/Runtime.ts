@@ -40,10 +40,15 @@ export class Runtime implements ScriptWorker {
 	/** The step count after which the state counts as busy, unless its queue empties first. */
 	private busyAfter = Infinity;
 
+	/** The count of steps when its queue was last empty. */
+	private caughtUpAt = 0;
+
 	/** The host that was told that the state is busy. */
 	private busyHost: PluginHost | null = null;
 
 	private overflowed = false;
+
+	private isClosed = false;
 
 	private inTurn = false;
 
@@ -85,7 +90,7 @@ export class Runtime implements ScriptWorker {
 	/** Like `handle`, but returns a delay for the event to wait on. The delay lasts for at most `patience` of this state's steps. */
 	handleAndHold(event: object, job: Job, patience: number = LIMITS.lineWaitSteps): Delay | null {
 		const queued = this.enqueue(event, job, patience);
-		return queued && this.queue.await(queued, this.steps);
+		return queued === null || queued.isDone ? null : this.queue.await(queued, this.countedSteps);
 	}
 
 	/**
@@ -93,7 +98,7 @@ export class Runtime implements ScriptWorker {
 	 * They don't wait for a busy state, unless its queue is half full.
 	 */
 	handleMessage(message: object, job: Job): Delay | null {
-		return this.handleAndHold(message, job, this.busy && this.queue.length < LIMITS.queuedEvents / 2 ? -1 : LIMITS.lineWaitSteps);
+		return this.handleAndHold(message, job, this.busyHost !== null && this.queue.length < LIMITS.queuedEvents / 2 ? -1 : LIMITS.lineWaitSteps);
 	}
 
 	/** Runs a job once the running code has returned or begun to wait, within the same event. */
@@ -109,6 +114,7 @@ export class Runtime implements ScriptWorker {
 
 	/** Drops every job, and returns those that were waiting behind the first. It is safe at any time, also in the middle of one. */
 	close(): Job[] {
+		this.isClosed = true;
 		this.sandbox.close();
 		this.becomeIdle();
 		return this.queue.clear();
@@ -123,7 +129,9 @@ export class Runtime implements ScriptWorker {
 		}
 		this.inTurn = false;
 		if (!queue.first) {
-			this.becomeIdle();
+			if (this.busyHost !== null) {
+				this.becomeIdle();
+			}
 			return false;
 		}
 		queue.releaseOverdue(this.steps);
@@ -137,16 +145,17 @@ export class Runtime implements ScriptWorker {
 
 	private enqueue(event: object, job: Job, patience: number): QueuedJob | null {
 		const { queue } = this;
-		if (job.script.ended || this.sandbox.stopped) {
+		if (job.script.ended || this.isClosed) {
 			return null;
 		}
 		if (queue.length >= LIMITS.queuedEvents) {
 			this.overflowed = true;
 			return null;
 		}
-		const { steps } = this;
+		const steps = this.countedSteps;
 		const queued = queue.add(event, job, steps + patience);
 		if (queue.length === 1 && !this.inTurn) {
+			this.caughtUpAt = steps;
 			this.busyAfter = steps + LIMITS.lineWaitSteps;
 			job.script.host.scheduler.wake(this);
 		}
@@ -199,7 +208,8 @@ export class Runtime implements ScriptWorker {
 		this.budgeted = queued;
 		this.nextFollower = 0;
 		this.countedInBudget = 0;
-		this.budget = Math.min(LIMITS.eventSteps, script.sustainedWork.remaining());
+		script.sustainedWork.isFarBehind = this.countedSteps - this.caughtUpAt > LIMITS.eventSteps;
+		this.budget = script.sustainedWork.allowance();
 		if (queued.event === budgeted?.event && script === budgeted.job.script) {
 			this.sandbox.renewSteps(this.budget);
 		}

@@ -12,6 +12,9 @@ const BATCH_STEPS = 50_000;
  * Elapsed time and the server's events drain it, so a short pause frees only a little.
  */
 export class SustainedWork {
+	/** While true, time drains nothing. A device that can't do 500,000 steps a second would otherwise never fill the bucket. */
+	isFarBehind = false;
+
 	private level = 0;
 
 	private batch = 0;
@@ -22,12 +25,13 @@ export class SustainedWork {
 
 	constructor(private readonly host: Pick<PluginHost, "now" | "serverEventCount">) {}
 
-	/** The steps that still fit in the bucket. It may be an underestimate, but only when more than one job's budget is left. */
-	remaining(): number {
-		if (this.level + this.batch > LIMITS.sustainedSteps - LIMITS.eventSteps) {
-			this.drain();
+	/** The steps that the next job may take. */
+	allowance(): number {
+		if (this.level + this.batch <= LIMITS.sustainedSteps - LIMITS.eventSteps) {
+			return LIMITS.eventSteps;
 		}
-		return Math.max(0, Math.floor(LIMITS.sustainedSteps - this.level - this.batch));
+		this.drain();
+		return Math.min(LIMITS.eventSteps, Math.max(0, Math.floor(LIMITS.sustainedSteps - this.level)));
 	}
 
 	add(steps: number): void {
@@ -40,7 +44,7 @@ export class SustainedWork {
 	private drain(): void {
 		const now = toSeconds(this.host.now());
 		const serverEvents = this.host.serverEventCount();
-		const byTime = Math.max(0, now - this.drainedAt) * LIMITS.sustainedStepsPerSecond;
+		const byTime = this.isFarBehind ? 0 : Math.max(0, now - this.drainedAt) * LIMITS.sustainedStepsPerSecond;
 		const byEvents = (serverEvents - this.serverEventsBefore) * LIMITS.sustainedStepsPerServerEvent;
 		this.level = Math.max(0, this.level - byTime - byEvents) + this.batch;
 		this.batch = 0;

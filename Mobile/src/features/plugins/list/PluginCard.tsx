@@ -65,7 +65,7 @@ export function PluginCard({ plugin, handle, hasDraft }: { plugin: Plugin; handl
 				</>
 			)}
 		>
-			{(hasSettings || lastError) && (
+			{(hasSettings || isBusy || lastError) && (
 				<>
 					{hasSettings && (
 						<Button kind="secondary" icon="tune" label={t("plugins:settings.title")} aria-label={t("plugins:settings.open", { name })} onPress={configure} />
