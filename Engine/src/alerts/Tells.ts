@@ -8,7 +8,7 @@ const OWN_WORDS = /^you (tell|page|paged|whisper|reply)\b/i;
 const TELL_VERB = /tells|pages|whispers|replies|From afar/;
 
 /** A speaker of a few words and no quotation, which may follow a prompt on the same line. A MUSH starts a paged pose with "From afar". */
-const TELL = /^(?:[^>]{0,80}> ?)?(?:[^\s"':,]{1,30},? ){1,5}(?:tells you|pages(?: you)?:|(?:whispers|replies)(?: to you|:| "))|^From afar, /;
+const TELL = /^(?:[^>]{0,80}> ?)?(?:[^\s"'“‘:,]{1,30},? ){1,5}(?:tells you|pages(?: you)?:|(?:whispers|replies)(?: to you|:| ["“]))|^From afar, /;
 
 export function isTellLine(line: StyledText): boolean {
 	return TELL_VERB.test(line.clean) && TELL.test(line.text());

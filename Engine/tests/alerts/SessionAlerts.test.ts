@@ -41,6 +41,8 @@ describe("a tell", () => {
 		["Ann whispers to you, 'run'", true],
 		["Ann whispers \"run\"", true],
 		["From afar, Ann waves.", true],
+		["Ann whispers “run”", true],
+		["Ann says, “Bob tells you nothing”", false],
 		["You tell Ann 'hi'", false],
 		["Ann gossips, 'Bob tells you lies'", false],
 		["Ann whispers something to Bob.", false],
