@@ -234,7 +234,7 @@ export const RUNAWAYS = [...ending("step", { ...ENDLESS, ...ENDLESS_CALLS, "coll
 /** Lines that keep a little more on each run, and so must pass the memory limit over many events. */
 export const LEAKS: Record<string, string> = {
 	"strings": "kept[#kept + 1] = ('x'):rep(100000) .. #kept",
-	"strings as keys": "kept[('x'):rep(100000) .. math.random()] = true",
+	"strings as keys": "kept[('x'):rep(200000) .. math.random()] = true",
 	"strings as removed keys": "local t = { [('x'):rep(100000)] = 1 } t[next(t)] = nil kept[#kept + 1] = t",
 	"numbers": "for i = 1, 20000 do kept[#kept + 1] = i end",
 	"nested tables": "for i = 1, 10000 do kept = { kept } end",
