@@ -28,12 +28,25 @@ export class KnownExits {
 	/** The last line is searched again, since it may have been unfinished. */
 	private searchFrom = 0;
 
+	private hasNewReport = false;
+
 	constructor(private readonly output: Live<readonly Line[]>, private readonly report: Live<RoomReport | null>) {
-		[output, report].forEach(source => source.watch(() => this.directions.invalidate()));
+		output.watch(() => this.directions.invalidate());
+		report.watch(() => {
+			this.hasNewReport = true;
+			this.directions.invalidate();
+		});
 	}
 
 	private read(): readonly string[] {
 		const report = this.report.get();
+
+		// A report of no room marks a disconnection.
+		if (this.hasNewReport && report === null) {
+			this.written = [];
+			this.searchFrom = (this.output.get().at(-1)?.id ?? -1) + 1;
+		}
+		this.hasNewReport = false;
 		const exits = report && !report.omitsExits ? report.exits.map(({ direction }) => direction) : this.readText();
 		if (exits.join() !== this.known.join()) {
 			this.known = exits;

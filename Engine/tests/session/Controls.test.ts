@@ -89,6 +89,14 @@ describe("known exits", () => {
 		expect(player.session.exits.get()).toEqual(exits);
 	});
 
+	it("forgets them when the connection ends", async () => {
+		const { player } = await connected();
+		player.receive("Exits: south\r\n");
+		expect(player.session.exits.get()).toEqual(["south"]);
+		player.session.disconnect();
+		expect(player.session.exits.get()).toEqual([]);
+	});
+
 	it("takes the game's report before its text, and stays the same array meanwhile", async () => {
 		const { player } = await connected();
 		player.receive(WILL_GMCP);

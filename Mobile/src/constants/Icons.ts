@@ -34,6 +34,7 @@ export const ICONS = {
 	left: "chevron-left",
 	list: "list",
 	lock: "lock-outline",
+	look: "visibility",
 	map: "map",
 	more: "more-vert",
 	offline: "wifi-off",

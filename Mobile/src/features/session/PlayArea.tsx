@@ -9,6 +9,7 @@ import { useKeyboardHeight } from "@/hooks/UseKeyboardHeight";
 import { useWindowShape } from "@/hooks/UseWindowShape";
 import { isTouchScreen } from "@/platform/Pointer";
 import { viewOf } from "@/stores/SessionViews";
+import { SPACE } from "@/theme/Tokens";
 import { GaugeStrip } from "../gauges/GaugeStrip";
 import { WalkBanner } from "../map/WalkBanner";
 import { WidgetDocks } from "../widgets/WidgetDocks";
@@ -95,7 +96,7 @@ export function PlayArea({ session, field, panels, onHistory }: Props): ReactNod
 				</View>
 				{sideways && pad}
 			</View>
-			<View style={sideways && styles.row}>
+			<View style={[sideways && styles.row, (sideways || isKeyboardOpen) && styles.lowest]}>
 				<View style={sideways && styles.fill}><CommandField session={session} field={field} leading={padButton} onSent={onSent} /></View>
 				{completesInLine && <View style={[styles.fill, styles.centred]}>{completions}</View>}
 				{!isKeyboardOpen && <Toolbar session={session} panels={panels} compact={sideways} onHistory={onHistory} />}
@@ -107,5 +108,6 @@ export function PlayArea({ session, field, panels, onHistory }: Props): ReactNod
 const styles = StyleSheet.create({
 	fill: { flex: 1 },
 	row: { flexDirection: "row" },
+	lowest: { paddingBottom: SPACE.tight },
 	centred: { justifyContent: "center" }
 });

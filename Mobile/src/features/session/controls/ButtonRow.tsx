@@ -20,6 +20,7 @@ export const ButtonRow = memo(function ButtonRow({ buttons, onCommand }: Props):
 				return (
 					<Key
 						key={id}
+						look="button"
 						label={label}
 						face={key === undefined || isTouchScreen() ? label : t("controls:withKey", { label, key })}
 						onPress={() => onCommand(body)}

@@ -1,7 +1,7 @@
 import type { Session } from "@mud-client/engine/session/Session";
 import { t } from "@mud-client/locales";
-import { memo, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { memo, type ReactNode, useId } from "react";
+import { StyleSheet, Text, View } from "react-native";
 import { useLive, usePacedLive } from "@/hooks/UseLive";
 import { TOUCH_TARGET } from "@/theme/Tokens";
 import { Key, KEYS_MARGIN } from "./Key";
@@ -21,21 +21,22 @@ interface Props {
 export const DirectionPad = memo(function DirectionPad({ session, upright, onCommand }: Props): ReactNode {
 	const exits = usePacedLive(session.exits);
 	const isConnected = useLive(session.status).state === "connected";
+	const exitWordsId = useId();
 	return (
 		<View role="group" aria-label={t("controls:pad.label")} style={upright ? styles.upright : styles.low}>
+			<Text id={exitWordsId} style={styles.unseen}>{t("controls:pad.exit")}</Text>
 			{(upright ? UPRIGHT : LOW).map(commands => (
-				<View key={commands[0]} style={upright ? styles.row : [styles.fill, (commands[0] === "look" || commands[0] === "up") && styles.worded]}>
+				<View key={commands[0]} style={upright ? styles.row : styles.fill}>
 					{commands.map(command => {
 						const isExit = isConnected && exits.includes(command);
 						return (
 							<Key
 								key={command}
-								tight
 								label={t(`controls:pad.keys.${command}`)}
-								face={t(`controls:pad.faces.${command}`)}
+								{...command === "look" ? { face: null, icon: "look" } : { face: t(`controls:pad.faces.${command}`) }}
 								look={isExit ? "lit" : command === "look" || exits.length === 0 ? "plain" : "quiet"}
 								accessibilityHint={isExit ? t("controls:pad.exit") : undefined}
-								aria-description={isExit ? t("controls:pad.exit") : undefined}
+								aria-describedby={isExit ? exitWordsId : undefined}
 								disabled={!isConnected}
 								onPress={() => onCommand(command)}
 								style={styles.fill}
@@ -49,9 +50,9 @@ export const DirectionPad = memo(function DirectionPad({ session, upright, onCom
 });
 
 const styles = StyleSheet.create({
-	low: { flexDirection: "row", alignSelf: "center", justifyContent: "center", width: "100%", maxWidth: 520, height: 2 * TOUCH_TARGET, paddingHorizontal: KEYS_MARGIN },
+	low: { flexDirection: "row", alignSelf: "center", justifyContent: "center", width: "100%", maxWidth: 520, height: 2 * TOUCH_TARGET, marginTop: 2, paddingHorizontal: KEYS_MARGIN },
 	upright: { justifyContent: "flex-end", width: 3.5 * TOUCH_TARGET + 2 * KEYS_MARGIN, paddingHorizontal: KEYS_MARGIN },
 	row: { flexDirection: "row", flexShrink: 1, height: 1.2 * TOUCH_TARGET, minHeight: TOUCH_TARGET },
-	fill: { flex: 1, minWidth: TOUCH_TARGET },
-	worded: { flexGrow: 1.2 }
+	unseen: { display: "none" },
+	fill: { flex: 1, minWidth: TOUCH_TARGET }
 });

@@ -15,28 +15,28 @@ const LOOKS = {
 	plain: { ink: "text", type: "label" },
 	quiet: { ink: "muted", type: "secondary" },
 	lit: { ink: "accent", type: "label" },
-	code: { ink: "text", type: "code" }
+	button: { ink: "text", type: "label" },
+	offer: { ink: "accent", type: "code" }
 } as const;
 
 interface Props extends Omit<TouchableProps, "children"> {
-	/** What is written on the key, where that is shorter than its name. */
-	face?: string;
+	/** What is written on the key, where that is not its name. Null leaves the icon alone. */
+	face?: string | null;
 	icon?: IconName;
 	look?: keyof typeof LOOKS;
-
-	/** Removes the padding beside the face, for a key with a fixed width. */
-	tight?: boolean;
 }
 
 /** A key, as used for the direction pad, the player's buttons, completions and word actions. */
-export function Key({ face, icon, look = "plain", tight, style, ...rest }: Props): ReactNode {
+export function Key({ label, face = label, icon, look = "plain", style, ...rest }: Props): ReactNode {
 	const styles = useStyles();
 	const { ink, type } = LOOKS[look];
 	return (
-		<Touchable {...rest} style={[styles.target, style]}>
-			<View style={[styles.cap, !tight && styles.roomy, look === "quiet" && styles.quiet, look === "lit" && styles.lit]}>
-				{icon && <Icon name={icon} size={16} colour={ink} />}
-				<AppText variant={type} colour={ink} numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.face}>{face ?? rest.label}</AppText>
+		<Touchable {...rest} label={label} style={[styles.target, style]}>
+			<View style={[styles.cap, styles[look]]}>
+				{icon && <Icon name={icon} size={face === null ? 22 : 16} colour={ink} />}
+				{face !== null && (
+					<AppText variant={type} colour={ink} numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.face}>{face}</AppText>
+				)}
 			</View>
 		</Touchable>
 	);
@@ -61,9 +61,11 @@ const row = StyleSheet.create({
 
 const useStyles = themedStyles(colours => ({
 	target: { padding: INSET, maxWidth: 240, userSelect: "none" },
-	cap: { flex: 1, flexDirection: "row", alignItems: "center", justifyContent: "center", gap: SPACE.tight, borderRadius: RADIUS.row, backgroundColor: colours.dialog },
-	roomy: { paddingHorizontal: SPACE.card },
+	cap: { flex: 1, flexDirection: "row", alignItems: "center", justifyContent: "center", gap: SPACE.tight, paddingHorizontal: SPACE.tight, borderRadius: RADIUS.row },
+	plain: { backgroundColor: colours.dialog },
 	quiet: { backgroundColor: colours.card },
 	lit: { backgroundColor: colours.accentSoft, borderWidth: 1, borderColor: colours.accent },
+	button: { marginVertical: INSET, paddingHorizontal: SPACE.item, borderWidth: 1, borderColor: colours.outline, borderRadius: RADIUS.pill },
+	offer: { paddingHorizontal: SPACE.small },
 	face: { flexShrink: 1 }
 }));

@@ -20,13 +20,22 @@ export function WordActions({ word, onInsert, onCommand, onClose }: Props): Reac
 	return (
 		<View role="group" aria-label={t("controls:word.label", { word })} style={styles.row}>
 			<Key look="lit" icon="edit" label={t("controls:word.insert", { word })} face={word} onPress={onInsert} style={styles.word} />
-			{VERBS.map(verb => <Key key={verb} label={t(`controls:word.${verb}`)} onPress={() => onCommand(`${verb} ${word.toLowerCase()}`)} />)}
+			{VERBS.map(verb => (
+				<Key
+					key={verb}
+					label={t(`controls:word.actions.${verb}`, { word })}
+					face={t(`controls:word.faces.${verb}`)}
+					onPress={() => onCommand(`${verb} ${word.toLowerCase()}`)}
+					style={styles.verb}
+				/>
+			))}
 			<IconButton icon="close" colour="muted" label={t("app:dismiss")} onPress={onClose} />
 		</View>
 	);
 }
 
 const styles = StyleSheet.create({
-	row: { flexDirection: "row", paddingLeft: KEYS_MARGIN },
-	word: { flexGrow: 1, flexShrink: 1 }
+	row: { flexDirection: "row", maxWidth: 480, paddingTop: 2, paddingLeft: KEYS_MARGIN },
+	word: { flexGrow: 1, flexShrink: 1 },
+	verb: { flexGrow: 1 }
 });

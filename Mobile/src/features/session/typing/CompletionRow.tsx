@@ -29,7 +29,7 @@ function Offers({ session, field, typed }: Props & { typed: string }): ReactNode
 
 	return (
 		<KeyRow key={typed} label={t("controls:completions")}>
-			{offers.map(({ label, text }) => <Key key={text} look="code" label={label} onPress={() => take(text)} />)}
+			{offers.map(({ label, text }) => <Key key={text} look="offer" label={label} onPress={() => take(text)} />)}
 		</KeyRow>
 	);
 }
