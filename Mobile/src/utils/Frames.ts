@@ -1,5 +1,8 @@
 /** The gap between paints grows the longer a stream lasts. A paint costs as much as many lines, and text that streams past can't be read anyway. */
-const PACED_GAP_MS = { least: 30, growth: 10, most: 130 };
+const PACED_GAP_MS = { least: 15, growth: 15, most: 130, mostWhenCostly: 250 };
+
+/** On a slow device, or in a flood that refills the screen each time, the gap may grow to this many times the last render. */
+const GAP_PER_COST = 35;
 
 let due = new Set<() => void>();
 let paced = new Set<() => void>();
@@ -33,10 +36,9 @@ export function onNextFrame(task: () => void): void {
 	due.add(task);
 }
 
-function runPaced(): void {
-	const tasks = paced;
-	paced = new Set();
-	gap = Math.min(PACED_GAP_MS.most, Math.max(PACED_GAP_MS.least, gap + PACED_GAP_MS.growth));
+function rest(cost: number): void {
+	const most = Math.min(PACED_GAP_MS.mostWhenCostly, Math.max(PACED_GAP_MS.most, cost * GAP_PER_COST));
+	gap = Math.min(most, gap + PACED_GAP_MS.growth);
 	setTimeout(() => {
 		if (paced.size > 0) {
 			onNextFrame(runPaced);
@@ -45,7 +47,20 @@ function runPaced(): void {
 			gap = 0;
 		}
 	}, gap);
-	tasks.forEach(run => run());
+}
+
+function runPaced(): void {
+	const start = performance.now();
+	const tasks = paced;
+	paced = new Set();
+	gap ||= PACED_GAP_MS.least;
+	try {
+		tasks.forEach(run => run());
+	}
+	finally {
+		// React renders the tasks' changes in a microtask that is ahead of this one.
+		queueMicrotask(() => rest(performance.now() - start));
+	}
 }
 
 /**
