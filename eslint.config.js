@@ -36,6 +36,7 @@ function restrictImports(folder, files, morePatterns = []) {
 	const patterns = [
 		{ regex: `^@mud-client/(${FORBIDDEN_PACKAGES[folder].join("|")})(/|$)`, message: "Imports run one way: Mobile and Desktop, Engine, Scripting, Protocol." },
 		{ regex: `\\.\\./(${Object.keys(FORBIDDEN_PACKAGES).join("|")})/`, message: "Import another package by its name." },
+		{ regex: "^@mud-client/engine/.+/", message: "Import one of Engine's entry points, which are in Engine/src/public." },
 		{ regex: "^(\\.\\./){3}", message: "An import climbs two folders at most." },
 		...PORTABLE_PACKAGES.includes(folder)
 			? [{ regex: "^(node:|react|expo)", message: "This package runs on every platform. Have the front end hand it what it needs." }]

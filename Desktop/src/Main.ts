@@ -1,5 +1,5 @@
+import { parseFingerprint } from "@mud-client/engine/platform";
 import { Command, CommanderError, InvalidArgumentError, Option } from "commander";
-import { parseFingerprint } from "@mud-client/engine/connection/Certificates";
 import { t } from "@mud-client/locales";
 import { HIGHEST_PORT } from "@mud-client/protocol/constants/Telnet";
 import { ENCODINGS } from "@mud-client/protocol/types/Encoding";

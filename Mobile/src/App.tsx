@@ -1,4 +1,4 @@
-import type { Client } from "@mud-client/engine/client/Client";
+import type { Client } from "@mud-client/engine/client";
 import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { useFonts } from "expo-font";
 import { StatusBar } from "expo-status-bar";

@@ -1,6 +1,6 @@
 import { createInterface, type Interface, type Key } from "node:readline";
 import { Writable } from "node:stream";
-import type { Session } from "@mud-client/engine/session/Session";
+import type { Session } from "@mud-client/engine/client";
 import { StyledText } from "@mud-client/protocol/ansi/StyledText";
 
 const CLEAR_DOWN = "\r\x1b[J";

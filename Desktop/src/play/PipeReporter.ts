@@ -1,4 +1,4 @@
-import type { Line, SessionEvent } from "@mud-client/engine/types/Session";
+import type { Line, SessionEvent } from "@mud-client/engine/client";
 import type { StyledText } from "@mud-client/protocol/ansi/StyledText";
 import { BatchedWriter } from "../terminal/BatchedWriter";
 import { concernsPlayer, remarkOn } from "../terminal/Remarks";

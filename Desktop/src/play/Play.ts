@@ -1,12 +1,8 @@
 import { createInterface } from "node:readline";
 import { setFlagsFromString } from "node:v8";
-import type { Client } from "@mud-client/engine/client/Client";
-import { NO_SECRETS, unsavedClient } from "@mud-client/engine/client/Unsaved";
-import { needsName } from "@mud-client/engine/login/LoginScript";
-import type { Session } from "@mud-client/engine/session/Session";
-import { unsavedProfile } from "@mud-client/engine/storage/UnsavedProfile";
-import type { SecretStore } from "@mud-client/engine/types/Platform";
-import type { LoginStep } from "@mud-client/engine/types/Records";
+import { type Client, needsName, NO_SECRETS, type Session, unsavedClient, unsavedProfile } from "@mud-client/engine/client";
+import type { SecretStore } from "@mud-client/engine/platform";
+import type { LoginStep } from "@mud-client/engine/storage";
 import { t } from "@mud-client/locales";
 import type { Encoding } from "@mud-client/protocol/types/Encoding";
 import { NodeTransport } from "../server/NodeTransport";
@@ -51,7 +47,7 @@ async function loadFiles({ library }: Client, options: PlayOptions): Promise<rea
 	if (options.rules === undefined) {
 		return [];
 	}
-	const { parseRulesFile } = await import("@mud-client/engine/validation/RulesFile");
+	const { parseRulesFile } = await import("@mud-client/engine/rules-file");
 	const { triggers, aliases, timers, login } = await readText(options.rules, parseRulesFile);
 	if (options.name === undefined && needsName(login)) {
 		throw new UsageError(t("command:play.stepsNeedName"));

@@ -1,8 +1,7 @@
 import { unwatchFile, watchFile } from "node:fs";
+import { type Client, enabledPlugin } from "@mud-client/engine/client";
+import type { Plugin } from "@mud-client/engine/storage";
 import { t } from "@mud-client/locales";
-import type { Client } from "@mud-client/engine/client/Client";
-import { enabledPlugin } from "@mud-client/engine/client/Unsaved";
-import type { Plugin } from "@mud-client/engine/types/Records";
 import type { Cancel } from "@mud-client/protocol/types/Cancel";
 import { readPlugin } from "../terminal/InputFiles";
 

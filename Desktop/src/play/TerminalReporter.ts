@@ -1,5 +1,5 @@
 import { spawnSync } from "node:child_process";
-import type { SessionEvent } from "@mud-client/engine/types/Session";
+import type { SessionEvent } from "@mud-client/engine/client";
 import type { StyledText } from "@mud-client/protocol/ansi/StyledText";
 import { BatchedWriter } from "../terminal/BatchedWriter";
 import { concernsPlayer, remarkOn } from "../terminal/Remarks";

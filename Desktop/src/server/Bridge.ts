@@ -1,5 +1,5 @@
+import { BRIDGE_WINDOW_BYTES, type BridgeNotice } from "@mud-client/engine/launcher";
 import type { WebSocket } from "ws";
-import { BRIDGE_WINDOW_BYTES, type BridgeNotice } from "@mud-client/engine/launcher/LauncherApi";
 import { NodeTransport } from "./NodeTransport";
 
 /** Joins a page's WebSocket to a game, until either of them ends. */

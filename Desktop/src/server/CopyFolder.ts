@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { mkdir, readdir, readFile, rename, rm, stat, writeFile } from "node:fs/promises";
 import { basename, dirname, join } from "node:path";
-import type { CopyName, SavedCopy } from "@mud-client/engine/launcher/LauncherApi";
+import type { CopyName, SavedCopy } from "@mud-client/engine/launcher";
 import { milliseconds } from "@mud-client/protocol/utils/Time";
 
 const COPIES_KEPT = 5;

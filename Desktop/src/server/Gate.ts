@@ -1,6 +1,6 @@
 import { randomBytes, timingSafeEqual } from "node:crypto";
 import type { IncomingMessage } from "node:http";
-import { SECRET_PARAMETER } from "@mud-client/engine/launcher/LauncherApi";
+import { SECRET_PARAMETER } from "@mud-client/engine/launcher";
 
 const SECRET_BYTES = 24;
 

@@ -1,5 +1,5 @@
 import { setTimeout as delay } from "node:timers/promises";
-import type { SecretStore } from "@mud-client/engine/types/Platform";
+import type { SecretStore } from "@mud-client/engine/platform";
 
 const SERVICE = "mud-client";
 const PROBE_KEY = "availability";

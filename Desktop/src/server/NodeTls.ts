@@ -1,6 +1,6 @@
 import { isIP } from "node:net";
 import { connect, type TLSSocket } from "node:tls";
-import type { CertificateRefusal } from "@mud-client/engine/connection/Certificates";
+import type { CertificateRefusal } from "@mud-client/engine/platform";
 
 const FAULTS: Partial<Record<string, CertificateRefusal["fault"]>> = {
 	ERR_TLS_CERT_ALTNAME_INVALID: "otherHost",

@@ -1,7 +1,5 @@
 import { connect, type Socket } from "node:net";
-import { refusalError } from "@mud-client/engine/connection/Certificates";
-import { MAX_UNSENT_BYTES } from "@mud-client/engine/connection/TransportLimits";
-import type { MudTransport, TlsOptions } from "@mud-client/engine/types/Platform";
+import { MAX_UNSENT_BYTES, type MudTransport, refusalError, type TlsOptions } from "@mud-client/engine/platform";
 
 /** When a host has several addresses and all of them fail, Node's error has a code and no message. */
 function withMessage(error: NodeJS.ErrnoException): Error {

@@ -1,7 +1,7 @@
 import type { IncomingMessage } from "node:http";
 import { buffer } from "node:stream/consumers";
-import { LAUNCHER_PATHS, type CopyName, type LauncherStatus } from "@mud-client/engine/launcher/LauncherApi";
-import type { SecretStore } from "@mud-client/engine/types/Platform";
+import { type CopyName, LAUNCHER_PATHS, type LauncherStatus } from "@mud-client/engine/launcher";
+import type { SecretStore } from "@mud-client/engine/platform";
 import { t } from "@mud-client/locales";
 import type { CopyFolder } from "./CopyFolder";
 

@@ -1,6 +1,5 @@
-import { type LaidLine, layLine } from "@mud-client/engine/layout/Layout";
-import type { Session } from "@mud-client/engine/session/Session";
-import type { PlacedWidget, SessionEvent } from "@mud-client/engine/types/Session";
+import type { PlacedWidget, Session, SessionEvent } from "@mud-client/engine/client";
+import { type LaidLine, layLine } from "@mud-client/engine/layout";
 import { BatchedWriter } from "./BatchedWriter";
 import type { Reporter } from "./Reporter";
 

@@ -1,7 +1,5 @@
+import { type ChatMessage, type PlacedWidget, reportText, sentText, type SessionEvent } from "@mud-client/engine/client";
 import { t } from "@mud-client/locales";
-import { reportText } from "@mud-client/engine/session/ReportText";
-import { sentText } from "@mud-client/engine/session/SentText";
-import type { ChatMessage, PlacedWidget, SessionEvent } from "@mud-client/engine/types/Session";
 import { StyledText } from "@mud-client/protocol/ansi/StyledText";
 import type { PluginFailure } from "@mud-client/scripting/types/PluginFailure";
 

@@ -1,5 +1,4 @@
-import type { Session } from "@mud-client/engine/session/Session";
-import type { SessionEvent } from "@mud-client/engine/types/Session";
+import type { Session, SessionEvent } from "@mud-client/engine/client";
 
 /** Prints what happens in a session. */
 export interface Reporter {

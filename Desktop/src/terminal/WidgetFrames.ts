@@ -1,5 +1,4 @@
-import type { Session } from "@mud-client/engine/session/Session";
-import type { SessionEvent } from "@mud-client/engine/types/Session";
+import type { Session, SessionEvent } from "@mud-client/engine/client";
 import type { Widget } from "@mud-client/scripting/types/Widget";
 import type { Reporter } from "./Reporter";
 

@@ -1,5 +1,4 @@
-import { FeedError } from "@mud-client/engine/trial/Feed";
-import { runTrial, type TrialOptions } from "@mud-client/engine/trial/Trial";
+import { FeedError, runTrial, type TrialOptions } from "@mud-client/engine/trial";
 import { BatchedWriter } from "../terminal/BatchedWriter";
 import { fileError, readPlugin, readText } from "../terminal/InputFiles";
 import { JsonReporter } from "../terminal/JsonReporter";

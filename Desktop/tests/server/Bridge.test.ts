@@ -1,8 +1,8 @@
 import { once } from "node:events";
 import { setTimeout as pause } from "node:timers/promises";
+import { BRIDGE_WINDOW_BYTES, LAUNCHER_PATHS } from "@mud-client/engine/launcher";
 import { describe, expect, onTestFinished, test, vi } from "vitest";
 import { WebSocket, type ClientOptions } from "ws";
-import { BRIDGE_WINDOW_BYTES, LAUNCHER_PATHS } from "@mud-client/engine/launcher/LauncherApi";
 import { startGame } from "../../../Mobile/tests/browser/support/Harness";
 import { PATIENTLY } from "../support/Command";
 import { launch } from "./Support";

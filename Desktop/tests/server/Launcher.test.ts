@@ -3,8 +3,8 @@ import { mkdirSync, readdirSync, rmSync, statSync, writeFileSync } from "node:fs
 import { get } from "node:http";
 import { join } from "node:path";
 import { text } from "node:stream/consumers";
+import { LAUNCHER_PATHS } from "@mud-client/engine/launcher";
 import { describe, expect, test } from "vitest";
-import { LAUNCHER_PATHS } from "@mud-client/engine/launcher/LauncherApi";
 import { launch } from "./Support";
 
 const database = (content: string) => `SQLite format 3\0${content}`;

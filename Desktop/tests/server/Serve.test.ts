@@ -1,7 +1,7 @@
 import { once } from "node:events";
+import { LAUNCHER_PATHS } from "@mud-client/engine/launcher";
 import { describe, expect, test } from "vitest";
 import { WebSocket } from "ws";
-import { LAUNCHER_PATHS } from "@mud-client/engine/launcher/LauncherApi";
 import { startGame } from "../../../Mobile/tests/browser/support/Harness";
 import { mudClient, PATIENTLY } from "../support/Command";
 

@@ -1,5 +1,5 @@
+import type { Client } from "@mud-client/engine/client";
 import { AppState } from "react-native";
-import type { Client } from "@mud-client/engine/client/Client";
 import { setFramesPaused } from "@/utils/Frames";
 
 /**

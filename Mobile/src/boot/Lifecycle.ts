@@ -1,10 +1,8 @@
+import { Client } from "@mud-client/engine/client";
+import { Library, StorageError, takeRestartNote } from "@mud-client/engine/storage";
+import { reviewRules } from "@mud-client/engine/validation";
 import type { SQLiteDatabase } from "expo-sqlite";
 import { createStore } from "zustand";
-import { Client } from "@mud-client/engine/client/Client";
-import { reviewRules } from "@mud-client/engine/client/RuleReview";
-import { takeRestartNote } from "@mud-client/engine/storage/DevicePreferences";
-import { Library } from "@mud-client/engine/storage/Library";
-import { StorageError } from "@mud-client/engine/storage/StorageError";
 import { deliverAlerts } from "@/features/alerts/AlertDelivery";
 import { settleSettingDrafts } from "@/features/settings/SettingDrafts";
 import { setDatabaseAside } from "@/platform/DatabaseFile";

@@ -1,5 +1,5 @@
+import type { Client } from "@mud-client/engine/client";
 import { AppState } from "react-native";
-import type { Client } from "@mud-client/engine/client/Client";
 import type { Cancel } from "@mud-client/protocol/types/Cancel";
 
 /**

@@ -1,6 +1,6 @@
+import type { Client } from "@mud-client/engine/client";
+import { describeError } from "@mud-client/engine/utils";
 import { useEffect, useState, type ReactNode } from "react";
-import type { Client } from "@mud-client/engine/client/Client";
-import { describeError } from "@mud-client/engine/utils/Errors";
 import { t } from "@mud-client/locales";
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";

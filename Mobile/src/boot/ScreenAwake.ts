@@ -1,6 +1,6 @@
+import type { Client } from "@mud-client/engine/client";
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { AppState } from "react-native";
-import type { Client } from "@mud-client/engine/client/Client";
 import { watchPlay } from "./PlayWatch";
 
 const TAG = "connected";

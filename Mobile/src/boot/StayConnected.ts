@@ -1,6 +1,6 @@
+import type { Client } from "@mud-client/engine/client";
+import { Alarm } from "@mud-client/engine/utils";
 import { AppState } from "react-native";
-import type { Client } from "@mud-client/engine/client/Client";
-import { Alarm } from "@mud-client/engine/clock/Alarm";
 import { t } from "@mud-client/locales";
 import { milliseconds, type Milliseconds } from "@mud-client/protocol/utils/Time";
 import { sessionsOnline } from "@/features/session/SessionStates";

@@ -1,4 +1,4 @@
-import type { Session } from "@mud-client/engine/session/Session";
+import type { Session } from "@mud-client/engine/client";
 import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useEffect } from "react";
 import { useSession } from "@/hooks/UseSession";

@@ -1,4 +1,4 @@
-import type { Client } from "@mud-client/engine/client/Client";
+import type { Client } from "@mud-client/engine/client";
 import { createContext, useContext } from "react";
 
 export const ClientContext = createContext<Client | null>(null);

@@ -1,4 +1,4 @@
-import { deviceKey } from "@mud-client/engine/storage/DevicePreferences";
+import { deviceKey } from "@mud-client/engine/storage";
 import { useState } from "react";
 import { useClient } from "./UseClient";
 

@@ -1,4 +1,4 @@
-import type { Live } from "@mud-client/engine/utils/Live";
+import type { Live } from "@mud-client/engine/utils";
 import { useEffect, useMemo } from "react";
 import { createStore, useStore } from "zustand";
 import { onNextFrame, onPacedFrame } from "@/utils/Frames";

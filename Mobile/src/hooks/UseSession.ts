@@ -1,4 +1,4 @@
-import type { Session } from "@mud-client/engine/session/Session";
+import type { Session } from "@mud-client/engine/client";
 import { useClient } from "./UseClient";
 import { useLive } from "./UseLive";
 

@@ -1,4 +1,4 @@
-import type { LayoutMode } from "@mud-client/engine/layout/Blocks";
+import type { LayoutMode } from "@mud-client/engine/layout";
 import { useClient } from "./UseClient";
 import { useLive } from "./UseLive";
 

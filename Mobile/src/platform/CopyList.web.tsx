@@ -1,8 +1,8 @@
+import type { SavedCopy } from "@mud-client/engine/launcher";
+import { StorageError } from "@mud-client/engine/storage";
+import { describeError } from "@mud-client/engine/utils";
 import { useEffect, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import type { SavedCopy } from "@mud-client/engine/launcher/LauncherApi";
-import { StorageError } from "@mud-client/engine/storage/StorageError";
-import { describeError } from "@mud-client/engine/utils/Errors";
 import { t } from "@mud-client/locales";
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";

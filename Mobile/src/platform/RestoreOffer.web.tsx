@@ -1,5 +1,5 @@
+import type { SavedCopy } from "@mud-client/engine/launcher";
 import { useEffect, useState, type ReactNode } from "react";
-import type { SavedCopy } from "@mud-client/engine/launcher/LauncherApi";
 import { t } from "@mud-client/locales";
 import { Banner } from "@/components/Banner";
 import { restoreAndRestart } from "@/features/transfer/Replacing";

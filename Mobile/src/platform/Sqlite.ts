@@ -1,5 +1,5 @@
+import type { Database } from "@mud-client/engine/platform";
 import { openDatabaseAsync, type SQLiteDatabase } from "expo-sqlite";
-import type { Database } from "@mud-client/engine/types/Platform";
 import { databaseName } from "./DatabaseFile";
 import { StartError } from "./StartError";
 

@@ -1,4 +1,4 @@
-import type { Packet } from "@mud-client/engine/types/Platform";
+import type { Packet } from "@mud-client/engine/platform";
 
 /** The listening half of a `MudTransport`. */
 export abstract class TransportListeners {

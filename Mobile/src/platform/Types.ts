@@ -1,8 +1,7 @@
+import type { Client } from "@mud-client/engine/client";
+import type { Clock, MudTransport, SecretStore } from "@mud-client/engine/platform";
+import type { Library, Unwritten } from "@mud-client/engine/storage";
 import type { SQLiteDatabase } from "expo-sqlite";
-import type { Client } from "@mud-client/engine/client/Client";
-import type { Library } from "@mud-client/engine/storage/Library";
-import type { Unwritten } from "@mud-client/engine/storage/Unwritten";
-import type { Clock, MudTransport, SecretStore } from "@mud-client/engine/types/Platform";
 
 /** Delivers alerts through the system. Any call may be refused. */
 export interface Notifier {

@@ -1,4 +1,4 @@
-import type { Session } from "@mud-client/engine/session/Session";
+import type { Session } from "@mud-client/engine/client";
 import type { RefObject } from "react";
 import { create, createStore, type StoreApi } from "zustand";
 import type { ListedLine } from "@/components/list/LineRows";

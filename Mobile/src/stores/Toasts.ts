@@ -1,6 +1,6 @@
+import { describeError } from "@mud-client/engine/utils";
 import { create } from "zustand";
 import type { Action } from "@/types/Action";
-import { describeError } from "@mud-client/engine/utils/Errors";
 
 export interface Toast {
 	readonly id: number;

@@ -1,5 +1,5 @@
+import { PRACTICE_PROFILE } from "@mud-client/engine/client";
 import { describe, expect, test } from "vitest";
-import { PRACTICE_PROFILE } from "@mud-client/engine/practice/PracticeProfile";
 import type { DrivenApp } from "./support/DrivenApp";
 import { openApp, startGame } from "./support/Harness";
 

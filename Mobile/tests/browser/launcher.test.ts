@@ -1,8 +1,8 @@
 import { once } from "node:events";
 import { createServer } from "node:http";
 import type { AddressInfo } from "node:net";
+import { LAUNCHER_PATHS } from "@mud-client/engine/launcher";
 import { describe, expect, onTestFinished, test } from "vitest";
-import { LAUNCHER_PATHS } from "@mud-client/engine/launcher/LauncherApi";
 import { openApp, startGame } from "./support/Harness";
 
 describe("the page and its launcher", () => {

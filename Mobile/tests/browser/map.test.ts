@@ -1,6 +1,6 @@
+import { DEFAULT_SETTINGS } from "@mud-client/engine/storage";
 import { PNG } from "pngjs";
 import { expect, it } from "vitest";
-import { DEFAULT_SETTINGS } from "@mud-client/engine/storage/Defaults";
 import { DARK_COLOURS } from "@/theme/Colours";
 import { openApp, startGame } from "./support/Harness";
 

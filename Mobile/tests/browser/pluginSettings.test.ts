@@ -1,5 +1,5 @@
 import { readFile } from "node:fs/promises";
-import { draftKey } from "@mud-client/engine/storage/DraftKey";
+import { draftKey } from "@mud-client/engine/storage";
 import { aPlugin } from "@mud-client/engine/tests/support/SampleRecords";
 import { expect, test } from "vitest";
 import { openApp, startGame } from "./support/Harness";

@@ -1,6 +1,6 @@
 import { describe, expect, test } from "@jest/globals";
+import { MAX_UNSENT_BYTES } from "@mud-client/engine/platform";
 import { Buffer } from "buffer";
-import { MAX_UNSENT_BYTES } from "@mud-client/engine/connection/TransportLimits";
 import { PhoneTransport } from "@/platform/phone/PhoneTransport";
 import { sockets } from "./support/FakeTcpModule";
 

@@ -1,8 +1,8 @@
 import { describe, expect, jest, test } from "@jest/globals";
+import type { Client } from "@mud-client/engine/client";
+import { timerSchema } from "@mud-client/engine/validation";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Linking, Platform } from "react-native";
-import type { Client } from "@mud-client/engine/client/Client";
-import { timerSchema } from "@mud-client/engine/validation/RuleSchemas";
 import { pressNotification } from "./support/FakeNotifications";
 import { phone } from "./support/FakePhone";
 import { sockets } from "./support/FakeTcpModule";

@@ -1,7 +1,7 @@
 import { beforeAll, expect, it, jest } from "@jest/globals";
+import { DEFAULT_SETTINGS } from "@mud-client/engine/storage";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
-import { DEFAULT_SETTINGS } from "@mud-client/engine/storage/Defaults";
 import { COMMAND, OPTION } from "@mud-client/protocol/constants/Telnet";
 import { gmcpFrame } from "@mud-client/protocol/gmcp/GmcpCodec";
 import { commandFrame } from "@mud-client/protocol/telnet/Frames";

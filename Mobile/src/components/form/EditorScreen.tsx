@@ -1,10 +1,10 @@
+import { describeError } from "@mud-client/engine/utils";
 import { t } from "@mud-client/locales";
 import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useEffect, useRef, useState } from "react";
 import { useBackButton } from "@/hooks/UseBackButton";
 import { confirmDiscard } from "@/stores/Prompts";
 import { useHasUnsavedEdits } from "@/stores/Visits";
-import { describeError } from "@mud-client/engine/utils/Errors";
 import { Banner } from "../Banner";
 import { Button } from "../Button";
 import { Screen, type ScreenProps } from "../Screen";

@@ -1,5 +1,4 @@
-import type { Block } from "@mud-client/engine/layout/Blocks";
-import { isPainted, type LaidLine } from "@mud-client/engine/layout/Layout";
+import { type Block, isPainted, type LaidLine } from "@mud-client/engine/layout";
 import { memo, type ReactNode, useContext } from "react";
 import { drawRuns } from "./DrawnRuns";
 import { artTextStyle } from "./GameTextStyle";

@@ -1,4 +1,4 @@
-import type { Block } from "@mud-client/engine/layout/Blocks";
+import type { Block } from "@mud-client/engine/layout";
 import { t } from "@mud-client/locales";
 import { type ReactNode, useMemo, useState } from "react";
 import { PixelRatio, ScrollView, StyleSheet, View } from "react-native";

@@ -1,4 +1,4 @@
-import { wordAt } from "@mud-client/engine/layout/Words";
+import { wordAt } from "@mud-client/engine/layout";
 import { t } from "@mud-client/locales";
 import { setStringAsync } from "expo-clipboard";
 import { type ReactNode, useRef } from "react";

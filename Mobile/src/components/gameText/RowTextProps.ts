@@ -1,4 +1,4 @@
-import type { LaidLine } from "@mud-client/engine/layout/Layout";
+import type { LaidLine } from "@mud-client/engine/layout";
 import type { ReactNode } from "react";
 import type { StyleProp, TextStyle } from "react-native";
 import type { TextActions } from "./TextActions";

@@ -1,5 +1,4 @@
-import type { LaidLine, ShownLine } from "@mud-client/engine/layout/Layout";
-import { findWebAddresses } from "@mud-client/engine/layout/WebAddresses";
+import { findWebAddresses, type LaidLine, type ShownLine } from "@mud-client/engine/layout";
 import type { Span } from "@mud-client/protocol/types/Span";
 
 export interface Run extends Span {

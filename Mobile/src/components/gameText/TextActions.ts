@@ -1,4 +1,4 @@
-import type { Block } from "@mud-client/engine/layout/Blocks";
+import type { Block } from "@mud-client/engine/layout";
 import { createContext } from "react";
 import type { Marks } from "./Runs";
 

@@ -1,4 +1,4 @@
-import type { Block } from "@mud-client/engine/layout/Blocks";
+import type { Block } from "@mud-client/engine/layout";
 import { type ReactNode, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { ArtViewer } from "./ArtViewer";

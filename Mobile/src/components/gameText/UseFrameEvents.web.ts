@@ -1,4 +1,4 @@
-import { wordAt } from "@mud-client/engine/layout/Words";
+import { wordAt } from "@mud-client/engine/layout";
 import { type Ref, useEffect, useState } from "react";
 import type { TextActions } from "./TextActions";
 

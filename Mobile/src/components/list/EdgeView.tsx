@@ -1,4 +1,4 @@
-import type { Live } from "@mud-client/engine/utils/Live";
+import type { Live } from "@mud-client/engine/utils";
 import { Fragment, type ReactNode, useLayoutEffect, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { usePacedLive } from "@/hooks/UseLive";

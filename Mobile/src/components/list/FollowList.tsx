@@ -1,4 +1,4 @@
-import { Live } from "@mud-client/engine/utils/Live";
+import { Live } from "@mud-client/engine/utils";
 import { t } from "@mud-client/locales";
 import type { FlashListRef } from "@shopify/flash-list";
 import { type ReactNode, type Ref, type RefObject, useCallback, useImperativeHandle, useMemo, useRef, useState } from "react";

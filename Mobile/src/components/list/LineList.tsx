@@ -1,4 +1,4 @@
-import type { LayoutMode } from "@mud-client/engine/layout/Blocks";
+import type { LayoutMode } from "@mud-client/engine/layout";
 import { t } from "@mud-client/locales";
 import { StyledText } from "@mud-client/protocol/ansi/StyledText";
 import { type ReactNode, useEffect, useMemo, useState } from "react";

@@ -1,5 +1,4 @@
-import { type Block, blocksOf, type LayoutMode, MAX_JOINED_LENGTH, type Stretch } from "@mud-client/engine/layout/Blocks";
-import type { ShownLine } from "@mud-client/engine/layout/Layout";
+import { type Block, blocksOf, type LayoutMode, MAX_JOINED_LENGTH, type ShownLine, type Stretch } from "@mud-client/engine/layout";
 import type { ListRow } from "./Rows";
 
 export type ListedLine = ShownLine;

@@ -1,4 +1,4 @@
-import type { Stretch } from "@mud-client/engine/layout/Blocks";
+import type { Stretch } from "@mud-client/engine/layout";
 import type { ReactElement } from "react";
 
 /** Ids rise from item to item. An item is the same object for as long as it is unchanged. */

@@ -1,4 +1,4 @@
-import type { Live } from "@mud-client/engine/utils/Live";
+import type { Live } from "@mud-client/engine/utils";
 import type { FlashListRef } from "@shopify/flash-list";
 import { type RefObject, useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from "react";
 import { type NativeScrollEvent, Platform } from "react-native";

@@ -1,7 +1,5 @@
+import type { Alert, Client, Session } from "@mud-client/engine/client";
 import { AppState } from "react-native";
-import type { Alert } from "@mud-client/engine/alerts/SessionAlerts";
-import type { Client } from "@mud-client/engine/client/Client";
-import type { Session } from "@mud-client/engine/session/Session";
 import { t } from "@mud-client/locales";
 import { watchPlay } from "@/boot/PlayWatch";
 import type { Notifier } from "@/platform/Types";

@@ -1,5 +1,4 @@
-import { groupKey, switchGroup } from "@mud-client/engine/automation/RuleGroups";
-import type { Rule } from "@mud-client/engine/types/Records";
+import { groupKey, type Rule, switchGroup } from "@mud-client/engine/storage";
 import { t } from "@mud-client/locales";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";

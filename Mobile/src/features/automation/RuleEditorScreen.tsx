@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { straighten, straightenLua } from "@mud-client/engine/commands/PhonePunctuation";
-import { newId } from "@mud-client/engine/storage/Ids";
+import { straighten, straightenLua } from "@mud-client/engine/client";
+import { newId } from "@mud-client/engine/storage";
 import { t } from "@mud-client/locales";
 import type { RouteProp } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";

@@ -1,4 +1,4 @@
-import { BODY_ACTIONS, TRIGGER_ACTIONS } from "@mud-client/engine/types/Records";
+import { BODY_ACTIONS, TRIGGER_ACTIONS } from "@mud-client/engine/storage";
 import { t } from "@mud-client/locales";
 import type { ReactNode } from "react";
 import { type Control, useWatch } from "react-hook-form";

@@ -1,8 +1,5 @@
-import type { Collection } from "@mud-client/engine/storage/Collection";
-import { DEFAULT_HIGHLIGHT } from "@mud-client/engine/storage/Defaults";
-import type { Library } from "@mud-client/engine/storage/Library";
-import type { Alias, CommandButton, Timer, Trigger } from "@mud-client/engine/types/Records";
-import { aliasSchema, buttonSchema, timerSchema, triggerSchema } from "@mud-client/engine/validation/RuleSchemas";
+import { type Alias, type Collection, type CommandButton, DEFAULT_HIGHLIGHT, type Library, type Timer, type Trigger } from "@mud-client/engine/storage";
+import { aliasSchema, buttonSchema, timerSchema, triggerSchema } from "@mud-client/engine/validation";
 import { t } from "@mud-client/locales";
 import type { z } from "zod";
 

@@ -1,5 +1,5 @@
-import { switched } from "@mud-client/engine/automation/RuleGroups";
-import { ruleFault } from "@mud-client/engine/validation/RuleFault";
+import { switched } from "@mud-client/engine/storage";
+import { ruleFault } from "@mud-client/engine/validation";
 import { t } from "@mud-client/locales";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";

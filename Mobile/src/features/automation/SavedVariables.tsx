@@ -1,5 +1,5 @@
-import type { SavedMap } from "@mud-client/engine/storage/SavedMap";
-import { describeError } from "@mud-client/engine/utils/Errors";
+import type { SavedMap } from "@mud-client/engine/storage";
+import { describeError } from "@mud-client/engine/utils";
 import { t } from "@mud-client/locales";
 import type { Json } from "@mud-client/protocol/types/Json";
 import { type ReactNode, useEffect, useState } from "react";

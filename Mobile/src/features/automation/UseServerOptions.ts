@@ -1,4 +1,4 @@
-import { PRACTICE_PROFILE } from "@mud-client/engine/practice/PracticeProfile";
+import { PRACTICE_PROFILE } from "@mud-client/engine/client";
 import { useClient } from "@/hooks/UseClient";
 import { useLive } from "@/hooks/UseLive";
 

@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { straighten } from "@mud-client/engine/commands/PhonePunctuation";
-import type { SavedMap } from "@mud-client/engine/storage/SavedMap";
-import { VARIABLE_TYPES, type VariableForm, variableForm, variableSchema } from "@mud-client/engine/validation/VariableSchema";
+import { straighten } from "@mud-client/engine/client";
+import type { SavedMap } from "@mud-client/engine/storage";
+import { VARIABLE_TYPES, type VariableForm, variableForm, variableSchema } from "@mud-client/engine/validation";
 import { t } from "@mud-client/locales";
 import type { Json } from "@mud-client/protocol/types/Json";
 import type { RouteProp } from "@react-navigation/native";

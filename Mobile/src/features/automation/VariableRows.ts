@@ -1,5 +1,5 @@
-import type { Session } from "@mud-client/engine/session/Session";
-import type { SavedMap } from "@mud-client/engine/storage/SavedMap";
+import type { Session } from "@mud-client/engine/client";
+import type { SavedMap } from "@mud-client/engine/storage";
 import { t } from "@mud-client/locales";
 import type { Json } from "@mud-client/protocol/types/Json";
 

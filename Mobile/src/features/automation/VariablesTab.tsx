@@ -1,5 +1,5 @@
-import type { SavedMap } from "@mud-client/engine/storage/SavedMap";
-import { Live } from "@mud-client/engine/utils/Live";
+import type { SavedMap } from "@mud-client/engine/storage";
+import { Live } from "@mud-client/engine/utils";
 import { t } from "@mud-client/locales";
 import type { Json } from "@mud-client/protocol/types/Json";
 import { useFocusEffect, useNavigation } from "@react-navigation/native";

@@ -1,4 +1,4 @@
-import type { ChatMessage } from "@mud-client/engine/types/Session";
+import type { ChatMessage } from "@mud-client/engine/client";
 import { t } from "@mud-client/locales";
 import { type ReactNode, useMemo, useState } from "react";
 import { TextFrame } from "@/components/gameText/TextFrame";

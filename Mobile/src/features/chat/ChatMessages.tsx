@@ -1,5 +1,4 @@
-import type { ChatMessage } from "@mud-client/engine/types/Session";
-import type { Session } from "@mud-client/engine/session/Session";
+import type { ChatMessage, Session } from "@mud-client/engine/client";
 import { t } from "@mud-client/locales";
 import { type ReactNode, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";

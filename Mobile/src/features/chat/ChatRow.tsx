@@ -1,5 +1,5 @@
-import type { LayoutMode } from "@mud-client/engine/layout/Blocks";
-import type { ChatMessage } from "@mud-client/engine/types/Session";
+import type { ChatMessage } from "@mud-client/engine/client";
+import type { LayoutMode } from "@mud-client/engine/layout";
 import { t } from "@mud-client/locales";
 import { StyledText } from "@mud-client/protocol/ansi/StyledText";
 import { memo, type ReactNode } from "react";

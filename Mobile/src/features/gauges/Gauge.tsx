@@ -1,4 +1,4 @@
-import type { GaugeReading } from "@mud-client/engine/gauges/GaugeReading";
+import type { GaugeReading } from "@mud-client/engine/client";
 import type { ReactNode } from "react";
 import { View, type ViewProps } from "react-native";
 import { AppText } from "@/components/AppText";

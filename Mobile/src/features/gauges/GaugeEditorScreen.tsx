@@ -1,7 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { DEFAULT_GAUGE_STYLE } from "@mud-client/engine/storage/Defaults";
-import { newId } from "@mud-client/engine/storage/Ids";
-import { gaugeSchema } from "@mud-client/engine/validation/GaugeSchema";
+import { DEFAULT_GAUGE_STYLE, newId } from "@mud-client/engine/storage";
+import { gaugeSchema } from "@mud-client/engine/validation";
 import { t } from "@mud-client/locales";
 import type { RouteProp } from "@react-navigation/native";
 import type { ReactNode } from "react";

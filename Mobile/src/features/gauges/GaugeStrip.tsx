@@ -1,5 +1,4 @@
-import type { GaugeReading } from "@mud-client/engine/gauges/GaugeReading";
-import type { Session } from "@mud-client/engine/session/Session";
+import type { GaugeReading, Session } from "@mud-client/engine/client";
 import { t } from "@mud-client/locales";
 import { createContext, memo, type ReactNode, useContext, useMemo, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";

@@ -1,4 +1,4 @@
-import type { GaugeReading } from "@mud-client/engine/gauges/GaugeReading";
+import type { GaugeReading } from "@mud-client/engine/client";
 import { t } from "@mud-client/locales";
 
 const rounded = (amount: number): number => Number(amount.toFixed(2));

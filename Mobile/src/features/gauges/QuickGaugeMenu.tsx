@@ -1,5 +1,5 @@
-import type { GaugeReading } from "@mud-client/engine/gauges/GaugeReading";
-import type { GaugeBar } from "@mud-client/engine/types/Records";
+import type { GaugeReading } from "@mud-client/engine/client";
+import type { GaugeBar } from "@mud-client/engine/storage";
 import { t } from "@mud-client/locales";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";

@@ -1,4 +1,4 @@
-import type { GameMap } from "@mud-client/engine/mapper/GameMap";
+import type { GameMap } from "@mud-client/engine/map";
 import type { Floor, FloorChoice } from "./UseFloor";
 
 export interface FloorProps {

@@ -1,5 +1,5 @@
-import type { GameMap } from "@mud-client/engine/mapper/GameMap";
-import type { Room } from "@mud-client/engine/types/Records";
+import type { GameMap } from "@mud-client/engine/map";
+import type { Room } from "@mud-client/engine/storage";
 import { t } from "@mud-client/locales";
 
 export const areaName = (area: string): string => area || t("map:unnamedArea");

@@ -1,8 +1,8 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { splitCommands } from "@mud-client/engine/automation/Templates";
-import type { Mapper } from "@mud-client/engine/mapper/Mapper";
-import { roomSchema } from "@mud-client/engine/mapper/RoomSchema";
-import type { Room } from "@mud-client/engine/types/Records";
+import { splitCommands } from "@mud-client/engine/client";
+import type { Mapper } from "@mud-client/engine/map";
+import type { Room } from "@mud-client/engine/storage";
+import { roomSchema } from "@mud-client/engine/validation";
 import { t } from "@mud-client/locales";
 import { type ReactNode, useState } from "react";
 import { useForm } from "react-hook-form";

@@ -1,4 +1,4 @@
-import type { GameMap } from "@mud-client/engine/mapper/GameMap";
+import type { GameMap } from "@mud-client/engine/map";
 import { t } from "@mud-client/locales";
 import { type ReactNode, useDeferredValue, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";

@@ -1,5 +1,5 @@
-import type { Mapper } from "@mud-client/engine/mapper/Mapper";
-import type { Room } from "@mud-client/engine/types/Records";
+import type { Mapper } from "@mud-client/engine/map";
+import type { Room } from "@mud-client/engine/storage";
 import { useMemo, useState } from "react";
 import { useLive } from "@/hooks/UseLive";
 import { nearestRoom } from "./Distance";

@@ -1,5 +1,5 @@
-import type { WalkProgress } from "@mud-client/engine/mapper/Walker";
-import type { Session } from "@mud-client/engine/session/Session";
+import type { Session } from "@mud-client/engine/client";
+import type { WalkProgress } from "@mud-client/engine/map";
 import { t } from "@mud-client/locales";
 import { type ReactNode, useEffect } from "react";
 import { Banner } from "@/components/Banner";

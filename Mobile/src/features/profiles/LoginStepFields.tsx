@@ -1,5 +1,4 @@
-import type { ProfileForm } from "@mud-client/engine/validation/ProfileSchema";
-import { MAX_LOGIN_STEPS } from "@mud-client/engine/validation/LoginStepsSchema";
+import { MAX_LOGIN_STEPS, type ProfileForm } from "@mud-client/engine/validation";
 import { t } from "@mud-client/locales";
 import type { ReactNode } from "react";
 import { type Control, useFieldArray } from "react-hook-form";

@@ -1,5 +1,4 @@
-import { deleteProfile, duplicateProfile } from "@mud-client/engine/storage/Profiles";
-import type { Profile } from "@mud-client/engine/types/Records";
+import { deleteProfile, duplicateProfile, type Profile } from "@mud-client/engine/storage";
 import { t } from "@mud-client/locales";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";

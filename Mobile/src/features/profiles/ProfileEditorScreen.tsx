@@ -1,8 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { saveProfile } from "@mud-client/engine/storage/Profiles";
-import type { Profile, Settings } from "@mud-client/engine/types/Records";
-import { splitAddress } from "@mud-client/engine/validation/Address";
-import { type ProfileForm, profileSchema } from "@mud-client/engine/validation/ProfileSchema";
+import { type Profile, saveProfile, type Settings } from "@mud-client/engine/storage";
+import { type ProfileForm, profileSchema, splitAddress } from "@mud-client/engine/validation";
 import { t } from "@mud-client/locales";
 import { ENCODINGS } from "@mud-client/protocol/types/Encoding";
 import type { RouteProp } from "@react-navigation/native";

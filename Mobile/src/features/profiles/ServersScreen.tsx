@@ -1,4 +1,4 @@
-import { PRACTICE_PROFILE } from "@mud-client/engine/practice/PracticeProfile";
+import { PRACTICE_PROFILE } from "@mud-client/engine/client";
 import { t } from "@mud-client/locales";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";

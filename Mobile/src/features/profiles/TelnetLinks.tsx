@@ -1,5 +1,5 @@
-import { isTelnetLink, readTelnetLink } from "@mud-client/engine/validation/TelnetLink";
-import { newId } from "@mud-client/engine/storage/Ids";
+import { newId } from "@mud-client/engine/storage";
+import { isTelnetLink, readTelnetLink } from "@mud-client/engine/validation";
 import { t } from "@mud-client/locales";
 import { useEffect } from "react";
 import { Linking } from "react-native";

@@ -1,4 +1,4 @@
-import type { Profile } from "@mud-client/engine/types/Records";
+import type { Profile } from "@mud-client/engine/storage";
 import { useNavigation } from "@react-navigation/native";
 import { useRef } from "react";
 import { followPluginRequests } from "@/features/plugins/PluginRequests";

@@ -1,5 +1,5 @@
-import type { CertificateRefusal } from "@mud-client/engine/connection/Certificates";
-import type { Security, SecurityQuestion } from "@mud-client/engine/connection/Security";
+import type { Security, SecurityQuestion } from "@mud-client/engine/client";
+import type { CertificateRefusal } from "@mud-client/engine/platform";
 import { t } from "@mud-client/locales";
 import { type ReactNode, useState } from "react";
 import { AppText } from "@/components/AppText";

@@ -1,4 +1,4 @@
-import type { Session } from "@mud-client/engine/session/Session";
+import type { Session } from "@mud-client/engine/client";
 import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { Scrim } from "@/components/overlay/Scrim";

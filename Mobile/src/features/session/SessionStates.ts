@@ -1,7 +1,4 @@
-import type { Client } from "@mud-client/engine/client/Client";
-import { PRACTICE_PROFILE } from "@mud-client/engine/practice/PracticeProfile";
-import type { Session } from "@mud-client/engine/session/Session";
-import type { SessionState } from "@mud-client/engine/types/Session";
+import { type Client, PRACTICE_PROFILE, type Session, type SessionState } from "@mud-client/engine/client";
 import type { Colours } from "@/theme/Colours";
 
 export const STATE_COLOURS = {

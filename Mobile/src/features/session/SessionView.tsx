@@ -1,5 +1,4 @@
-import { PRACTICE_PROFILE } from "@mud-client/engine/practice/PracticeProfile";
-import type { Session } from "@mud-client/engine/session/Session";
+import { PRACTICE_PROFILE, type Session } from "@mud-client/engine/client";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { WriteErrorBanner } from "@/components/WriteErrorBanner";

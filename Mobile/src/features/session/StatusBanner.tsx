@@ -1,4 +1,4 @@
-import type { Session } from "@mud-client/engine/session/Session";
+import type { Session } from "@mud-client/engine/client";
 import { t } from "@mud-client/locales";
 import { milliseconds, type Milliseconds } from "@mud-client/protocol/utils/Time";
 import { type ReactNode, useEffect, useState } from "react";

@@ -1,4 +1,4 @@
-import type { Session } from "@mud-client/engine/session/Session";
+import type { Session } from "@mud-client/engine/client";
 import { useEffect } from "react";
 import { announce, useScreenReader } from "@/platform/Speech";
 

@@ -1,6 +1,5 @@
-import { deviceKey } from "@mud-client/engine/storage/DevicePreferences";
-import type { Library } from "@mud-client/engine/storage/Library";
-import { settingsSchema } from "@mud-client/engine/validation/SettingsSchema";
+import { deviceKey, type Library } from "@mud-client/engine/storage";
+import { settingsSchema } from "@mud-client/engine/validation";
 import { t } from "@mud-client/locales";
 
 // These settings only take effect when the player has finished typing. Otherwise, typing 50000 scrollback lines would trim it to 500 on the way.

@@ -1,4 +1,4 @@
-import { FONT_SIZES } from "@mud-client/engine/validation/SettingsSchema";
+import { FONT_SIZES } from "@mud-client/engine/validation";
 import { t } from "@mud-client/locales";
 import { StyledText } from "@mud-client/protocol/ansi/StyledText";
 import type { ReactNode } from "react";

@@ -1,4 +1,4 @@
-import { settingsSchema } from "@mud-client/engine/validation/SettingsSchema";
+import { settingsSchema } from "@mud-client/engine/validation";
 import { t } from "@mud-client/locales";
 import { type ReactNode, useEffect, useState } from "react";
 import { StyleSheet } from "react-native";

@@ -1,5 +1,5 @@
+import { countRows } from "@mud-client/engine/storage";
 import { useEffect, useState, type ReactNode } from "react";
-import { countRows } from "@mud-client/engine/storage/Rows";
 import { t } from "@mud-client/locales";
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";

@@ -1,6 +1,6 @@
-import type { Client } from "@mud-client/engine/client/Client";
-import { exportData } from "@mud-client/engine/transfer/Export";
-import type { Profile } from "@mud-client/engine/types/Records";
+import type { Client } from "@mud-client/engine/client";
+import type { Profile } from "@mud-client/engine/storage";
+import { exportData } from "@mud-client/engine/transfer";
 import { t } from "@mud-client/locales";
 import { shareFile } from "@/platform/Files";
 import { setPrompt } from "@/stores/Prompts";

@@ -1,6 +1,6 @@
+import type { ImportPreview } from "@mud-client/engine/transfer";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import type { ImportPreview } from "@mud-client/engine/transfer/ImportPreview";
 import { t } from "@mud-client/locales";
 import { AppText } from "@/components/AppText";
 import { useClient } from "@/hooks/UseClient";

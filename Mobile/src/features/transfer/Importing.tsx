@@ -1,10 +1,7 @@
-import type { Client } from "@mud-client/engine/client/Client";
-import { nextTurn } from "@mud-client/engine/storage/RowReader";
-import { MAX_EXPORT_BYTES, type ExportedData, type Progress } from "@mud-client/engine/transfer/ExportFormat";
-import { ExportReader } from "@mud-client/engine/transfer/ExportReader";
-import { importData } from "@mud-client/engine/transfer/Import";
-import { previewImport } from "@mud-client/engine/transfer/ImportPreview";
-import type { Clock } from "@mud-client/engine/types/Platform";
+import type { Client } from "@mud-client/engine/client";
+import type { Clock } from "@mud-client/engine/platform";
+import { nextTurn } from "@mud-client/engine/storage";
+import { type ExportedData, ExportReader, importData, MAX_EXPORT_BYTES, previewImport, type Progress } from "@mud-client/engine/transfer";
 import { t } from "@mud-client/locales";
 import { Button } from "@/components/Button";
 import { pickLargeFile } from "@/platform/Files";

@@ -1,7 +1,7 @@
+import type { Progress } from "@mud-client/engine/transfer";
+import { describeError } from "@mud-client/engine/utils";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import type { Progress } from "@mud-client/engine/transfer/ExportFormat";
-import { describeError } from "@mud-client/engine/utils/Errors";
 import { t } from "@mud-client/locales";
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";

@@ -1,6 +1,6 @@
+import type { Client } from "@mud-client/engine/client";
+import type { Progress } from "@mud-client/engine/transfer";
 import { reloadAppAsync } from "expo";
-import type { Client } from "@mud-client/engine/client/Client";
-import type { Progress } from "@mud-client/engine/transfer/ExportFormat";
 import { t } from "@mud-client/locales";
 import { showProgress, showWhyStopped } from "./ProgressPanel";
 

@@ -1,5 +1,4 @@
-import type { Client } from "@mud-client/engine/client/Client";
-import type { PlacedWidget } from "@mud-client/engine/types/Session";
+import type { Client, PlacedWidget } from "@mud-client/engine/client";
 import { t } from "@mud-client/locales";
 import type { Cancel } from "@mud-client/protocol/types/Cancel";
 import type { Milliseconds } from "@mud-client/protocol/utils/Time";

@@ -1,4 +1,4 @@
-import type { PlacedWidget } from "@mud-client/engine/types/Session";
+import type { PlacedWidget } from "@mud-client/engine/client";
 import type { WidgetContent, WidgetSize } from "@mud-client/scripting/types/Widget";
 import { useEffect, useState } from "react";
 import { createStore, useStore } from "zustand";

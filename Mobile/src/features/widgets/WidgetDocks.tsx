@@ -1,4 +1,4 @@
-import type { Session } from "@mud-client/engine/session/Session";
+import type { Session } from "@mud-client/engine/client";
 import type { EdgeDock } from "@mud-client/scripting/types/Widget";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";

@@ -1,4 +1,4 @@
-import type { PlacedWidget } from "@mud-client/engine/types/Session";
+import type { PlacedWidget } from "@mud-client/engine/client";
 import { t } from "@mud-client/locales";
 import type { WidgetSize } from "@mud-client/scripting/types/Widget";
 import { memo, type ReactNode, useEffect, useState } from "react";

@@ -1,4 +1,4 @@
-import type { PlacedWidget } from "@mud-client/engine/types/Session";
+import type { PlacedWidget } from "@mud-client/engine/client";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { DARK_COLOURS } from "@/theme/Colours";

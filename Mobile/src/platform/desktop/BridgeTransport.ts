@@ -1,5 +1,5 @@
-import { BRIDGE_WINDOW_BYTES, LAUNCHER_PATHS, type BridgeNotice } from "@mud-client/engine/launcher/LauncherApi";
-import type { MudTransport, TlsOptions } from "@mud-client/engine/types/Platform";
+import { BRIDGE_WINDOW_BYTES, type BridgeNotice, LAUNCHER_PATHS } from "@mud-client/engine/launcher";
+import type { MudTransport, TlsOptions } from "@mud-client/engine/platform";
 import { t } from "@mud-client/locales";
 import { TransportListeners } from "../TransportListeners";
 import { launcherUrl } from "./LauncherLink";

@@ -1,5 +1,5 @@
+import type { Clock } from "@mud-client/engine/platform";
 import { clearTimeout, setTimeout } from "worker-timers";
-import type { Clock } from "@mud-client/engine/types/Platform";
 import { milliseconds } from "@mud-client/protocol/utils/Time";
 
 /** A clock that uses messages and a worker's timers. A page's own timers wait at least 4 ms when nested, and up to a minute in a hidden tab. */

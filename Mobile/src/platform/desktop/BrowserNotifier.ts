@@ -1,4 +1,4 @@
-import { Emitter } from "@mud-client/engine/utils/Emitter";
+import { Emitter } from "@mud-client/engine/utils";
 import type { Notifier } from "../Types";
 
 export function createBrowserNotifier(): Notifier {

@@ -1,9 +1,7 @@
+import { type CopyName, LAUNCHER_PATHS, type SavedCopy } from "@mud-client/engine/launcher";
+import { deviceKey, type Library, newId } from "@mud-client/engine/storage";
+import { describeError } from "@mud-client/engine/utils";
 import type { SQLiteDatabase } from "expo-sqlite";
-import { LAUNCHER_PATHS, type CopyName, type SavedCopy } from "@mud-client/engine/launcher/LauncherApi";
-import { deviceKey } from "@mud-client/engine/storage/DevicePreferences";
-import { newId } from "@mud-client/engine/storage/Ids";
-import type { Library } from "@mud-client/engine/storage/Library";
-import { describeError } from "@mud-client/engine/utils/Errors";
 import { t } from "@mud-client/locales";
 import { askLauncher, launcherUrl } from "./LauncherLink";
 

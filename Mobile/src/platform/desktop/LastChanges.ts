@@ -1,5 +1,4 @@
-import type { Library } from "@mud-client/engine/storage/Library";
-import type { Unwritten } from "@mud-client/engine/storage/Unwritten";
+import type { Library, Unwritten } from "@mud-client/engine/storage";
 
 // A page that is closed or reloaded has no time to finish a database write.
 // Unwritten changes go to localStorage, which is synchronous, for the next start.

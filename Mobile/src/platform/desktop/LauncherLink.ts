@@ -1,4 +1,4 @@
-import { LAUNCHER_PATHS, SECRET_PARAMETER, type LauncherStatus } from "@mud-client/engine/launcher/LauncherApi";
+import { LAUNCHER_PATHS, type LauncherStatus, SECRET_PARAMETER } from "@mud-client/engine/launcher";
 import { t } from "@mud-client/locales";
 import { StartError } from "../StartError";
 

@@ -1,5 +1,5 @@
-import { LAUNCHER_PATHS } from "@mud-client/engine/launcher/LauncherApi";
-import type { SecretStore } from "@mud-client/engine/types/Platform";
+import { LAUNCHER_PATHS } from "@mud-client/engine/launcher";
+import type { SecretStore } from "@mud-client/engine/platform";
 import { askLauncher, launcherUrl } from "./LauncherLink";
 
 const NO_KEYCHAIN: SecretStore = {

@@ -1,10 +1,8 @@
+import type { Client } from "@mud-client/engine/client";
+import type { SavedCopy } from "@mud-client/engine/launcher";
+import { asStorageError, leaveRestartNote, Library, StorageError } from "@mud-client/engine/storage";
+import { describeDatabase } from "@mud-client/engine/transfer";
 import { backupDatabaseAsync, deserializeDatabaseAsync, type SQLiteDatabase } from "expo-sqlite";
-import type { Client } from "@mud-client/engine/client/Client";
-import type { SavedCopy } from "@mud-client/engine/launcher/LauncherApi";
-import { leaveRestartNote } from "@mud-client/engine/storage/DevicePreferences";
-import { Library } from "@mud-client/engine/storage/Library";
-import { asStorageError, StorageError } from "@mud-client/engine/storage/StorageError";
-import { describeDatabase } from "@mud-client/engine/transfer/Contents";
 import { t } from "@mud-client/locales";
 import { dateAndTime } from "@/utils/Dates";
 import { asDatabase, openSqlite } from "../Sqlite";

@@ -1,5 +1,5 @@
+import type { Packet } from "@mud-client/engine/platform";
 import { Buffer } from "buffer";
-import type { Packet } from "@mud-client/engine/types/Platform";
 
 const GROUP_BYTES = 3;
 const GROUP_CHARACTERS = 4;

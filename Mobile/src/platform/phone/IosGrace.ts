@@ -1,5 +1,5 @@
+import { Alarm } from "@mud-client/engine/utils";
 import { AppState } from "react-native";
-import { Alarm } from "@mud-client/engine/clock/Alarm";
 import { milliseconds } from "@mud-client/protocol/utils/Time";
 import type { BackgroundKeeper, BackgroundNeed } from "../Types";
 import { backgroundTime } from "./BackgroundTime";

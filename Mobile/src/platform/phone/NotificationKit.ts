@@ -1,5 +1,5 @@
+import { Emitter } from "@mud-client/engine/utils";
 import notifee, { type Event } from "react-native-notify-kit";
-import { Emitter } from "@mud-client/engine/utils/Emitter";
 
 /** The name that app.json gives the status bar's icon. */
 export const SMALL_ICON = "notification";

@@ -1,4 +1,4 @@
-import type { Clock } from "@mud-client/engine/types/Platform";
+import type { Clock } from "@mud-client/engine/platform";
 import type { Cancel } from "@mud-client/protocol/types/Cancel";
 import { milliseconds } from "@mud-client/protocol/utils/Time";
 

@@ -1,5 +1,5 @@
+import type { SecretStore } from "@mud-client/engine/platform";
 import { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY, deleteItemAsync, getItemAsync, setItemAsync } from "expo-secure-store";
-import type { SecretStore } from "@mud-client/engine/types/Platform";
 
 /** Keeps passwords out of backups, and readable by a reconnect just after the screen locks. */
 const OPTIONS = { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };

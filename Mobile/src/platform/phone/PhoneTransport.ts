@@ -1,6 +1,5 @@
+import { MAX_UNSENT_BYTES, type MudTransport, type TlsOptions } from "@mud-client/engine/platform";
 import TcpSocket from "react-native-tcp-socket";
-import { MAX_UNSENT_BYTES } from "@mud-client/engine/connection/TransportLimits";
-import type { MudTransport, TlsOptions } from "@mud-client/engine/types/Platform";
 import { TransportListeners } from "../TransportListeners";
 import { Base64Packet } from "./Base64Packet";
 

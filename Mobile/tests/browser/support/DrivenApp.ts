@@ -1,8 +1,8 @@
 import { mkdirSync } from "node:fs";
 import { join } from "node:path";
+import { Library } from "@mud-client/engine/storage";
+import { SimulatedClock } from "@mud-client/engine/trial";
 import { chromium, type Browser, type BrowserContextOptions, type Page } from "playwright-core";
-import { Library } from "@mud-client/engine/storage/Library";
-import { SimulatedClock } from "@mud-client/engine/clock/SimulatedClock";
 import { SqliteDatabase } from "@mud-client/engine/tests/support/SqliteDatabase";
 import { ensureChromium } from "../../../../Tools/src/Programs";
 import { TestLauncher } from "./TestLauncher";

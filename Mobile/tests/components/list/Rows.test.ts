@@ -1,8 +1,8 @@
+import { wordAt } from "@mud-client/engine/layout";
 import { describe, expect, it } from "vitest";
 import { serverLines, YARD } from "@mud-client/engine/tests/layout/Support";
 import { StyledText } from "@mud-client/protocol/ansi/StyledText";
 import { runsOfParagraph, sliceRuns } from "@/components/gameText/Runs";
-import { wordAt } from "@mud-client/engine/layout/Words";
 import { holdAround, withEarlier, withLater } from "@/components/list/HeldRows";
 import { lineRowsOf } from "@/components/list/LineRows";
 import { NO_EDGE_ROWS, rowsAtEdge } from "@/components/list/Rows";

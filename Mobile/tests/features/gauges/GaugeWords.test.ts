@@ -1,5 +1,5 @@
-import { readGauge } from "@mud-client/engine/gauges/GaugeReading";
-import { defaultGauges } from "@mud-client/engine/storage/Defaults";
+import { readGauge } from "@mud-client/engine/client";
+import { defaultGauges } from "@mud-client/engine/storage";
 import { expect, it } from "vitest";
 import { gaugeWords } from "@/features/gauges/GaugeWords";
 

@@ -1,8 +1,8 @@
 import { afterEach, expect, jest } from "@jest/globals";
+import type { Client } from "@mud-client/engine/client";
 import NetInfo from "@react-native-community/netinfo";
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { AppState, type AppStateStatus } from "react-native";
-import type { Client } from "@mud-client/engine/client/Client";
 import { Lifecycle } from "@/boot/Lifecycle";
 import { Root } from "@/boot/Root";
 import { phone } from "./FakePhone";

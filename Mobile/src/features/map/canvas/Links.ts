@@ -1,4 +1,4 @@
-import type { Room } from "@mud-client/engine/types/Records";
+import type { Room } from "@mud-client/engine/storage";
 import { DIRECTION_STEPS } from "@mud-client/protocol/dialect/Directions";
 import type { Point } from "@mud-client/scripting/widgets/HitTest";
 import { distanceBetween } from "../Distance";

@@ -1,4 +1,4 @@
-import type { Room } from "@mud-client/engine/types/Records";
+import type { Room } from "@mud-client/engine/storage";
 import type { Point } from "@mud-client/scripting/widgets/HitTest";
 import { PaintStyle, type SkCanvas, type SkFont, Skia, type SkPaint, type SkTypeface, StrokeCap } from "@shopify/react-native-skia";
 import type { Colours } from "@/theme/Colours";

@@ -1,4 +1,4 @@
-import type { Room } from "@mud-client/engine/types/Records";
+import type { Room } from "@mud-client/engine/storage";
 import type { Point } from "@mud-client/scripting/widgets/HitTest";
 import type { Link } from "./Links";
 

@@ -1,4 +1,4 @@
-import { straighten } from "@mud-client/engine/commands/PhonePunctuation";
+import { straighten } from "@mud-client/engine/client";
 import { alignCloser, lineBreakAt, unalignName } from "./Indentation";
 import type { LuaDocument } from "./LuaDocument";
 import { readTokens } from "./LuaTokens";

@@ -1,4 +1,4 @@
-import { feedFor } from "@mud-client/engine/trial/Feed";
+import { feedFor } from "@mud-client/engine/trial";
 import { t } from "@mud-client/locales";
 import { StyledText } from "@mud-client/protocol/ansi/StyledText";
 import type { PluginFailure } from "@mud-client/scripting/types/PluginFailure";

@@ -1,4 +1,4 @@
-import type { Plugin } from "@mud-client/engine/types/Records";
+import type { Plugin } from "@mud-client/engine/storage";
 import { t } from "@mud-client/locales";
 import { type RouteProp, useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";

@@ -1,5 +1,4 @@
-import { draftKey } from "@mud-client/engine/storage/DraftKey";
-import type { Library } from "@mud-client/engine/storage/Library";
+import { draftKey, type Library } from "@mud-client/engine/storage";
 import { z } from "zod";
 
 const draftSchema = z.object({ name: z.string(), source: z.string() });

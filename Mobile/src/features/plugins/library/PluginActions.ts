@@ -1,7 +1,6 @@
-import type { Client } from "@mud-client/engine/client/Client";
-import { findByName } from "@mud-client/engine/plugins/Examples";
-import type { Plugin } from "@mud-client/engine/types/Records";
-import { describeError } from "@mud-client/engine/utils/Errors";
+import type { Client } from "@mud-client/engine/client";
+import { findByName, type Plugin } from "@mud-client/engine/storage";
+import { describeError } from "@mud-client/engine/utils";
 import { t } from "@mud-client/locales";
 import { MAX_PLUGIN_FILE_BYTES, tooLarge } from "@mud-client/scripting/plugin/PluginSource";
 import type { ExamplePlugin } from "@mud-client/scripting/reference/ExamplePlugins";

@@ -1,4 +1,4 @@
-import { nameField } from "@mud-client/engine/validation/Fields";
+import { nameField } from "@mud-client/engine/validation";
 import { t } from "@mud-client/locales";
 import { readHeader, readPluginFile } from "@mud-client/scripting/plugin/PluginSource";
 import { fileStem } from "@/utils/FileNames";

@@ -1,8 +1,5 @@
-import { findByName } from "@mud-client/engine/plugins/Examples";
-import { newId } from "@mud-client/engine/storage/Ids";
-import type { Library } from "@mud-client/engine/storage/Library";
-import type { Plugin } from "@mud-client/engine/types/Records";
-import { nameField } from "@mud-client/engine/validation/Fields";
+import { findByName, type Library, newId, type Plugin } from "@mud-client/engine/storage";
+import { nameField } from "@mud-client/engine/validation";
 import { t } from "@mud-client/locales";
 import { readHeader } from "@mud-client/scripting/plugin/PluginSource";
 import { z } from "zod";

@@ -1,5 +1,4 @@
-import { installedExample, newExample } from "@mud-client/engine/plugins/Examples";
-import type { Plugin } from "@mud-client/engine/types/Records";
+import { installedExample, newExample, type Plugin } from "@mud-client/engine/storage";
 import { t } from "@mud-client/locales";
 import type { ExamplePlugin } from "@mud-client/scripting/reference/ExamplePlugins";
 import type { ReactNode } from "react";

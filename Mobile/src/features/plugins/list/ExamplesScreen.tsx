@@ -1,5 +1,5 @@
-import { installedExample } from "@mud-client/engine/plugins/Examples";
-import { PRACTICE_PROFILE } from "@mud-client/engine/practice/PracticeProfile";
+import { PRACTICE_PROFILE } from "@mud-client/engine/client";
+import { installedExample } from "@mud-client/engine/storage";
 import { t } from "@mud-client/locales";
 import { EXAMPLE_PLUGINS } from "@mud-client/scripting/reference/ExamplePlugins";
 import { useNavigation } from "@react-navigation/native";

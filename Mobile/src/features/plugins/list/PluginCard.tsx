@@ -1,5 +1,4 @@
-import { appliesTo } from "@mud-client/engine/plugins/PluginScope";
-import type { Plugin } from "@mud-client/engine/types/Records";
+import { appliesTo, type Plugin } from "@mud-client/engine/storage";
 import { t } from "@mud-client/locales";
 import { readHeader } from "@mud-client/scripting/plugin/PluginSource";
 import { readSettings } from "@mud-client/scripting/settings/Settings";

@@ -1,5 +1,4 @@
-import { installedExample } from "@mud-client/engine/plugins/Examples";
-import { runsOn } from "@mud-client/engine/plugins/PluginScope";
+import { installedExample, runsOn } from "@mud-client/engine/storage";
 import { t } from "@mud-client/locales";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";

@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { appliesTo } from "@mud-client/engine/plugins/PluginScope";
+import { appliesTo } from "@mud-client/engine/storage";
 import { t } from "@mud-client/locales";
 import { readSettings } from "@mud-client/scripting/settings/Settings";
 import type { RouteProp } from "@react-navigation/native";

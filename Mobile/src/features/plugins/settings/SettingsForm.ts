@@ -1,8 +1,7 @@
-import { straighten } from "@mud-client/engine/commands/PhonePunctuation";
-import { appliesTo } from "@mud-client/engine/plugins/PluginScope";
-import type { Plugin } from "@mud-client/engine/types/Records";
-import { readDecimal } from "@mud-client/engine/utils/Numbers";
-import { decimalFault } from "@mud-client/engine/validation/Fields";
+import { straighten } from "@mud-client/engine/client";
+import { appliesTo, type Plugin } from "@mud-client/engine/storage";
+import { readDecimal } from "@mud-client/engine/utils";
+import { decimalFault } from "@mud-client/engine/validation";
 import { t } from "@mud-client/locales";
 import { CALL_LIMITS } from "@mud-client/scripting/api/Limits";
 import { settingValues } from "@mud-client/scripting/settings/Settings";

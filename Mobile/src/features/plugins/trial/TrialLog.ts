@@ -1,8 +1,5 @@
-import { reportText } from "@mud-client/engine/session/ReportText";
-import { sentText } from "@mud-client/engine/session/SentText";
-import type { SessionEvent } from "@mud-client/engine/types/Session";
-import { Live } from "@mud-client/engine/utils/Live";
-import { RingBuffer } from "@mud-client/engine/utils/RingBuffer";
+import { reportText, sentText, type SessionEvent } from "@mud-client/engine/client";
+import { Live, RingBuffer } from "@mud-client/engine/utils";
 import { t } from "@mud-client/locales";
 import { StyledText } from "@mud-client/protocol/ansi/StyledText";
 import type { PluginFailure } from "@mud-client/scripting/types/PluginFailure";

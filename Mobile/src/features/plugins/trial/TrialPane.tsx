@@ -1,4 +1,4 @@
-import { straighten } from "@mud-client/engine/commands/PhonePunctuation";
+import { straighten } from "@mud-client/engine/client";
 import { t } from "@mud-client/locales";
 import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
 import { Keyboard, ScrollView, StyleSheet, View } from "react-native";

@@ -1,11 +1,10 @@
-import type { Session } from "@mud-client/engine/session/Session";
-import { feedFor } from "@mud-client/engine/trial/Feed";
-import { runTrial } from "@mud-client/engine/trial/Trial";
+import type { Session } from "@mud-client/engine/client";
+import { feedFor, runTrial } from "@mud-client/engine/trial";
+import { describeError } from "@mud-client/engine/utils";
 import { t } from "@mud-client/locales";
 import type { PluginFailure } from "@mud-client/scripting/types/PluginFailure";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useClient } from "@/hooks/UseClient";
-import { describeError } from "@mud-client/engine/utils/Errors";
 import type { EditorStore } from "../editor/EditorStore";
 import { keepFeed, readFeed } from "../library/Drafts";
 import { TrialLog } from "./TrialLog";

@@ -1,4 +1,4 @@
-import type { CommandButton } from "@mud-client/engine/types/Records";
+import type { CommandButton } from "@mud-client/engine/storage";
 import { t } from "@mud-client/locales";
 import { memo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";

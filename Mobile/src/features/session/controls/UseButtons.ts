@@ -1,5 +1,5 @@
-import type { Session } from "@mud-client/engine/session/Session";
-import type { CommandButton } from "@mud-client/engine/types/Records";
+import type { Session } from "@mud-client/engine/client";
+import type { CommandButton } from "@mud-client/engine/storage";
 import { useMemo } from "react";
 import { useClient } from "@/hooks/UseClient";
 import { useLive } from "@/hooks/UseLive";

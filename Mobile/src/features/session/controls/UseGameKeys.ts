@@ -1,6 +1,6 @@
-import type { Session } from "@mud-client/engine/session/Session";
-import type { CommandButton } from "@mud-client/engine/types/Records";
-import { keyName } from "@mud-client/engine/validation/KeyNames";
+import type { Session } from "@mud-client/engine/client";
+import type { CommandButton } from "@mud-client/engine/storage";
+import { keyName } from "@mud-client/engine/validation";
 import type { RefObject } from "react";
 import type { TextInput } from "react-native";
 import { usePageKeys } from "@/hooks/UsePageKeys";

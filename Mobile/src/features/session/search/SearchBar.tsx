@@ -1,4 +1,4 @@
-import { MAX_MATCHES } from "@mud-client/engine/layout/Search";
+import { MAX_MATCHES } from "@mud-client/engine/layout";
 import { t } from "@mud-client/locales";
 import type { ReactNode } from "react";
 import { View } from "react-native";

@@ -1,4 +1,4 @@
-import type { Session } from "@mud-client/engine/session/Session";
+import type { Session } from "@mud-client/engine/client";
 import { shareFile } from "@/platform/Files";
 import { showFailure } from "@/stores/Toasts";
 

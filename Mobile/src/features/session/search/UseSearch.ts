@@ -1,7 +1,5 @@
-import { blocksOf } from "@mud-client/engine/layout/Blocks";
-import { type Match, search } from "@mud-client/engine/layout/Search";
-import type { Session } from "@mud-client/engine/session/Session";
-import type { Line } from "@mud-client/engine/types/Session";
+import type { Line, Session } from "@mud-client/engine/client";
+import { blocksOf, type Match, search } from "@mud-client/engine/layout";
 import { useEffect, useEffectEvent, useMemo, useState } from "react";
 import type { Mark, Marks } from "@/components/gameText/Runs";
 import { useTextSettings } from "@/hooks/UseTextSettings";

@@ -1,4 +1,4 @@
-import type { Session } from "@mud-client/engine/session/Session";
+import type { Session } from "@mud-client/engine/client";
 import { t } from "@mud-client/locales";
 import { type ReactNode, type RefObject, useMemo } from "react";
 import type { TextInput } from "react-native";

@@ -1,4 +1,4 @@
-import type { Session } from "@mud-client/engine/session/Session";
+import type { Session } from "@mud-client/engine/client";
 import { useEffect, useRef } from "react";
 import type { TextInputKeyPressEvent } from "react-native";
 import { viewOf } from "@/stores/SessionViews";

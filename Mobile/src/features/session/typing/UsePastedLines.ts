@@ -1,5 +1,4 @@
-import { splitLines } from "@mud-client/engine/automation/Templates";
-import type { Session } from "@mud-client/engine/session/Session";
+import { type Session, splitLines } from "@mud-client/engine/client";
 import { t } from "@mud-client/locales";
 import { type RefObject, useEffect, useEffectEvent } from "react";
 import { Platform, type TextInput } from "react-native";

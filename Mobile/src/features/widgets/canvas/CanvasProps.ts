@@ -1,4 +1,4 @@
-import type { PlacedWidget } from "@mud-client/engine/types/Session";
+import type { PlacedWidget } from "@mud-client/engine/client";
 import type { Shape, WidgetSize } from "@mud-client/scripting/types/Widget";
 
 export interface CanvasProps {

@@ -1,4 +1,4 @@
-import type { PlacedWidget } from "@mud-client/engine/types/Session";
+import type { PlacedWidget } from "@mud-client/engine/client";
 import type { Shape, WidgetSize } from "@mud-client/scripting/types/Widget";
 import { type ResolvedShape, resolveShape } from "@mud-client/scripting/widgets/Geometry";
 import { hitTest } from "@mud-client/scripting/widgets/HitTest";

@@ -1,4 +1,4 @@
-import type { PlacedWidget } from "@mud-client/engine/types/Session";
+import type { PlacedWidget } from "@mud-client/engine/client";
 import type { EdgeDock, WidgetSize } from "@mud-client/scripting/types/Widget";
 import { useWindowShape } from "@/hooks/UseWindowShape";
 import { columnHeight, dealColumns, type DockPreference, usualSideWidth } from "./DockLayout";

@@ -1,4 +1,4 @@
-import type { PlacedWidget } from "@mud-client/engine/types/Session";
+import type { PlacedWidget } from "@mud-client/engine/client";
 import { type RefObject, useRef, useState } from "react";
 import type { ScrollView } from "react-native";
 import { hiddenSlots, placeWidgets, type Slot } from "./DockLayout";

@@ -1,4 +1,4 @@
-import type { PlacedWidget } from "@mud-client/engine/types/Session";
+import type { PlacedWidget } from "@mud-client/engine/client";
 import { type ReactNode, useEffect, useState } from "react";
 import { ErrorBoundary } from "react-error-boundary";
 import { StyleSheet, View } from "react-native";

@@ -1,4 +1,4 @@
-import type { PlacedWidget } from "@mud-client/engine/types/Session";
+import type { PlacedWidget } from "@mud-client/engine/client";
 import { t } from "@mud-client/locales";
 import type { Point } from "@mud-client/scripting/widgets/HitTest";
 import { type KeyboardEvent, type ReactNode, useRef } from "react";

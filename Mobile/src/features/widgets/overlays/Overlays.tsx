@@ -1,4 +1,4 @@
-import type { PlacedWidget } from "@mud-client/engine/types/Session";
+import type { PlacedWidget } from "@mud-client/engine/client";
 import { isJsonObject, type Json } from "@mud-client/protocol/types/Json";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";

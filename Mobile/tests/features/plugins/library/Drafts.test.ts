@@ -1,7 +1,7 @@
-import { SimulatedClock } from "@mud-client/engine/clock/SimulatedClock";
-import { Library } from "@mud-client/engine/storage/Library";
+import { Library } from "@mud-client/engine/storage";
 import { aPlugin } from "@mud-client/engine/tests/support/SampleRecords";
 import { SqliteDatabase } from "@mud-client/engine/tests/support/SqliteDatabase";
+import { SimulatedClock } from "@mud-client/engine/trial";
 import { expect, test } from "vitest";
 import { keepDraft, keepFeed, readDraft, readFeed, settleDraft } from "@/features/plugins/library/Drafts";
 import { pluginFrom, pluginNameField } from "@/features/plugins/library/PluginRecords";
