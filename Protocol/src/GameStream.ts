@@ -24,7 +24,7 @@ import type { StreamListener } from "./types/StreamListener";
 import { encodeText } from "./utils/TextCodec";
 import { milliseconds, type Milliseconds } from "./utils/Time";
 
-export interface StreamOptions {
+interface StreamOptions {
 	encoding: Encoding;
 	columns: number;
 	rows: number;

@@ -15,7 +15,7 @@ import { webFiles } from "./WebFiles";
 const LOOPBACK = "127.0.0.1";
 const MAX_MESSAGE_BYTES = 16 * 1024 * 1024;
 
-export interface LauncherOptions {
+interface LauncherOptions {
 	readonly port: number;
 	readonly webFolder: string;
 	readonly dataFolder: string;

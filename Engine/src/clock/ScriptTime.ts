@@ -2,7 +2,7 @@ import { milliseconds } from "@mud-client/protocol/utils/Time";
 import type { ScriptScheduler, ScriptWorker } from "@mud-client/scripting/types/ScriptScheduler";
 import type { Clock } from "../types/Platform";
 
-export const SCRIPT_SLICE = milliseconds(8);
+const SCRIPT_SLICE = milliseconds(8);
 
 /** The most debt that the credit can run up. A turn that seems longer was interrupted by the app being suspended, or by a clock change. */
 const LONGEST_DEBT = milliseconds(1000);

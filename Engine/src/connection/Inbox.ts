@@ -9,7 +9,7 @@ const BYTES_PER_PARSE = 8 * 1024;
 const PAUSE_ABOVE_BYTES = 512 * 1024;
 const RESUME_BELOW_BYTES = 128 * 1024;
 
-export interface InboxReader {
+interface InboxReader {
 	/** Parses bytes and queues their events. Returns how many bytes it consumed, which can be only a few if they are highly compressed. */
 	parse(bytes: Uint8Array): number;
 	line(content: StyledText, time: Milliseconds): void;

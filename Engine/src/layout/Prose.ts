@@ -19,7 +19,7 @@ const IS_SPEECH = /^ *(?:[[<(].{1,30}[\]>)]|[\w' ]{1,30}:) /;
 const HAS_SENTENCE_BREAK = /[a-z][.!?] +[A-Z]/;
 
 /** A line of prose that the next one may continue. */
-export interface OpenLine {
+interface OpenLine {
 	/** Without trailing spaces. */
 	readonly text: string;
 

@@ -1,7 +1,7 @@
 import { layLine, type ShownLine } from "./Layout";
 
 /** A stretch of one line's own text. */
-export interface TextRange {
+interface TextRange {
 	readonly id: number;
 	readonly start: number;
 	readonly end: number;

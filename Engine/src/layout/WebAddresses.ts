@@ -1,6 +1,6 @@
 import { MAX_URL_LENGTH } from "@mud-client/protocol/constants/Limits";
 
-export interface WebAddress {
+interface WebAddress {
 	readonly start: number;
 	readonly end: number;
 	readonly url: string;

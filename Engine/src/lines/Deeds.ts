@@ -1,7 +1,7 @@
 import type { Deed, LineInFlight } from "./LineInFlight";
 
 /** A trigger or a plugin's handler. */
-export interface LineActor {
+interface LineActor {
 	/** False for a handler that receives every line. */
 	readonly hasPattern: boolean;
 

@@ -6,7 +6,7 @@ const KEPT_LINES = 16;
 const SLOT = KEPT_LINES - 1;
 const BARE_PROMPT = /^[>:?＞：\-=\s]*$/;
 
-export type LineForm = "finished" | "open" | "prompt";
+type LineForm = "finished" | "open" | "prompt";
 
 /** What the server's newest text asks of the player. */
 export interface Cue {

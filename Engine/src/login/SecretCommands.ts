@@ -11,7 +11,7 @@ export function hasLoginForm(command: string): boolean {
 	return ONE_LINE_LOGIN.test(command.trimEnd());
 }
 
-export interface SecretCommand {
+interface SecretCommand {
 	/** The command with its passwords replaced by stars. */
 	readonly shown: string;
 	readonly passwords: readonly string[];

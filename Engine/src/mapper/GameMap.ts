@@ -9,7 +9,7 @@ import { MapLayout } from "./MapLayout";
 import { charactersOf, exitOf, factsAfter, isWellFormed, type RoomFacts, saysTheSame, withLink } from "./RoomFacts";
 import { RouteFinder, type RouteStep } from "./RouteFinder";
 
-export interface MapOverview {
+interface MapOverview {
 	/** The areas' names, in no order. A game that names no areas has one area, called "". */
 	readonly areas: readonly string[];
 
@@ -19,7 +19,7 @@ export interface MapOverview {
 }
 
 /** The parts of a room that the player can edit. `commands` maps a direction to the commands that a walk sends in its place. */
-export interface RoomEdits extends Pick<Room, "note" | "weight"> {
+interface RoomEdits extends Pick<Room, "note" | "weight"> {
 	readonly commands?: ReadonlyMap<string, readonly string[]>;
 }
 

@@ -6,11 +6,11 @@ import { MAX_WAITING_REPORTS } from "./Limits";
 import { StepTracker } from "./StepTracker";
 import { Walker, type WalkerHost } from "./Walker";
 
-export interface MapperHost extends WalkerHost {
+interface MapperHost extends WalkerHost {
 	autoMap(): boolean;
 }
 
-export interface Position {
+interface Position {
 	/** The last room on the map that the player was seen in. */
 	readonly roomId: string | null;
 

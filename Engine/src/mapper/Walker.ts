@@ -20,8 +20,8 @@ export interface WalkerHost {
 	heard(): number;
 }
 
-export type WalkStart = "walking" | "alreadyThere" | "noPath" | "positionUnknown";
-export type WalkEnd = "arrived" | "cancelled" | "strayed" | "stuck" | "disconnected" | "refused" | "noPath";
+type WalkStart = "walking" | "alreadyThere" | "noPath" | "positionUnknown";
+type WalkEnd = "arrived" | "cancelled" | "strayed" | "stuck" | "disconnected" | "refused" | "noPath";
 
 export interface WalkProgress {
 	readonly destinationId: string;

@@ -9,7 +9,7 @@ import { PluginConsole } from "./PluginConsole";
 import { appliesTo } from "./PluginScope";
 import { type Setup, silentHost } from "./SilentHost";
 
-export interface RehearsalOutcome {
+interface RehearsalOutcome {
 	readonly failure: PluginFailure | null;
 	readonly usage: PluginUsage;
 	readonly printed: readonly string[];

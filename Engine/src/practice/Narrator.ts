@@ -6,7 +6,7 @@ import { DIRECTIONS, MAXIMUMS, ROOM_KEYS, ROOMS, type Direction, type FoeKey, ty
 /** SGR parameters. */
 const INKS = { plain: "0", title: "1;36", notice: "1;33", good: "32", bad: "1;31", mana: "1;34", chat: "1;35" } as const;
 
-export type Ink = keyof typeof INKS;
+type Ink = keyof typeof INKS;
 
 export type Pools = Record<keyof typeof MAXIMUMS, number>;
 

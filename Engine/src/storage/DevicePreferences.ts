@@ -15,7 +15,7 @@ const RESTART_NOTE_KEY = deviceKey("restartNote");
 const RESTART_NOTE = z.object({ message: z.string(), isWarning: z.boolean() });
 
 /** A message that is carried over the restart that follows an import or a restore. */
-export type RestartNote = z.infer<typeof RESTART_NOTE>;
+type RestartNote = z.infer<typeof RESTART_NOTE>;
 
 export function leaveRestartNote(database: Database, restartNote: RestartNote): Promise<void> {
 	return runEach(database, upsertRows({ table: "preferences" }, [[RESTART_NOTE_KEY, restartNote]]));

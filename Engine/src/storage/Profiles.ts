@@ -6,7 +6,7 @@ import { newId } from "./Ids";
 import type { Library } from "./Library";
 
 /** What the player fills in, the password aside. */
-export type ProfileFields = Omit<Profile, "id" | "passwordRef" | "trustedCertificate" | "tlsOffered" | "lastConnectedAt">;
+type ProfileFields = Omit<Profile, "id" | "passwordRef" | "trustedCertificate" | "tlsOffered" | "lastConnectedAt">;
 
 interface Stores {
 	readonly library: Library;

@@ -6,7 +6,7 @@ import { decode, readPages, setAsideRows, type RowGroup, type StoredRow } from "
 import { checkShape, type Table } from "./Tables";
 import type { WriteQueue } from "./WriteQueue";
 
-export interface TableGroup extends RowGroup {
+interface TableGroup extends RowGroup {
 	readonly table: Table;
 }
 

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { ALIAS, BUTTON, GAUGE, PLUGIN, PROFILE, ROOM, SETTINGS, TIMER, TRIGGER } from "./Shapes";
 
-export type OwnerColumn = "profile_id" | "plugin_id";
+type OwnerColumn = "profile_id" | "plugin_id";
 
 interface TableSpec {
 	/** The schema for every value in the table, or a separate schema for each key. */
@@ -45,7 +45,7 @@ export const PROFILE_TABLES = TABLE_NAMES.filter(table => TABLES[table].owners);
 
 export const START_UP_TABLES = TABLE_NAMES.filter(table => !TABLES[table].owners);
 
-export type Checked = { readonly value: unknown; readonly fault?: undefined } | { readonly fault: string };
+type Checked = { readonly value: unknown; readonly fault?: undefined } | { readonly fault: string };
 
 /** Returns the value without its unknown fields, or the path of the first field that doesn't fit. */
 export function checkShape(table: Table, key: string, value: unknown): Checked {

@@ -16,7 +16,7 @@ interface ExportOptions {
 	readonly onProgress?: Progress;
 }
 
-export interface ExportResult {
+interface ExportResult {
 	/** The file's text, in pieces. It is all ASCII. */
 	readonly parts: readonly string[];
 

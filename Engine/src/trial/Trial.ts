@@ -29,7 +29,7 @@ export interface TrialOptions {
 	onIdle?(): void;
 }
 
-export interface Trial {
+interface Trial {
 	/** The session stays open, with its clock stopped, so that its widgets can be tapped. */
 	readonly session: Session;
 

@@ -10,7 +10,7 @@ const LINE_FEED = 10;
 const SHORT_SEARCH = 16;
 
 /** The bytes handed to a listener are valid only during the call. */
-export interface TelnetListener {
+interface TelnetListener {
 	data(bytes: Uint8Array): void;
 	command(code: number): void;
 

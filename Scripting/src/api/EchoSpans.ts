@@ -23,7 +23,7 @@ export const LOOK_OPTIONS = {
 
 const SPAN_FIELDS = { text: aText, ...LOOK_OPTIONS };
 
-export type EchoSpan = FieldsOf<typeof SPAN_FIELDS> & { text: string };
+type EchoSpan = FieldsOf<typeof SPAN_FIELDS> & { text: string };
 
 const opaque = (colour: string | undefined): string | undefined => colour && toHex(colour)!;
 

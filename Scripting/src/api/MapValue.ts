@@ -27,7 +27,7 @@ function chargeSearch(map: PluginMap, { sandbox }: Runtime): void {
 	sandbox.spend(map.size() * STEP_COSTS.searchedRoom);
 }
 
-export const MAP_METHODS: Readonly<Record<string, MapMethod>> = {
+const MAP_METHODS: Readonly<Record<string, MapMethod>> = {
 	room(map, args) {
 		const room = map.room(args.required(1, aText));
 		return map.isLoading() ? [undefined, "loading"] : [room && mappedRoomValue(room)];

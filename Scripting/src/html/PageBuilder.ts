@@ -20,7 +20,7 @@ export interface PageElement {
 }
 
 /** A page with everything unsafe or unbounded removed. */
-export interface Page {
+interface Page {
 	readonly rules: readonly Rule[];
 	readonly body: readonly (PageElement | string)[];
 	readonly droppedEffects: ReadonlySet<Effect>;

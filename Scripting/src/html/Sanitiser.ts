@@ -10,7 +10,7 @@ import type { HtmlTree } from "./Tree";
 /** Shows the player that the end of the page was cut off. */
 const CUT_MARK = "<div>…</div>";
 
-export interface SanitisedPage {
+interface SanitisedPage {
 	readonly html: string;
 
 	/** The estimated time that a browser needs to show it. */

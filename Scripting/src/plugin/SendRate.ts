@@ -2,7 +2,7 @@ import { type Milliseconds, toSeconds } from "@mud-client/protocol/utils/Time";
 import { LIMITS } from "../sandbox/Limits";
 import { TokenBucket } from "./TokenBucket";
 
-export const SEND_LIMIT = `send limit passed: more than ${LIMITS.sendBurst} commands and messages at once, or ${LIMITS.sendsPerSecond} a second after that`;
+const SEND_LIMIT = `send limit passed: more than ${LIMITS.sendBurst} commands and messages at once, or ${LIMITS.sendsPerSecond} a second after that`;
 
 /** Limits how fast one plugin, trigger or timer can send to the server. */
 export class SendRate extends TokenBucket {

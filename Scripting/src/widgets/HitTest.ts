@@ -16,7 +16,7 @@ export interface Point {
 }
 
 /** Whether SVG path data encloses a point. The canvas library, which already parses paths, answers it. */
-export type PathTest = (d: string, point: Point) => boolean;
+type PathTest = (d: string, point: Point) => boolean;
 
 type Resolved<Name> = Extract<ResolvedShape, { shape: Name }>;
 

@@ -1,7 +1,7 @@
 import { casedCharacters, caseVariants } from "../LetterCase";
 import { LETTERS } from "./Letters";
 
-export type CharacterRange = readonly [first: number, last: number];
+type CharacterRange = readonly [first: number, last: number];
 
 /** UTF-16 code units, as sorted ranges that don't touch. */
 export type CharacterSet = readonly CharacterRange[];

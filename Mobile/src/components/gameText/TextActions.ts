@@ -15,7 +15,7 @@ export interface TextActions {
 	readonly passesTouches?: boolean;
 }
 
-export interface FrameActions extends TextActions {
+interface FrameActions extends TextActions {
 	readonly onEnlarge?: (block: Block) => void;
 }
 

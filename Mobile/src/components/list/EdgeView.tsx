@@ -8,7 +8,7 @@ import { type Edge, type EdgeRows, type ListItem, type ListRow, NO_EDGE_ROWS, ty
 /** Blank space beyond the rows, so that the view can start scrolling on a drag or a wheel. */
 const RUNWAY = 3000;
 
-export interface EdgeProps<Item extends ListItem, Row extends ListRow> {
+interface EdgeProps<Item extends ListItem, Row extends ListRow> {
 	source: Live<readonly Item[]>;
 	maker: RowMaker<Item, Row>;
 	edge: Edge;

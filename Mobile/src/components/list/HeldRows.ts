@@ -1,7 +1,7 @@
 import { indexOfId, type ListItem, type ListRow, type RowMaker } from "./Rows";
 
 /** How many items become rows at a time. */
-export const PAGE_SIZE = 300;
+const PAGE_SIZE = 300;
 
 /**
  * The rows that a list shows while the player is scrolled away from its edge.

@@ -28,7 +28,7 @@ export interface HoldingOptions<Item extends ListItem, Row extends ListRow> {
 	readonly place?: RefObject<ListPlace<Item> | null>;
 }
 
-export interface Hold<Item, Row> extends HeldRows<Item, Row> {
+interface Hold<Item, Row> extends HeldRows<Item, Row> {
 	/** Where the list is being scrolled to, until it is there. */
 	readonly aim: Aim | null;
 
@@ -39,7 +39,7 @@ export interface Hold<Item, Row> extends HeldRows<Item, Row> {
 	readonly drawn?: number;
 }
 
-export interface Holding<Item, Row> {
+interface Holding<Item, Row> {
 	/** Null while the list rests at its edge. */
 	readonly hold: Hold<Item, Row> | null;
 	holdAt(place: ListPlace<Item>): void;

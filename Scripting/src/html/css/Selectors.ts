@@ -12,7 +12,7 @@ const PSEUDO_ELEMENT = "::?(?:before|after)|::(?:marker|-webkit-(?:progress|mete
 const PIECE = new RegExp(`\\s*([>+])\\s*|(\\s+)|(\\*|${NAME})|([.#]${NAME})|(:root)|(${CONDITION})|(${PSEUDO_ELEMENT})$`, "y");
 
 /** What an element must have: its tag in lower case, `.class` or `#id`. */
-export type SelectorKey = string;
+type SelectorKey = string;
 
 interface Compound {
 	readonly keys: SelectorKey[];

@@ -22,7 +22,7 @@ const MAX_SVG_CHARACTERS = 32 * 1024;
 const MAX_SVG_ELEMENTS = 400;
 const MAX_SVG_DETAIL = 2000;
 
-export interface PageImage {
+interface PageImage {
 	/** The image's `data:` URL, with no quote, bracket, backslash or white space in it. */
 	readonly address: string;
 

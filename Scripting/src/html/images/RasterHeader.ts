@@ -10,7 +10,7 @@ const GIF = { extension: 0x21, frame: 0x2c, hasPalette: 0x80 };
 const WEBP_ANIMATED = 0x02;
 const FOURTEEN_BITS = 0x3fff;
 
-export interface RasterHeader extends WidgetSize {
+interface RasterHeader extends WidgetSize {
 	readonly animated?: boolean;
 
 	/** Whether it is decoded in several passes. */

@@ -26,7 +26,7 @@ const PLAIN_VALUE = /^(?:url\(#[\w-]+\)|(?![^]*url)[\w\s#%.,'"()+-]*)$/i;
 const DASHES = /^[\d.]+(?:[ ,]+[\d.]+)?$/;
 const MAX_DASHES_PER_RADIUS = 8;
 
-export interface Svg {
+interface Svg {
 	readonly markup: string;
 	readonly elements: number;
 

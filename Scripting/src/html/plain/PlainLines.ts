@@ -1,6 +1,6 @@
 const CELL_GAP = "  ";
 
-export interface HtmlAction {
+interface HtmlAction {
 	readonly id: string;
 	readonly label: string;
 }

@@ -1,4 +1,4 @@
-export type TokenKind = "plain" | "keyword" | "constant" | "string" | "comment" | "call";
+type TokenKind = "plain" | "keyword" | "constant" | "string" | "comment" | "call";
 
 export interface Token {
 	readonly kind: TokenKind;

@@ -5,7 +5,7 @@ import { webStyle } from "@/utils/WebStyle";
 
 export const CODE_PADDING = SPACE.small;
 
-export interface CodeMetrics {
+interface CodeMetrics {
 	readonly lineHeight: number;
 	readonly columnWidth: number;
 

@@ -17,7 +17,7 @@ const MIN_TEXT_HEIGHT = 48;
 const MIN_LIMIT = 48;
 
 /** What layout needs to know of a placed widget. */
-export interface Docked {
+interface Docked {
 	readonly pluginId: string;
 	readonly widget: Pick<Widget, "kind" | "height">;
 }

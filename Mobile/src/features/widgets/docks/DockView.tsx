@@ -13,7 +13,7 @@ import { useDockScroll } from "./UseDockScroll";
 const MIN_BROWSING_HEIGHT = 96;
 const FOOTER_HEIGHT = BAR_THICKNESS.bottom;
 
-export interface DockPlace {
+interface DockPlace {
 	/** The dock's size without its bar. */
 	readonly size: number;
 

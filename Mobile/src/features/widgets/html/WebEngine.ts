@@ -2,8 +2,8 @@ import { create } from "zustand";
 import { useClient } from "@/hooks/UseClient";
 import { useLive } from "@/hooks/UseLive";
 
-export type EngineFault = "failed" | "killed" | "slow";
-export type Restriction = EngineFault | "setting";
+type EngineFault = "failed" | "killed" | "slow";
+type Restriction = EngineFault | "setting";
 
 interface WebEngine {
 	/** All HTML widgets share one web engine, so a fault in one applies to them all. */

@@ -3,7 +3,7 @@ import type { Point } from "@mud-client/scripting/widgets/HitTest";
 
 export const OVERLAY_BAR = 28;
 export const OVERLAY_BORDER = 1;
-export const FOLDED_WIDTH = 104;
+const FOLDED_WIDTH = 104;
 
 const MARGIN = 4;
 
