@@ -12,20 +12,15 @@ import { fillIn } from "./Templates";
 const MAX_MATCHES_PER_LINE = 20;
 
 /** The matches in the line as it is now, which an earlier trigger may have changed. */
-function matchesIn(text: string, { rule, pattern }: CompiledRule<Trigger>): TextMatch[] {
-	// Later matches are searched for in a slice of the line, where `^` would wrongly match again, so an anchored pattern gets one match.
-	const limit = /(^|[^[])\^|\\A/.test(rule.pattern) ? 1 : MAX_MATCHES_PER_LINE;
+function matchesIn(text: string, { pattern }: CompiledRule<Trigger>): TextMatch[] {
 	const matches: TextMatch[] = [];
-	for (let offset = 0; matches.length < limit;) {
-		const match = pattern.match(text.slice(offset));
-		if (!match || (match.end === match.start && offset > 0)) {
-			break;
-		}
-		matches.push({ ...match, start: offset + match.start, end: offset + match.end });
-		offset += match.end;
-		if (match.end === match.start) {
-			break;
-		}
+	let match = pattern.match(text);
+	while (match && matches.length < MAX_MATCHES_PER_LINE) {
+		matches.push(match);
+
+		// An empty match, such as `^`, counts only as the first. `.*` would otherwise match again at the line's end.
+		const next: TextMatch | null = match.end > match.start ? pattern.match(text, match.end) : null;
+		match = next && next.end > next.start ? next : null;
 	}
 	return matches;
 }

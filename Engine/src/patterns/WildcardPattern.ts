@@ -27,9 +27,9 @@ export class WildcardPattern implements TextPattern {
 		this.literals = longest ? [longest] : [];
 	}
 
-	match(text: string): TextMatch | null {
+	match(text: string, from = 0): TextMatch | null {
 		const { pieces } = this;
-		const start = this.find(text, 0, 0);
+		const start = this.find(text, 0, from);
 		if (start < 0 || (this.fromStart && start > 0)) {
 			return null;
 		}

@@ -50,6 +50,13 @@ it("replaces each match with the body and its captures, in the match's colour", 
 	expect([lastSpans(player), player.commands]).toEqual([[["Pay ", null], ["$12;", "#010203"], [" or $3;.", null]], []]);
 });
 
+it.each([["\\bha", "Xha X"], ["^ha| ", "XhaXha"], ["(?<!a)ha", "Xha X"], [".*", "X"]])("replaces %s by the whole line's boundaries", async (pattern, expected) => {
+	const { game, player } = await connected();
+	game.addTrigger({ pattern, isRegex: true, action: "replace", body: "X" });
+	player.receive("haha ha\r\n");
+	expect(player.screen().at(-1)).toBe(expected);
+});
+
 it("keeps a line within its limit, however many triggers double it", async () => {
 	const { game, player } = await connected();
 	Array.from({ length: 40 }, () => game.addTrigger({ pattern: "^x*", action: "replace", body: "%0%0" }));

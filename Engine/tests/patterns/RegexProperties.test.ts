@@ -27,7 +27,9 @@ it("finds the same match and captures on both engines", () => {
 		fc.pre(program !== null);
 		const linear = new LinearRegex(program, tree.captureCount);
 		for (const text of texts) {
-			expect(linear.match(text), JSON.stringify(text)).toEqual(nativeMatch(regex, text));
+			for (const from of [0, text.length >> 1]) {
+				expect(linear.match(text, from), JSON.stringify([text, from])).toEqual(nativeMatch(regex, text, from));
+			}
 		}
 	}), RUNS);
 });

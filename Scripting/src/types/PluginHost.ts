@@ -71,7 +71,8 @@ export interface TextPattern {
 	/** Every matching text contains at least one of these literals. The list is empty if none is known. */
 	readonly literals: readonly string[];
 
-	match(text: string): TextMatch | null;
+	/** The first match that starts at or after `from`. `^` and `\b` still see the whole text. */
+	match(text: string, from?: number): TextMatch | null;
 
 	/** The work that one `match` on a text of this length can take, in steps. */
 	steps(textLength: number): number;

@@ -17,6 +17,8 @@ const SHIFT = 0x10000;
  */
 const WIDE_LETTERS = intersection(WORD_CHARACTERS, [[0x5f, 0x5f], [0x80, 0xffff]]);
 
+const UNANCHORED = 0;
+
 const escaped = (code: number): string => `\\x{${code.toString(16)}}`;
 const printRanges = (set: CharacterSet, shift: number): string => set.map(([first, last]) => `${escaped(first + shift)}-${escaped(last + shift)}`).join("");
 
@@ -89,13 +91,14 @@ export class LinearRegex {
 		this.hasBoundaries = /\\b/i.test(this.plain.engine.pattern());
 	}
 
-	match(text: string): TextMatch | null {
+	match(text: string, from = 0): TextMatch | null {
 		const program = this.programFor(text);
 		const spelt = program.spell(text);
 
 		// `findSubmatchIndex` makes one pass, where a Matcher makes two.
 		// `test` is avoided because its DFA keeps megabytes for each regex, and gives wrong answers on Hermes.
-		const bounds: readonly number[] | null = program.engine.re2().findSubmatchIndex(spelt);
+		const start = program.spell(text.slice(0, from)).length;
+		const bounds = program.engine.re2().matchWithGroup(spelt, start, spelt.length, UNANCHORED, program.groups.length + 1)[1] as readonly number[] | null;
 		if (!bounds) {
 			return null;
 		}
@@ -103,9 +106,9 @@ export class LinearRegex {
 
 		// Several RE2 groups may stand for one capture. The group that matched furthest into the text is the latest, so it wins.
 		const spans = Array.from({ length: this.captureCount }, () => ({ start: 0, end: 0 }));
-		program.groups.forEach(([from, to], index) => {
+		program.groups.forEach(([first, end], index) => {
 			const span = { start: bounds[index * 2 + 2]!, end: bounds[index * 2 + 3]! };
-			for (let capture = from; capture < to; capture++) {
+			for (let capture = first; capture < end; capture++) {
 				if ((span.start - spans[capture]!.start || span.end - spans[capture]!.end) > 0) {
 					spans[capture] = span;
 				}

@@ -43,7 +43,7 @@ export class RegexPattern implements TextPattern {
 		const { body, ignoreCase } = toJavaScript(source);
 		try {
 			this.tree = readRegex(body, ignoreCase);
-			this.native = new RegExp(this.tree.unnamedSource, ignoreCase ? "i" : "");
+			this.native = new RegExp(this.tree.unnamedSource, ignoreCase ? "gi" : "g");
 		}
 		catch (error) {
 			throw error instanceof SyntaxError ? new RegexRefusal(t("patterns:invalid", { reason: error.message.split(": ").pop()!.toLowerCase() })) : error;
@@ -56,8 +56,8 @@ export class RegexPattern implements TextPattern {
 		}
 	}
 
-	match(text: string): TextMatch | null {
-		const found = this.matchSafely(text);
+	match(text: string, from = 0): TextMatch | null {
+		const found = this.matchSafely(text, from);
 		const { groupNames } = this.tree;
 		if (found && groupNames.length > 0) {
 			Object.assign(found.captures, { groups: Object.fromEntries(groupNames.map(([name, index]) => [name, found.captures[index]])) });
@@ -71,9 +71,9 @@ export class RegexPattern implements TextPattern {
 		return Math.ceil(steps / STEPS_PER_PLUGIN_STEP);
 	}
 
-	private matchSafely(text: string): TextMatch | null {
+	private matchSafely(text: string, from: number): TextMatch | null {
 		if (valueAt(this.bound, text.length) <= SMALL_MATCH_STEPS) {
-			return this.matchNatively(text);
+			return this.matchNatively(text, from);
 		}
 		const nativeSteps = this.nativeStepsOn(text);
 		const linearSteps = this.linearSteps(text.length);
@@ -81,10 +81,10 @@ export class RegexPattern implements TextPattern {
 			return null;
 		}
 		if (nativeSteps <= linearSteps) {
-			return this.matchNatively(text);
+			return this.matchNatively(text, from);
 		}
 		this.linear ??= new LinearRegex(this.linearProgram()!, this.tree.captureCount);
-		return this.linear.match(text);
+		return this.linear.match(text, from);
 	}
 
 	private linearProgram(): LinearNode | null {
@@ -113,8 +113,10 @@ export class RegexPattern implements TextPattern {
 		return this.nativeForEveryScript;
 	}
 
-	private matchNatively(text: string): TextMatch | null {
-		const found = this.nativeFor(text).exec(text);
+	private matchNatively(text: string, from: number): TextMatch | null {
+		const native = this.nativeFor(text);
+		native.lastIndex = from;
+		const found = native.exec(text);
 		if (!found) {
 			return null;
 		}

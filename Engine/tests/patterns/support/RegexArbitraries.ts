@@ -28,7 +28,7 @@ export const anyRegexes = regexSources(true);
 
 export const shortTexts = fc.array(fc.string({ unit: fc.constantFrom("a", "a", "a", "b", "b", "A", "B", " ", "1", "_", "é", "É", "😀", "\n"), maxLength: 7 }), { minLength: 12, maxLength: 12 });
 
-export function nativeMatch({ source, ignoreCase }, text) {
-	const found = new RegExp(withEveryScript(source), ignoreCase ? "i" : "").exec(text);
+export function nativeMatch({ source, ignoreCase }, text, lastIndex = 0) {
+	const found = Object.assign(new RegExp(withEveryScript(source), ignoreCase ? "gi" : "g"), { lastIndex }).exec(text);
 	return found && { start: found.index, end: found.index + found[0].length, captures: found.slice(1).map(capture => capture ?? "") };
 }
