@@ -1,8 +1,8 @@
 import { RECORDS } from "./001-records";
 import { SET_ASIDE } from "./002-set-aside";
 import { EXAMPLE_ORIGIN } from "./003-example-origin";
-import { TLS } from "./005-tls";
-import { BUTTONS } from "./006-buttons";
+import { TLS } from "./004-tls";
+import { BUTTONS } from "./005-buttons";
 import type { Migration } from "./Migration";
 
 /**
