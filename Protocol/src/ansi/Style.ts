@@ -65,11 +65,7 @@ export function applySgr(style: Style, parameters: string): Style {
 
 /** The one sequence that leads from the default style to this one. Empty for the default. */
 export function styleToSgr(style: Style): string {
-	const attributes = ATTRIBUTES.filter(({ name }) => style[name]).map(({ on }) => on);
-	const parameters = [...attributes, style.fg, style.bg].filter(parameter => parameter !== null);
-	return parameters.length > 0 ? sgr(parameters.join(";")) : "";
-}
-
-export function isSameStyle(a: Style, b: Style): boolean {
-	return a.fg === b.fg && a.bg === b.bg && ATTRIBUTES.every(({ name }) => a[name] === b[name]);
+	const attributes = ATTRIBUTES.reduce((list, { name, on }) => style[name] ? `${list};${on}` : list, "");
+	const parameters = attributes + (style.fg === null ? "" : `;${style.fg}`) + (style.bg === null ? "" : `;${style.bg}`);
+	return parameters === "" ? "" : sgr(parameters.slice(1));
 }

@@ -1,23 +1,9 @@
 import { ESC } from "./Sgr";
-import { applySgr, DEFAULT_STYLE, styleToSgr, type Style } from "./Style";
+import { DEFAULT_STATE, stateAfter } from "./StyleStates";
 
-interface State {
-	readonly style: Style;
-	readonly sgr: string;
-
-	/** Caches the state that each SGR sequence leads to from this one, keyed by its parameters. */
-	readonly next: Map<string, State>;
-}
-
-/** Truecolour has too many styles to remember them all. */
-const MAX_TRANSITIONS = 4096;
-
-/** Carries the style from line to line. A game uses few styles, so each change is parsed once and then looked up. */
+/** Carries the style from line to line. */
 export class StyleTracker {
-	private readonly states = new Map<string, State>();
-	private transitions = 0;
-	private initial = this.intern(DEFAULT_STYLE);
-	private current = this.initial;
+	private current = DEFAULT_STATE;
 
 	/** The sequence that selects the current style. */
 	get sgr(): string {
@@ -32,7 +18,7 @@ export class StyleTracker {
 		let start = clean.lastIndexOf("\x1b[0");
 		const afterZero = start === -1 ? "" : clean[start + 3];
 		if (afterZero === "m" || afterZero === ";") {
-			state = this.initial;
+			state = DEFAULT_STATE;
 			start = afterZero === "m" ? clean.indexOf(ESC, start + 4) : start;
 		}
 		else {
@@ -41,28 +27,10 @@ export class StyleTracker {
 		while (start !== -1) {
 			const end = clean.indexOf("m", start);
 			const parameters = clean.slice(start + 2, end);
-			state = state.next.get(parameters) ?? this.learn(state, parameters);
+			state = stateAfter(state, parameters);
 			start = clean.indexOf(ESC, end);
 		}
 		this.current = state;
 		return opening;
-	}
-
-	private learn(from: State, parameters: string): State {
-		if (++this.transitions > MAX_TRANSITIONS) {
-			this.transitions = 0;
-			this.states.clear();
-			this.initial = this.intern(DEFAULT_STYLE);
-		}
-		const to = this.intern(applySgr(from.style, parameters));
-		from.next.set(parameters, to);
-		return to;
-	}
-
-	private intern(style: Style): State {
-		const sgr = styleToSgr(style);
-		const state = this.states.get(sgr) ?? { style, sgr, next: new Map() };
-		this.states.set(sgr, state);
-		return state;
 	}
 }

@@ -3,7 +3,8 @@ import { LineBuffer } from "./LineBuffer";
 import { NO_LINKS, sizeOfLink, type LinkRange } from "./Links";
 import { coloursOf } from "./Palette";
 import { ESC, RESET, withoutSgr } from "./Sgr";
-import { applySgr, DEFAULT_STYLE, isSameStyle, type Style } from "./Style";
+import type { Style } from "./Style";
+import { DEFAULT_STATE, stateAfter } from "./StyleStates";
 import { TextScanner } from "./TextScanner";
 
 export interface StyledRun {
@@ -87,7 +88,12 @@ export class StyledText {
 	}
 
 	spans(): Span[] {
-		return this.runs().map(({ text, style, link }) => ({ text, ...style, ...coloursOf(style), link }));
+		// The fields are listed, because spreading them is several times slower.
+		return this.runs().map(({ text, style, link }) => {
+			const { fg, bg } = coloursOf(style);
+			const { bold, underline, italic, inverse, strikethrough } = style;
+			return { text, fg, bg, bold, underline, italic, inverse, strikethrough, link };
+		});
 	}
 
 	/** The text in runs of one style and link, none empty. */
@@ -97,19 +103,20 @@ export class StyledText {
 
 	private styleRuns(): StyledRun[] {
 		const runs: StyledRun[] = [];
-		let style = DEFAULT_STYLE;
+		let state = DEFAULT_STATE;
+		let lastSgr: string | null = null;
 		(this.opening + this.clean).split(ESC).forEach((piece, index) => {
 			const textStart = index === 0 ? 0 : piece.indexOf("m") + 1;
 			if (index > 0) {
-				style = applySgr(style, piece.slice(1, textStart - 1));
+				state = stateAfter(state, piece.slice(1, textStart - 1));
 			}
 			const text = piece.slice(textStart);
-			const last = runs[runs.length - 1];
-			if (last && isSameStyle(last.style, style)) {
-				last.text += text;
+			if (state.sgr === lastSgr) {
+				runs[runs.length - 1]!.text += text;
 			}
 			else if (text !== "") {
-				runs.push({ text, style, link: null });
+				runs.push({ text, style: state.style, link: null });
+				lastSgr = state.sgr;
 			}
 		});
 		return runs;

@@ -32,6 +32,16 @@ function linksOf(runs: readonly StyledRun[]): readonly LinkRange[] {
 	return links.length === 0 ? NO_LINKS : links;
 }
 
+/** None of them is empty. */
+function runsBetween(runs: readonly StyledRun[], start: number, end: number): StyledRun[] {
+	let offset = 0;
+	return runs.map(({ text, style, link }) => {
+		const part = text.slice(Math.max(0, start - offset), Math.max(0, end - offset));
+		offset += text.length;
+		return { text: part, style, link };
+	}).filter(({ text }) => text !== "");
+}
+
 function fromRuns(runs: readonly StyledRun[]): StyledText {
 	const visible = runs.filter(({ text }) => text !== "");
 	const pieces = visible.map(({ text, style }) => {
@@ -86,19 +96,15 @@ export function remove(content: StyledText, pattern: RegExp): StyledText {
 
 /** The text between two offsets of `text()`, with its styles and links. */
 export function slice(content: StyledText, start: number, end: number): StyledText {
-	let offset = 0;
-	return fromRuns(content.runs().map(run => {
-		const text = run.text.slice(Math.max(0, start - offset), Math.max(0, end - offset));
-		offset += run.text.length;
-		return { ...run, text };
-	}));
+	return fromRuns(runsBetween(content.runs(), start, end));
 }
 
 /** Puts plain text in place of the text between two offsets, in the style that it began in. */
 export function splice(content: StyledText, start: number, end: number, text: string): StyledText {
-	const style = slice(content, start, end).runs()[0]?.style ?? DEFAULT_STYLE;
+	const runs = content.runs();
+	const style = runsBetween(runs, start, end)[0]?.style ?? DEFAULT_STYLE;
 	const inserted = { text: StyledText.plain(text).text(), style, link: null };
-	return fromRuns([...slice(content, 0, start).runs(), inserted, ...slice(content, end, Infinity).runs()]);
+	return fromRuns([...runsBetween(runs, 0, start), inserted, ...runsBetween(runs, end, Infinity)]);
 }
 
 /** Where the word next occurs other than as part of a longer one, or -1. */
