@@ -38,7 +38,7 @@ export class Triggers implements LineRules {
 
 	apply(line: LineInFlight, resume: () => void): Progress {
 		const candidates = this.host.index.candidates(line.content);
-		return this.applyAll(line, candidates.length > 0 ? line.text : "", candidates, resume);
+		return candidates.length === 0 ? this.host.next.apply(line, resume) : this.applyAll(line, line.text, candidates, resume);
 	}
 
 	/** Every trigger matches against `text`, which is the line as it arrived. */
@@ -48,12 +48,16 @@ export class Triggers implements LineRules {
 			const match = trigger.pattern.match(text);
 			const delay = match && this.fire(trigger, line, text, match);
 			if (delay) {
-				const later = candidates.slice(position + 1);
-				continueAfter(delay, () => this.applyAll(line, text, later.filter(({ rule }) => this.host.index.isCurrent(rule)), resume), resume);
+				continueAfter(delay, this.remainder(line, text, candidates.slice(position + 1), resume), resume);
 				return "pending";
 			}
 		}
 		return this.host.next.apply(line, resume);
+	}
+
+	/** This closure is made outside the loop, where it would cost every candidate an allocation. */
+	private remainder(line: LineInFlight, text: string, later: readonly CompiledRule<Trigger>[], resume: () => void): () => Progress {
+		return () => this.applyAll(line, text, later.filter(({ rule }) => this.host.index.isCurrent(rule)), resume);
 	}
 
 	private fire(trigger: CompiledRule<Trigger>, line: LineInFlight, text: string, match: TextMatch): Delay | null {

@@ -61,7 +61,7 @@ export class LineWatchers implements LineRules {
 			}
 			const delay = line.takeDelay();
 			if (delay && resume) {
-				continueAfter(delay, () => this.offerAll(line, this.candidatesAfter(entry, line), firstNew, resume), resume);
+				continueAfter(delay, this.remainder(line, entry, firstNew, resume), resume);
 				return "pending";
 			}
 			if (line.content !== content) {
@@ -71,6 +71,11 @@ export class LineWatchers implements LineRules {
 			}
 		}
 		return "done";
+	}
+
+	/** This closure is made outside the loop, where it would cost every candidate an allocation. */
+	private remainder(line: LineInFlight, last: Entry, firstNew: number, resume: () => void): () => Progress {
+		return () => this.offerAll(line, this.candidatesAfter(last, line), firstNew, resume);
 	}
 
 	private candidatesAfter(entry: Entry, line: LineInFlight): Entry[] {

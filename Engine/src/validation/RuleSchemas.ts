@@ -38,7 +38,7 @@ function patternFault(rule: { pattern: string; isRegex: boolean }, scope: "line"
 	return typeof compiled === "string" ? compiled : null;
 }
 
-/** The last syntax check is cached, because each one creates a Lua state. Forms validate on every key, and a file's triggers often share one body. */
+/** The last syntax check is cached, because forms validate on every key, and a file's triggers often share one body. */
 let lastCheck: { source: string; fault: ReturnType<typeof checkSyntax> } | undefined;
 
 function scriptFault(source: string): string | null {

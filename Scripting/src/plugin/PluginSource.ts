@@ -36,11 +36,15 @@ export function readPluginFile(bytes: Uint8Array): string {
 	return source;
 }
 
+/** Making a state costs more than compiling a short script. Nothing runs in this one, so all checks can share it. */
+let checker: Sandbox | null = null;
+
 /** Compiles without running anything. */
 export function checkSyntax(source: string): { message: string; line: number | null } | null {
-	const sandbox = new Sandbox();
+	const sandbox = checker ?? new Sandbox();
+	sandbox.beginEvent(LIMITS.eventSteps);
 	const failure = sandbox.run(() => void sandbox.compile(source));
-	sandbox.close();
+	checker = sandbox.stopped ? null : sandbox;
 	return failure && { message: failure.message, line: failure.line };
 }
 
