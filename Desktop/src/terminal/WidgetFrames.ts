@@ -6,7 +6,10 @@ import type { Reporter } from "./Reporter";
 export class WidgetFrames implements Reporter {
 	private readonly changed = new Map<Widget, SessionEvent>();
 
-	/** With `paintsEachTurn` false, the owner calls `paint`. A turn may end in the middle of a paused job, so what it shows depends on the machine's speed. */
+	/**
+	 * @param paintsEachTurn If false, the owner must call `paint`.
+	 * That makes the output repeatable, because a turn can end in the middle of a paused job, at a point that depends on the machine's speed.
+	 */
 	constructor(private readonly reporter: Reporter, private readonly paintsEachTurn = true) {}
 
 	report(event: SessionEvent): void {

@@ -31,14 +31,14 @@ interface AlertsHost {
 
 const overlap = (one: string, other: string): boolean => one.includes(other) || other.includes(one);
 
-/** Decides what in a session calls for the player, and how often. The front end only delivers it. */
+/** Decides which of a session's events raise an alert, and limits how often. The front end only delivers the alerts. */
 export class SessionAlerts {
 	readonly raised = new Emitter<Alert>();
 
-	/** Whether something has called for the player since they last looked at this session. */
+	/** Whether there has been an alert since the player last looked at this session. */
 	readonly unread = new Live(() => this.isUnread);
 
-	/** A front end that shows one session all the time never has to say so. */
+	/** True by default, so that a front end which always shows its one session needn't set it. */
 	private isWatched = true;
 
 	private isUnread = false;

@@ -23,7 +23,7 @@ export interface ClientPlatform {
 	readonly library: Library;
 	readonly secrets: SecretStore;
 
-	/** For a trial, whose scripts don't keep to its simulated clock. */
+	/** A trial passes its own, because its scripts run on the real clock and not the simulated one. */
 	readonly scriptTime?: ScriptTime;
 	openTransport(): MudTransport;
 }
@@ -65,7 +65,7 @@ export class Client {
 		this.library.profiles.removals.on(id => this.sessionsOf(id).forEach(session => this.closeSession(session)));
 	}
 
-	/** Starts the session's plugins, and then connects. `prepare` runs first, for a front end that must hear of everything. */
+	/** Starts the session's plugins, and then connects. `prepare` runs before both, so that a front end can listen for every event. */
 	async openSession(profile: Profile, prepare?: (session: Session) => void): Promise<Session> {
 		const { clock, scheduler, library, secrets, plugins } = this;
 		const isPractice = profile.id === PRACTICE_PROFILE.id;
@@ -99,7 +99,10 @@ export class Client {
 		session.close();
 	}
 
-	/** Undefined deletes. As with any save, the name's live values go, so that the saved one is what reads find. */
+	/**
+	 * Saves a variable, or deletes it if the value is undefined.
+	 * Saving clears any live value of that name, which would otherwise hide the saved one.
+	 */
 	async saveVariable(profileId: string, name: string, value: Json | undefined): Promise<void> {
 		const { values } = (await this.openProfile(profileId)).variables;
 		if (value === undefined) {
@@ -124,7 +127,7 @@ export class Client {
 		}
 	}
 
-	/** For when sockets may have died without a word: in the background, or on a move to another network. */
+	/** Tests every socket. Sockets can die silently in the background, or on a move to another network. */
 	probeSockets(): void {
 		this.open.forEach(session => session.probe());
 	}

@@ -12,12 +12,12 @@ export interface Completion {
 	/** The word, or the past command, that is offered. */
 	readonly label: string;
 
-	/** The whole field, once it is taken. */
+	/** The field's whole text if this completion is chosen. */
 	readonly text: string;
 }
 
 interface Sources {
-	/** Oldest first, as the lines are. */
+	/** The history and the lines are both oldest first. */
 	readonly history: readonly string[];
 	readonly lines: readonly Line[];
 	holdsSecret(text: string): boolean;
@@ -25,7 +25,10 @@ interface Sources {
 
 const continues = (text: string, start: string): boolean => text.length > start.length && text.toLowerCase().startsWith(start.toLowerCase());
 
-/** Newest first. What the player sent is taken from history, which holds no secret, and never from its echo. */
+/**
+ * Recent server lines and then past commands, each newest first.
+ * Commands come from history, which has no passwords, and never from the local echo.
+ */
 function* recentTexts({ history, lines }: Sources): Generator<string> {
 	for (const line of lines.slice(-RECENT.lines).reverse()) {
 		if (line.origin === "server") {
@@ -65,7 +68,7 @@ function complete(typed: string, sources: Sources): Completion[] {
 	return all.filter(({ text }, index) => all.findIndex(other => other.text === text) === index).slice(0, MAX_COMPLETIONS);
 }
 
-/** Offers nothing while a password is being typed, and nothing from a text that holds the stored one. */
+/** Like `complete`, but offers nothing while a password is being typed, and nothing from a text that contains the stored password. */
 export function completeSafely(typed: string, login: SessionLogin, texts: Omit<Sources, "holdsSecret">): Completion[] {
 	if (login.wantsPassword() || login.commands.find(typed)?.passwords.length) {
 		return [];

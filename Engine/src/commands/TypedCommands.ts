@@ -69,7 +69,7 @@ export class TypedCommands {
 		this.enqueue(splitLines(text).map(line => kind === "link" ? this.runLink(line) : this.runEntry({ line, kind })));
 	}
 
-	/** Runs what a button, a key or a tap stands for. `isKept` puts it in history. */
+	/** Runs the commands of a button, a key or a tap. `isKept` puts them in history. */
 	press(commands: string, isKept: boolean): void {
 		this.enqueue([this.runPress(commands, isKept)]);
 	}

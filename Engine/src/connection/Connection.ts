@@ -14,7 +14,10 @@ import { Socket } from "./Socket";
 
 const LONGEST_BACKOFF_SECONDS = 60;
 
-/** A server that accepts and then drops must still run out of attempts, so only a connection that lasts, or is played on, resets them. */
+/**
+ * The count of reconnect attempts resets only once a connection has lasted this long, or the player has sent a command.
+ * Otherwise a server that accepts and then drops would be retried for ever.
+ */
 const STABLE_AFTER = milliseconds(30_000);
 
 interface ConnectionHost {
@@ -28,14 +31,14 @@ interface ConnectionHost {
 	notice(text: string): void;
 	stateChanged(state: SessionState, reason: string | null): void;
 
-	/** The connection ended when nobody meant it to, or the attempts to restore it have run out. */
+	/** Called when the connection is lost unexpectedly, and when the attempts to reconnect have run out. */
 	dropped(reason: string): void;
 }
 
-/** A session's connection state: dialling, bounded reconnects, keepalive and the network's comings and goings. */
+/** A session's connection state. It handles connecting, a limited number of reconnects, keepalive and changes of network. */
 export class Connection {
 	readonly status = new Live<SessionStatus>(() => {
-		// The socket is kept through a gap in the network, but nothing can pass until that ends.
+		// The socket stays open while the network is down, but no data can pass, so the status shows "reconnecting".
 		const isCutOff = this.conversation !== null && !this.host.online();
 		return {
 			name: this.host.profile().name,
@@ -50,7 +53,7 @@ export class Connection {
 	/** Null unless connected. */
 	conversation: Conversation | null = null;
 
-	/** Opaque, and never stored. It is only good for the connection that it came from. */
+	/** An opaque token for resuming a session. It is never stored, and is only valid for the connection that it came from. */
 	resumeToken: string | null = null;
 
 	private state: SessionState = "disconnected";
@@ -97,7 +100,7 @@ export class Connection {
 	networkChanged(): void {
 		this.status.invalidate();
 		if (this.conversation) {
-			// A socket can outlive a short gap, so it is tested instead of dropped.
+			// A socket can survive a short network outage, so it is tested and not dropped.
 			if (this.host.online()) {
 				this.conversation.stream.sendNop();
 			}
@@ -106,13 +109,16 @@ export class Connection {
 			this.dial();
 		}
 		else if (this.state === "error" && this.host.online() && this.host.profile().autoReconnect) {
-			// A network is often dead for a while before it is reported lost, and that uses up the attempts.
+			// A network is often dead for a while before the system reports it, which may have used up the attempts.
 			this.attempt = 1;
 			this.dial();
 		}
 	}
 
-	/** Phones suspend sockets silently. Writing to a dead one makes it fail, and reconnecting then starts afresh. */
+	/**
+	 * Tests the connection when the app wakes, because phones suspend sockets silently.
+	 * Writing to a dead socket makes it fail, which starts a fresh round of reconnects.
+	 */
 	probe(): void {
 		if (this.conversation) {
 			this.attempt = 0;
@@ -173,7 +179,7 @@ export class Connection {
 		}
 		this.hangUp();
 		if (refusal) {
-			// Another attempt would meet the same certificate.
+			// Retrying is pointless, because the server would show the same certificate.
 			this.host.security.certificateRefused(refusal);
 			this.stop("error", reason);
 		}

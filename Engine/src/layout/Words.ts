@@ -1,6 +1,6 @@
 const WORD = /[A-Za-z\d\u00c0-\u1fff\u3040-\ud7ff]+(?:['-][A-Za-z\d\u00c0-\u1fff]+)*/g;
 
-/** Without the punctuation around them. */
+/** The words in a text, without the punctuation around them. */
 export function wordsIn(text: string): string[] {
 	return text.match(WORD) ?? [];
 }

@@ -9,7 +9,7 @@ const EXITS_LINE = /^\W*(?:there (?:are|is) \w+ )?(?:obvious |visible )?exits?\s
 const MENTIONS_EXITS = /exit/i;
 const MAX_LINES_SEARCHED = 200;
 
-/** Null for any other line, and for the heading of a list that follows. */
+/** The directions in a line of exits. Null for any other line, and for a bare "Exits:" heading. */
 function exitsIn({ content, origin }: Line): string[] | null {
 	const listed = origin === "server" && MENTIONS_EXITS.test(content.clean) ? EXITS_LINE.exec(content.text())?.[1] : undefined;
 	const words = wordsIn(listed ?? "");
@@ -18,7 +18,7 @@ function exitsIn({ content, origin }: Line): string[] | null {
 
 /** The ways out of the player's room: those that the game reported, or else those in its newest line of exits. */
 export class KnownExits {
-	/** Long names. It stays the same array until the exits change. */
+	/** The long names of the directions, such as `north`. The array keeps its identity until the exits change. */
 	readonly directions = new Live<readonly string[]>(() => this.read());
 
 	private known: readonly string[] = [];

@@ -11,7 +11,7 @@ import type { Emitter } from "../utils/Emitter";
 import type { Live } from "../utils/Live";
 import type { SessionVariables } from "../variables/SessionVariables";
 
-/** One character's play, across any number of connections. This is all that a front end sees of it. */
+/** One character's play, across any number of connections. Front ends use a session only through this class. */
 export interface Session {
 	readonly id: string;
 	readonly profileId: string;
@@ -58,7 +58,7 @@ export interface Session {
 	/** Ways to finish what has been typed, from history and the game's recent text. There are none for a password. */
 	complete(typed: string): Completion[];
 
-	/** Whether the game is at a login, a menu or a password, where the number pad types and must not walk. */
+	/** Whether the game is at a login, a menu or a password prompt, where the number pad must type digits and not walk. */
 	isOutOfPlay(): boolean;
 
 	/** Whether this tab logs in as its profile's stored character. */
@@ -69,7 +69,7 @@ export interface Session {
 	sendPassword(password: string): void;
 	cancelPassword(): void;
 
-	/** Gives the session's plugins an event, as one of them could. */
+	/** Sends an event to the session's plugins, as if another plugin had raised it. */
 	raiseEvent(message: GameMessage): void;
 	resize(columns: number, rows: number): void;
 

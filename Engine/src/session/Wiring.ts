@@ -38,7 +38,7 @@ import type { OpenProfile } from "./OpenProfile";
 import type { SessionServices } from "./Services";
 import type { Session } from "./Session";
 
-/** Makes the parts of one session, and hands each what it needs. A part that needs a later one gets a function. */
+/** Creates and wires up the parts of one session. A part that depends on one created later is given a getter function. */
 export function createSession(services: SessionServices, openedWith: Profile, shared: OpenProfile): Session {
 	const { clock, scheduler, library, secrets, online, opensAsStored } = services;
 	const id = newId();
@@ -46,7 +46,7 @@ export function createSession(services: SessionServices, openedWith: Profile, sh
 	let size: WindowSize = { columns: 80, rows: 24 };
 	let serverEventCount = 0;
 
-	// The practice world's profile and the command's are not saved ones.
+	// The profiles of the practice world and of `play` are not saved, so they fall back to the one that the session was opened with.
 	const profile = (): Profile => library.profiles.get(profileId) ?? openedWith;
 	const conversation = (): Conversation | null => connection.conversation;
 	const hostFor = (owner: ScriptOwner): SessionHost => new SessionHost(owner, surroundings);
@@ -74,7 +74,7 @@ export function createSession(services: SessionServices, openedWith: Profile, sh
 	const deliveries = new Deliveries(scheduler, clock);
 	const sentCommands = new SentCommands({ clock, events, deliveries, watchers: lineWatchers.sent });
 
-	// The way to the server.
+	// Sending commands to the server.
 	const login = new SessionLogin({ secrets, events, opensAsStored, connectionWantsPassword: () => conversation()?.login.wantsPassword() ?? false });
 	const scripts = new RuleScripts(library, profileId, hostFor);
 	const commands = new Commands({

@@ -2,10 +2,10 @@ const MODIFIERS = ["Ctrl", "Alt", "Shift"] as const;
 const KEY = /^(f[1-9]|f1[0-2]|numpad[\d/*.+-]|[a-z\d])$/;
 const PREFIX = /^(?:(?:ctrl|alt|shift)\+)*/;
 
-/** Editing and search need these, or a browser keeps them for itself. */
+/** Shortcuts that are needed for editing and search, or that browsers reserve. */
 const TAKEN = /^Ctrl\+(Shift\+)?[ACFNTVWXYZ]$/;
 
-/** A key in its one spelling, such as `F1`, `Numpad0` or `Ctrl+Shift+K`. Null if it is no key that a button can have. */
+/** Normalises a key's name, such as `F1`, `Numpad0` or `Ctrl+Shift+K`. Returns null if a button can't have that key. */
 export function keyName(written: string): string | null {
 	const text = written.replace(/\s/g, "").toLowerCase();
 	const prefix = PREFIX.exec(text)![0];

@@ -27,7 +27,7 @@ export type StopReason = "crashed" | "crashedUnsaved" | "otherTab" | StorageErro
 export interface Recovery {
 	readonly copies: Device["copies"];
 
-	/** Sets the database aside and runs the app on a new one. Null when that stops too. */
+	/** Sets the database aside and starts the app on a new one. Resolves to null if that fails too. */
 	startAgain(): Promise<Client | null>;
 }
 
@@ -43,7 +43,7 @@ async function shutDown(client: Client): Promise<boolean> {
 			client.closeSession(session);
 		}
 		catch {
-			// This may be the session that crashed, and saving matters more.
+			// This may be the session that crashed. Its error is ignored so that the data is still saved.
 		}
 	}
 	let timer: ReturnType<typeof setTimeout> | undefined;
@@ -54,7 +54,7 @@ async function shutDown(client: Client): Promise<boolean> {
 	return saved;
 }
 
-/** Tells the player what became of the last run's import, restore and half-typed settings. */
+/** Tells the player the outcome of an import or a restore before the restart, and of any settings left half typed. */
 function reportLastRun(library: Library): void {
 	const note = takeRestartNote(library.preferences);
 	if (note?.isWarning) {
@@ -81,7 +81,7 @@ export class Lifecycle {
 		await this.run(openDevice(() => this.enter({ name: "stopped", reason: "otherTab", details: null })));
 	}
 
-	/** Saves first, and then shows the stop screen. Errors that follow the first are its echoes. */
+	/** Saves, and then shows the stop screen. Later errors are ignored, because they usually result from the first. */
 	async fail(error: unknown): Promise<void> {
 		if (this.failed) {
 			return;
@@ -92,7 +92,7 @@ export class Lifecycle {
 		if (before.name === "running") {
 			this.enter({ name: "saving" });
 
-			// Screens keep their drafts as they unmount.
+			// Screens save their drafts as they unmount, so they are given a turn to do that.
 			await new Promise(resolve => setTimeout(resolve));
 			reason = await shutDown(before.client).catch(() => false) ? reason : "crashedUnsaved";
 		}
@@ -124,7 +124,7 @@ export class Lifecycle {
 		await setDatabaseAside();
 		this.failed = false;
 
-		// The last run's pending changes make no sense without the database that they were for.
+		// The last run's unwritten changes are dropped, because they belong to the damaged database.
 		return this.run({ ...device, unwritten: null });
 	}
 

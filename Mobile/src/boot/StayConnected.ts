@@ -11,7 +11,7 @@ import { watchPlay } from "./PlayWatch";
 const PULSE = milliseconds(1000);
 const SHORTEST_SUSPENSION = milliseconds(5000);
 
-/** The system gives no word of a suspension, so it is read from a gap in a timer that beats while the app is away. */
+/** Tells sessions when the app was suspended. The system doesn't report that, so it is detected as a gap in a repeating timer. */
 function reportSuspensions(client: Client): void {
 	const pulse = new Alarm(client.clock);
 	let lastBeat: Milliseconds | null = null;
@@ -41,7 +41,7 @@ export function stayConnected(client: Client, keeper: BackgroundKeeper): void {
 	watchPlay(client, async () => {
 		const save = (): Promise<boolean> => library.flush();
 
-		// A session that is between attempts counts, since a service that has ended can't be started from the background.
+		// A session that is waiting to reconnect counts too, because a stopped service can't be restarted from the background.
 		const kept = library.settings.get().stayConnected ? sessionsOnline(client) : [];
 		if (kept.length === 0 && AppState.currentState === "background") {
 			// Timers are about to stop, and a batch of changes may be waiting on one.

@@ -8,7 +8,7 @@ import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
 
-/** Five labels share the width of a small phone. */
+/** Labels grow only this much with the system's text size, because five must fit across a small phone. */
 const MAX_LABEL_SCALE = 1.2;
 
 interface Props<Name> {

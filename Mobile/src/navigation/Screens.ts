@@ -21,7 +21,10 @@ export const SCREENS = {
 
 const OPENED_FROM: Partial<Record<string, object>> = { Automation: AUTOMATION_SCREENS, Plugins: PLUGIN_SCREENS };
 
-/** A list keeps its place under its own editors. Every other screen is mounted afresh on each visit, and costs nothing meanwhile. */
+/**
+ * Whether a screen stays mounted under another. A list stays mounted under its own editors, to keep its scroll position.
+ * Any other screen is unmounted.
+ */
 export function waitsUnder(routeName: string, shownName: string): boolean {
 	return shownName in (OPENED_FROM[routeName] ?? {});
 }

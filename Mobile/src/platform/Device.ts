@@ -23,7 +23,7 @@ function watchNetwork(listener: (online: boolean) => void, onSwitch: () => void)
 	});
 }
 
-/** `onWaiting` is for a device that can run the app twice, which a phone can't. */
+/** `onWaiting` is unused, because a phone can't run the app twice. */
 export async function openDevice(_onWaiting: () => void): Promise<Device> {
 	return {
 		clock: phoneClock,

@@ -20,7 +20,7 @@ function watchNetwork(listener: (online: boolean) => void): void {
 
 /** Calls `onWaiting` if another tab has the app open, and goes on when that tab closes. */
 export async function openDevice(onWaiting: () => void): Promise<Device> {
-	// Left to the first icon, a font that is slow to arrive would be an unhandled rejection, and so a crash.
+	// The icon font is loaded here. If the first icon loaded it, a slow font would cause an unhandled rejection, and so a crash.
 	MaterialIcons.loadFont().catch(() => undefined);
 
 	const { keychain } = await greetLauncher();

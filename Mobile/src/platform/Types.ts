@@ -5,7 +5,7 @@ import type { SQLiteDatabase } from "expo-sqlite";
 
 /** Delivers alerts through the system. Any call may be refused. */
 export interface Notifier {
-	/** A system that already has the player's answer asks no more. */
+	/** Asks for permission to notify. The system shows no prompt if the player has already answered. */
 	askPermission(): Promise<void>;
 
 	/** Replaces the session's last notification. Does nothing without the permission. */
@@ -19,7 +19,7 @@ export interface BackgroundNeed {
 	/** How many sessions should stay connected. */
 	readonly sessions: number;
 
-	/** False while they all wait for a network, whose return wakes the app by itself. */
+	/** False while every session is waiting for a network, because the network's return wakes the app anyway. */
 	readonly needsTimers: boolean;
 	save(): Promise<unknown>;
 }
@@ -40,7 +40,7 @@ export interface Device {
 	readonly notifier: Notifier;
 	openTransport(): MudTransport;
 
-	/** The listener is also told the present state. `onSwitch` is for a move from one network straight to another. */
+	/** The listener is called at once with the current state. `onSwitch` is called on a direct change from one network to another. */
 	watchNetwork(listener: (online: boolean) => void, onSwitch: () => void): void;
 
 	/** Present where the system would stop the app in the background. */

@@ -30,7 +30,7 @@ export function selectSession(session: Session): void {
 	useSelectedSessionId.setState(session.id);
 }
 
-/** The first session stands in for one that has been closed. */
+/** The selected session, or the first one if that has been closed. */
 export function selectedAmong(sessions: readonly Session[], selectedId: string | null): Session | undefined {
 	return sessions.find(session => session.id === selectedId) ?? sessions[0];
 }

@@ -29,7 +29,7 @@ export class HandlerRegistration extends Registration {
 		});
 	}
 
-	/** Whether anything would see this many arguments, so that one which takes work to make can be left out. */
+	/** Whether the handler or a waiting call would receive this many arguments. If not, a costly argument needn't be built. */
 	wants(count: number): boolean {
 		return this.parameterCount >= count || this.waiters !== null;
 	}

@@ -75,7 +75,7 @@ export class RuleRunner {
 		return unstarted;
 	}
 
-	/** A passed limit ends the whole state. Other rules' hits that were queued behind the culprit run in the next one. */
+	/** Exceeding a limit destroys the shared state. The jobs of other scripts that were still queued are retried in a new one. */
 	private createRuntime(): Runtime {
 		const runtime = new Runtime("trigger", () => {
 			if (runtime.sandbox.stopped) {

@@ -40,7 +40,7 @@ export class Runtime implements ScriptWorker {
 	/** The step count after which the state counts as busy, unless its queue empties first. */
 	private busyAfter = Infinity;
 
-	/** The count of steps when its queue was last empty. */
+	/** The step count when the queue was last empty. */
 	private caughtUpAt = 0;
 
 	/** The host that was told that the state is busy. */

@@ -12,7 +12,7 @@ const BATCH_STEPS = 50_000;
  * Elapsed time and the server's events drain it, so a short pause frees only a little.
  */
 export class SustainedWork {
-	/** While true, time drains nothing. A device that can't do 500,000 steps a second would otherwise never fill the bucket. */
+	/** While true, elapsed time doesn't drain the bucket. On a device too slow to do 500,000 steps a second, the bucket would otherwise never fill. */
 	isFarBehind = false;
 
 	private level = 0;

@@ -10,7 +10,7 @@ export const lineHeightOf = (fontSize: number): number => Math.round(fontSize * 
 /** Art has a tighter line height, so that its vertical strokes join up. */
 export const artLineHeightOf = (fontSize: number): number => Math.floor(fontSize * MONO_METRICS.boxHeight);
 
-/** There are few font sizes, and a style from a sheet is worked out once for all its rows. */
+/** One style sheet per font size, so that its style is resolved once and not for every row. */
 const sizes = new Map<number, TextStyle>();
 
 export function gameTextStyle(fontSize: number, origin: keyof typeof ORIGIN_COLOURS = "server"): StyleProp<TextStyle> {

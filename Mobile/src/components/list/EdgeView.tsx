@@ -21,7 +21,7 @@ interface EdgeProps<Item extends ListItem, Row extends ListRow> {
 	onGrow?: () => void;
 }
 
-/** New items render this, and nothing above it. */
+/** New items re-render only this component. */
 function Rows<Item extends ListItem, Row extends ListRow>(props: EdgeProps<Item, Row> & { onComplete: (complete: boolean) => void }): ReactNode {
 	const { source, maker, edge, height, onGrow, onComplete } = props;
 	const items = usePacedLive(source);

@@ -23,19 +23,19 @@ export interface HoldingOptions<Item extends ListItem, Row extends ListRow> {
 	/** The whole view, as it was last measured. */
 	readonly size: { readonly width: number; readonly height: number };
 
-	/** How much of the view's bottom is given to something else while the list is held. */
+	/** The height at the bottom of the view that other content covers while the list is held. */
 	readonly covered: number;
 	readonly place?: RefObject<ListPlace<Item> | null>;
 }
 
 interface Hold<Item, Row> extends HeldRows<Item, Row> {
-	/** Where the list is being scrolled to, until it is there. */
+	/** The position that the list is scrolling to. Null once it has arrived. */
 	readonly aim: Aim | null;
 
-	/** Unique to each aim. */
+	/** A number that changes with each new aim. */
 	readonly turn: number;
 
-	/** How far the player had scrolled from the edge when the list was held, if that is why. */
+	/** How far the player had scrolled from the edge, if their scrolling caused the hold. */
 	readonly drawn?: number;
 }
 
@@ -54,20 +54,23 @@ interface Holding<Item, Row> {
 const END_SLACK = 2;
 const MORE_WITHIN_SCREENS = 2;
 
-/** Reaching the end with no more unseen items than this counts as catching up, or nobody could in a busy game. */
+/** Scrolling to the end resumes following if at most this many items are unseen. With no allowance, nobody could catch up in a busy game. */
 const CAUGHT_UP_WITHIN = 8;
 
-/** Lower than any real one, so that the next scroll event is never taken for the player scrolling up. */
+/** This is lower than any real offset, so the next scroll event is never mistaken for the player scrolling up. */
 const UNKNOWN_OFFSET = -Infinity;
 
-/** Android reports no end to a drag that the system takes over. One that has not left the edge by now is no reason to stop following it. */
+/**
+ * Android doesn't report the end of a drag that the system takes over.
+ * A drag that hasn't moved the list off its edge in this time is treated as ended.
+ */
 const LONGEST_GRAB_MS = 1000;
 
 const NO_ROWS: readonly never[] = [];
 
 let turns = 0;
 
-/** Tells the player's scrolling from the list's own, and keeps the player's place through changes of layout. */
+/** Distinguishes the player's scrolling from the list's own, and keeps the player's place when the layout changes. */
 export function useHolding<Item extends ListItem, Row extends ListRow>(
 	list: RefObject<FlashListRef<Row> | null>,
 	options: HoldingOptions<Item, Row>
@@ -76,7 +79,7 @@ export function useHolding<Item extends ListItem, Row extends ListRow>(
 	const holdOf = ({ items: held, aim }: ListPlace<Item>): Hold<Item, Row> => ({ ...holdAround(held, aim.id, maker), aim, turn: ++turns });
 	const [hold, setHold] = useState(() => place?.current ? holdOf(place.current) : null);
 
-	// These change between renders, and the very next scroll event has to respect them.
+	// These values are in a ref because they change between renders, and the very next scroll event must see them.
 	const view = useRef({ resting: !hold, grabbed: false, offset: 0, width: 0, height: Infinity, top: hold?.aim ?? null }).current;
 
 	const grabTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
@@ -98,7 +101,7 @@ export function useHolding<Item extends ListItem, Row extends ListRow>(
 			scroller.scrollTo({ y: 0, animated: false });
 		}
 
-		// A browser may report this scroll and the player's next as one.
+		// A browser may merge this scroll and the player's next one into a single event, so the offset is recorded now.
 		if (Platform.OS === "web") {
 			view.offset = scroller.getScrollableNode().scrollTop;
 		}
@@ -107,7 +110,7 @@ export function useHolding<Item extends ListItem, Row extends ListRow>(
 	function pin(): void {
 		scrollToEdge();
 
-		// Android runs a scroll command before it mounts the layout that called for it, and so with the old height.
+		// Android runs a scroll command before it applies the new layout, using the old height, so the scroll is repeated on the next frame.
 		if (Platform.OS === "android") {
 			requestAnimationFrame(scrollToEdge);
 		}
@@ -135,7 +138,7 @@ export function useHolding<Item extends ListItem, Row extends ListRow>(
 		}
 	}, [place, hold, view]);
 
-	/** Rows that have been laid out for a new width no longer say where the player was. */
+	/** Records the row at the top of the view, unless the rows were just laid out for a new width and no longer show where the player was. */
 	function noteTop(rows: readonly Row[]): void {
 		if (list.current?.getWindowSize().width === view.width) {
 			view.top = aimAtTop(list.current, rows) ?? view.top;
@@ -166,7 +169,7 @@ export function useHolding<Item extends ListItem, Row extends ListRow>(
 		}
 	}
 
-	// A list that is held at its very end can't be scrolled toward what arrives.
+	// A list held at its very end gets no more scroll events, so it must grow when items arrive.
 	const onArrivals = useEffectEvent(() => hold && !hold.aim && growIfNearAnEnd(hold, list.current?.getAbsoluteLastScrollOffset() ?? 0));
 	const settled = hold?.aim === null;
 	useEffect(() => {
@@ -179,7 +182,7 @@ export function useHolding<Item extends ListItem, Row extends ListRow>(
 	}, [source, settled]);
 
 	function scrollFromRest(offset: number, toEnd: number, height: number): void {
-		// A view that changes size scrolls by itself.
+		// Resizing the view also fires a scroll event, which did not come from the player.
 		if (Math.abs(height - size.height) > END_SLACK) {
 			return;
 		}

@@ -23,7 +23,7 @@ function ToastView({ toast: { id, message, tone, action } }: { toast: Toast }): 
 	useEffect(() => {
 		AccessibilityInfo.announceForAccessibility(message);
 
-		// No frame comes in the background, so a toast's time starts only once it can be seen.
+		// Frames don't run in the background, so a toast's timer only starts once it can be seen.
 		onNextFrame(() => setTimeout(() => dismissToast(id), action ? SHOWN_MS.withAction : SHOWN_MS.plain));
 	}, [id, message, action]);
 	return (
@@ -45,7 +45,7 @@ function ToastView({ toast: { id, message, tone, action } }: { toast: Toast }): 
 	);
 }
 
-/** Toasts go to the edge that matters less: a game is played at the bottom, and a list starts at the top. */
+/** Shows toasts at the less important edge: the top in a game, which is played at the bottom, and the bottom over a list. */
 export function ToastHost({ edge }: { edge: "top" | "bottom" }): ReactNode {
 	const styles = useStyles();
 	const toasts = useToasts(state => state.toasts);

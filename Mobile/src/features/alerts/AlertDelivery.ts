@@ -13,7 +13,7 @@ const WATCHING_SCREENS: readonly (string | null)[] = ["Session", "Chat"];
 
 const inBackground = (): boolean => AppState.currentState === "background";
 
-/** The session stays marked as unread whatever the system refuses. */
+/** A refused notification is ignored, because the session is still marked as unread. */
 const ignoreRefusal = (): void => {};
 
 function watchedSession({ sessions }: Client): Session | undefined {
@@ -60,7 +60,7 @@ export function deliverAlerts(client: Client, notifier: Notifier): void {
 			notifier.withdraw(session.id).catch(ignoreRefusal);
 		}
 
-		// No system asks from the background, so the first connection is the last moment before the need.
+		// Permission can't be requested from the background, so it is requested at the first connection, before it is needed.
 		if (!hasAsked && !inBackground() && sessionsOnline(client).some(session => session.status.get().state === "connected")) {
 			hasAsked = true;
 			notifier.askPermission().catch(ignoreRefusal);

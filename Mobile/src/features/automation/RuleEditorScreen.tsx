@@ -15,7 +15,10 @@ import type { AutomationRoutes } from "./Routes";
 import { RuleFormFields } from "./RuleFormFields";
 import { RULE_KINDS, type RuleByKind, type RuleFields, type RuleForm, type RuleKindName } from "./RuleKinds";
 
-/** A trigger's pattern may be meant for a game's own curly quotes, so it is straightened only where the keyboard curls them. */
+/**
+ * Undoes smart punctuation in a rule.
+ * A trigger's pattern may need to match a game's own curly quotes, so it is only changed on iOS, whose keyboard curls them.
+ */
 function asTyped(kind: RuleKindName, { pattern, body = "", holdBody, ...rest }: RuleForm): RuleForm {
 	const straightenPattern = kind === "alias" || Platform.OS === "ios";
 	const typedBody = rest.action === "script" ? straightenLua(body) : rest.action === "replace" ? body : straighten(body);

@@ -40,7 +40,7 @@ function VariableEditor({ profileId, name, saved }: AutomationRoutes["VariableEd
 	}
 
 	async function save(variable: { name: string; value: Json }): Promise<void> {
-		// The game may have changed the variable since the form opened, and a value that the player didn't edit must not undo that.
+		// The game may have changed the variable since the form opened. If the player didn't edit the value, the latest one is kept.
 		const opened = form.formState.defaultValues;
 		const isEdited = form.getValues("type") !== opened?.type || form.getValues("value") !== opened.value;
 		const latest = name === undefined || isEdited ? undefined : saved.get(name);

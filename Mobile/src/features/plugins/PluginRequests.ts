@@ -8,7 +8,7 @@ export function followPluginRequests(session: Session): void {
 	let lastFilled = "";
 
 	function fill(plugin: string, text: string): void {
-		// The field hides its text while it takes a password, and whatever it holds then is sent as one.
+		// A plugin may not fill the field at a password prompt, because the text would be hidden and then sent as the password.
 		if (session.wantsPassword()) {
 			return;
 		}

@@ -16,7 +16,7 @@ const TROUBLES = {
 
 type Trouble = keyof typeof TROUBLES | null;
 
-/** A password comes first, since the game won't wait long for it. */
+/** What hidden sessions need from the player. A password prompt comes before an error, because the game won't wait long for it. */
 function troubleOf(sessions: readonly Session[]): Trouble {
 	const troubles = sessions.map(({ passwordPrompt, status, alerts }) =>
 		({ password: passwordPrompt.get() !== null, failed: status.get().state === "error", unread: alerts.unread.get() }));

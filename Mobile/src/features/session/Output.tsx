@@ -25,7 +25,7 @@ export interface OutputHandle {
 interface Props {
 	session: Session;
 
-	/** Keep it the same function, since a new one renders every row again. */
+	/** Memoise this function, because a new one re-renders every row. */
 	onWordTap?: (word: string) => void;
 	ref: Ref<OutputHandle>;
 }

@@ -38,7 +38,7 @@ interface Props {
 	onHistory: () => void;
 }
 
-/** The game, and all that it is played with. An open keyboard takes the place of the pad and the toolbar. */
+/** The game's output and its controls. An open keyboard takes the place of the pad and the toolbar. */
 export function PlayArea({ session, field, panels, onHistory }: Props): ReactNode {
 	const { width } = useWindowDimensions();
 	const sideways = useWindowShape().short && width >= SIDEWAYS_FROM;

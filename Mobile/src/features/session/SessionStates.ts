@@ -14,7 +14,7 @@ export function isIdle(state: SessionState): boolean {
 	return state === "disconnected" || state === "error";
 }
 
-/** Those that have a connection to a server, or are trying for one. */
+/** The sessions that are connected to a real server, or are trying to connect. */
 export function sessionsOnline({ sessions }: Client): Session[] {
 	return sessions.get().filter(session => session.profileId !== PRACTICE_PROFILE.id && !isIdle(session.status.get().state));
 }

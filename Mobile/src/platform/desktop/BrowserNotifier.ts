@@ -14,7 +14,7 @@ export function createBrowserNotifier(): Notifier {
 				return;
 			}
 
-			// Replacing a notification by its tag would make no sound.
+			// The old notification is closed, because replacing it by its tag would make no sound.
 			shown.get(sessionId)?.close();
 			const notification = new Notification(title, { body: text, silent: isQuiet });
 			notification.onclick = () => {

@@ -30,12 +30,12 @@ async function showService(sessions: number): Promise<void> {
 export class AndroidService implements BackgroundKeeper {
 	private isRunning = false;
 
-	/** What the notification is known to say. */
+	/** The session count that the notification currently shows. */
 	private shownSessions = 0;
 
 	private taskEnds: (() => void)[] = [];
 
-	/** A service outlives a restart of the script, but its task does not. */
+	/** Stops any service left from before the JavaScript restarted, because the service survives a restart and its task does not. */
 	private readonly leftoverStopped = notifee.getDisplayedNotifications()
 		.then(shown => shown.some(({ id }) => id === ID) ? notifee.stopForegroundService() : undefined)
 		.catch(() => undefined);
@@ -76,7 +76,7 @@ export class AndroidService implements BackgroundKeeper {
 			this.shownSessions = sessions;
 		}
 		catch {
-			// The app left the foreground meanwhile. Its return is the next chance.
+			// The app left the foreground meanwhile, so the service is started when it returns.
 			this.isRunning = wasRunning;
 		}
 	}

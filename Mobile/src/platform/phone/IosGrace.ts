@@ -8,7 +8,10 @@ import { phoneClock } from "./PhoneClock";
 /** iOS gives about 30 seconds, and the last save needs some of them. */
 const GRACE = milliseconds(25_000);
 
-/** iOS has no way to keep a socket open. A background task delays the suspension, which is enough to answer a message and come back. */
+/**
+ * iOS has no way to keep a socket open in the background.
+ * A background task delays the suspension long enough for the player to answer a message and come back.
+ */
 export class IosGrace implements BackgroundKeeper {
 	private readonly end = new Alarm(phoneClock);
 
@@ -26,7 +29,8 @@ export class IosGrace implements BackgroundKeeper {
 			this.end.set(GRACE, () => void save().then(() => this.isCounting ? backgroundTime.release() : undefined).catch(() => undefined));
 		}
 
-		// The task begins while the app is only inactive, since a script may get no further turn. Its time runs from the background.
+		// The task starts as soon as the app is inactive, because JavaScript may not run again.
+		// Its time only counts once the app is in the background.
 		await (sessions > 0 && state !== "active" ? backgroundTime.hold() : backgroundTime.release());
 	}
 }

@@ -11,12 +11,12 @@ export interface SourceLine {
 const MAYBE_WIDE = /[^ -~]/g;
 const WIDEST_GLYPH_COLUMNS = 4;
 
-/** No fewer columns than the text takes on any platform, whatever its tabs and fallback glyphs turn out to be. */
+/** An upper bound on the text's width in columns, whatever the platform's tab width and fallback glyphs. */
 function columnsOf(text: string): number {
 	return text.length + (text.match(MAYBE_WIDE)?.length ?? 0) * (WIDEST_GLYPH_COLUMNS - 1);
 }
 
-/** Lua source as lines, each knowing enough to be coloured alone. An edit gives a new document that shares the unchanged lines. */
+/** Lua source as lines, each with enough state to be highlighted on its own. An edit returns a new document that shares the unchanged lines. */
 export class LuaDocument {
 	readonly widestColumns: number;
 
@@ -73,7 +73,7 @@ export class LuaDocument {
 		};
 		(this.lineBefore(start) + text + this.text.slice(end, this.endOf(last))).split("\n").forEach(add);
 
-		// Later lines are read again only until one opens as it did before.
+		// Later lines are re-scanned only until one starts in the same state as before.
 		let next = last + 1;
 		while (next < this.lines.length && this.lines[next]!.opening !== open) {
 			add(this.lines[next++]!.text);

@@ -10,7 +10,7 @@ export interface TextEdit extends Selection {
 	readonly text: string;
 }
 
-/** How far before the caret a keyboard rewrites punctuation. */
+/** How many characters before the caret a keyboard may rewrite when it applies smart punctuation. */
 const KEYBOARD_REACH = 2;
 
 export function caretAt(offset: number): Selection {
@@ -26,7 +26,7 @@ export function findEdit(before: string, after: string, selection: Selection): T
 	const sameStart = (length: number): boolean => before.slice(0, length) === after.slice(0, length);
 	const sameEnd = (length: number): boolean => before.slice(before.length - length) === after.slice(after.length - length);
 
-	// Bisecting leaves the comparing to the engine, which matters on Hermes.
+	// Binary search lets the engine compare the strings natively, which is much faster on Hermes than a loop.
 	const common = greatestWhere(shorter, sameStart);
 	const afterSelection = before.length - selection.end;
 	const start = Math.min(common, selection.start, after.length - afterSelection);

@@ -12,9 +12,9 @@ export interface Change extends TextEdit {
 const CLOSING_SYMBOLS = new Map([["(", ")"], ["{", "}"], ["[", "]"], ['"', '"'], ["'", "'"]]);
 
 /**
- * Whether a keyboard, and not the author, chose the punctuation in an edit.
- * One character is a key. Several lines are a paste, and stay as they are. In between, dictation and pasting look alike,
- * so the text is mended only if its curly quotes or long dashes stand in code, where Lua can't read them.
+ * Whether the keyboard, and not the author, chose the punctuation in an edit. One character is a keystroke, so it counts.
+ * Several lines are a paste, so they don't.
+ * Anything else may be dictation or a paste, and only counts if its curly quotes or long dashes are in code, where Lua can't read them.
  */
 function hasSmartPunctuation(document: LuaDocument, { start, text }: TextEdit): boolean {
 	if (text.includes("\n") || straighten(text) === text) {
@@ -24,14 +24,14 @@ function hasSmartPunctuation(document: LuaDocument, { start, text }: TextEdit): 
 		.some(token => token.kind === "plain" && straighten(token.text) !== token.text);
 }
 
-/** Turns what the keyboard did into what the author meant. */
+/** Adjusts a keyboard edit by adding indentation and undoing smart punctuation. */
 export function interpretTyping(document: LuaDocument, edit: TextEdit): Change {
 	if (edit.text === "\n") {
 		const { text, after } = lineBreakAt(document, edit);
 		return { ...edit, text: text + after, selection: caretAt(edit.start + text.length) };
 	}
 
-	// Phones answer a second space with a full stop.
+	// Phone keyboards turn a double space into a full stop.
 	if (edit.text === ". " && document.text.slice(edit.start, edit.end) === " ") {
 		return { ...edit, text: "  " };
 	}

@@ -12,7 +12,7 @@ import { z } from "zod";
 /** What a field holds: a switch's state, or text as it was typed. */
 type Entry = string | boolean;
 
-/** Entries go by position, since a setting's name could be one that means something to the form library, such as `constructor`. */
+/** Entries are indexed by position, because a setting's name, such as `constructor`, could clash with the form library. */
 export interface SettingsEntries {
 	everywhere: boolean;
 	servers: { profileId: string; runs: boolean; entries: Entry[] }[];
@@ -29,7 +29,7 @@ export function formOf(plugin: Plugin, settings: readonly Setting[], profileIds:
 	};
 }
 
-/** What is typed is mostly matched against a game's text or sent to it, where a phone's curly quotes would never do. */
+/** Smart punctuation is undone, because settings are mostly matched against the game's text or sent to the game. */
 function readEntry({ type, initial }: Setting, entry: Entry): SettingValue | undefined {
 	const text = String(entry);
 	if (text === settingText(initial)) {
@@ -56,7 +56,7 @@ function changedValues(settings: readonly Setting[], entries: readonly Entry[]):
 	}));
 }
 
-/** The record to save for a valid form. Values of settings that the source doesn't declare just now are kept. */
+/** Builds the record to save for a valid form. Values of settings that the source no longer declares are kept. */
 export function withForm(plugin: Plugin, settings: readonly Setting[], { everywhere, servers }: SettingsEntries): Plugin {
 	const undeclared = (profileId: string): SettingValues =>
 		Object.fromEntries(Object.entries(plugin.settings?.[profileId] ?? {}).filter(([name]) => !settings.some(setting => setting.name === name)));

@@ -26,7 +26,7 @@ export function TrialPane({ trial, onJump }: { trial: TrialControls; onJump: (li
 	const { props: scrolling, reveal } = useScrollAxis("y");
 	const [formBottom, setFormBottom] = useState(0);
 
-	// On a small phone the form fills the pane, and a run would seem to have done nothing.
+	// The result is scrolled into view, because on a small phone the form fills the pane and a run would seem to do nothing.
 	const revealResult = useEffectEvent(() => reveal(formBottom, formBottom + RESULT_PREVIEW));
 	useEffect(() => {
 		if (result) {
