@@ -8,6 +8,9 @@ import { setFramesPaused } from "@/utils/Frames";
  */
 export function followForeground(client: Client): void {
 	let wasInBackground = false;
+
+	// Android can start the app with no screen, to deliver an event.
+	setFramesPaused(AppState.currentState === "background");
 	AppState.addEventListener("change", state => {
 		setFramesPaused(state === "background");
 		if (state !== "active") {
