@@ -34,6 +34,12 @@ function listedFields(heading: RegExp, call?: string): string[] {
 	return lists.flatMap(row => row[1]!.replace(/\s*\(.*?\)/g, "").match(/\b\w+(?=[,:]|$)/g) ?? []).filter(word => word === word.toLowerCase());
 }
 
+/** The strings that the manual quotes as an option's values. A first column names the row itself, such as a reason that a wait ended. */
+function quotedValues(): string[] {
+	const descriptions = tables.flatMap(table => table.rows).flatMap(row => row.slice(1));
+	return descriptions.flatMap(cell => cell.match(/`"\w+"`/g) ?? []).map(text => text.slice(2, -2));
+}
+
 function calls(names: readonly string[]): string[] {
 	return names.map(name => LUA_VALUES.includes(name) ? name : `${name}(`);
 }
@@ -54,7 +60,7 @@ export const VOCABULARY = {
 	clientNames: new Map(["getVar", "setVar", "onGMCP"].map(call => [call, namesUnder(/^Name$/, call)])),
 	headerKeys: ["name: ", "version: ", "description: ", "setting: "],
 	settingTypes: SETTING_TYPES.map(type => `${type} `),
-	optionValues: [...namesUnder(/^Shape$/), ...tables.flatMap(table => table.rows).flat().flatMap(cell => cell.match(/`"\w+"`/g) ?? []).map(text => text.slice(2, -2))]
+	optionValues: [...namesUnder(/^Shape$/), ...quotedValues()]
 } as const;
 
 /** The manual's entry for the last API call in a piece of code. */
