@@ -52,6 +52,17 @@ class Program {
 		return spelt.replace(this.wrapped.length > 0 ? /[_\udc00-\udfff]/g : /[\udc00-\udfff]/g, "").length;
 	}
 
+	/** The bounds of the first match and of each group in it, or null. */
+	search(spelt: string, from: number): readonly number[] | null {
+		// `findSubmatchIndex` makes one pass, where a Matcher makes two.
+		// `test` is avoided because its DFA keeps megabytes for each regex, and gives wrong answers on Hermes.
+		const bounds = this.engine.re2().matchWithGroup(spelt, from, spelt.length, UNANCHORED, this.groups.length + 1)[1] as readonly number[] | null;
+
+		// RE2 sees word boundaries inside a wrapper too, where an empty match such as `\b` could land.
+		const isInWrapper = bounds && this.wrapped.length > 0 && spelt.slice(0, bounds[0]).split("_").length % 2 === 0;
+		return isInWrapper ? this.search(spelt, spelt.indexOf("_", bounds[0]) + 1) : bounds;
+	}
+
 	private printSet(set: CharacterSet): string {
 		const ranges = printRanges(intersection(set, this.asTheyAre), 0) + printRanges(intersection(set, SURROGATES), SHIFT);
 		const wrapped = printRanges(intersection(set, this.wrapped), SHIFT);
@@ -94,11 +105,7 @@ export class LinearRegex {
 	match(text: string, from = 0): TextMatch | null {
 		const program = this.programFor(text);
 		const spelt = program.spell(text);
-
-		// `findSubmatchIndex` makes one pass, where a Matcher makes two.
-		// `test` is avoided because its DFA keeps megabytes for each regex, and gives wrong answers on Hermes.
-		const start = program.spell(text.slice(0, from)).length;
-		const bounds = program.engine.re2().matchWithGroup(spelt, start, spelt.length, UNANCHORED, program.groups.length + 1)[1] as readonly number[] | null;
+		const bounds = program.search(spelt, program.spell(text.slice(0, from)).length);
 		if (!bounds) {
 			return null;
 		}
