@@ -44,9 +44,12 @@ describe("the crash screen", () => {
 
 	test("follows a render error", async () => {
 		const app = await openApp();
-		await app.seed(library => library.profiles.save({ ...PRACTICE_PROFILE, id: "broken", name: { notText: true } as never }));
+
+		// A server's card writes the date of its last connection.
+		await app.page.addInitScript("Date.prototype.toDateString = () => { throw new Error('forced render') }");
+		await app.seed(library => library.profiles.save({ ...PRACTICE_PROFILE, id: "played", lastConnectedAt: 1 }));
 		await app.text(APOLOGY).waitFor();
-		expect(await copiedDetails(app)).toContain("React error");
+		expect(await copiedDetails(app)).toContain("forced render");
 	});
 
 	test("does not follow fonts that never arrive", async () => {

@@ -51,10 +51,12 @@ describe("a canvas", () => {
 		const { socket } = await show(BAR);
 		const picture = await screen.findByLabelText("Half");
 		const { AlphaType, ColorType, Skia } = require("@shopify/react-native-skia");
-		const canvas = Skia.Surface.Make(390, 40).getCanvas();
-		canvas.drawPicture(screen.UNSAFE_getByType("SkiaPictureView").props.picture);
-		const pixelAt = x => [...canvas.readPixels(x, 5, { width: 1, height: 1, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul })];
-		expect([pixelAt(190), pixelAt(200)]).toEqual([[255, 0, 0, 255], [0, 0, 0, 0]]);
+		await waitFor(() => {
+			const canvas = Skia.Surface.Make(390, 40).getCanvas();
+			canvas.drawPicture(screen.UNSAFE_getByType("SkiaPictureView").props.picture);
+			const pixelAt = x => [...canvas.readPixels(x, 5, { width: 1, height: 1, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul })];
+			expect([pixelAt(190), pixelAt(200)]).toEqual([[255, 0, 0, 255], [0, 0, 0, 0]]);
+		});
 
 		const currentTarget = { measure: report => report(0, 0, 390, 40, 0, 100) };
 		await act(async () => fireEvent.press(picture, { currentTarget, nativeEvent: { pageX: 50, pageY: 120 } }));
