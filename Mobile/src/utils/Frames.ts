@@ -5,6 +5,7 @@ const PACED_GAP_MS = { least: 15, growth: 15, most: 130, mostWhenCostly: 250 };
 const GAP_PER_COST = 35;
 
 let due = new Set<() => void>();
+const following = new Set<() => void>();
 let paced = new Set<() => void>();
 
 /** Zero while nothing streams. */
@@ -36,12 +37,30 @@ export function onNextFrame(task: () => void): void {
 	due.add(task);
 }
 
+/**
+ * Runs a task just after the next frame, so that its rendering and the layout that follows fall either side of a frame.
+ * On a slow device, the two together would hold up the screen for twice as long. For the same reason, each frame is followed by one task only.
+ */
+export function afterNextFrame(task: () => void): void {
+	if (following.size === 0) {
+		onNextFrame(() => setTimeout(runFollowing));
+	}
+	following.add(task);
+}
+
+function runFollowing(): void {
+	const [task, ...later] = following;
+	following.clear();
+	later.forEach(afterNextFrame);
+	task!();
+}
+
 function rest(cost: number): void {
 	const most = Math.min(PACED_GAP_MS.mostWhenCostly, Math.max(PACED_GAP_MS.most, cost * GAP_PER_COST));
 	gap = Math.min(most, gap + PACED_GAP_MS.growth);
 	setTimeout(() => {
 		if (paced.size > 0) {
-			onNextFrame(runPaced);
+			afterNextFrame(runPaced);
 		}
 		else {
 			gap = 0;

@@ -1,6 +1,6 @@
 import type { Cancel } from "@mud-client/protocol/types/Cancel";
 import { milliseconds, type Milliseconds } from "@mud-client/protocol/utils/Time";
-import { onNextFrame } from "./Frames";
+import { afterNextFrame } from "./Frames";
 
 /** A frame starts no further task once it has this much work. */
 export const FRAME_SHARE = milliseconds(8);
@@ -35,13 +35,13 @@ function serveFrame(): void {
 		restingUntil.set(served, start + spent() * (1 + REST_FACTOR));
 	}
 	if (waiting.size > 0) {
-		onNextFrame(serveFrame);
+		afterNextFrame(serveFrame);
 	}
 }
 
 /** Runs a task in a coming frame, after those that asked before it. A task asked for twice runs once. */
 export function takeTurn(owner: string, task: Task): Cancel {
 	waiting.set(task, owner);
-	onNextFrame(serveFrame);
+	afterNextFrame(serveFrame);
 	return () => void waiting.delete(task);
 }

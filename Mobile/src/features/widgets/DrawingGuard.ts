@@ -68,13 +68,14 @@ export function drawingTurns(placed: PlacedWidget, draw: () => void): () => Canc
 async function switchOffCulprit({ library, plugins }: Client): Promise<void> {
 	stored = readDrawingMark();
 	const [, id = "", widgetId = ""] = MARK.exec(stored) ?? [];
-	const plugin = library.plugins.get(id);
-	const script = plugin ?? library.triggers.get(id);
+	const owners = [["plugin", library.plugins], ["trigger", library.triggers], ["alias", library.aliases], ["timer", library.timers]] as const;
+	const [kind, saved] = owners.find(([, each]) => each.get(id)) ?? owners[0];
+	const script = saved.get(id);
 	if (script?.enabled) {
 		const name = "pattern" in script ? script.pattern : script.name;
 		const message = t("widgets:stopped.message", { id: widgetId });
 		const failure = { message, line: null, traceback: "", hint: null, event: { kind: "draw", widgetId } } as const;
-		plugins.fail({ kind: plugin ? "plugin" : "trigger", id, name, failure });
+		plugins.fail({ kind, id, name, failure });
 		library.notices.add(t("widgets:stopped.notice", { name }));
 		await library.flush();
 	}
