@@ -36,8 +36,10 @@ export async function dragBy({ page }: DrivenApp, element: Locator, dx: number, 
 		type, x: x + width / 2 + share * dx, y: y + height / 2 + share * dy, button: "left", buttons: type === "mouseReleased" ? 0 : 1, clickCount: 1
 	});
 	await mouse("mousePressed", 0);
-	for (let step = 1; step <= 8; step++) {
-		await mouse("mouseMoved", step / 8);
+
+	// Gesture Handler drops a move that enters or leaves the element, and a grip that trails the pointer causes those. So the last move is repeated.
+	for (let step = 1; step <= 11; step++) {
+		await mouse("mouseMoved", Math.min(1, step / 8));
 	}
 	await mouse("mouseReleased", 1);
 }
