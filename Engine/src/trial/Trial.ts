@@ -6,6 +6,7 @@ import { SLICE } from "../clock/Scheduler";
 import { ScriptTime } from "../clock/ScriptTime";
 import { SimulatedClock } from "../clock/SimulatedClock";
 import type { Session } from "../session/Session";
+import { nextTurn } from "../storage/RowReader";
 import type { Clock } from "../types/Platform";
 import type { SessionEvent } from "../types/Session";
 import { RingBuffer } from "../utils/RingBuffer";
@@ -60,7 +61,7 @@ export async function runTrial({ name, source, feed, pace, cancelled, onEvent, o
 	let sliceEnd = pace.now() + SLICE;
 	const pause = async (): Promise<void> => {
 		if (pace.now() > sliceEnd) {
-			await new Promise<void>(resolve => pace.after(milliseconds(0), resolve));
+			await nextTurn(pace);
 			sliceEnd = pace.now() + SLICE;
 		}
 	};
