@@ -1,7 +1,7 @@
 import { t } from "@mud-client/locales";
 import { milliseconds } from "@mud-client/protocol/utils/Time";
-import { checkSyntax } from "@mud-client/scripting/plugin/PluginSource";
 import type { PluginUsage } from "@mud-client/scripting/plugin/RunningPlugin";
+import { SyntaxCheck } from "@mud-client/scripting/plugin/SyntaxCheck";
 import type { ScriptScheduler } from "@mud-client/scripting/types/ScriptScheduler";
 import { exampleFor } from "../plugins/Examples";
 import { PluginConsole } from "../plugins/PluginConsole";
@@ -122,9 +122,14 @@ export class PluginManager {
 
 	/** Switches off a stored plugin that doesn't compile, at start-up. Other errors wait for a session, because the plugin may need its variables. */
 	private checkStored(pluginId: string): void {
-		const plugin = this.library.plugins.get(pluginId);
-		if (plugin?.enabled && checkSyntax(plugin.source)) {
-			this.rehearse(plugin);
+		const { library, scheduler } = this;
+		const plugin = library.plugins.get(pluginId);
+		if (plugin?.enabled) {
+			scheduler.wake(new SyntaxCheck(plugin.source, fault => {
+				if (fault && library.plugins.get(pluginId) === plugin) {
+					this.rehearse(plugin);
+				}
+			}));
 		}
 	}
 

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { t } from "@mud-client/locales";
 import { seconds } from "@mud-client/protocol/utils/Time";
-import { checkSyntax } from "@mud-client/scripting/plugin/PluginSource";
+import { checkSyntax } from "@mud-client/scripting/plugin/SyntaxCheck";
 import { toHex } from "@mud-client/scripting/utils/Colour";
 import { compileRule } from "../patterns/Patterns";
 import { DEFAULT_HIGHLIGHT } from "../storage/Defaults";

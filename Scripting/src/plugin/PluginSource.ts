@@ -1,7 +1,6 @@
 import { t } from "@mud-client/locales";
 import { decodeText, encodeText } from "@mud-client/protocol/utils/TextCodec";
 import { LIMITS } from "../sandbox/Limits";
-import { Sandbox } from "../sandbox/Sandbox";
 import { shorten } from "../utils/Shorten";
 
 const BYTE_ORDER_MARK = /^\ufeff/;
@@ -34,18 +33,6 @@ export function readPluginFile(bytes: Uint8Array): string {
 		throw tooLarge();
 	}
 	return source;
-}
-
-/** Making a state costs more than compiling a short script. Nothing runs in this one, so all checks can share it. */
-let checker: Sandbox | null = null;
-
-/** Compiles without running anything. */
-export function checkSyntax(source: string): { message: string; line: number | null } | null {
-	const sandbox = checker ?? new Sandbox();
-	sandbox.beginEvent(LIMITS.eventSteps);
-	const failure = sandbox.run(() => void sandbox.compile(source));
-	checker = sandbox.stopped ? null : sandbox;
-	return failure && { message: failure.message, line: failure.line };
 }
 
 /** The `-- key: value` comments before the first line of code. Keys are in lower case. */

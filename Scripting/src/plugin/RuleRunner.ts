@@ -1,7 +1,7 @@
 import { installApi } from "../api/Globals";
 import { applyResult, describeLine, viewOf } from "../api/LineValue";
-import type { Sandbox } from "../sandbox/Sandbox";
 import type { LuaFunction } from "../sandbox/values/Values";
+import type { Work } from "../sandbox/vm/Resumable";
 import type { FailureEvent } from "../types/PluginFailure";
 import type { LineEvent, PluginHost } from "../types/PluginHost";
 import type { Job } from "./JobQueue";
@@ -94,29 +94,29 @@ export class RuleRunner {
 
 	private jobFor(runtime: Runtime, rule: RuleScript, hit: Hit): Job {
 		const entry = this.loadedFor(rule);
-		return {
+		const job: Job = {
 			script: entry.script,
-			work: () => {
-				entry.body ??= this.compile(rule.source, entry.script, runtime.sandbox);
-				entry.body.start([hit.text, hit.captures]);
-			},
+			work: () => entry.body ? entry.body.start([hit.text, hit.captures]) : runtime.sandbox.startWork(this.compilingFor(job, entry, rule.source, runtime)),
 			retry: () => this.queue(rule, hit),
 			describe: hit.describe
 		};
+		return job;
 	}
 
-	private compile(source: string, user: Script, sandbox: Sandbox): LuaFunction {
-		const shared = this.bodies.get(source) ?? { body: sandbox.compile(PREAMBLE + source), users: 0 };
+	/** Gives a script its body, and then has the job run again. */
+	private* compilingFor(job: Job, entry: LoadedScript, source: string, runtime: Runtime): Work<void> {
+		const shared = this.bodies.get(source) ?? { body: yield* runtime.sandbox.compiling(PREAMBLE + source), users: 0 };
 		this.bodies.set(source, shared);
 		shared.body.hold();
 		shared.users++;
-		user.own(() => {
+		entry.script.own(() => {
 			if (--shared.users === 0) {
 				shared.body.release();
 				this.bodies.delete(source);
 			}
 		});
-		return shared.body;
+		entry.body = shared.body;
+		runtime.afterwards(job);
 	}
 
 	private loadedFor(rule: RuleScript): LoadedScript {

@@ -1,7 +1,9 @@
 import { installApi } from "../api/Globals";
 import { LIMITS } from "../sandbox/Limits";
+import type { Work } from "../sandbox/vm/Resumable";
 import type { PluginHost } from "../types/PluginHost";
 import type { Delay } from "../types/ScriptScheduler";
+import type { Job } from "./JobQueue";
 import { Runtime } from "./Runtime";
 import { Script } from "./Script";
 
@@ -37,12 +39,7 @@ export class RunningPlugin {
 		});
 		this.runtime = runtime;
 		installApi(runtime);
-		return runtime.handleAndHold({}, {
-			script: this.script,
-			isLoad: true,
-			work: () => runtime.sandbox.compile(this.source).start([]),
-			describe: () => ({ kind: "load" })
-		}, patience);
+		return runtime.handleAndHold({}, this.loadJob(() => runtime.sandbox.startWork(this.compiling(runtime))), patience);
 	}
 
 	/** Removes all that the plugin registered. It is safe at any time, also in the middle of one of its handlers. */
@@ -56,5 +53,14 @@ export class RunningPlugin {
 	usage(): PluginUsage {
 		const { runtime } = this;
 		return runtime ? { peakEventSteps: runtime.peakEventSteps, memoryBytes: runtime.sandbox.memoryBytes() } : this.lastUsage;
+	}
+
+	private* compiling(runtime: Runtime): Work<void> {
+		const mainChunk = yield* runtime.sandbox.compiling(this.source);
+		runtime.afterwards(this.loadJob(() => mainChunk.start([])));
+	}
+
+	private loadJob(work: () => void): Job {
+		return { script: this.script, isLoad: true, work, describe: () => ({ kind: "load" }) };
 	}
 }

@@ -1,5 +1,5 @@
 import { describe, expect, it } from "vitest";
-import { checkSyntax, readHeader, readPluginFile } from "../../src/plugin/PluginSource";
+import { readHeader, readPluginFile } from "../../src/plugin/PluginSource";
 
 describe("readPluginFile", () => {
 	it("reads a Windows file like a clean one", () => {
@@ -24,12 +24,5 @@ describe("readHeader", () => {
 
 	it("cuts a field that has no end, since the name goes with every event", () => {
 		expect(readHeader(`-- name: ${"x".repeat(400_000)}`).name).toHaveLength(1000);
-	});
-});
-
-describe("checkSyntax", () => {
-	it("names the line, and runs nothing", () => {
-		expect(checkSyntax("while true do end error('x')")).toBeNull();
-		expect(checkSyntax("\nx = = 1")).toEqual({ message: "unexpected symbol near '='", line: 2 });
 	});
 });

@@ -89,9 +89,14 @@ describe("limits", () => {
 		expect(errorOf(burn(25_100_000))).toBe("step limit passed: more than 25,000,000 steps at once (line 1)");
 	});
 
+	it("let a job load a long source", () => {
+		expect(start(`print(load("local x = 0 " .. ("x = x + 1 "):rep(100000) .. "return x")())`).printed).toEqual(["100000"]);
+	});
+
 	it("give a call that can't be paused 1,000,000", () => {
-		expect(errorOf(`load(("x = 1 "):rep(15000))`)).toBeUndefined();
-		expect(errorOf(`load(("x = 1 "):rep(50000))`)).toBe("step limit passed: more than 1,000,000 steps in one call that can't be paused (line 1)");
+		const numeral = (digits: number) => `tonumber(("1"):rep(${digits}))`;
+		expect(errorOf(numeral(100_000))).toBeUndefined();
+		expect(errorOf(numeral(600_000))).toBe("step limit passed: more than 1,000,000 steps in one call that can't be paused (line 1)");
 	});
 
 	it("count what handlers hold as memory, until they are cancelled", () => {

@@ -1,6 +1,7 @@
 import { execFileSync } from "node:child_process";
 import { describe, expect, it } from "vitest";
 import { Sandbox } from "../../src/sandbox/Sandbox";
+import { FakeHost } from "../support/FakeHost";
 import { runIn } from "../support/RunLua";
 
 /** `spin` passes at least one checkpoint, and `proxy` has every metamethod do so. */
@@ -46,6 +47,10 @@ const CASES: Record<string, string> = {
 	"backtracking": "local s = ('a'):rep(40) .. 'b' .. ('a'):rep(9) .. '1' return s:find('(a-)(a-)(a*)%d')",
 	"gmatch": "local n = 0 for word in (('a'):rep(90) .. ' a1 '):rep(3):gmatch('a*%d') do n = n + #word end return n",
 	"a reader": "local parts = {'return ', 1, ' + 2'} return load(function() return spin(table.remove(parts, 1)) end)(), select(2, load(function() spin() error('x', 0) end)):sub(1, 1)",
+	"load": "return load('local t = { ' .. ('{ a = 1 + -(2), f = function(x) if x then return x .. 1 end end }, '):rep(300) .. '} return #t, t[300].f(y)', 'name', 't', { y = 7 })()",
+	"load inside a coroutine": "return coroutine.wrap(function() return load('return ' .. ('('):rep(150) .. ('1 + '):rep(3000) .. 1 .. (')'):rep(150))() end)()",
+	"a late syntax error": "local source = ('do x = 1 end '):rep(500) .. 'do do goto nowhere end end' for _ = 1, 120 do load(source, '=a') end return load(source, '=a')",
+	"what load refuses": "return select(2, load('x', 'n', 'b')), select(2, load(12)), select(2, pcall(load, {})), load('return _ENV', nil, nil, nil)(), spin(pcall(load('return x', 'n', 't', 5)))",
 	"the depth of native calls": "local depth = 0 local function dive() depth = depth + 1 spin() pcall(dive) end dive() return depth > 150 and depth < 201"
 };
 
@@ -70,6 +75,21 @@ describe("a pause at every checkpoint", () => {
 		// Each `spin` is a little longer than the steps between two checkpoints.
 		expect(paused.turns).toBeGreaterThan(paused.steps / 2_500);
 		expect(Math.abs(paused.steps - unpaused.steps)).toBeLessThan(paused.turns);
+	});
+
+	it.each([
+		["statements", "x = 1 ".repeat(5000)],
+		["one function", `return function() do ${"x = 1 ".repeat(5000)} end end`],
+		["one table", `return { ${"1, ".repeat(7500)} }`],
+		["one expression", `return function() return x${" + x".repeat(7500)} end`],
+		["one path", `return function() return x${".x".repeat(7500)} end`]
+	])("stops the compiling of %s", (_name, source) => {
+		const host = new FakeHost();
+		host.timeIsUp = () => true;
+		host.run(`local function unused() ${source} end print("ran")`);
+		expect(host.printed).toEqual(["ran"]);
+		expect(host.pauses).toBeGreaterThan(100);
+		expect(host.failure).toBeUndefined();
 	});
 
 	it("stops the memory walk too", () => {

@@ -154,13 +154,14 @@ const ENDLESS: Record<string, string> = {
 
 	"loading again and again": "while true do load('return 1') end",
 	"loading with a long mode": `${HALF}half = half .. 't' while true do load('', '', half) end`,
-	"loading long source": "load(('x = x + 1 '):rep(100000))",
+	"loading long source": "local s = ('x = x + 1 '):rep(100000) while true do load(s) end",
 	"loading long comments": "local s = '--' .. ('x'):rep(100000) while true do load(s) end",
-	"loading many functions": "load(('f = function() end '):rep(50000))",
+	"loading one long string": `${HALF}half = 'return "' .. half .. '"' while true do load(half) end`,
+	"loading many functions": "local s = ('f = function() end '):rep(20000) while true do load(s) end",
 	"loading from a reader that never ends": "load(function() return ' ' end)",
-	"loading a long chain of or": "load('return ' .. ('a or '):rep(20000) .. 'a')",
-	"loading many labels": "local t = {} for i = 1, 8000 do t[i] = '::l' .. i .. ':: x()' end load(table.concat(t))",
-	"loading many gotos": "load('do ' .. ('goto done '):rep(20000) .. 'end ::done::')",
+	"loading a long chain of or": "while true do load('return ' .. ('a or '):rep(20000) .. 'a') end",
+	"loading many labels": "local t = {} for i = 1, 8000 do t[i] = '::l' .. i .. ':: x()' end while true do load(table.concat(t)) end",
+	"loading many gotos": "while true do load('do ' .. ('goto done '):rep(20000) .. 'end ::done::') end",
 	"loading deep nesting": "local s = 'return ' .. ('('):rep(100000) while true do load(s) end",
 	"loading syntax errors": "while true do load('x = = 1') end"
 };

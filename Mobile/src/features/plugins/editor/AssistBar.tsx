@@ -1,3 +1,4 @@
+import type { SyntaxFault } from "@mud-client/scripting/plugin/SyntaxCheck";
 import { t } from "@mud-client/locales";
 import { hintFor } from "@mud-client/scripting/plugin/Hints";
 import { type ReactNode, useMemo } from "react";
@@ -16,11 +17,10 @@ import { briefly } from "../parts/FailureText";
 import { Key, KeyStrip } from "../parts/Keys";
 import type { EditorStore } from "./EditorStore";
 import { SymbolKeys } from "./SymbolKeys";
-import type { SyntaxProblem } from "./UseSyntaxCheck";
 
 interface Props {
 	store: EditorStore;
-	problem: SyntaxProblem | null | undefined;
+	problem: SyntaxFault | null | undefined;
 }
 
 function SyntaxStatus({ store, problem }: Props): ReactNode {

@@ -1,24 +1,29 @@
-import { checkSyntax } from "@mud-client/scripting/plugin/PluginSource";
+import { SyntaxCheck, type SyntaxFault } from "@mud-client/scripting/plugin/SyntaxCheck";
 import { readSettings } from "@mud-client/scripting/settings/Settings";
 import { useEffect, useState } from "react";
 import type { EditorStore } from "./EditorStore";
 
-export type SyntaxProblem = NonNullable<ReturnType<typeof checkSyntax>>;
+/** The pause in typing before a syntax check. */
+const PAUSE_MS = 400;
 
-/** The pause in typing before a syntax check. It grows with the file, because compiling a long file blocks a phone for longer. */
-const PAUSE_MS = { least: 400, perCharacter: 0.015, most: 3000 };
-
-const problemIn = (source: string): SyntaxProblem | null => checkSyntax(source) ?? readSettings(source).fault;
+/** A long file is checked in slices of this length, so that typing goes on. */
+const SLICE_MS = 8;
 
 /** The source's first syntax error or faulty setting as of the last pause in typing, null if it has none, and undefined before the first check. */
-export function useSyntaxCheck(store: EditorStore): SyntaxProblem | null | undefined {
-	const [problem, setProblem] = useState<SyntaxProblem | null>();
+export function useSyntaxCheck(store: EditorStore): SyntaxFault | null | undefined {
+	const [problem, setProblem] = useState<SyntaxFault | null>();
 	useEffect(() => {
 		let timer: ReturnType<typeof setTimeout> | undefined;
+		function runSlice(check: SyntaxCheck): void {
+			const end = Date.now() + SLICE_MS;
+			if (check.work(() => Date.now() >= end)) {
+				timer = setTimeout(() => runSlice(check));
+			}
+		}
 		function checkSoon(): void {
 			const { text } = store.getState().document;
 			clearTimeout(timer);
-			timer = setTimeout(() => setProblem(problemIn(text)), Math.min(PAUSE_MS.most, PAUSE_MS.least + text.length * PAUSE_MS.perCharacter));
+			timer = setTimeout(() => runSlice(new SyntaxCheck(text, fault => setProblem(fault ?? readSettings(text).fault))), PAUSE_MS);
 		}
 		checkSoon();
 		const unsubscribe = store.subscribe((state, previous) => {

@@ -1,4 +1,4 @@
-import { checkSyntax } from "@mud-client/scripting/plugin/PluginSource";
+import { checkSyntax } from "@mud-client/scripting/plugin/SyntaxCheck";
 import { Sandbox } from "@mud-client/scripting/sandbox/Sandbox";
 import { expect, test } from "vitest";
 import { completionsAt } from "@/features/plugins/code/Completion";
