@@ -1,5 +1,6 @@
 import { DIRECTION_STEPS, oppositeDirection } from "@mud-client/protocol/dialect/Directions";
 import type { RoomReport } from "@mud-client/protocol/types/GameData";
+import type { MapSearch } from "@mud-client/scripting/types/PluginMap";
 import { SavedMap } from "../storage/SavedMap";
 import type { Room } from "../types/Records";
 import { Emitter } from "../utils/Emitter";
@@ -8,6 +9,7 @@ import { MAX_MAP_CHARACTERS, MAX_ROOMS, MIN_WEIGHT, ROOMS_PER_SLICE } from "./Li
 import { MapLayout } from "./MapLayout";
 import { charactersOf, exitOf, factsAfter, isWellFormed, type RoomFacts, saysTheSame, withLink } from "./RoomFacts";
 import { RouteFinder, type RouteStep } from "./RouteFinder";
+import { finish } from "./Search";
 
 interface MapOverview {
 	/** The areas' names, in no order. A game that names no areas has one area, called "". */
@@ -86,8 +88,13 @@ export class GameMap {
 
 	/** The first rooms whose name or note holds the text, in any letter case. */
 	find(text: string, limit: number): Room[] {
+		return finish(this.finding(text, limit));
+	}
+
+	* finding(text: string, limit: number): MapSearch<Room[]> {
 		const wanted = text.toLowerCase();
 		const found: Room[] = [];
+		let rooms = 0;
 		for (const room of this.saved.values()) {
 			if (found.length >= limit) {
 				break;
@@ -95,7 +102,11 @@ export class GameMap {
 			if (room.name.toLowerCase().includes(wanted) || room.note?.toLowerCase().includes(wanted)) {
 				found.push(room);
 			}
+			if (++rooms % ROOMS_PER_SLICE === 0) {
+				yield ROOMS_PER_SLICE;
+			}
 		}
+		yield rooms % ROOMS_PER_SLICE;
 		return found;
 	}
 
@@ -106,6 +117,10 @@ export class GameMap {
 	}
 
 	route(fromId: string, toId: string): RouteStep[] | null {
+		return finish(this.routing(fromId, toId));
+	}
+
+	routing(fromId: string, toId: string): MapSearch<RouteStep[] | null> {
 		return this.routes.find(fromId, toId);
 	}
 

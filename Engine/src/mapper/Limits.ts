@@ -23,8 +23,10 @@ export const MAX_PENDING_STEPS = 100;
 /** The limit on one exit's commands, including their separators. */
 export const MAX_COMMANDS_LENGTH = 500;
 
-/** A map loads this many rooms at a time, so that input stays responsive. Room reports that arrive meanwhile are queued, up to the second limit. */
+/** A map is loaded and searched this many rooms at a time, so that input stays responsive. */
 export const ROOMS_PER_SLICE = 500;
+
+/** The limit on the room reports that are queued while a map loads. */
 export const MAX_WAITING_REPORTS = 1000;
 
 /** When two parts join, a part that is in the way is moved aside only if it has at most this many more rooms than the moving part. */

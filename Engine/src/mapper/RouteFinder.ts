@@ -1,5 +1,7 @@
+import type { MapSearch } from "@mud-client/scripting/types/PluginMap";
 import FlatQueue from "flatqueue";
 import type { Room } from "../types/Records";
+import { ROOMS_PER_SLICE } from "./Limits";
 
 export interface RouteStep {
 	readonly direction: string;
@@ -18,20 +20,26 @@ interface Place {
 	/** The place that each exit leads to, cached by the exit's index. */
 	neighbours: (Place | undefined)[];
 
-	/** The number of the last search that reached this place, and the place that it came from. */
-	search: number;
-	cameFrom: Place | null;
+	/** Each search keeps its own marks by this number, since several may be under way. */
+	readonly number: number;
+}
+
+/** How a search got to a place. The start has no exit, and nothing before it. */
+interface Arrival {
+	readonly place: Place;
+	readonly exit: Room["exits"][number] | null;
+	readonly before: Arrival | null;
 }
 
 /** Finds the cheapest route with Dijkstra's algorithm. Entering a room costs that room's weight. */
 export class RouteFinder {
 	private readonly places = new Map<string | null, Place>();
 
-	private search = 0;
+	private placesMade = 0;
 
 	/** Adds the room, or replaces the one with its id. */
 	set(room: Room): void {
-		const place = this.places.get(room.id) ?? { room, isDeleted: false, neighbours: [], search: 0, cameFrom: null };
+		const place = this.places.get(room.id) ?? { room, isDeleted: false, neighbours: [], number: this.placesMade++ };
 		this.places.set(room.id, place);
 		place.room = room;
 		place.neighbours = room.exits.map(exit => this.places.get(exit.toRoomId));
@@ -52,45 +60,61 @@ export class RouteFinder {
 		this.places.delete(id);
 	}
 
-	/** The steps of the cheapest route, or null if there is no route. */
-	find(fromId: string, toId: string): RouteStep[] | null {
+	/** The steps of the cheapest route, or null if there is no route. Rooms that are added after it has begun are left out. */
+	* find(fromId: string, toId: string): MapSearch<RouteStep[] | null> {
 		const start = this.places.get(fromId);
 		const goal = this.places.get(toId);
 		if (!start || !goal) {
 			return null;
 		}
-		const search = ++this.search;
-		start.search = search;
-		const frontier = new FlatQueue<Place>();
-		frontier.push(start, 0);
+		const reached = new Uint8Array(this.placesMade);
+		const frontier = new FlatQueue<Arrival>();
+		let last: Arrival = { place: start, exit: null, before: null };
+		reached[start.number] = 1;
+		frontier.push(last, 0);
 
 		// All exits into a room cost the same, so the first route that reaches it is the cheapest.
-		while (frontier.length > 0 && goal.search !== search) {
-			const cost = frontier.peekValue()!;
-			const place = frontier.pop()!;
-			for (let index = 0; index < place.neighbours.length; index++) {
-				let next = place.neighbours[index];
-				if (!next || next.isDeleted) {
-					next = this.places.get(place.room.exits[index]!.toRoomId);
-					place.neighbours[index] = next;
+		while (frontier.length > 0 && last.place !== goal) {
+			let rooms = 0;
+			for (; rooms < ROOMS_PER_SLICE && frontier.length > 0 && last.place !== goal; rooms++) {
+				last = this.explore(frontier, reached, goal);
+			}
+			yield rooms;
+		}
+		return last.place === goal ? yield* tracingBack(last) : null;
+	}
+
+	/** Takes the cheapest arrival from the frontier, and adds its neighbours. Returns the arrival at the goal, or else the one taken. */
+	private explore(frontier: FlatQueue<Arrival>, reached: Uint8Array, goal: Place): Arrival {
+		const cost = frontier.peekValue()!;
+		const before = frontier.pop()!;
+		const { neighbours, room: { exits } } = before.place;
+		for (let index = 0; index < neighbours.length; index++) {
+			let place = neighbours[index];
+			if (!place || place.isDeleted) {
+				place = this.places.get(exits[index]!.toRoomId);
+				neighbours[index] = place;
+			}
+			if (place && reached[place.number] === 0) {
+				const arrival = { place, exit: exits[index]!, before };
+				if (place === goal) {
+					return arrival;
 				}
-				if (next && next.search !== search) {
-					next.search = search;
-					next.cameFrom = place;
-					frontier.push(next, cost + next.room.weight);
-				}
+				reached[place.number] = 1;
+				frontier.push(arrival, cost + place.room.weight);
 			}
 		}
-		return goal.search === search ? traceBack(start, goal) : null;
+		return before;
 	}
 }
 
-function traceBack(start: Place, goal: Place): RouteStep[] {
+function* tracingBack(last: Arrival): MapSearch<RouteStep[]> {
 	const steps: RouteStep[] = [];
-	for (let place = goal; place !== start; place = place.cameFrom!) {
-		const { room, neighbours } = place.cameFrom!;
-		const { direction, commands = [direction] } = room.exits[neighbours.indexOf(place)]!;
-		steps.push({ direction, toRoomId: place.room.id, commands });
+	for (let arrival = last; arrival.exit !== null; arrival = arrival.before!) {
+		const { direction, commands = [direction] } = arrival.exit;
+		if (steps.push({ direction, toRoomId: arrival.place.room.id, commands }) % ROOMS_PER_SLICE === 0) {
+			yield ROOMS_PER_SLICE;
+		}
 	}
 	return steps.reverse();
 }

@@ -1,4 +1,5 @@
 import { t } from "@mud-client/locales";
+import type { MapSearch } from "@mud-client/scripting/types/PluginMap";
 import { Alarm } from "../clock/Alarm";
 import type { Clock } from "../types/Platform";
 import { Emitter } from "../utils/Emitter";
@@ -6,6 +7,7 @@ import { Live } from "../utils/Live";
 import type { GameMap } from "./GameMap";
 import { STEP_TIMEOUT } from "./Limits";
 import type { RouteStep } from "./RouteFinder";
+import { finish } from "./Search";
 
 export interface WalkerHost {
 	readonly clock: Clock;
@@ -65,29 +67,18 @@ export class Walker {
 	}
 
 	walkTo(destinationId: string): WalkStart {
-		const hereId = this.here();
-		if (hereId === null) {
-			return "positionUnknown";
-		}
+		return finish(this.settingOff(destinationId));
+	}
 
-		// The server answers in order, so a step has failed if a later command was answered first.
-		if (this.host.heard() > (this.inFlight?.heardAtLaterCommand ?? Infinity)) {
-			this.land();
+	/** As `walkTo`. If the player moves while the route is being found, it is found again. */
+	* settingOff(destinationId: string): MapSearch<WalkStart> {
+		for (let fromId = this.departure(); fromId !== null; fromId = this.departure()) {
+			const steps = yield* this.map.routing(fromId, destinationId);
+			if (this.departure() === fromId) {
+				return this.begin(destinationId, steps);
+			}
 		}
-		const steps = this.map.route(this.inFlight?.step.toRoomId ?? hereId, destinationId);
-		if (!steps) {
-			return "noPath";
-		}
-		if (steps.length === 0 && !this.inFlight) {
-			this.cancel();
-			return "alreadyThere";
-		}
-		this.walk = { destinationId, ahead: steps.reverse() };
-		this.progress.invalidate();
-		if (!this.inFlight) {
-			this.takeStep(this.walk);
-		}
-		return "walking";
+		return "positionUnknown";
 	}
 
 	cancel(): void {
@@ -115,6 +106,33 @@ export class Walker {
 	disconnected(): void {
 		this.land();
 		this.end("disconnected");
+	}
+
+	/** The room from which a new walk would start, or null while the player's room is not known. */
+	private departure(): string | null {
+		const hereId = this.here();
+
+		// The server answers in order, so a step has failed if a later command was answered first.
+		if (hereId !== null && this.host.heard() > (this.inFlight?.heardAtLaterCommand ?? Infinity)) {
+			this.land();
+		}
+		return hereId === null ? null : this.inFlight?.step.toRoomId ?? hereId;
+	}
+
+	private begin(destinationId: string, steps: RouteStep[] | null): WalkStart {
+		if (!steps) {
+			return "noPath";
+		}
+		if (steps.length === 0 && !this.inFlight) {
+			this.cancel();
+			return "alreadyThere";
+		}
+		this.walk = { destinationId, ahead: steps.reverse() };
+		this.progress.invalidate();
+		if (!this.inFlight) {
+			this.takeStep(this.walk);
+		}
+		return "walking";
 	}
 
 	private takeStep(walk: Walk): void {

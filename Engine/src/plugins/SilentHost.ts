@@ -1,6 +1,7 @@
 import { t } from "@mud-client/locales";
 import type { Json } from "@mud-client/protocol/types/Json";
 import type { PluginHost, VariableScope } from "@mud-client/scripting/types/PluginHost";
+import type { MapSearch, PluginMap } from "@mud-client/scripting/types/PluginMap";
 import { compileRegex } from "../patterns/Patterns";
 import { SavedMap } from "../storage/SavedMap";
 import type { Plugin, Profile } from "../types/Records";
@@ -18,6 +19,20 @@ type Outside = Pick<PluginHost, "scheduler" | "now" | "print" | "busyChanged" | 
 
 const ignore = (): void => undefined;
 const refuse = (): string => t("status:refusal.notConnected");
+
+function* searchGiving<Result>(result: Result): MapSearch<Result> {
+	yield 0;
+	return result;
+}
+
+const EMPTY_MAP: PluginMap = {
+	isLoading: () => false,
+	room: () => undefined,
+	find: () => searchGiving([]),
+	near: () => [],
+	route: () => searchGiving(null),
+	walk: () => searchGiving(refuse())
+};
 
 /**
  * A host for test-loading a plugin. It never connects, and it works on copies of the saved variables.
@@ -40,7 +55,7 @@ export function silentHost(plugin: Plugin, { profile, variables, pluginVariables
 		settings: () => settings.fault ? settings : noted(settings),
 		getVariable: (variable, scope) => noted(storeOf(scope).values.get(variable)),
 		setVariable: (variable, value, scope) => storeOf(scope).set(variable, value),
-		map: { isLoading: () => false, size: () => 0, room: () => undefined, find: () => [], near: () => [], route: () => null, walk: refuse },
+		map: EMPTY_MAP,
 		sentCommandCount: () => 0,
 		reportVitals: ignore,
 		reportRoom: ignore,

@@ -5,7 +5,7 @@ import { AreaGrid } from "../../src/mapper/AreaGrid";
 import { MAX_ROOMS } from "../../src/mapper/Limits";
 import { SavedMap } from "../../src/storage/SavedMap";
 import { aRoom } from "../support/SampleRecords";
-import { mapOf, report } from "./support/Rooms";
+import { lattice, mapOf, report } from "./support/Rooms";
 
 const cellOf = ({ x, y, z }) => [x, y, z];
 const cellCount = map => new Set(map.rooms().map(room => `${room.area} ${cellOf(room)}`)).size;
@@ -115,6 +115,23 @@ describe("a route", () => {
 		expect(map.route("1", "5").map(step => step.direction)).toEqual(["east", "east"]);
 		map.edit("2", { note: null, weight: 3 });
 		expect(map.route("1", "5").map(step => step.direction)).toEqual(["north", "east", "southeast"]);
+	});
+
+	it("is found in slices, beside other searches and changes to the map", () => {
+		const map = mapOf(lattice(60, 60));
+		const searches = [map.routing("1", "3600"), map.routing("3600", "1")];
+		const routes = [];
+		let turns = 0;
+		for (; routes[0] === undefined || routes[1] === undefined; turns++) {
+			searches.forEach((search, index) => {
+				const step = search.next();
+				routes[index] ??= step.done ? step.value : undefined;
+			});
+			map.delete([{ id: String(1000 + turns) }]);
+			map.record(report(`added ${turns}`, { down: "3600" }), null);
+		}
+		expect(routes.map(route => route.length)).toEqual([118, 118]);
+		expect(turns).toBeGreaterThan(6);
 	});
 
 	it("follows real exits, and costs what relaxing every exit finds", () => {

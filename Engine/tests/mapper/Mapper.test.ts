@@ -3,6 +3,7 @@ import { SimulatedClock } from "../../src/clock/SimulatedClock";
 import { GameMap } from "../../src/mapper/GameMap";
 import { STEP_LAPSE, STEP_TIMEOUT } from "../../src/mapper/Limits";
 import { Mapper } from "../../src/mapper/Mapper";
+import { finish } from "../../src/mapper/Search";
 import { SavedMap } from "../../src/storage/SavedMap";
 import { lattice, mapOf, report } from "./support/Rooms";
 
@@ -34,6 +35,13 @@ it("sends each long direction once the room before it is reached", () => {
 	mapper.enter(ROAD);
 	mapper.enter(GATE);
 	expect([sent, ends, mapper.walker.progress.get(), host.clock.pendingTasks]).toEqual([["south", "south"], ["arrived"], null, 0]);
+});
+
+it("finds a walk's route again if the player moved during the search", () => {
+	const search = mapper.walker.settingOff("gate");
+	expect(search.next().done).toBe(false);
+	mapper.enter(ROAD);
+	expect([finish(search), sent, mapper.walker.progress.get()]).toEqual(["walking", ["south"], { destinationId: "gate", stepsLeft: 1 }]);
 });
 
 it.each([

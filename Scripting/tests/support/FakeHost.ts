@@ -55,6 +55,11 @@ function add<Item>(set: Set<Item>, item: Item) {
 	return () => void set.delete(item);
 }
 
+function* found<Result>(result: Result) {
+	yield 0;
+	return result;
+}
+
 function covers(watched: string, sent: string) {
 	return watched === "*" ? !sent.startsWith("$") : `${sent.toLowerCase()}.`.startsWith(`${watched.toLowerCase()}.`);
 }
@@ -89,7 +94,7 @@ export class FakeHost implements PluginHost {
 	readonly timers = new Set<{ due: number; interval: number; repeating: boolean; tick(): void }>();
 	readonly reports: unknown[] = [];
 	readonly alerts: string[] = [];
-	readonly map = { isLoading: () => false, size: () => 0, room: () => undefined, find: () => [], near: () => [], route: () => null, walk: () => "no way" };
+	readonly map = { isLoading: () => false, room: () => undefined, find: () => found([]), near: () => [], route: () => found(null), walk: () => found("no way") };
 	input = "";
 	widgetChanges = 0;
 	private source = "";
