@@ -1,4 +1,5 @@
 import type { Json } from "@mud-client/protocol/types/Json";
+import { jsonText } from "@mud-client/scripting/utils/WideJson";
 
 export const MAX_COMMAND_LENGTH = 64 * 1024;
 
@@ -12,7 +13,7 @@ function asText(value: NonNullable<Json>): string {
 	if (typeof value !== "object") {
 		return String(value);
 	}
-	const text = textOfTable.get(value) ?? JSON.stringify(value);
+	const text = textOfTable.get(value) ?? jsonText(value);
 	textOfTable.set(value, text);
 	return text;
 }

@@ -1,8 +1,13 @@
 import type { Json } from "@mud-client/protocol/types/Json";
+import { TABLE_SIZES } from "@mud-client/scripting/utils/JsonSize";
+import { jsonText } from "@mud-client/scripting/utils/WideJson";
 import type { Database, SqlValue } from "../types/Platform";
 
 /** Each call to the database is a round trip to a worker on the web, so a statement carries many rows. */
 export const ROWS_PER_STATEMENT = 200;
+
+/** A statement takes no more rows once they hold this much, so that serialising it stays brief. */
+const BYTES_PER_STATEMENT = 256 * 1024;
 
 /** Few enough that a phone parses and checks a page of rooms within a frame or two. */
 const ROWS_PER_PAGE = 500;
@@ -26,11 +31,16 @@ export interface Statement {
 	readonly parameters: readonly SqlValue[];
 }
 
-/**
- * Serialises a value with every surrogate escaped. UTF-8 can't hold a lone surrogate, and not every Hermes version escapes one.
- * Escaping all of them also gives a key the same text on every engine.
- */
-const encode = (value: unknown): string => JSON.stringify(value).replace(/[\ud800-\udfff]/g, unit => `\\u${unit.charCodeAt(0).toString(16)}`);
+const SURROGATE = /[\ud800-\udfff]/g;
+const LONE_SURROGATE = /[\ud800-\udbff](?![\udc00-\udfff])|(?<![\ud800-\udbff])[\udc00-\udfff]/g;
+
+const escapeUnit = (unit: string): string => `\\u${unit.charCodeAt(0).toString(16)}`;
+
+/** UTF-8 can't hold a lone surrogate, and not every Hermes version escapes one. */
+const encode = (value: unknown): string => jsonText(value).replace(LONE_SURROGATE, escapeUnit);
+
+/** Every surrogate in a key is escaped, which gives it the same text on every engine and in every release. */
+const encodeKey = (key: string): string => JSON.stringify(key).replace(SURROGATE, escapeUnit);
 
 /** Undefined for text that is not JSON. */
 export function decode(text: string): Json | undefined {
@@ -49,9 +59,26 @@ function select({ table, owner = {} }: RowGroup): Statement {
 	return { sql: `FROM ${table} WHERE ${conditions.join(" AND ") || "1"}`, parameters: Object.values(owner) };
 }
 
-function inChunks<Item>(items: readonly Item[]): Item[][] {
-	return Array.from({ length: Math.ceil(items.length / ROWS_PER_STATEMENT) }, (_, index) =>
-		items.slice(index * ROWS_PER_STATEMENT, (index + 1) * ROWS_PER_STATEMENT));
+function inChunks<Item>(items: readonly Item[], sizeOf = (_item: Item): number => 0): Item[][] {
+	const chunks: Item[][] = [];
+	let room = 0;
+	for (const item of items) {
+		const last = chunks[chunks.length - 1];
+		if (last && last.length < ROWS_PER_STATEMENT && room > 0) {
+			last.push(item);
+		}
+		else {
+			chunks.push([item]);
+			room = BYTES_PER_STATEMENT;
+		}
+		room -= sizeOf(item);
+	}
+	return chunks;
+}
+
+/** Only a variable can be very large, and its size is already known. */
+function knownSizeOf([, value]: readonly [string, unknown]): number {
+	return typeof value === "string" ? value.length : TABLE_SIZES.get(value as object) ?? 0;
 }
 
 /** Hands over a group's rows a page at a time, oldest first, and waits for `visit` before it reads on. */
@@ -95,10 +122,14 @@ export function upsertRows({ table, owner = {} }: RowGroup, rows: readonly (read
 	const keyColumns = [...Object.keys(owner), "key"];
 	const ownerIds = Object.values(owner);
 	const row = placeholders(keyColumns.length + 1);
-	return inChunks(rows).map(chunk => ({
+	return inChunks(rows, knownSizeOf).map(chunk => ({
 		sql: `INSERT INTO ${table} (${keyColumns.join(", ")}, value) VALUES ${chunk.map(() => row).join(", ")}`
 			+ ` ON CONFLICT (${keyColumns.join(", ")}) DO UPDATE SET value = excluded.value`,
-		parameters: chunk.flatMap(([key, value]) => [...ownerIds, encode(key), encode(value)])
+
+		// Rows are serialised when their statement runs, so that a large batch doesn't do it all in one task.
+		get parameters() {
+			return chunk.flatMap(([key, value]) => [...ownerIds, encodeKey(key), encode(value)]);
+		}
 	}));
 }
 
@@ -111,6 +142,6 @@ export function deleteRows(group: RowGroup, keys: readonly string[]): Statement[
 	const { sql, parameters } = deleteGroup(group);
 	return inChunks(keys).map(chunk => ({
 		sql: `${sql} AND key IN ${placeholders(chunk.length)}`,
-		parameters: [...parameters, ...chunk.map(key => encode(key))]
+		parameters: [...parameters, ...chunk.map(key => encodeKey(key))]
 	}));
 }

@@ -44,6 +44,18 @@ describe("saving", () => {
 		expect(ids((await reopen()).profiles)).toEqual(["c", "a", "b"]);
 	});
 
+	it("gives each large value a statement of its own, and writes a key as earlier releases did", async () => {
+		const { library, database, reopen } = await open();
+		const { variables } = await library.profileData("cellar");
+		const long = "🐉".repeat(200_000);
+		await library.flush();
+		const run = vi.spyOn(database, "run");
+		["a", "b", "🐉"].forEach(name => variables.set(name, long));
+		const stored = (await (await reopen()).profileData("cellar")).variables;
+		expect(run.mock.calls.map(([, parameters]) => parameters[1])).toEqual([`"a"`, `"b"`, String.raw`"\ud83d\udc09"`]);
+		expect(stored.get("🐉") === long).toBe(true);
+	});
+
 	it("writes busy changes within a second, many rows to a statement", async () => {
 		const { library, database, clock, count } = await open();
 		const data = await library.profileData("cellar");

@@ -102,6 +102,15 @@ describe("many sessions", () => {
 		expect(await app.page.getByText("said two").count()).toBe(1);
 	});
 
+	test("a line that is costly to lay out is spoken in parts, with nothing lost", async () => {
+		const { app, second } = await twoSessions();
+		const spoken = await listenToSpeech(app);
+		const line = "aאЖ あ ".repeat(150);
+		second.send(`${line}\r\nafter\r\n`);
+		await expect.poll(async () => (await spoken()).join("")).toContain(`${line}after`);
+		expect((await spoken()).filter(part => part.includes("א")).length).toBeGreaterThan(2);
+	});
+
 	test("the header shows as many tabs as fit after the window is resized", async () => {
 		const { app } = await twoSessions();
 		await app.page.setViewportSize({ width: 300, height: 640 });

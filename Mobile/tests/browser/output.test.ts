@@ -29,6 +29,15 @@ describe("the output", () => {
 		await expect.poll(() => lastVisible(app)).toBe("one more");
 	});
 
+	test("draws all of a picture that is too costly for one frame", async () => {
+		const rows = Array.from({ length: 60 }, (_, row) => `|${"#=".repeat(36)}|  ${String(row).padStart(2)}`);
+		const game = await startGame(rows.map(row => `${row.replace(/./g, (cell, column) => `\x1b[3${1 + column % 2}m${cell}`)}\r\n`).join(""));
+		const app = await openApp();
+		await app.play(game);
+		await expect.poll(async () => (await visibleRows(app)).map(row => row.text).slice(-60)).toEqual(rows);
+		expect(await outputOf(app).locator("span").count()).toBeGreaterThanOrEqual(60 * 77);
+	});
+
 	test("follows again once the player scrolls to the end", async () => {
 		const { app, game } = await fullScrollback();
 		await scrollUp(app, 600);

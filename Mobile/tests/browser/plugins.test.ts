@@ -34,6 +34,21 @@ test("a plugin that raises an error is switched off, shows the message, and leav
 	await expect.poll(() => game.commands()).toEqual(["look"]);
 });
 
+test("a plugin with a long job is shown as busy, the game goes on, and its switch stops it", async () => {
+	const { app, game } = await playAndOpenPlugins();
+	await writePlugin(app, "Slow", `onLine("^go", function() while true do load("return 1") end end)`);
+	await savePlugin(app);
+	await pluginSwitch(app, "Slow").click();
+	const busy = app.text("Busy with a long job");
+	game.send("go\r\nafterwards\r\n");
+	await busy.waitFor();
+	await pluginSwitch(app, "Slow").click();
+	await busy.waitFor({ state: "hidden" });
+	expect(await app.button("Error in Slow").count()).toBe(0);
+	await tab(app, "Session").click();
+	await app.text("afterwards").waitFor();
+});
+
 test("a plugin is created, tried, enabled, broken, mended, exported, deleted and imported", async () => {
 	const { app, game } = await playAndOpenPlugins();
 	await writePlugin(app, "Loot: coins", LOOTER);

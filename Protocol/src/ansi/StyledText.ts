@@ -76,6 +76,10 @@ export class StyledText {
 		return this.links === NO_LINKS ? this.clean.length : this.links.reduce((size, { link }) => size + sizeOfLink(link), this.clean.length);
 	}
 
+	get linkCount(): number {
+		return this.links.length;
+	}
+
 	/** The plain text, with no escapes or control characters, and with tabs expanded. It is built on each call. */
 	text(): string {
 		return withoutSgr(this.clean);
@@ -94,6 +98,15 @@ export class StyledText {
 			const { bold, underline, italic, inverse, strikethrough } = style;
 			return { text, fg, bg, bold, underline, italic, inverse, strikethrough, link };
 		});
+	}
+
+	/** An upper bound on the number of its runs, which is far quicker to find than they are. */
+	mostRuns(): number {
+		let count = 1 + 2 * this.links.length;
+		for (let at = this.clean.indexOf(ESC); at !== -1; at = this.clean.indexOf(ESC, at + 1)) {
+			count++;
+		}
+		return count;
 	}
 
 	/** The text in runs of one style and link, none empty. */

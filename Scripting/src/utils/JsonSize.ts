@@ -1,4 +1,5 @@
 import type { Json } from "@mud-client/protocol/types/Json";
+import { keysOf } from "./WideJson";
 
 /** The size charged for each value, on top of its text. */
 export const BYTES_PER_JSON_VALUE = 8;
@@ -16,7 +17,7 @@ export function jsonSize(value: Json | undefined): number {
 	}
 	return Array.isArray(value)
 		? value.reduce<number>((size, item) => size + jsonSize(item), BYTES_PER_JSON_VALUE)
-		: Object.keys(value).reduce((size, key) => size + key.length + jsonSize(value[key]), BYTES_PER_JSON_VALUE);
+		: keysOf(value).reduce((size, key) => size + key.length + jsonSize(value[key]), BYTES_PER_JSON_VALUE);
 }
 
 /** As `jsonSize`, for a value that is weighed more than once. */

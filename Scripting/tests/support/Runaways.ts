@@ -152,6 +152,7 @@ const ENDLESS: Record<string, string> = {
 	"pack with padding": "while true do string.pack('c1000000', '') end",
 	"collectgarbage": `${MANY}while true do collectgarbage() collectgarbage('count') end`,
 
+	"a long source of its own": `local function unused() ${"x = x + 1 ".repeat(20_000)} end while true do end`,
 	"loading again and again": "while true do load('return 1') end",
 	"loading with a long mode": `${HALF}half = half .. 't' while true do load('', '', half) end`,
 	"loading long source": "local s = ('x = x + 1 '):rep(100000) while true do load(s) end",

@@ -1,14 +1,20 @@
-import { type Block, isPainted, type LaidLine } from "@mud-client/engine/layout";
-import { memo, type ReactNode, useContext } from "react";
+import { type Block, findWebAddresses, isPainted, type LaidLine } from "@mud-client/engine/layout";
+import { memo, type ReactNode, useContext, useState } from "react";
+import { ROW_COST } from "@/utils/TextCost";
+import { drawNow } from "./DrawingTurns";
 import { drawRuns } from "./DrawnRuns";
 import { artTextStyle } from "./GameTextStyle";
+import { drawInTurn } from "./InTurn";
 import { RowText } from "./RowText";
-import { runsOfLine, sliceRuns } from "./Runs";
+import { limitRuns, runsOfLine, sliceRuns } from "./Runs";
 import { MarksContext, type TextActions } from "./TextActions";
 
 /** Characters that take two columns, and marks that take none. */
 const WIDE = /[\u1100-\u115f\u2e80-\ud7a3\uf900-\ufaff\uff01-\uff60]/g;
 const COMBINING = /[\u0300-\u036f]/g;
+
+/** Every run in sight is painted again when a line arrives, and the smaller the font, the more rows are in sight. This is 84 a row at the smallest size. */
+const RUNS_PER_POINT = 12;
 
 const shownTextOf = ({ line, text }: LaidLine): string => line.body ? line.content.text().trimEnd() : text;
 
@@ -31,12 +37,21 @@ interface Props {
 }
 
 const ArtRow = memo(function ArtRow({ laid, length, fontSize, actions }: Props & { laid: LaidLine; length: number }): ReactNode {
-	const runs = sliceRuns(runsOfLine(laid, useContext(MarksContext)), 0, length);
-	return <RowText fixed lines={[laid]} actions={actions} style={artTextStyle(fontSize)}>{drawRuns(runs, actions)}</RowText>;
+	const marks = useContext(MarksContext);
+	const most = Math.round(fontSize * RUNS_PER_POINT);
+	const { text, line: { content } } = laid;
+	const addresses = findWebAddresses(text).length;
+
+	// The runs are only counted here, since making them for a whole picture would itself take a frame.
+	const size = { text, runs: Math.min(most, content.mostRuns() + 2 * addresses), links: Math.min(most, content.linkCount + addresses) };
+	const drawn = drawInTurn(laid, size, () => drawRuns(limitRuns(sliceRuns(runsOfLine(laid, marks), 0, length), most), actions));
+	return <RowText fixed lines={[laid]} actions={actions} style={artTextStyle(fontSize)}>{drawn}</RowText>;
 });
 
 /** A block's rows, unwrapped. Trailing spaces are kept as far as its widest row, since they may be coloured. */
 export function ArtRows({ block, ...rest }: Props & { block: Block }): ReactNode {
+	// A picture mounts all of its rows at once, which leaves less of the frame for their text.
+	useState(() => drawNow(block.lines.length * ROW_COST));
 	const length = Math.max(...block.lines.map(laid => shownTextOf(laid).length));
 	return block.lines.map(laid => <ArtRow key={laid.line.id} laid={laid} length={length} {...rest} />);
 }

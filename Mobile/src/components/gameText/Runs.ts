@@ -1,4 +1,4 @@
-import { findWebAddresses, type LaidLine, type ShownLine } from "@mud-client/engine/layout";
+import { findWebAddresses, type LaidLine, type ShownLine, type Stretch } from "@mud-client/engine/layout";
 import type { Span } from "@mud-client/protocol/types/Span";
 
 export interface Run extends Span {
@@ -83,6 +83,18 @@ export function runsOfLine({ line, text }: LaidLine, marks: Marks | undefined, w
 	return overlaid(overlaid((withPrefix ? line.content : line.body ?? line.content).spans(), addresses), matches ?? []);
 }
 
+/** The line that was last cut. Its pieces are drawn one after another, and reading it for each would be slow. */
+let lastCut: { readonly laid: LaidLine; readonly marks: Marks | undefined; readonly runs: Run[] } | null = null;
+
+/** A stretch of a line's own text. A plugin's prefix goes with the first. */
+export function runsOfPiece(laid: LaidLine, { from, to }: Stretch, marks: Marks | undefined): Run[] {
+	if (lastCut?.laid !== laid || lastCut.marks !== marks) {
+		lastCut = { laid, marks, runs: runsOfLine(laid, marks) };
+	}
+	const shift = prefixLengthOf(laid.line);
+	return sliceRuns(lastCut.runs, from === 0 ? 0 : from + shift, to + shift);
+}
+
 /** Lines joined by single spaces. */
 export function runsOfParagraph(lines: readonly LaidLine[], marks: Marks | undefined): Run[] {
 	if (lines.length === 1) {
@@ -101,7 +113,7 @@ export function runsOfParagraph(lines: readonly LaidLine[], marks: Marks | undef
 	return runs;
 }
 
-export function limitRuns(runs: Run[]): Run[] {
-	const first = runs[MAX_RUNS];
-	return first ? [...runs.slice(0, MAX_RUNS), { ...first, link: null, lineBreak: undefined, text: runs.slice(MAX_RUNS).map(run => run.text).join("") }] : runs;
+export function limitRuns(runs: Run[], most = MAX_RUNS): Run[] {
+	const first = runs[most];
+	return first ? [...runs.slice(0, most), { ...first, link: null, lineBreak: undefined, text: runs.slice(most).map(run => run.text).join("") }] : runs;
 }

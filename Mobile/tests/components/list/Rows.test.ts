@@ -2,10 +2,11 @@ import { wordAt } from "@mud-client/engine/layout";
 import { describe, expect, it } from "vitest";
 import { serverLines, YARD } from "@mud-client/engine/tests/layout/Support";
 import { StyledText } from "@mud-client/protocol/ansi/StyledText";
-import { runsOfParagraph, sliceRuns } from "@/components/gameText/Runs";
+import { runsOfParagraph, runsOfPiece } from "@/components/gameText/Runs";
 import { holdAround, withEarlier, withLater } from "@/components/list/HeldRows";
 import { lineRowsOf } from "@/components/list/LineRows";
 import { NO_EDGE_ROWS, rowsAtEdge } from "@/components/list/Rows";
+import { FRAME_ALLOWANCE, weigh } from "@/utils/TextCost";
 
 const maker = {
 	rowsOf: (items, stretch, earlier) => lineRowsOf(items, stretch, "auto", earlier),
@@ -59,11 +60,21 @@ describe("a row's text", () => {
 		expect(runs.filter(run => run.mark).map(run => run.text)).toEqual(["low", "broken"]);
 	});
 
-	it("comes in pieces when it is very long, with no character cut in two", () => {
-		const text = `x${"😀".repeat(2500)}`;
-		const rows = rowsOf(serverLines([text]));
-		const pieces = rows.map(({ lines, piece }) => sliceRuns(runsOfParagraph(lines, undefined), piece * 2048, (piece + 1) * 2048)[0].text);
-		expect([rows.length, pieces.join(""), pieces.every(piece => piece.isWellFormed())]).toEqual([3, text, true]);
+	it.each([
+		["plain words", "a plain word ".repeat(400).trim(), 3],
+		["emoji", `x${"😀".repeat(2500)}`, 6],
+		["a change of script at every letter", "aאกあЖ".repeat(300), 6]
+	])("of %s comes in cheap pieces, with nothing lost or cut in two", (_name, text, count) => {
+		const [line] = serverLines([text]);
+		const rows = rowsOf([{ ...line, body: line.content, content: StyledText.plain(`12:00 ${text}`) }]);
+		const pieces = rows.map(({ lines, piece }) => runsOfPiece(lines[0], piece, undefined).map(run => run.text).join(""));
+		expect([rows.length, pieces.join(""), pieces.every(piece => piece.isWellFormed())]).toEqual([count, `12:00 ${text}`, true]);
+		expect(Math.max(...pieces.map(piece => weigh(piece).cost))).toBeLessThan(FRAME_ALLOWANCE * 1.02);
+		expect(pieces.slice(0, -1).every(piece => piece.endsWith(" "))).toBe(text.includes(" "));
+	});
+
+	it.each(["Ты стоишь на площади. ", "你站在广场上，四周很安静。", "أنت تقف في الساحة. "])("of a game in another script stays whole: %s", sentence => {
+		expect(rowsOf(serverLines([sentence.repeat(40)])).map(row => row.piece)).toEqual([undefined]);
 	});
 
 	it("gives the word at a place, without its punctuation", () => {
