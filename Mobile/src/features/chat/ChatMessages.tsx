@@ -9,6 +9,7 @@ import { useLive } from "@/hooks/UseLive";
 import { GAME_COLOURS } from "@/theme/Colours";
 import { COLUMN, SPACE } from "@/theme/Tokens";
 import { ChatList } from "./ChatList";
+import { labelOf } from "./Labels";
 
 /** A server could name a new channel in every message, and the filter is not virtualised. */
 const MAX_CHANNELS = 40;
@@ -30,7 +31,7 @@ export function ChatMessages({ session }: { session: Session }): ReactNode {
 	if (messages.length === 0) {
 		return <EmptyState icon="chat" title={t("chat:empty")} message={t("chat:about")}><ExampleOffer example="chat" profileId={session.profileId} /></EmptyState>;
 	}
-	const options = [{ value: null, label: t("chat:all") }, ...channelsOf(messages, channel).map(name => ({ value: name, label: name }))];
+	const options = [{ value: null, label: t("chat:all") }, ...channelsOf(messages, channel).map(name => ({ value: name, label: labelOf(name) }))];
 	return (
 		<>
 			<View style={styles.filter}><Choice oneRow label={t("chat:filter")} options={options} value={channel} onChange={setChannel} /></View>

@@ -9,6 +9,7 @@ import { BlockView } from "@/components/gameText/BlockView";
 import type { TextMetrics } from "@/components/gameText/UseTextMetrics";
 import { lineRowsOf } from "@/components/list/LineRows";
 import { COLUMN, SPACE, TYPE } from "@/theme/Tokens";
+import { labelOf } from "./Labels";
 
 const TIME = new Intl.DateTimeFormat(undefined, { hour: "numeric", minute: "2-digit" });
 
@@ -31,8 +32,8 @@ export const ChatRow = memo(function ChatRow({ message, metrics, mode }: { messa
 	return (
 		<View style={styles.row}>
 			<View style={styles.header}>
-				<AppText variant="caption" colour="accent" numberOfLines={1} style={styles.channel}>{message.channel}</AppText>
-				<AppText variant="caption" colour="text" numberOfLines={1} style={styles.speaker}>{message.from}</AppText>
+				<AppText variant="caption" colour="accent" numberOfLines={1} style={styles.channel}>{labelOf(message.channel)}</AppText>
+				<AppText variant="caption" colour="text" numberOfLines={1} style={styles.speaker}>{labelOf(message.from ?? "")}</AppText>
 				<AppText variant="caption">{TIME.format(message.ts)}</AppText>
 			</View>
 			<View>{lineRowsOf(lines, { from: 0, to: lines.length }, mode, []).map(row => <BlockView key={row.key} row={row} metrics={metrics} />)}</View>
