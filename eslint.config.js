@@ -20,7 +20,8 @@ const PORTABLE_PACKAGES = ["Locales", "Protocol", "Scripting", "Engine"];
 const ENGINE_LAYERS = [
 	["utils"],
 	["types"],
-	["clock", "storage", "patterns", "layout", "launcher", "chat", "alerts"],
+	["clock"],
+	["storage", "patterns", "layout", "launcher", "chat", "alerts"],
 	["lines", "variables", "gauges"],
 	["login", "automation"],
 	["connection", "validation"],

@@ -1,9 +1,9 @@
 import type { z } from "zod";
 import { t } from "@mud-client/locales";
 import { milliseconds } from "@mud-client/protocol/utils/Time";
+import { nextTurn } from "../clock/NextTurn";
 import type { Collection } from "../storage/Collection";
 import type { Library } from "../storage/Library";
-import { nextTurn } from "../storage/RowReader";
 import type { Clock } from "../types/Platform";
 import type { Rule } from "../types/Records";
 import { ruleFault } from "../validation/RuleFault";

@@ -9,7 +9,6 @@ export { draftKey } from "../storage/DraftKey";
 export { newId } from "../storage/Ids";
 export { Library } from "../storage/Library";
 export { deleteProfile, duplicateProfile, saveProfile } from "../storage/Profiles";
-export { nextTurn } from "../storage/RowReader";
 export { countRows } from "../storage/Rows";
 export type { SavedMap } from "../storage/SavedMap";
 export { asStorageError, StorageError } from "../storage/StorageError";

@@ -1,7 +1,7 @@
 import type { Json } from "@mud-client/protocol/types/Json";
+import { nextTurn } from "../clock/NextTurn";
 import { GameMap } from "../mapper/GameMap";
 import type { ProfileData } from "../storage/ProfileData";
-import { nextTurn } from "../storage/RowReader";
 import type { SavedMap } from "../storage/SavedMap";
 import type { Clock } from "../types/Platform";
 import { VariableStore } from "../variables/VariableStore";

@@ -1,7 +1,8 @@
 import type { Json } from "@mud-client/protocol/types/Json";
+import { nextTurn } from "../clock/NextTurn";
 import type { Clock } from "../types/Platform";
 import type { Room } from "../types/Records";
-import { nextTurn, type RowReader } from "./RowReader";
+import type { RowReader } from "./RowReader";
 import { SavedMap } from "./SavedMap";
 import { asStorageError } from "./StorageError";
 import type { Destination, WriteQueue } from "./WriteQueue";

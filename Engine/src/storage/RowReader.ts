@@ -1,6 +1,5 @@
 import { t } from "@mud-client/locales";
-import { milliseconds } from "@mud-client/protocol/utils/Time";
-import type { Clock, Database } from "../types/Platform";
+import type { Database } from "../types/Platform";
 import type { Notices } from "./Notices";
 import { decode, readPages, setAsideRows, type RowGroup, type StoredRow } from "./Rows";
 import { checkShape, type Table } from "./Tables";
@@ -18,11 +17,6 @@ export function readRow(table: Table, row: StoredRow): { key: string; value: unk
 	}
 	const checked = checkShape(table, key, decode(row.value));
 	return checked.fault === undefined ? { key, value: checked.value } : null;
-}
-
-/** Yields to the event loop, so that input and painting can run. */
-export function nextTurn(clock: Clock): Promise<void> {
-	return new Promise(resolve => clock.after(milliseconds(0), resolve));
 }
 
 /** Loads rows and checks their shapes. A row that can't be read is moved to the `set_aside` table, and the player is told. */

@@ -1,3 +1,3 @@
 /** How the client introduces itself to servers. */
 export const CLIENT_NAME = "Mud Client";
-export const CLIENT_VERSION = "0.2.0";
+export const CLIENT_VERSION = "0.2.1";

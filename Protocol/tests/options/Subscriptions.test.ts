@@ -4,7 +4,7 @@ import { bytes, DO, IAC, sub, TestStream, WILL, WONT } from "../support/TestStre
 
 const { GMCP, MSDP } = OPTION;
 const GMCP_HANDSHAKE = bytes(
-	sub(GMCP, 'Core.Hello {"client":"Mud Client","version":"0.2.0"}'),
+	sub(GMCP, 'Core.Hello {"client":"Mud Client","version":"0.2.1"}'),
 	sub(GMCP, 'Core.Supports.Set ["Char 1","Char.Vitals 1","Room 1","Room.Info 1","Comm 1","Comm.Channel 1"]')
 );
 const report = (...names) => sub(MSDP, 1, "REPORT", ...names.flatMap(name => [2, name]));

@@ -13,8 +13,8 @@ import { MarksContext, type TextActions } from "./TextActions";
 const WIDE = /[\u1100-\u115f\u2e80-\ud7a3\uf900-\ufaff\uff01-\uff60]/g;
 const COMBINING = /[\u0300-\u036f]/g;
 
-/** Every run in sight is painted again when a line arrives, and the smaller the font, the more rows are in sight. This is 84 a row at the smallest size. */
-const RUNS_PER_POINT = 12;
+/** Every run in sight is painted again when a line arrives, and the smaller the font, the more rows are in sight. The least keeps all of 80 columns. */
+const RUNS_IN_A_ROW = { perPoint: 12, least: 84 };
 
 const shownTextOf = ({ line, text }: LaidLine): string => line.body ? line.content.text().trimEnd() : text;
 
@@ -38,7 +38,7 @@ interface Props {
 
 const ArtRow = memo(function ArtRow({ laid, length, fontSize, actions }: Props & { laid: LaidLine; length: number }): ReactNode {
 	const marks = useContext(MarksContext);
-	const most = Math.round(fontSize * RUNS_PER_POINT);
+	const most = Math.max(RUNS_IN_A_ROW.least, Math.round(fontSize * RUNS_IN_A_ROW.perPoint));
 	const { text, line: { content } } = laid;
 	const addresses = findWebAddresses(text).length;
 

@@ -1,7 +1,7 @@
 import type { Client } from "@mud-client/engine/client";
 import type { Clock } from "@mud-client/engine/platform";
-import { nextTurn } from "@mud-client/engine/storage";
 import { type ExportedData, ExportReader, importData, MAX_EXPORT_BYTES, previewImport, type Progress } from "@mud-client/engine/transfer";
+import { nextTurn } from "@mud-client/engine/utils";
 import { t } from "@mud-client/locales";
 import { Button } from "@/components/Button";
 import { pickLargeFile } from "@/platform/Files";
