@@ -96,7 +96,14 @@ export class RuleRunner {
 		const entry = this.loadedFor(rule);
 		const job: Job = {
 			script: entry.script,
-			work: () => entry.body ? entry.body.start([hit.text, hit.captures]) : runtime.sandbox.startWork(this.compilingFor(job, entry, rule.source, runtime)),
+			work: () => {
+				if (entry.body) {
+					entry.body.start([hit.text, hit.captures]);
+				}
+				else {
+					runtime.sandbox.startWork(this.compilingFor(job, entry, rule.source, runtime));
+				}
+			},
 			retry: () => this.queue(rule, hit),
 			describe: hit.describe
 		};
