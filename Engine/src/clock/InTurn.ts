@@ -1,20 +1,25 @@
 import type { Delay } from "@mud-client/scripting/types/ScriptScheduler";
 
 /**
- * Handles the items in order, waiting for each one's delay before starting the next.
+ * Handles items in order until `take` has none, waiting for each one's delay before taking the next.
  * Returns a delay that lasts until all are done, or null if nothing had to wait.
  */
-export function inTurn<Item>(items: readonly Item[], handle: (item: Item) => Delay | null): Delay | null {
+export function eachInTurn<Item>(take: () => Item | undefined, handle: (item: Item) => Delay | null): Delay | null {
 	let listener: (() => void) | null = null;
-	const finishesFrom = (start: number): boolean => {
-		for (let index = start; index < items.length; index++) {
-			const delay = handle(items[index]!);
+	const finishes = (): boolean => {
+		for (let item = take(); item !== undefined; item = take()) {
+			const delay = handle(item);
 			if (delay) {
-				delay.whenOver(() => finishesFrom(index + 1) && listener?.());
+				delay.whenOver(() => finishes() && listener?.());
 				return false;
 			}
 		}
 		return true;
 	};
-	return finishesFrom(0) ? null : { whenOver: next => void (listener = next) };
+	return finishes() ? null : { whenOver: next => void (listener = next) };
+}
+
+export function inTurn<Item>(items: readonly Item[], handle: (item: Item) => Delay | null): Delay | null {
+	let index = 0;
+	return eachInTurn(() => items[index++], handle);
 }

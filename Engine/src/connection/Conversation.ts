@@ -5,6 +5,7 @@ import { GameStream } from "@mud-client/protocol/GameStream";
 import type { GameMessage } from "@mud-client/protocol/types/GameData";
 import type { Json } from "@mud-client/protocol/types/Json";
 import type { StreamListener } from "@mud-client/protocol/types/StreamListener";
+import type { Delay } from "@mud-client/scripting/types/ScriptScheduler";
 import type { LineRules } from "../lines/LineRules";
 import type { Output } from "../lines/Output";
 import { Login, type LoginHost } from "../login/Login";
@@ -108,6 +109,11 @@ export class Conversation {
 		else if (!/^(\$|\*$|msdp$)/i.test(name)) {
 			this.stream.requestGmcp(name);
 		}
+	}
+
+	/** Holds the server's later lines and messages back until the delay is over. */
+	holdFor(delay: Delay | null): void {
+		this.socket.inbox.holdFor(delay);
 	}
 
 	end(): void {

@@ -1,7 +1,8 @@
 import { RunningPlugin } from "@mud-client/scripting/plugin/RunningPlugin";
+import { LIMITS } from "@mud-client/scripting/sandbox/Limits";
 import type { PluginHost } from "@mud-client/scripting/types/PluginHost";
 import type { Delay } from "@mud-client/scripting/types/ScriptScheduler";
-import { inTurn } from "../clock/InTurn";
+import { eachInTurn } from "../clock/InTurn";
 import type { Collection } from "../storage/Collection";
 import type { Plugin } from "../types/Records";
 import type { ScriptOwner } from "../types/Session";
@@ -13,21 +14,26 @@ export class SessionPlugins {
 
 	private closed = false;
 
+	private isStarting = false;
+
 	constructor(private readonly saved: Collection<Plugin>, private readonly profileId: string, private readonly hostFor: (owner: ScriptOwner) => PluginHost) {}
 
 	get(pluginId: string): RunningPlugin | undefined {
 		return this.running.get(pluginId);
 	}
 
-	/** Starts the plugins that are enabled for this server, and stops the rest. */
-	followChanges(): void {
+	/** Starts the plugins that are enabled for this server, and stops the rest. The game's lines must wait for the delay, or new plugins miss them. */
+	followChanges(): Delay | null {
 		[...this.running.keys()].filter(id => !runsOn(this.saved.get(id), this.profileId)).forEach(id => this.stop(id));
-		this.saved.items.get().forEach(({ id }) => this.start(id));
+		return this.startInTurn(LIMITS.lineWaitSteps);
 	}
 
-	/** Starts the plugins when a session opens. Each waits for the previous one to load, because it may read variables that the other sets. */
-	startInTurn(): Delay | null {
-		return inTurn(this.saved.items.get(), ({ id }) => this.start(id));
+	/**
+	 * Starts the plugins that should run and don't. Each waits for the previous one to load, because it may read variables that the other sets.
+	 * @param patience How many of one plugin's steps to wait for.
+	 */
+	startInTurn(patience: number = LIMITS.loadWaitSteps): Delay | null {
+		return this.isStarting ? null : eachInTurn(() => this.nextToStart(), plugin => this.start(plugin, patience));
 	}
 
 	stop(pluginId: string): void {
@@ -40,14 +46,16 @@ export class SessionPlugins {
 		[...this.running.keys()].forEach(id => this.stop(id));
 	}
 
-	/** The record is looked up again, because a plugin that fails to load changes the saved list. */
-	private start(id: string): Delay | null {
-		const plugin = this.saved.get(id);
-		if (this.closed || !plugin || !runsOn(plugin, this.profileId) || this.running.has(id)) {
-			return null;
-		}
-		const running = new RunningPlugin(plugin.source, this.hostFor({ kind: "plugin", id, name: plugin.name }));
+	/** The list is read again each time, because it can change while a plugin loads. */
+	private nextToStart(): Plugin | undefined {
+		const next = this.closed ? undefined : this.saved.items.get().find(plugin => runsOn(plugin, this.profileId) && !this.running.has(plugin.id));
+		this.isStarting = next !== undefined;
+		return next;
+	}
+
+	private start({ id, name, source }: Plugin, patience: number): Delay | null {
+		const running = new RunningPlugin(source, this.hostFor({ kind: "plugin", id, name }));
 		this.running.set(id, running);
-		return running.start();
+		return running.start(patience);
 	}
 }

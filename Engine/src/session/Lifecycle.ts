@@ -120,10 +120,11 @@ export class Lifecycle {
 	}
 
 	private pluginsChanged(): void {
-		const { plugins, lineWatchers, widgets } = this.host;
+		const { connection, plugins, lineWatchers, widgets } = this.host;
 		lineWatchers.forEach(watchers => watchers.pluginsReordered());
 		widgets.placed.invalidate();
-		plugins.followChanges();
+		const loading = plugins.followChanges();
+		connection.conversation?.holdFor(loading);
 	}
 
 	private requestMessages(): void {

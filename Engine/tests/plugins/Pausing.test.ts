@@ -186,6 +186,50 @@ describe("a trial", () => {
 	});
 });
 
+describe("source that takes several turns to compile", () => {
+	const padded = (source, statements) => `local function unused() ${"x = 1 ".repeat(statements)} end ${source}`;
+
+	it("misses no line when its plugin starts during play, and loads before the next plugin", async () => {
+		const { game, player, printed } = await slowGame();
+		game.addPlugin(padded(`setVar("first", "loaded") onLine(print)`, 3000));
+		game.addPlugin(`print(getVar("first")) onLine(function(text) print("and " .. text) end)`);
+		player.receive("early\n");
+		player.type("look");
+		expect([printed(), player.commands]).toEqual([[], ["look"]]);
+		await game.wait(5);
+		expect(printed().map(text => text.split("\t")[0])).toEqual(["loaded", "early", "and early"]);
+	});
+
+	it.each([
+		["restarted", (game, plugin) => game.client.plugins.save({ ...plugin, source: `print("new")` }), ["new"]],
+		["switched off", (game, plugin) => game.client.plugins.save({ ...plugin, enabled: false }), []]
+	])("lets the game go on when its plugin is %s meanwhile", async (_name, change, expected) => {
+		const { game, player, printed } = await slowGame();
+		const plugin = game.addPlugin(padded(`print("old")`, 3000));
+		player.receive("early\n");
+		change(game, plugin);
+		await game.wait(5);
+		expect([printed(), player.screen("server")]).toEqual([expected, ["early"]]);
+	});
+
+	it("keeps an alias's script ahead of the next command, on its first run too", async () => {
+		const { game, player } = await slowGame();
+		game.addAlias("first", padded(`send("scripted")`, 500), { action: "script" });
+		player.type("first;second");
+		await game.wait(5);
+		expect(player.commands).toEqual(["scripted", "second"]);
+	});
+
+	it("still changes its line, in a trigger too long to compile at once", async () => {
+		const { game, player } = await slowGame();
+		game.addTrigger({ pattern: "old", action: "script", body: padded(`return {replace = "new"}`, 8000) });
+		player.receive("old\nold\n");
+		expect(player.screen("server")).toEqual([]);
+		await game.wait(20);
+		expect(player.screen("server")).toEqual(["new", "new"]);
+	});
+});
+
 describe("a prompt that is offered again when its line ends", () => {
 	it.each([
 		["a script trigger", game => game.addTrigger({ pattern: "hp>", action: "script", body: `send("once") return {replace = "HP", prefix = "* "}` })],

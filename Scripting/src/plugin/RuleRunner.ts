@@ -1,7 +1,8 @@
 import { installApi } from "../api/Globals";
 import { applyResult, describeLine, viewOf } from "../api/LineValue";
+import type { Sandbox } from "../sandbox/Sandbox";
 import type { LuaFunction } from "../sandbox/values/Values";
-import type { Work } from "../sandbox/vm/Resumable";
+import { atOnce, type Work } from "../sandbox/vm/Resumable";
 import type { FailureEvent } from "../types/PluginFailure";
 import type { LineEvent, PluginHost } from "../types/PluginHost";
 import type { Job } from "./JobQueue";
@@ -13,6 +14,9 @@ import { Script } from "./Script";
  * The preamble has no line break, so line numbers stay correct.
  */
 const PREAMBLE = "local text, captures = ...; ";
+
+/** A script up to this length is compiled without a pause, so that on its first run, too, what it sends comes before the commands after it. */
+const LONGEST_COMPILED_AT_ONCE = 32 * 1024;
 
 /** Scripts are told apart by object identity. */
 export interface RuleScript {
@@ -97,12 +101,12 @@ export class RuleRunner {
 		const job: Job = {
 			script: entry.script,
 			work: () => {
-				if (entry.body) {
-					entry.body.start([hit.text, hit.captures]);
-				}
-				else {
+				if (!entry.body && rule.source.length > LONGEST_COMPILED_AT_ONCE) {
 					runtime.sandbox.startWork(this.compilingFor(job, entry, rule.source, runtime));
+					return;
 				}
+				entry.body ??= atOnce(this.compiling(rule.source, entry.script, runtime.sandbox));
+				entry.body.start([hit.text, hit.captures]);
 			},
 			retry: () => this.queue(rule, hit),
 			describe: hit.describe
@@ -112,18 +116,22 @@ export class RuleRunner {
 
 	/** Gives a script its body, and then has the job run again. */
 	private* compilingFor(job: Job, entry: LoadedScript, source: string, runtime: Runtime): Work<void> {
-		const shared = this.bodies.get(source) ?? { body: yield* runtime.sandbox.compiling(PREAMBLE + source), users: 0 };
+		entry.body = yield* this.compiling(source, entry.script, runtime.sandbox);
+		runtime.afterwards(job);
+	}
+
+	private* compiling(source: string, user: Script, sandbox: Sandbox): Work<LuaFunction> {
+		const shared = this.bodies.get(source) ?? { body: yield* sandbox.compiling(PREAMBLE + source), users: 0 };
 		this.bodies.set(source, shared);
 		shared.body.hold();
 		shared.users++;
-		entry.script.own(() => {
+		user.own(() => {
 			if (--shared.users === 0) {
 				shared.body.release();
 				this.bodies.delete(source);
 			}
 		});
-		entry.body = shared.body;
-		runtime.afterwards(job);
+		return shared.body;
 	}
 
 	private loadedFor(rule: RuleScript): LoadedScript {
