@@ -3,12 +3,12 @@
 
 /** Work on the main thread: parsing, style, layout and recording what to paint. */
 export const LAYOUT = {
-	budget: 52_000,
+	budget: 54_000,
 
 	element: 15,
 	textRun: 7,
-	character: 3,
-	wideCharacter: 4,
+	character: 4,
+	wideCharacter: 5,
 
 	/** Right-to-left and joined scripts, combining marks and emoji. */
 	complexCharacter: 20,
