@@ -1,21 +1,13 @@
 import type { Json } from "@mud-client/protocol/types/Json";
-import { jsonText } from "@mud-client/scripting/utils/WideJson";
+import { notedText } from "@mud-client/scripting/utils/WideJson";
 
 export const MAX_COMMAND_LENGTH = 64 * 1024;
 
 const PLACEHOLDER = /%(\d)|\$\{([^{}]{1,256})\}/g;
 const LINE_BREAKS = /\r\n|[\r\n]/g;
 
-/** Caches each table's JSON, because a large table is slow to serialise and tables are never modified in place. */
-const textOfTable = new WeakMap<object, string>();
-
 function asText(value: NonNullable<Json>): string {
-	if (typeof value !== "object") {
-		return String(value);
-	}
-	const text = textOfTable.get(value) ?? jsonText(value);
-	textOfTable.set(value, text);
-	return text;
+	return typeof value === "object" ? notedText(value) : String(value);
 }
 
 export function splitLines(text: string): string[] {

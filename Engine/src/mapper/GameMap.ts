@@ -1,6 +1,7 @@
 import { DIRECTION_STEPS, oppositeDirection } from "@mud-client/protocol/dialect/Directions";
 import type { RoomReport } from "@mud-client/protocol/types/GameData";
 import type { MapSearch } from "@mud-client/scripting/types/PluginMap";
+import { atOnce } from "@mud-client/scripting/utils/AtOnce";
 import { SavedMap } from "../storage/SavedMap";
 import type { Room } from "../types/Records";
 import { Emitter } from "../utils/Emitter";
@@ -9,7 +10,6 @@ import { MAX_MAP_CHARACTERS, MAX_ROOMS, MIN_WEIGHT, ROOMS_PER_SLICE } from "./Li
 import { MapLayout } from "./MapLayout";
 import { charactersOf, exitOf, factsAfter, isWellFormed, type RoomFacts, saysTheSame, withLink } from "./RoomFacts";
 import { RouteFinder, type RouteStep } from "./RouteFinder";
-import { finish } from "./Search";
 
 interface MapOverview {
 	/** The areas' names, in no order. A game that names no areas has one area, called "". */
@@ -88,7 +88,7 @@ export class GameMap {
 
 	/** The first rooms whose name or note holds the text, in any letter case. */
 	find(text: string, limit: number): Room[] {
-		return finish(this.finding(text, limit));
+		return atOnce(this.finding(text, limit));
 	}
 
 	* finding(text: string, limit: number): MapSearch<Room[]> {
@@ -117,7 +117,7 @@ export class GameMap {
 	}
 
 	route(fromId: string, toId: string): RouteStep[] | null {
-		return finish(this.routing(fromId, toId));
+		return atOnce(this.routing(fromId, toId));
 	}
 
 	routing(fromId: string, toId: string): MapSearch<RouteStep[] | null> {

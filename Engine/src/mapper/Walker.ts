@@ -1,5 +1,6 @@
 import { t } from "@mud-client/locales";
 import type { MapSearch } from "@mud-client/scripting/types/PluginMap";
+import { atOnce } from "@mud-client/scripting/utils/AtOnce";
 import { Alarm } from "../clock/Alarm";
 import type { Clock } from "../types/Platform";
 import { Emitter } from "../utils/Emitter";
@@ -7,7 +8,6 @@ import { Live } from "../utils/Live";
 import type { GameMap } from "./GameMap";
 import { STEP_TIMEOUT } from "./Limits";
 import type { RouteStep } from "./RouteFinder";
-import { finish } from "./Search";
 
 export interface WalkerHost {
 	readonly clock: Clock;
@@ -67,7 +67,7 @@ export class Walker {
 	}
 
 	walkTo(destinationId: string): WalkStart {
-		return finish(this.settingOff(destinationId));
+		return atOnce(this.settingOff(destinationId));
 	}
 
 	/** As `walkTo`. If the player moves while the route is being found, it is found again. */

@@ -1,9 +1,9 @@
 import { beforeEach, describe, expect, it } from "vitest";
+import { atOnce } from "@mud-client/scripting/utils/AtOnce";
 import { SimulatedClock } from "../../src/clock/SimulatedClock";
 import { GameMap } from "../../src/mapper/GameMap";
 import { STEP_LAPSE, STEP_TIMEOUT } from "../../src/mapper/Limits";
 import { Mapper } from "../../src/mapper/Mapper";
-import { finish } from "../../src/mapper/Search";
 import { SavedMap } from "../../src/storage/SavedMap";
 import { lattice, mapOf, report } from "./support/Rooms";
 
@@ -41,7 +41,7 @@ it("finds a walk's route again if the player moved during the search", () => {
 	const search = mapper.walker.settingOff("gate");
 	expect(search.next().done).toBe(false);
 	mapper.enter(ROAD);
-	expect([finish(search), sent, mapper.walker.progress.get()]).toEqual(["walking", ["south"], { destinationId: "gate", stepsLeft: 1 }]);
+	expect([atOnce(search), sent, mapper.walker.progress.get()]).toEqual(["walking", ["south"], { destinationId: "gate", stepsLeft: 1 }]);
 });
 
 it.each([

@@ -22,25 +22,41 @@ export function checkSyntax(source: string): SyntaxFault | null {
 	return faultOf(failure);
 }
 
+class PausingChecker {
+	timeIsUp = (): boolean => false;
+
+	readonly sandbox = new Sandbox("plugin", () => this.timeIsUp());
+}
+
+/** The state of the last check that finished. At start-up every plugin is checked, and most end in their first turn. */
+let spare: PausingChecker | null = null;
+
+function* compiling(sandbox: Sandbox, source: string): Work<void> {
+	yield* sandbox.compiling(source);
+}
+
 /** As `checkSyntax`, in turns, for a source that may be long. */
 export class SyntaxCheck implements ScriptWorker {
-	private readonly sandbox = new Sandbox("plugin", () => this.timeIsUp());
-
-	private timeIsUp = (): boolean => false;
+	private checker: PausingChecker | null = null;
 
 	constructor(private readonly source: string, private readonly done: (fault: SyntaxFault | null) => void) {}
 
 	work(timeIsUp: () => boolean): boolean {
-		const { sandbox } = this;
-		this.timeIsUp = timeIsUp;
-		const failure = (sandbox.paused ? null : sandbox.run(() => sandbox.startWork(this.compiling()))) ?? sandbox.proceed();
-		if (!sandbox.paused) {
-			this.done(faultOf(failure));
+		const { sandbox } = this.checker ??= this.takeChecker();
+		this.checker.timeIsUp = timeIsUp;
+		const failure = (sandbox.paused ? null : sandbox.run(() => sandbox.startWork(compiling(sandbox, this.source)))) ?? sandbox.proceed();
+		if (sandbox.paused) {
+			return true;
 		}
-		return sandbox.paused;
+		spare = sandbox.stopped ? null : this.checker;
+		this.done(faultOf(failure));
+		return false;
 	}
 
-	private* compiling(): Work<void> {
-		yield* this.sandbox.compiling(this.source);
+	private takeChecker(): PausingChecker {
+		const taken = spare ?? new PausingChecker();
+		spare = null;
+		taken.sandbox.beginEvent(LIMITS.eventSteps);
+		return taken;
 	}
 }

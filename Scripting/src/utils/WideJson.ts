@@ -27,6 +27,13 @@ export function jsonText(value: unknown): string {
 	return TEXTS.get(value as object) ?? JSON.stringify(value);
 }
 
+/** As `jsonText`, and notes the text, for a table that is serialised again and again. */
+export function notedText(table: Json[] | JsonObject): string {
+	const text = jsonText(table);
+	TEXTS.set(table, text);
+	return text;
+}
+
 function* writing(value: Json[] | JsonObject, parts: string[], isDue: (length: number) => boolean): Generator<undefined, void> {
 	const keys = Array.isArray(value) ? null : keysOf(value);
 	const count = keys?.length ?? (value as Json[]).length;

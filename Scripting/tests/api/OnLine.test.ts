@@ -1,5 +1,6 @@
 import { describe, expect, it } from "vitest";
-import { burn, errorOf, FakeLine, start, START_TIME } from "../support/FakeHost";
+import { burn, errorOf, start } from "../support/FakeHost";
+import { FakeLine, START_TIME } from "../support/FakeLine";
 
 describe("onLine", () => {
 	it("takes every line, a Lua pattern or a regex", () => {

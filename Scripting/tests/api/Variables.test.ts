@@ -1,5 +1,6 @@
 import { describe, expect, it } from "vitest";
-import { errorOf, FakeHost, start, START_TIME } from "../support/FakeHost";
+import { errorOf, FakeHost, start } from "../support/FakeHost";
+import { START_TIME } from "../support/FakeLine";
 import { lowerStepLimit } from "../support/LowerStepLimit";
 
 describe("getVar and setVar", () => {

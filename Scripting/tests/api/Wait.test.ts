@@ -1,6 +1,7 @@
 import { describe, expect, it } from "vitest";
 import { RuleRunner } from "../../src/plugin/RuleRunner";
-import { errorOf, FakeHost, FakeLine, start } from "../support/FakeHost";
+import { errorOf, FakeHost, start } from "../support/FakeHost";
+import { FakeLine } from "../support/FakeLine";
 
 describe("handle:wait", () => {
 	it("returns what the handle's function would get", () => {

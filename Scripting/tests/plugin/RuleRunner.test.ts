@@ -1,6 +1,7 @@
 import { describe, expect, it } from "vitest";
 import { RuleRunner } from "../../src/plugin/RuleRunner";
-import { burn, FakeHost, FakeLine } from "../support/FakeHost";
+import { burn, FakeHost } from "../support/FakeHost";
+import { FakeLine } from "../support/FakeLine";
 
 function setUp(...sources: string[]) {
 	const scripts = new RuleRunner();

@@ -25,3 +25,13 @@ it("checks a long source in many turns", () => {
 	expect(faults).toEqual([{ message: "<eof> expected near 'end'", line: 5001 }]);
 	expect(turns).toBeGreaterThan(100);
 });
+
+it("keeps checks that overlap apart", () => {
+	const faults = [];
+	checkInTurns("x = 1");
+	const slow = new SyntaxCheck(`${"x = x + 1\n".repeat(1000)}end`, fault => faults.push(fault));
+	while (slow.work(() => true)) {
+		expect(checkInTurns("x = 1").faults).toEqual([null]);
+	}
+	expect(faults).toEqual([{ message: "<eof> expected near 'end'", line: 1001 }]);
+});
